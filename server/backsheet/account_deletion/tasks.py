@@ -1,0 +1,3 @@
+from backsheet.core.unit_of_work import JobHandlers
+
+JOB_HANDLERS: JobHandlers = {}

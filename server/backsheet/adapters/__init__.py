@@ -1,0 +1,1 @@
+"""Connections to storage, mail, Redis and recognition engines."""

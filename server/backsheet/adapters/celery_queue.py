@@ -1,0 +1,36 @@
+"""Background jobs on Celery, with Redis as the broker."""
+
+from collections.abc import Mapping
+
+from celery import Celery
+from kombu.exceptions import OperationalError
+
+from backsheet.adapters.protocols import BrokerError
+from backsheet.core.jobs import Job, JobArgument
+from backsheet.core.settings import Settings
+
+
+def create_celery_client(settings: Settings) -> Celery:
+    """Return a Celery app with the broker configuration that producers and workers share."""
+    celery_app = Celery("backsheet", broker=settings.redis_url, set_as_current=False)
+    celery_app.conf.update(
+        broker_transport_options={
+            "global_keyprefix": settings.redis_prefix,
+            "socket_connect_timeout": 2,
+            "max_retries": 0,
+        },
+        task_ignore_result=True,
+        task_publish_retry_policy={"max_retries": 1, "interval_start": 0},
+    )
+    return celery_app
+
+
+class CeleryJobQueue:
+    def __init__(self, settings: Settings) -> None:
+        self._celery_app = create_celery_client(settings)
+
+    def enqueue_job(self, job: Job, arguments: Mapping[str, JobArgument]) -> None:
+        try:
+            self._celery_app.send_task(job.name, kwargs=dict(arguments), queue=job.queue.value)
+        except OperationalError as error:
+            raise BrokerError(f"could not enqueue job {job.name}") from error

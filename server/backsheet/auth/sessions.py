@@ -1,0 +1,76 @@
+"""Issues, checks and rotates the tokens of a signed-in device."""
+
+from datetime import timedelta
+from typing import Any, Literal
+from uuid import UUID
+
+import jwt
+
+from backsheet.auth.schemas import TokenPair
+from backsheet.core.clock import get_current_time
+from backsheet.core.errors import UnauthorizedError
+from backsheet.core.signing import SIGNING_ALGORITHM, load_signing_key
+from backsheet.core.unit_of_work import UnitOfWork
+from backsheet.models.users import AuthSession, User
+
+TokenKind = Literal["access", "refresh"]
+
+TOKEN_LIFETIMES = {"access": timedelta(hours=1), "refresh": timedelta(days=90)}
+SIGNED_OUT_MESSAGE = "You have been signed out. Please sign in again."
+
+
+def start_auth_session(unit: UnitOfWork, user: User) -> TokenPair:
+    auth_session = AuthSession(user=user)
+    unit.session.add(auth_session)
+    unit.session.flush()
+    return issue_tokens(unit, auth_session)
+
+
+def authenticate_access_token(unit: UnitOfWork, access_token: str) -> AuthSession:
+    claims = decode_token(unit, access_token, "access")
+    auth_session = unit.session.get(AuthSession, UUID(claims["sid"]))
+    if auth_session is None:
+        raise UnauthorizedError(SIGNED_OUT_MESSAGE)
+    return auth_session
+
+
+def rotate_refresh_token(unit: UnitOfWork, refresh_token: str) -> TokenPair:
+    """A refresh token stays valid until its successor is used, so a lost response can be retried.
+
+    Any older token can only be a stolen copy, and presenting it revokes the session.
+    """
+    claims = decode_token(unit, refresh_token, "refresh")
+    auth_session = unit.session.get(AuthSession, UUID(claims["sid"]), with_for_update={"of": AuthSession})
+    if auth_session is None:
+        raise UnauthorizedError(SIGNED_OUT_MESSAGE)
+    if claims["generation"] < auth_session.generation - 1:
+        unit.session.delete(auth_session)
+        unit.commit()
+        raise UnauthorizedError(SIGNED_OUT_MESSAGE)
+    auth_session.generation = claims["generation"] + 1
+    return issue_tokens(unit, auth_session)
+
+
+def issue_tokens(unit: UnitOfWork, auth_session: AuthSession) -> TokenPair:
+    return TokenPair(
+        access_token=encode_token(unit, auth_session, "access"),
+        refresh_token=encode_token(unit, auth_session, "refresh"),
+    )
+
+
+def encode_token(unit: UnitOfWork, auth_session: AuthSession, kind: TokenKind) -> str:
+    claims = {
+        "aud": kind,
+        "sub": str(auth_session.user_id),
+        "sid": str(auth_session.id),
+        "generation": auth_session.generation,
+        "exp": get_current_time() + TOKEN_LIFETIMES[kind],
+    }
+    return jwt.encode(claims, load_signing_key(unit.settings), SIGNING_ALGORITHM)
+
+
+def decode_token(unit: UnitOfWork, token: str, kind: TokenKind) -> dict[str, Any]:
+    try:
+        return jwt.decode(token, load_signing_key(unit.settings), [SIGNING_ALGORITHM], audience=kind)
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError(SIGNED_OUT_MESSAGE) from error

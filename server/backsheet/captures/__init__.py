@@ -1,0 +1,1 @@
+"""Dictations, photos and typed notes as uploaded by the app."""

@@ -1,0 +1,26 @@
+"""Names a background job, so that a service can enqueue it without importing its handler."""
+
+from dataclasses import dataclass
+from enum import StrEnum, auto
+from uuid import UUID
+
+# Job messages are stored in Redis, so they hold ids and counters only.
+JobArgument = UUID | int
+
+
+class Queue(StrEnum):
+    """Each queue has its own workers, so that a typed note never waits behind slow work."""
+
+    DRAFTING = auto()
+    RECOGNITION = auto()
+    MAIL = auto()
+    EXPORTS = auto()
+    MAINTENANCE = auto()
+
+
+@dataclass(frozen=True)
+class Job:
+    name: str
+    queue: Queue
+    # The scheduler enqueues the job at this interval, with no arguments.
+    interval_seconds: float | None = None

@@ -1,0 +1,63 @@
+"""The base class and field types of every request and response model."""
+
+from decimal import Decimal
+from typing import Annotated, Generic, TypeVar
+
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    EmailStr,
+    Field,
+    PlainSerializer,
+    StringConstraints,
+    field_validator,
+)
+from pydantic.alias_generators import to_camel
+
+ItemT = TypeVar("ItemT")
+
+
+def remove_null_characters(value: object) -> object:
+    """PostgreSQL cannot store U+0000 in text or JSON."""
+    if isinstance(value, list):
+        return [item.replace("\0", "") if isinstance(item, str) else item for item in value]
+    return value.replace("\0", "") if isinstance(value, str) else value
+
+
+class ApiModel(BaseModel):
+    """snake_case in Python, camelCase in JSON."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+        str_strip_whitespace=True,
+        # Validation errors reach the logs, which must not hold document content.
+        hide_input_in_errors=True,
+    )
+
+    _remove_null_characters = field_validator("*", mode="before")(remove_null_characters)
+
+
+class Page(ApiModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None = None
+
+
+class ErrorResponse(ApiModel):
+    code: str
+    message: str
+    field_errors: dict[str, str] | None = None
+
+
+TwoPlaceDecimal = Annotated[
+    Decimal, PlainSerializer(lambda value: f"{value:.2f}", return_type=str, when_used="json")
+]
+Money = Annotated[TwoPlaceDecimal, Field(ge=0, le=Decimal("99999999.99"), decimal_places=2)]
+EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+RequiredText = Annotated[str, StringConstraints(min_length=1, max_length=300)]
+ShortText = Annotated[str, StringConstraints(max_length=300)]
+MultilineText = Annotated[str, StringConstraints(max_length=1000)]
+SearchText = Annotated[str, StringConstraints(max_length=200), BeforeValidator(remove_null_characters)]

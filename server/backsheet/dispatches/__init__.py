@@ -1,0 +1,1 @@
+"""Rendering a draft to a file and sending it."""

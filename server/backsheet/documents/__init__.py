@@ -1,0 +1,1 @@
+"""The block model and its PDF, Word and email renderers."""

@@ -1,0 +1,1 @@
+"""Reading, editing, versioning, archiving and deleting drafts."""

@@ -1,0 +1,1 @@
+"""Zip exports of a whole workspace."""

@@ -1,0 +1,1 @@
+"""Turns a submitted capture into drafts."""

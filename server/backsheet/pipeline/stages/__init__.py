@@ -1,0 +1,1 @@
+"""The drafting stages. They are pure: no database, storage or clock."""

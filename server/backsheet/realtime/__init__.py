@@ -1,0 +1,1 @@
+"""The WebSocket channel of a workspace."""

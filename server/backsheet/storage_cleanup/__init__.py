@@ -1,0 +1,1 @@
+"""Deletes stored objects after the rows that referred to them."""

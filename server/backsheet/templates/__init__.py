@@ -1,0 +1,1 @@
+"""House style for each document type."""

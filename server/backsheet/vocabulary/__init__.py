@@ -1,0 +1,1 @@
+"""Names and terms that a workspace has taught the recogniser."""

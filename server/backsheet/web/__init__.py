@@ -1,0 +1,1 @@
+"""HTTP plumbing: request dependencies, error responses and body limits."""

@@ -1,0 +1,58 @@
+"""Builds the Celery application that workers and the scheduler run."""
+
+from collections.abc import Callable
+
+from celery import Celery
+
+from backsheet.account_deletion import tasks as account_deletion_tasks
+from backsheet.adapters.celery_queue import create_celery_client
+from backsheet.adapters.protocols import Adapters
+from backsheet.auth import tasks as auth_tasks
+from backsheet.core.jobs import Job, JobArgument
+from backsheet.core.settings import Settings
+from backsheet.core.unit_of_work import JobHandlers, ServerContext
+from backsheet.dispatches import tasks as dispatches_tasks
+from backsheet.exports import tasks as exports_tasks
+from backsheet.members import tasks as members_tasks
+from backsheet.pipeline import tasks as pipeline_tasks
+from backsheet.storage_cleanup import tasks as storage_cleanup_tasks
+
+JOB_HANDLERS: JobHandlers = {
+    **account_deletion_tasks.JOB_HANDLERS,
+    **auth_tasks.JOB_HANDLERS,
+    **dispatches_tasks.JOB_HANDLERS,
+    **exports_tasks.JOB_HANDLERS,
+    **members_tasks.JOB_HANDLERS,
+    **pipeline_tasks.JOB_HANDLERS,
+    **storage_cleanup_tasks.JOB_HANDLERS,
+}
+
+
+def create_celery_app(settings: Settings, adapters: Adapters) -> Celery:
+    celery_app = create_celery_client(settings)
+    # PostgreSQL records what is unfinished and the scheduled recovery jobs requeue it. Messages are
+    # therefore acknowledged when a job starts, which is Celery's default, and Redis may lose them.
+    celery_app.conf.update(
+        broker_connection_max_retries=None,
+        worker_prefetch_multiplier=1,
+        worker_enable_remote_control=False,
+        beat_schedule={
+            job.name: {
+                "task": job.name,
+                "schedule": job.interval_seconds,
+                "options": {"queue": job.queue.value, "expires": job.interval_seconds},
+            }
+            for job in JOB_HANDLERS
+            if job.interval_seconds
+        },
+    )
+    context = ServerContext(settings, adapters)
+    for job, handler in JOB_HANDLERS.items():
+        register_task(celery_app, context, job, handler)
+    return celery_app
+
+
+def register_task(celery_app: Celery, context: ServerContext, job: Job, handler: Callable[..., None]) -> None:
+    @celery_app.task(name=job.name, shared=False)
+    def run_job(**arguments: JobArgument) -> None:
+        handler(context, **arguments)

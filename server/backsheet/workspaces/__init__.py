@@ -1,0 +1,1 @@
+"""A barrister's practice and its settings."""

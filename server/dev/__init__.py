@@ -1,0 +1,1 @@
+"""The development entry point and its stand-ins. A release works without this package."""

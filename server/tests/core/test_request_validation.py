@@ -1,0 +1,42 @@
+from backsheet.web.body_limit import MAX_JSON_BYTES
+from tests.support.factories import create_matter
+
+JSON_HEADERS = {"Content-Type": "application/json"}
+
+
+def test_invalid_field_is_named_by_its_path(owner):
+    body = {"title": "A", "clientName": "B", "contacts": [{"name": "Orla", "email": "orla@"}]}
+
+    assert owner.post("matters", json=body).json()["fieldErrors"] == {
+        "contacts.0.email": "Enter a full email address, such as name@example.com."
+    }
+
+
+def test_message_describes_the_first_invalid_field(owner):
+    response = owner.post("matters", json={"title": "A", "clientName": " "})
+
+    assert response.json()["message"] == "Client name: This is required."
+
+
+def test_null_character_is_dropped(owner):
+    assert create_matter(owner, title="By\0rne")["title"] == "Byrne"
+
+
+def test_lone_surrogate_is_refused(owner):
+    content = rb'{"title": "\ud83d", "clientName": "B"}'
+
+    assert owner.post("matters", content=content, headers=JSON_HEADERS).status_code == 422
+
+
+def test_oversized_body_is_refused(owner):
+    assert owner.post("matters", json={"title": "a" * MAX_JSON_BYTES}).status_code == 413
+
+
+def test_oversized_chunked_body_is_refused(owner):
+    chunks = (b" " * MAX_JSON_BYTES for _ in range(2))
+
+    assert owner.post("matters", content=chunks, headers=JSON_HEADERS).status_code == 413
+
+
+def test_deeply_nested_json_is_refused(owner):
+    assert owner.post("matters", content="[" * 200_000, headers=JSON_HEADERS).status_code == 422

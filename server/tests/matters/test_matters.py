@@ -1,0 +1,60 @@
+import pytest
+
+from tests.support.callers import read_json
+from tests.support.factories import create_matter
+
+
+def list_titles(caller, **params):
+    return [matter["title"] for matter in read_json(caller.get("matters", params=params))["items"]]
+
+
+def test_folder_path_is_derived_from_client_and_reference(owner):
+    assert create_matter(owner)["folderPath"] == "Niamh Byrne/BYR-2026-014"
+
+
+def test_derived_folder_path_follows_a_renamed_client(owner):
+    matter = create_matter(owner)
+
+    updated = read_json(owner.patch(f"matters/{matter['id']}", json={"clientName": "Niamh Walsh"}))
+
+    assert updated["folderPath"] == "Niamh Walsh/BYR-2026-014"
+
+
+def test_edited_folder_path_survives_a_renamed_client(owner):
+    matter = create_matter(owner, folderPath="Personal injuries/Byrne")
+
+    updated = read_json(owner.patch(f"matters/{matter['id']}", json={"clientName": "Niamh Walsh"}))
+
+    assert updated["folderPath"] == "Personal injuries/Byrne"
+
+
+def test_folder_path_cannot_leave_its_root(owner):
+    assert create_matter(owner, folderPath="/../..\\etc/Byrne")["folderPath"] == "etc/Byrne"
+
+
+@pytest.mark.parametrize("query", ["suilleabhain", "Ó SÚILLEABHÁIN", "osu/2025", "council tadhg"])
+def test_search_ignores_case_accents_and_word_order(owner, query):
+    create_matter(owner)
+    create_matter(owner, title="Council appeal", clientName="Tadhg Ó Súilleabháin", reference="OSU/2025/044")
+
+    assert list_titles(owner, query=query) == ["Council appeal"]
+
+
+def test_search_treats_a_percent_sign_as_text(owner):
+    create_matter(owner)
+
+    assert list_titles(owner, query="%") == []
+
+
+def test_closed_matter_leaves_the_open_list(owner):
+    matter = create_matter(owner)
+
+    read_json(owner.patch(f"matters/{matter['id']}", json={"status": "closed"}))
+
+    assert list_titles(owner, status="open") == []
+
+
+def test_matter_of_another_workspace_is_not_found(owner, other_owner):
+    matter = create_matter(owner)
+
+    assert other_owner.get(f"matters/{matter['id']}").status_code == 404

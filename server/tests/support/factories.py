@@ -1,0 +1,77 @@
+"""Creates the rows that a test starts from."""
+
+from datetime import UTC, datetime
+from uuid import UUID
+
+from backsheet.core.enums import CaptureKind, DocumentType, UploadState
+from backsheet.documents.blocks import Block, BlockType, DraftBody, SourceSpan
+from backsheet.documents.content import DraftContent
+from backsheet.drafts.content import write_content
+from backsheet.drafts.state_machine import finish_processing
+from backsheet.models.captures import Capture
+from backsheet.models.drafts import Draft, DraftSource, VersionReason
+from backsheet.models.matters import Matter
+from tests.support.callers import read_json
+
+CAPTURED_AT = datetime(2027, 1, 8, 10, 30, tzinfo=UTC)
+SOLICITOR = {
+    "name": "Orla Keane",
+    "email": "orla@keane.example",
+    "role": "solicitor",
+    "firm": "Keane & Co",
+    "address": "12 Ormond Quay\nDublin 7",
+}
+
+
+def create_matter(caller, **fields):
+    defaults = {
+        "title": "Byrne v Harbour Freight Ltd",
+        "clientName": "Niamh Byrne",
+        "reference": "BYR/2026/014",
+        "contacts": [SOLICITOR],
+    }
+    return read_json(caller.post("matters", json=defaults | fields))
+
+
+def insert_draft(
+    caller,
+    document_type=DocumentType.NOTE,
+    *,
+    text="The motion was adjourned.",
+    matter=None,
+    body=None,
+    fee_lines=(),
+    review_flags=(),
+):
+    """Insert a ready draft and its typed capture without running the pipeline. Return the draft's id."""
+    span = SourceSpan(start=0, end=len(text))
+    content = DraftContent(
+        body=body or DraftBody(blocks=[Block(type=BlockType.PARAGRAPH, text=text, source_span=span)]),
+        fee_lines=fee_lines,
+        review_flags=review_flags,
+    )
+    capture = Capture(
+        workspace_id=caller.workspace_id,
+        author_id=caller.member_id,
+        kind=CaptureKind.TEXT,
+        text=text,
+        transcript=text,
+        upload_state=UploadState.UPLOADED,
+        captured_at=CAPTURED_AT,
+    )
+    with caller.client.app.state.context.begin() as unit:
+        unit.session.add(capture)
+        unit.session.flush()
+        draft = Draft(
+            workspace_id=caller.workspace_id,
+            capture_id=capture.id,
+            type=document_type,
+            document_date=CAPTURED_AT.date(),
+            matter=unit.session.get(Matter, UUID(matter["id"])) if matter else None,
+            sources=[DraftSource(index=0, capture=capture, segment_span=span)],
+        )
+        unit.session.add(draft)
+        unit.session.flush()
+        write_content(unit, draft, content, VersionReason.DRAFTED)
+        finish_processing(unit, draft)
+    return str(draft.id)
