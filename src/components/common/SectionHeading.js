@@ -1,0 +1,16 @@
+import { Column, Row } from '../layout/Flex';
+import { Button } from './Button';
+import { ThemedText } from './ThemedText';
+
+export function SectionHeading({ title, linkLabel, onLinkPress }) {
+  return (
+    <Row>
+      <Column fill>
+        <ThemedText role="heading" variant="section">
+          {title}
+        </ThemedText>
+      </Column>
+      {onLinkPress && <Button label={linkLabel} variant="link" isCompact onPress={onLinkPress} />}
+    </Row>
+  );
+}

@@ -1,0 +1,44 @@
+import { parseISO } from 'date-fns/parseISO';
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppearance } from '../../context/AppearanceContext';
+import { useServices } from '../../context/ServicesContext';
+import { formatIsoDate, formatShortDate } from '../../utils/dates';
+import { Column } from '../layout/Flex';
+import { PickerField } from './PickerField';
+
+/** `value` is "YYYY-MM-DD" or null. With `isOptional`, the user can clear it. */
+export function DateField({ value, onChange, isOptional, ...props }) {
+  const { t } = useTranslation();
+  const { DatePicker } = useServices();
+  const { colors, isDark } = useAppearance();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function selectDate(date) {
+    setIsPickerOpen(false);
+    onChange(formatIsoDate(date));
+  }
+
+  return (
+    <Column gap="sm">
+      <PickerField
+        icon={Calendar}
+        valueText={value && formatShortDate(value)}
+        placeholder={t('chooseDate')}
+        onPress={() => setIsPickerOpen(!isPickerOpen)}
+        onClear={isOptional ? () => onChange(null) : undefined}
+        {...props}
+      />
+      {isPickerOpen && (
+        <DatePicker
+          value={value ? parseISO(value) : new Date()}
+          isDark={isDark}
+          accentColor={colors.accent}
+          onSelect={selectDate}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,44 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { I18nextProvider } from 'react-i18next';
+import { CrashBoundary } from '../components/layout/CrashBoundary';
+import { i18n } from '../locales/i18n';
+import { AppearanceProvider } from './AppearanceContext';
+import { DialogProvider } from './DialogContext';
+import { OutboxProvider } from './OutboxContext';
+import { ServicesProvider } from './ServicesContext';
+import { SessionProvider } from './SessionContext';
+import { ToastProvider } from './ToastContext';
+
+function InterfaceProviders({ children }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <I18nextProvider i18n={i18n}>
+            <AppearanceProvider>
+              <ToastProvider>
+                <DialogProvider>{children}</DialogProvider>
+              </ToastProvider>
+            </AppearanceProvider>
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+export function AppProviders({ services, children }) {
+  return (
+    <ServicesProvider services={services}>
+      <InterfaceProviders>
+        <SessionProvider>
+          <OutboxProvider>
+            <CrashBoundary>{children}</CrashBoundary>
+          </OutboxProvider>
+        </SessionProvider>
+      </InterfaceProviders>
+    </ServicesProvider>
+  );
+}

@@ -1,0 +1,98 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { getCurrentUser, logOutUser } from '../api/auth';
+import { listWorkspaces } from '../api/workspaces';
+import { useStoredPreference } from '../hooks/useStoredPreference';
+import { deleteCachedValues, readCachedValue, writeCachedValue } from '../services/offlineCache';
+import { useServices } from './ServicesContext';
+
+const ACCOUNT_KEY = 'account';
+const SessionContext = createContext(null);
+
+async function fetchAccount({ http, keyValueStore, tokenStore }) {
+  const { sessionNumber } = tokenStore;
+  const [user, workspacePage] = await Promise.all([getCurrentUser(http), listWorkspaces(http)]);
+  const account = { user, workspaces: workspacePage.items };
+  if (tokenStore.sessionNumber === sessionNumber) {
+    await writeCachedValue(keyValueStore, ACCOUNT_KEY, account);
+  }
+  return account;
+}
+
+function createSessionActions(services, queryClient) {
+  const { fileTransfer, http, keyValueStore, tokenStore } = services;
+  const setAccount = (account, options) =>
+    queryClient.setQueryData([ACCOUNT_KEY], account, options);
+
+  return {
+    /** Open on the cached account, marked stale, so that the app starts without a connection. */
+    async restoreSession() {
+      await tokenStore.loadTokens();
+      setAccount(tokenStore.tokens && (await readCachedValue(keyValueStore, ACCOUNT_KEY)), {
+        updatedAt: 0,
+      });
+    },
+    async startSession(tokens) {
+      await tokenStore.startSession(tokens);
+      setAccount(await fetchAccount(services));
+    },
+    async endSession() {
+      // Signing out must work offline. The server's record of the session then expires by itself.
+      await Promise.allSettled([logOutUser(http)]);
+      await tokenStore.endSession();
+    },
+    async deleteSessionData() {
+      await queryClient.cancelQueries({ queryKey: [ACCOUNT_KEY] });
+      setAccount(null);
+      queryClient.removeQueries({ queryKey: ['workspace'] });
+      await Promise.all([deleteCachedValues(keyValueStore), fileTransfer.deleteDownloads()]);
+    },
+    reloadAccount: () => queryClient.invalidateQueries({ queryKey: [ACCOUNT_KEY] }),
+  };
+}
+
+/** Renders nothing until the stored session has been read. */
+export function SessionProvider({ children }) {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const actions = useMemo(
+    () => createSessionActions(services, queryClient),
+    [services, queryClient],
+  );
+  const [isRestored, setIsRestored] = useState(false);
+  const [selectedId, selectWorkspace, isSelectionLoading] = useStoredPreference(
+    'workspaceId',
+    null,
+  );
+
+  const { data: account } = useQuery({
+    queryKey: [ACCOUNT_KEY],
+    queryFn: () => fetchAccount(services),
+    enabled: Boolean(isRestored && services.tokenStore.tokens),
+  });
+
+  useEffect(() => {
+    actions.restoreSession().finally(() => setIsRestored(true));
+    return services.tokenStore.addSessionEndListener(actions.deleteSessionData);
+  }, [actions, services]);
+
+  const value = useMemo(() => {
+    const workspaces = account?.workspaces ?? [];
+    return {
+      user: account?.user ?? null,
+      workspaces,
+      workspace: workspaces.find(({ id }) => id === selectedId) ?? workspaces[0] ?? null,
+      selectWorkspace,
+      startSession: actions.startSession,
+      endSession: actions.endSession,
+      reloadAccount: actions.reloadAccount,
+    };
+  }, [account, actions, selectedId, selectWorkspace]);
+
+  return (
+    <SessionContext value={value}>{isRestored && !isSelectionLoading && children}</SessionContext>
+  );
+}
+
+/** `user` is null when signed out. `workspace` is null for a user who belongs to none. */
+export const useSession = () => useContext(SessionContext);

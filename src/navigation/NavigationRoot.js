@@ -1,0 +1,53 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { StatusBar } from 'react-native';
+import { useAppearance } from '../context/AppearanceContext';
+import { useSession } from '../context/SessionContext';
+import { WorkspaceProvider } from '../context/WorkspaceContext';
+import { EmailLinkHandler } from './EmailLinkHandler';
+import { OnboardingStack } from './OnboardingStack';
+import { SignedOutStack } from './SignedOutStack';
+import { WorkspaceStack } from './WorkspaceStack';
+
+function SessionStack({ user, workspace }) {
+  if (!user) {
+    return <SignedOutStack />;
+  }
+  if (!workspace) {
+    return <OnboardingStack />;
+  }
+  return (
+    <WorkspaceProvider workspace={workspace}>
+      <WorkspaceStack />
+    </WorkspaceProvider>
+  );
+}
+
+export function NavigationRoot() {
+  const { user, workspace } = useSession();
+  const { colors, isDark } = useAppearance();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {
+        ...DefaultTheme.colors,
+        background: colors.page,
+        card: colors.card,
+        border: colors.border,
+      },
+    }),
+    [colors, isDark],
+  );
+
+  return (
+    <>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {/* The key discards the open screens when the user or the workspace changes. */}
+      <NavigationContainer key={`${user?.id}/${workspace?.id}`} theme={theme}>
+        <SessionStack user={user} workspace={workspace} />
+      </NavigationContainer>
+      <EmailLinkHandler />
+    </>
+  );
+}
