@@ -1,0 +1,1 @@
+"""Separates the instruction from the content, and gives the content its structure."""

@@ -1,0 +1,1 @@
+"""Files a dictation to the matter that it names."""
