@@ -26,7 +26,8 @@ class FileSystemStorage:
     def put_object(self, key: str, content: IO[bytes], content_type: str) -> None:
         path = self._root_directory / key
         path.parent.mkdir(parents=True, exist_ok=True)
-        with path.open("wb") as destination:
+        # boto3 closes `content` too.
+        with content, path.open("wb") as destination:
             shutil.copyfileobj(content, destination)
 
     def download_object(self, key: str, destination: IO[bytes]) -> None:
