@@ -1,5 +1,6 @@
 """Builds the Celery application that workers and the scheduler run."""
 
+import logging
 from collections.abc import Callable
 
 from celery import Celery
@@ -16,6 +17,8 @@ from backsheet.exports import tasks as exports_tasks
 from backsheet.members import tasks as members_tasks
 from backsheet.pipeline import tasks as pipeline_tasks
 from backsheet.storage_cleanup import tasks as storage_cleanup_tasks
+
+logger = logging.getLogger(__name__)
 
 JOB_HANDLERS: JobHandlers = {
     **account_deletion_tasks.JOB_HANDLERS,
@@ -55,4 +58,8 @@ def create_celery_app(settings: Settings, adapters: Adapters) -> Celery:
 def register_task(celery_app: Celery, context: ServerContext, job: Job, handler: Callable[..., None]) -> None:
     @celery_app.task(name=job.name, shared=False)
     def run_job(**arguments: JobArgument) -> None:
-        handler(context, **arguments)
+        try:
+            handler(context, **arguments)
+        except Exception:
+            # Celery's own report quotes the exception's message, where no log filter can remove it.
+            logger.exception("job %s failed with arguments %s", job.name, arguments)
