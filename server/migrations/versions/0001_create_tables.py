@@ -205,6 +205,7 @@ def upgrade() -> None:
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("term", sa.Text(), nullable=False),
         sa.Column("misheard_as", sa.Text(), nullable=False),
+        sa.Column("sort_key", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["workspace_id"],
@@ -219,6 +220,12 @@ def upgrade() -> None:
             "misheard_as",
             name=op.f("uq_vocabulary_terms_workspace_id_term_misheard_as"),
         ),
+    )
+    op.create_index(
+        op.f("ix_vocabulary_terms_workspace_id_sort_key_id"),
+        "vocabulary_terms",
+        ["workspace_id", "sort_key", "id"],
+        unique=False,
     )
     op.create_table(
         "audit_events",
@@ -670,6 +677,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_events_workspace_id_action_created_at_id"), table_name="audit_events")
     op.drop_index(op.f("ix_audit_events_actor_id_created_at_id"), table_name="audit_events")
     op.drop_table("audit_events")
+    op.drop_index(op.f("ix_vocabulary_terms_workspace_id_sort_key_id"), table_name="vocabulary_terms")
     op.drop_table("vocabulary_terms")
     op.drop_index(op.f("ix_tombstones_workspace_id"), table_name="tombstones")
     op.drop_table("tombstones")
