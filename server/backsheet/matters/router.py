@@ -1,11 +1,12 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from backsheet.core.enums import MatterStatus
 from backsheet.core.schemas import Page, SearchText
 from backsheet.matters import service
-from backsheet.matters.schemas import MatterCreate, MatterResponse, MatterUpdate
+from backsheet.matters.schemas import MatterChanges, MatterCreate, MatterResponse, MatterUpdate
 from backsheet.models.matters import Matter
 from backsheet.web.dependencies import ClerkScope, PageQuery, ViewerScope
 
@@ -23,6 +24,13 @@ def list_matters(
 @router.post("", status_code=201)
 def create_matter(scope: ClerkScope, body: MatterCreate) -> MatterResponse:
     return MatterResponse.model_validate(service.create_matter(scope, body))
+
+
+@router.get("/changes")
+def list_matter_changes(
+    scope: ViewerScope, cursor: Annotated[str | None, Query(max_length=2000)] = None
+) -> MatterChanges:
+    return service.list_matter_changes(scope, cursor)
 
 
 @router.get("/{matter_id}")

@@ -21,6 +21,7 @@ class MatterCreate(ApiModel):
     # Empty means "derive it from the client and the reference".
     folder_path: MultilineText = ""
     contacts: Contacts = Field(default_factory=list)
+    status: MatterStatus = MatterStatus.OPEN
 
 
 class MatterUpdate(ApiModel):
@@ -53,3 +54,16 @@ class MatterResponse(MatterSummary):
     contacts: list[Contact]
     status: MatterStatus
     updated_at: datetime
+
+
+class MatterDirectoryEntry(MatterSummary):
+    status: MatterStatus
+
+
+class MatterChanges(ApiModel):
+    """The matters that changed after the request's cursor, least recent first."""
+
+    items: list[MatterDirectoryEntry]
+    # Send it with the next request. None while the workspace has no matters.
+    cursor: str | None
+    has_more: bool

@@ -1,14 +1,21 @@
+from datetime import datetime
 from uuid import UUID
+
+from sqlalchemy import DateTime, func, select
 
 from backsheet.audit.recording import record_audit_event
 from backsheet.core.enums import MatterStatus
-from backsheet.core.pagination import PageRequest, RowPage, fetch_page
+from backsheet.core.pagination import PageRequest, RowPage, encode_cursor, fetch_page
 from backsheet.core.scope import WorkspaceScope
 from backsheet.core.text import fold_text
 from backsheet.core.updates import apply_update
 from backsheet.matters.folder_paths import derive_folder_path, sanitize_folder_path
-from backsheet.matters.schemas import MatterCreate, MatterUpdate
+from backsheet.matters.schemas import MatterChanges, MatterCreate, MatterUpdate
 from backsheet.models.matters import Matter
+
+SORT_COLUMNS = (Matter.updated_at, Matter.id)
+CHANGES_PAGE_SIZE = 1000
+STATUS_AUDIT_ACTIONS = {MatterStatus.OPEN: "matter.reopened", MatterStatus.CLOSED: "matter.closed"}
 
 
 def list_matters(
@@ -20,12 +27,37 @@ def list_matters(
         statement = statement.where(Matter.status == status)
     for word in fold_text(query).split():
         statement = statement.where(Matter.search_text.contains(word, autoescape=True))
-    return fetch_page(scope.session, statement, page_request, [Matter.updated_at, Matter.id])
+    return fetch_page(scope.session, statement, page_request, SORT_COLUMNS)
+
+
+def list_matter_changes(scope: WorkspaceScope, cursor: str | None) -> MatterChanges:
+    page_request = PageRequest(cursor, CHANGES_PAGE_SIZE)
+    page = fetch_page(scope.session, scope.select_rows(Matter), page_request, SORT_COLUMNS, descending=False)
+    return MatterChanges(
+        items=page.items,
+        cursor=encode_cursor(page.items[-1], SORT_COLUMNS) if page.items else cursor,
+        has_more=page.next_cursor is not None,
+    )
+
+
+def lock_matters(scope: WorkspaceScope) -> datetime:
+    """Serialise the workspace's matter writes, and return the `updated_at` that this one must use.
+
+    It is read from the database's clock under the lock, so it increases in commit order and
+    list_matter_changes misses no write.
+    """
+    scope.session.refresh(scope.workspace, with_for_update={"key_share": True})
+    return scope.session.scalars(select(func.clock_timestamp(type_=DateTime(timezone=True)))).one()
+
+
+def build_matter(scope: WorkspaceScope, request: MatterCreate, updated_at: datetime) -> Matter:
+    matter = Matter(workspace_id=scope.workspace.id, updated_at=updated_at, **dict(request))
+    refresh_derived_fields(matter)
+    return matter
 
 
 def create_matter(scope: WorkspaceScope, request: MatterCreate) -> Matter:
-    matter = Matter(workspace_id=scope.workspace.id, **dict(request))
-    refresh_derived_fields(matter)
+    matter = build_matter(scope, request, lock_matters(scope))
     scope.session.add(matter)
     scope.session.flush()
     record_audit_event(scope, "matter.created", matter.id)
@@ -34,7 +66,8 @@ def create_matter(scope: WorkspaceScope, request: MatterCreate) -> Matter:
 
 
 def update_matter(scope: WorkspaceScope, matter_id: UUID, update: MatterUpdate) -> Matter:
-    matter = scope.get_row(Matter, matter_id, for_update=True)
+    updated_at = lock_matters(scope)
+    matter = scope.get_row(Matter, matter_id)
     previous_derived_path = derive_folder_path(matter.client_name, matter.reference)
     changed_fields = apply_update(matter, update)
     if not changed_fields:
@@ -44,8 +77,9 @@ def update_matter(scope: WorkspaceScope, matter_id: UUID, update: MatterUpdate) 
     if matter.folder_path == previous_derived_path:
         matter.folder_path = ""
     refresh_derived_fields(matter)
-    scope.session.flush()
-    record_audit_event(scope, "matter.updated", matter.id, fields=changed_fields)
+    matter.updated_at = updated_at
+    action = STATUS_AUDIT_ACTIONS[matter.status] if "status" in changed_fields else "matter.updated"
+    record_audit_event(scope, action, matter.id, fields=changed_fields)
     scope.publish_event("matter.updated", matter.id)
     return matter
 

@@ -17,22 +17,77 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_storage_deletions")),
     )
     op.create_table(
+        "pending_uploads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_uploads")),
+    )
+    op.create_table(
+        "queue_progress",
+        sa.Column(
+            "queue",
+            sa.Enum(
+                "drafting",
+                "recognition",
+                "mail",
+                "exports",
+                "maintenance",
+                name="queue",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("last_progress_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("queue", name=op.f("pk_queue_progress")),
+    )
+    op.create_table(
+        "usage_counts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_date", sa.Date(), nullable=False),
+        sa.Column(
+            "event_name",
+            sa.Enum(
+                "capture_opened",
+                "draft_opened",
+                "send_opened",
+                "search_opened",
+                "fees_opened",
+                name="usageeventname",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("event_count", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_usage_counts")),
+        sa.UniqueConstraint("event_date", "event_name", name=op.f("uq_usage_counts_event_date_event_name")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column("email_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_email_released", sa.Boolean(), nullable=False),
+        sa.Column("last_signed_in_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("analytics_opt_in", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
-        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(op.f("ix_users_email"), "users", ["email"], unique=False)
+    op.create_index(
+        "uq_users_email", "users", ["email"], unique=True, postgresql_where=sa.text("NOT is_email_released")
     )
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("generation", sa.Integer(), nullable=False),
+        sa.Column("tokens_issued_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
@@ -73,6 +128,7 @@ def upgrade() -> None:
         sa.Column("fee_note_legend", sa.Text(), nullable=False),
         sa.Column("fee_note_prefix", sa.Text(), nullable=False),
         sa.Column("next_fee_note_number", sa.Integer(), nullable=False),
+        sa.Column("last_issued_fee_note_number", sa.Integer(), nullable=False),
         sa.Column("trial_ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "subscription_status",
@@ -96,6 +152,41 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_workspaces")),
     )
     op.create_index(op.f("ix_workspaces_owner_id"), "workspaces", ["owner_id"], unique=False)
+    op.create_table(
+        "data_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "running",
+                "ready",
+                "failed",
+                "discarded",
+                name="exportstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("progress_pct", sa.Integer(), nullable=False),
+        sa.Column("last_progress_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("byte_count", sa.BigInteger(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_data_exports_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_data_exports")),
+    )
+    op.create_index(
+        op.f("ix_data_exports_workspace_id_created_at_id"),
+        "data_exports",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "matters",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -155,6 +246,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
     )
     op.create_index(op.f("ix_members_user_id"), "members", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_members_workspace_id_created_at_id"),
+        "members",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_index(
         op.f("ix_members_workspace_id_user_id"), "members", ["workspace_id", "user_id"], unique=True
     )
@@ -297,7 +394,10 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("captured_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("append_to_draft_id", sa.Uuid(), nullable=True),
         sa.Column("transcript", sa.Text(), nullable=True),
+        sa.Column("alignment", postgresql.JSONB(), server_default="[]", nullable=False),
+        sa.Column("recognition_flags", postgresql.JSONB(), server_default="[]", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["author_id"], ["members.id"], name=op.f("fk_captures_author_id"), ondelete="CASCADE"
@@ -311,10 +411,50 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_captures")),
     )
     op.create_index(op.f("ix_captures_author_id"), "captures", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_captures_created_at"),
+        "captures",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("upload_state = 'queued'"),
+    )
     op.create_index(op.f("ix_captures_matter_id"), "captures", ["matter_id"], unique=False)
     op.create_index(
         op.f("ix_captures_workspace_id_created_at"), "captures", ["workspace_id", "created_at"], unique=False
     )
+    op.create_table(
+        "email_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "sign-in",
+                "verification",
+                "password-reset",
+                "invitation",
+                name="linkpurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=True),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_pending", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_email_links_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_links")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_email_links_token_hash")),
+    )
+    op.create_index(op.f("ix_email_links_email"), "email_links", ["email"], unique=False)
+    op.create_index(op.f("ix_email_links_member_id"), "email_links", ["member_id"], unique=False)
     op.create_table(
         "capture_media",
         sa.Column("capture_id", sa.Uuid(), nullable=False),
@@ -356,6 +496,23 @@ def upgrade() -> None:
         sa.Column("review_flags", postgresql.JSONB(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "requested_type",
+            sa.Enum(
+                "fee_note",
+                "attendance_note",
+                "letter",
+                "brief",
+                "email",
+                "note",
+                name="documenttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_matter_chosen", sa.Boolean(), nullable=False),
+        sa.Column("is_precomposed", sa.Boolean(), nullable=False),
         sa.Column(
             "status",
             sa.Enum(
@@ -419,6 +576,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_drafts_template_id"), "drafts", ["template_id"], unique=False)
     op.create_index(
+        op.f("ix_drafts_workspace_id_status_type_updated_at_id"),
+        "drafts",
+        ["workspace_id", "status", "type", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_drafts_workspace_id_status_updated_at_id"),
         "drafts",
         ["workspace_id", "status", "updated_at", "id"],
@@ -429,12 +592,27 @@ def upgrade() -> None:
         "drafts",
         ["workspace_id", "type", "updated_at", "id"],
         unique=False,
+        postgresql_where="deleted_at IS NULL",
     )
     op.create_index(
         op.f("ix_drafts_workspace_id_updated_at_id"),
         "drafts",
         ["workspace_id", "updated_at", "id"],
         unique=False,
+        postgresql_where="deleted_at IS NULL",
+    )
+    op.create_table(
+        "recognition_chunks",
+        sa.Column("capture_id", sa.Uuid(), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.Column("media_index", sa.Integer(), nullable=False),
+        sa.Column("start_seconds", sa.Double(), nullable=True),
+        sa.Column("pcm", sa.LargeBinary(), nullable=False),
+        sa.Column("result", postgresql.JSONB(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["capture_id"], ["captures.id"], name=op.f("fk_recognition_chunks_capture_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("capture_id", "index", name=op.f("pk_recognition_chunks")),
     )
     op.create_table(
         "actions",
@@ -442,10 +620,19 @@ def upgrade() -> None:
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("matter_id", sa.Uuid(), nullable=True),
         sa.Column("draft_id", sa.Uuid(), nullable=True),
-        sa.Column("block_id", sa.Uuid(), nullable=True),
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("due_date", sa.Date(), nullable=True),
         sa.Column("done", sa.Boolean(), nullable=False),
+        sa.Column(
+            "sort_date",
+            sa.Date(),
+            sa.Computed("COALESCE(due_date, '9999-12-31'::date)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("block_id", sa.Uuid(), nullable=True),
+        sa.Column("original_text", sa.Text(), nullable=False),
+        sa.Column("is_text_edited", sa.Boolean(), nullable=False),
+        sa.Column("is_due_date_edited", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["draft_id"], ["drafts.id"], name=op.f("fk_actions_draft_id"), ondelete="CASCADE"
@@ -461,9 +648,9 @@ def upgrade() -> None:
     op.create_index(op.f("ix_actions_draft_id"), "actions", ["draft_id"], unique=False)
     op.create_index(op.f("ix_actions_matter_id"), "actions", ["matter_id"], unique=False)
     op.create_index(
-        op.f("ix_actions_workspace_id_done_due_date_id"),
+        op.f("ix_actions_workspace_id_done_sort_date_created_at_id"),
         "actions",
-        ["workspace_id", "done", "due_date", "id"],
+        ["workspace_id", "done", "sort_date", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -642,9 +829,54 @@ def upgrade() -> None:
             "workspace_id", "sequence_number", name=op.f("uq_issued_fee_notes_workspace_id_sequence_number")
         ),
     )
+    op.create_table(
+        "step_claims",
+        sa.Column("draft_id", sa.Uuid(), nullable=False),
+        sa.Column("processing_attempt", sa.Integer(), nullable=False),
+        sa.Column("step_name", sa.Text(), nullable=False),
+        sa.Column("first_claimed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["draft_id"], ["drafts.id"], name=op.f("fk_step_claims_draft_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("draft_id", "processing_attempt", "step_name", name=op.f("pk_step_claims")),
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("fee_note_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("payment", "write_off", name="paymentkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("paid_on", sa.Date(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("withholding_tax", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("vat", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["fee_note_id"], ["issued_fee_notes.id"], name=op.f("fk_payments_fee_note_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_payments_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(op.f("ix_payments_fee_note_id"), "payments", ["fee_note_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_workspace_id_paid_on"), "payments", ["workspace_id", "paid_on"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_payments_workspace_id_paid_on"), table_name="payments")
+    op.drop_index(op.f("ix_payments_fee_note_id"), table_name="payments")
+    op.drop_table("payments")
+    op.drop_table("step_claims")
     op.drop_table("issued_fee_notes")
     op.drop_table("fee_lines")
     op.drop_index(op.f("ix_draft_versions_draft_id_created_at_id"), table_name="draft_versions")
@@ -656,21 +888,39 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_dispatches_sender_id"), table_name="dispatches")
     op.drop_index(op.f("ix_dispatches_draft_id"), table_name="dispatches")
     op.drop_table("dispatches")
-    op.drop_index(op.f("ix_actions_workspace_id_done_due_date_id"), table_name="actions")
+    op.drop_index(op.f("ix_actions_workspace_id_done_sort_date_created_at_id"), table_name="actions")
     op.drop_index(op.f("ix_actions_matter_id"), table_name="actions")
     op.drop_index(op.f("ix_actions_draft_id"), table_name="actions")
     op.drop_table("actions")
-    op.drop_index(op.f("ix_drafts_workspace_id_updated_at_id"), table_name="drafts")
-    op.drop_index(op.f("ix_drafts_workspace_id_type_updated_at_id"), table_name="drafts")
+    op.drop_table("recognition_chunks")
+    op.drop_index(
+        op.f("ix_drafts_workspace_id_updated_at_id"),
+        table_name="drafts",
+        postgresql_where="deleted_at IS NULL",
+    )
+    op.drop_index(
+        op.f("ix_drafts_workspace_id_type_updated_at_id"),
+        table_name="drafts",
+        postgresql_where="deleted_at IS NULL",
+    )
     op.drop_index(op.f("ix_drafts_workspace_id_status_updated_at_id"), table_name="drafts")
+    op.drop_index(op.f("ix_drafts_workspace_id_status_type_updated_at_id"), table_name="drafts")
     op.drop_index(op.f("ix_drafts_template_id"), table_name="drafts")
     op.drop_index(op.f("ix_drafts_search_vector"), table_name="drafts", postgresql_using="gin")
     op.drop_index(op.f("ix_drafts_matter_id_updated_at_id"), table_name="drafts")
     op.drop_index(op.f("ix_drafts_capture_id"), table_name="drafts")
     op.drop_table("drafts")
     op.drop_table("capture_media")
+    op.drop_index(op.f("ix_email_links_member_id"), table_name="email_links")
+    op.drop_index(op.f("ix_email_links_email"), table_name="email_links")
+    op.drop_table("email_links")
     op.drop_index(op.f("ix_captures_workspace_id_created_at"), table_name="captures")
     op.drop_index(op.f("ix_captures_matter_id"), table_name="captures")
+    op.drop_index(
+        op.f("ix_captures_created_at"),
+        table_name="captures",
+        postgresql_where=sa.text("upload_state = 'queued'"),
+    )
     op.drop_index(op.f("ix_captures_author_id"), table_name="captures")
     op.drop_table("captures")
     op.drop_index(op.f("ix_audit_events_workspace_id_created_at_id"), table_name="audit_events")
@@ -683,13 +933,21 @@ def downgrade() -> None:
     op.drop_table("tombstones")
     op.drop_table("templates")
     op.drop_index(op.f("ix_members_workspace_id_user_id"), table_name="members")
+    op.drop_index(op.f("ix_members_workspace_id_created_at_id"), table_name="members")
     op.drop_index(op.f("ix_members_user_id"), table_name="members")
     op.drop_table("members")
     op.drop_index(op.f("ix_matters_workspace_id_updated_at_id"), table_name="matters")
     op.drop_table("matters")
+    op.drop_index(op.f("ix_data_exports_workspace_id_created_at_id"), table_name="data_exports")
+    op.drop_table("data_exports")
     op.drop_index(op.f("ix_workspaces_owner_id"), table_name="workspaces")
     op.drop_table("workspaces")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index("uq_users_email", table_name="users", postgresql_where=sa.text("NOT is_email_released"))
+    op.drop_index(op.f("ix_users_email"), table_name="users")
     op.drop_table("users")
+    op.drop_table("usage_counts")
+    op.drop_table("queue_progress")
+    op.drop_table("pending_uploads")
     op.drop_table("pending_storage_deletions")

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { createMatter } from '../../api/matters';
+import { useServerForm } from '../../hooks/useServerForm';
+import { useWorkspaceMutation } from '../../hooks/workspaceQueries';
+import { Button } from '../common/Button';
+import { ErrorBanner } from '../common/ErrorBanner';
+import { MatterIdentityFields } from './MatterIdentityFields';
+
+export function NewMatterForm({ initialTitle, onCreated }) {
+  const { t } = useTranslation('matters');
+  const { mutateAsync } = useWorkspaceMutation(createMatter);
+  const form = useServerForm({
+    defaultValues: { title: initialTitle, clientName: '', reference: '' },
+    onSubmit: async values => onCreated(await mutateAsync(values)),
+  });
+
+  return (
+    <>
+      <MatterIdentityFields form={form} />
+      <ErrorBanner error={form.submitError} />
+      <Button label={t('form.create')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+    </>
+  );
+}
