@@ -1,4 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { View } from 'react-native';
+import { createFakeNotifications } from '../fakeNotifications';
+import { createFakeFiles } from './fakeFiles';
+import { createFakeRecorder } from './fakeRecorder';
+
+const createAsyncMock = result => jest.fn(async () => result);
 
 function createFakeKeyValueStore() {
   const values = new Map();
@@ -38,6 +44,7 @@ function createFakeNetwork() {
 
 /** Create in-memory services for a Jest test. */
 export function createFakeServices(overrides) {
+  const files = createFakeFiles();
   return {
     deviceInfo: { name: 'Test phone', appVersion: '1.0.0' },
     generateUuid: randomUUID,
@@ -46,7 +53,33 @@ export function createFakeServices(overrides) {
     network: createFakeNetwork(),
     openWebSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() })),
     clipboard: { copyText: jest.fn() },
-    fileTransfer: { uploadFile: jest.fn(), downloadFile: jest.fn(), deleteDownloads: jest.fn() },
+    fileTransfer: {
+      uploadFile: createAsyncMock({ status: 200, data: {} }),
+      downloadFile: jest.fn(async ({ fileName }) => ({
+        status: 200,
+        data: { uri: `file:///cache/${fileName}` },
+      })),
+      deleteDownloads: createAsyncMock(),
+    },
+    files,
+    sharing: {
+      shareFile: createAsyncMock(),
+      shareFiles: createAsyncMock(),
+      shareText: createAsyncMock(),
+    },
+    permissions: {
+      checkPermission: createAsyncMock(true),
+      requestPermission: createAsyncMock(true),
+      openSettings: createAsyncMock(),
+    },
+    recorder: createFakeRecorder(files),
+    haptics: { triggerTick: jest.fn(), triggerWarning: jest.fn() },
+    wakeLock: { acquireLock: createAsyncMock(), releaseLock: createAsyncMock() },
+    player: { startPlayback: createAsyncMock(), stopPlayback: createAsyncMock() },
+    photos: { pickPhotos: createAsyncMock([]), takePhoto: createAsyncMock([]) },
+    notifications: createFakeNotifications(),
+    DatePicker: props => <View testID="date-picker" {...props} />,
+    PdfView: props => <View testID="pdf-view" {...props} />,
     ...overrides,
   };
 }

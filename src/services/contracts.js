@@ -12,7 +12,12 @@
  * @property {(url: string) => WebSocket} openWebSocket
  * @property {{ copyText: (text: string) => void }} clipboard
  * @property {FileTransfer} fileTransfer
- * @property {{ shareFile: (file: { uri: string, fileName: string, contentType: string }) => Promise<void> }} sharing
+ * @property {Files} files
+ * @property {Sharing} sharing
+ * @property {Permissions} permissions
+ * @property {Recorder} recorder
+ * @property {{ triggerTick: () => void, triggerWarning: () => void }} haptics
+ * @property {{ acquireLock: () => Promise<void>, releaseLock: () => Promise<void> }} wakeLock
  * @property {Player} player
  * @property {Photos} photos
  * @property {Notifications} notifications
@@ -38,6 +43,51 @@
  * @property {(request: { url: string, headers: object, uri: string, fileName: string, contentType: string, fields?: object, onProgress?: (fraction: number) => void }) => Promise<{ status: number, data: object }>} uploadFile
  * @property {(request: { url: string, headers?: object, fileName: string }) => Promise<{ status: number, data: { uri: string } }>} downloadFile
  * @property {() => Promise<void>} deleteDownloads
+ */
+
+/**
+ * Private storage that is never backed up. Each `path` is relative to its root, because the
+ * absolute location can change when the app is updated.
+ *
+ * @typedef {object} Files
+ * @property {(path: string) => Promise<void>} makeDirectory Succeeds if the directory exists.
+ * @property {(path: string) => Promise<{ name: string, size: number }[]>} listDirectory
+ * @property {(path: string) => Promise<string>} readText
+ * @property {(path: string, text: string) => Promise<void>} writeText Not atomic.
+ * @property {(uri: string, path: string) => Promise<void>} importFile Moves a temporary file in.
+ * @property {(path: string, newPath: string) => Promise<void>} renameDirectory Atomic. `newPath` must not exist.
+ * @property {(path: string) => Promise<void>} deletePath Recursive. Succeeds if `path` is missing.
+ * @property {(path: string) => Promise<string>} computeChecksum SHA-256, in hexadecimal.
+ * @property {(path: string) => Promise<string>} resolveUri
+ */
+
+/** @typedef {{ uri: string, fileName: string, contentType: string }} SharedFile */
+
+/**
+ * Each call opens the share sheet, and also resolves when the user cancels it.
+ *
+ * @typedef {object} Sharing
+ * @property {(file: SharedFile) => Promise<void>} shareFile
+ * @property {(files: SharedFile[]) => Promise<void>} shareFiles
+ * @property {(text: string) => Promise<void>} shareText
+ */
+
+/**
+ * @typedef {object} Permissions
+ * @property {(name: 'microphone' | 'camera') => Promise<boolean>} checkPermission Never prompts.
+ * @property {(name: 'microphone' | 'camera') => Promise<boolean>} requestPermission
+ * @property {() => Promise<void>} openSettings
+ */
+
+/**
+ * `onMetering` runs ten times a second, with `decibels` from -160 (no signal) to 0. When the system
+ * interrupts the recording, the calls either stop or report no signal.
+ *
+ * @typedef {object} Recorder
+ * @property {{ extension: string, contentType: string }} format
+ * @property {(path: string, onMetering: (metering: { positionMs: number, decibels: number }) => void) => Promise<void>} startRecording
+ *   Records to `path` in Files. The file stays playable if the app is killed.
+ * @property {() => Promise<void>} stopRecording
  */
 
 /**
