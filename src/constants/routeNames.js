@@ -14,7 +14,7 @@ export const ROUTE_NAMES = {
 
   // Screens pushed over the drawer
   drawer: 'Drawer',
-  capture: 'Capture', // { matterId?, hintType?, appendToDraftId? }
+  capture: 'Capture', // { matterId?, hintType?, appendToDraftId?, outboxItemId? }
   draftReview: 'DraftReview', // { draftId }
   draftVersions: 'DraftVersions', // { draftId }
   send: 'Send', // { draftId }

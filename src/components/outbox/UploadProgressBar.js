@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStyleHook } from '../../hooks/createStyleHook';
+import { RADII } from '../../theme/tokens';
+
+export function UploadProgressBar({ fraction }) {
+  const { t } = useTranslation('capture');
+  const styles = useStyles();
+  const percentage = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('outbox.progress')}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={styles.track}
+    >
+      <View style={[styles.bar, { width: `${percentage}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  track: { borderRadius: RADII.round, backgroundColor: colors.border },
+  bar: { height: 6, borderRadius: RADII.round, backgroundColor: colors.accent },
+}));

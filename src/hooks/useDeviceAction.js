@@ -1,0 +1,7 @@
+import { useMutation } from '@tanstack/react-query';
+
+/** Return `{ runAction, isPending, error }` for work on this phone. `runAction` takes an async function. */
+export function useDeviceAction() {
+  const { mutate, isPending, error } = useMutation({ mutationFn: action => action() });
+  return { runAction: mutate, isPending, error };
+}
