@@ -2,9 +2,15 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
+from sqlalchemy.orm import Session, selectinload
+
+from backsheet.actions.mirroring import mirror_actions
 from backsheet.core.clock import get_current_time
 from backsheet.core.unit_of_work import UnitOfWork
 from backsheet.documents.content import DraftContent
+from backsheet.drafts.content_text import build_excerpt, build_title
+from backsheet.drafts.search_terms import build_search_vector
 from backsheet.models.drafts import Draft, DraftFeeLine, DraftVersion, VersionReason
 from backsheet.templates.file_names import build_file_name
 from backsheet.templates.service import get_template
@@ -23,18 +29,21 @@ def write_content(
 ) -> None:
     """Replace the content, keep a snapshot of it and update everything that is derived from it.
 
-    `draft` must be flushed and locked. Set its `type`, `matter` and `version` first.
+    `draft` must be flushed and locked. Set its `type`, `matter`, `sources` and `version` first.
     """
-    template = get_template(unit.session, draft.workspace_id, draft.type)
+    previous = read_content(draft)
+    if draft.sent_at and (content.body, content.fee_lines) != (previous.body, previous.fee_lines):
+        draft.has_changed_since_sent = True
     draft.fee_lines = [
         DraftFeeLine(index=index, **dict(line)) for index, line in enumerate(content.fee_lines)
     ]
     draft.body = content.body
     draft.review_flags = content.review_flags
     draft.updated_at = get_current_time()
-    draft.has_changed_since_sent = draft.sent_at is not None
-    draft.template_id = template.id
-    draft.file_name = build_file_name(template.file_name_pattern, draft)
+    draft.title = build_title(draft.type, content)
+    draft.excerpt = build_excerpt(content)
+    refresh_filing_fields(unit.session, draft)
+    mirror_actions(unit.session, draft, previous.body, reason)
     unit.session.add(
         DraftVersion(
             draft_id=draft.id,
@@ -46,3 +55,28 @@ def write_content(
         )
     )
     unit.publish_event(draft.workspace_id, "draft.updated", draft.id)
+
+
+def refresh_filing_fields(session: Session, draft: Draft) -> None:
+    """Derive the fields that depend on the matter as well as the content."""
+    # Each flush writes a row version to every index of the table, so the caller's changes share one.
+    with session.no_autoflush:
+        template = get_template(session, draft.workspace_id, draft.type)
+        draft.template_id = template.id
+        draft.file_name = build_file_name(template.file_name_pattern, draft)
+        draft.search_vector = build_search_vector(draft)
+
+
+def refresh_matter_drafts(session: Session, matter_id: UUID) -> None:
+    """Call after a change of the matter's title, client or reference."""
+    drafts = session.scalars(
+        select(Draft)
+        .where(Draft.matter_id == matter_id)
+        .options(
+            selectinload(Draft.sources), selectinload(Draft.fee_lines), selectinload(Draft.issued_fee_note)
+        )
+        .order_by(Draft.id)
+        .with_for_update(key_share=True)
+    )
+    for draft in drafts.all():
+        refresh_filing_fields(session, draft)

@@ -41,3 +41,19 @@ def require_unissued(draft: Draft) -> None:
         raise ConflictError(
             "This fee note has been issued. Use Cancel and reissue to correct it.", code="fee_note_issued"
         )
+
+
+def require_archived(draft: Draft) -> None:
+    if draft.status is not DraftStatus.ARCHIVED:
+        raise ConflictError("This item is not in the Archive.", code="item_not_archived")
+
+
+def lock_editable_draft(scope: WorkspaceScope, draft_id: UUID, expected_version: int) -> Draft:
+    """Lock a live draft whose content a member may replace."""
+    draft = lock_live_draft(scope, draft_id, expected_version)
+    require_unissued(draft)
+    if draft.status is DraftStatus.PROCESSING:
+        raise ConflictError(
+            "This draft is still being prepared. Try again when it is ready.", code="draft_processing"
+        )
+    return draft

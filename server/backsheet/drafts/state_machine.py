@@ -9,6 +9,7 @@ so incrementing it cancels the job.
 from backsheet.core.clock import get_current_time
 from backsheet.core.enums import DraftStatus
 from backsheet.core.unit_of_work import UnitOfWork
+from backsheet.drafts.search_terms import build_search_vector
 from backsheet.models.drafts import Draft
 from backsheet.pipeline.jobs import PROCESS_DRAFT
 
@@ -30,7 +31,19 @@ def fail_processing(unit: UnitOfWork, draft: Draft, message: str) -> None:
     """`message` is shown to the user."""
     draft.processing_attempt += 1
     draft.last_error = message
+    # Any transcript stays searchable although no content was written.
+    draft.search_vector = build_search_vector(draft)
     set_status(unit, draft, DraftStatus.FAILED)
+
+
+def clear_failure(unit: UnitOfWork, draft: Draft) -> None:
+    """Make a draft usable again when the user edits or restores the content that a failed Regenerate kept.
+
+    A draft with a capture that was never drafted stays failed, so that Retry is still offered.
+    """
+    if draft.status is DraftStatus.FAILED and all(source.segment_span for source in draft.sources):
+        draft.last_error = None
+        set_status(unit, draft, DraftStatus.READY)
 
 
 def mark_sent(unit: UnitOfWork, draft: Draft) -> None:

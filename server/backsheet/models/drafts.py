@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from backsheet.core.clock import get_current_time
-from backsheet.core.enums import DocumentType, DraftStatus
+from backsheet.core.enums import CaptureKind, DocumentType, DraftStatus
 from backsheet.documents.blocks import DraftBody, SourceSpan
 from backsheet.documents.content import DraftContent, ReviewFlag
 from backsheet.documents.fees import FeeLineKind
@@ -16,6 +16,7 @@ from backsheet.models.base import Base, PydanticJson, Row, WorkspaceRow
 from backsheet.models.captures import Capture
 from backsheet.models.fee_notes import IssuedFeeNote
 from backsheet.models.matters import Matter
+from backsheet.models.workspaces import Member
 
 
 class DraftSource(Base):
@@ -58,10 +59,12 @@ class DraftFeeLine(Base):
 class Draft(WorkspaceRow):
     __tablename__ = "drafts"
     __table_args__ = (
-        Index(None, "workspace_id", "updated_at", "id"),
+        Index(None, "workspace_id", "updated_at", "id", postgresql_where="deleted_at IS NULL"),
+        Index(None, "workspace_id", "type", "updated_at", "id", postgresql_where="deleted_at IS NULL"),
         Index(None, "workspace_id", "status", "updated_at", "id"),
-        Index(None, "workspace_id", "type", "updated_at", "id"),
+        Index(None, "workspace_id", "status", "type", "updated_at", "id"),
         Index(None, "matter_id", "updated_at", "id"),
+        Index(None, "last_progress_at", postgresql_where="status = 'processing'"),
         Index(None, "search_vector", postgresql_using="gin"),
     )
 
@@ -79,6 +82,11 @@ class Draft(WorkspaceRow):
     review_flags: Mapped[list[ReviewFlag]] = mapped_column(PydanticJson(list[ReviewFlag]), default=list)
     version: Mapped[int] = mapped_column(default=1)
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    # The type that the user asked Regenerate for. It wins over the interpreter's.
+    chosen_type: Mapped[DocumentType | None]
+    # True if the content was built from records, as a fee reminder is, so no transcript can reproduce it.
+    is_precomposed: Mapped[bool] = mapped_column(default=False)
 
     # Written by drafts.state_machine only.
     status: Mapped[DraftStatus] = mapped_column(default=DraftStatus.PROCESSING)
@@ -100,6 +108,7 @@ class Draft(WorkspaceRow):
     has_changed_since_sent: Mapped[bool] = mapped_column(default=False)
     search_vector: Mapped[str | None] = mapped_column(TSVECTOR, deferred=True)
 
+    capture: Mapped[Capture] = relationship(foreign_keys=capture_id)
     matter: Mapped[Matter | None] = relationship()
     issued_fee_note: Mapped[IssuedFeeNote | None] = relationship(
         foreign_keys=IssuedFeeNote.draft_id, cascade="all, delete-orphan", passive_deletes=True
@@ -110,6 +119,14 @@ class Draft(WorkspaceRow):
     fee_lines: Mapped[list[DraftFeeLine]] = relationship(
         order_by=DraftFeeLine.index, cascade="all, delete-orphan", passive_deletes=True
     )
+
+    @property
+    def capture_kind(self) -> CaptureKind:
+        return self.capture.kind
+
+    @property
+    def review_flag_count(self) -> int:
+        return len(self.review_flags)
 
 
 class VersionReason(StrEnum):
@@ -133,3 +150,9 @@ class DraftVersion(Row):
     author_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id", ondelete="SET NULL"), index=True)
     type: Mapped[DocumentType]
     content: Mapped[DraftContent] = mapped_column(PydanticJson(DraftContent), deferred=True)
+
+    author: Mapped[Member | None] = relationship(lazy="joined")
+
+    @property
+    def author_name(self) -> str | None:
+        return self.author.display_name if self.author else None

@@ -497,7 +497,7 @@ def upgrade() -> None:
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
-            "requested_type",
+            "chosen_type",
             sa.Enum(
                 "fee_note",
                 "attendance_note",
@@ -511,7 +511,6 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
-        sa.Column("is_matter_chosen", sa.Boolean(), nullable=False),
         sa.Column("is_precomposed", sa.Boolean(), nullable=False),
         sa.Column(
             "status",
@@ -568,6 +567,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_drafts")),
     )
     op.create_index(op.f("ix_drafts_capture_id"), "drafts", ["capture_id"], unique=False)
+    op.create_index(
+        op.f("ix_drafts_last_progress_at"),
+        "drafts",
+        ["last_progress_at"],
+        unique=False,
+        postgresql_where="status = 'processing'",
+    )
     op.create_index(
         op.f("ix_drafts_matter_id_updated_at_id"), "drafts", ["matter_id", "updated_at", "id"], unique=False
     )
@@ -908,6 +914,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_drafts_template_id"), table_name="drafts")
     op.drop_index(op.f("ix_drafts_search_vector"), table_name="drafts", postgresql_using="gin")
     op.drop_index(op.f("ix_drafts_matter_id_updated_at_id"), table_name="drafts")
+    op.drop_index(
+        op.f("ix_drafts_last_progress_at"), table_name="drafts", postgresql_where="status = 'processing'"
+    )
     op.drop_index(op.f("ix_drafts_capture_id"), table_name="drafts")
     op.drop_table("drafts")
     op.drop_table("capture_media")

@@ -1,8 +1,10 @@
 """Creates the rows that a test starts from."""
 
+from contextlib import contextmanager
 from datetime import UTC, datetime
 from uuid import UUID
 
+from backsheet.captures.appending import insert_empty_draft
 from backsheet.core.enums import CaptureKind, DocumentType, UploadState
 from backsheet.documents.blocks import Block, BlockType, DraftBody, SourceSpan
 from backsheet.documents.content import DraftContent
@@ -75,3 +77,21 @@ def insert_draft(
         write_content(unit, draft, content, VersionReason.DRAFTED)
         finish_processing(unit, draft)
     return str(draft.id)
+
+
+@contextmanager
+def open_draft_row(caller, draft_id):
+    """Yield `(unit, draft)` in a transaction, so that a test can act as a background job."""
+    with caller.client.app.state.context.begin() as unit:
+        yield unit, unit.session.get_one(Draft, UUID(draft_id))
+
+
+def insert_sibling_draft(caller, draft_id, document_type=DocumentType.LETTER):
+    """Insert a ready, empty draft that shares the capture of `draft_id`. Return its id."""
+    with open_draft_row(caller, draft_id) as (unit, draft):
+        sibling = insert_empty_draft(unit, draft.capture)
+        sibling.type = document_type
+        sibling.sources[0].segment_span = SourceSpan(start=0, end=0)
+        write_content(unit, sibling, DraftContent(), VersionReason.DRAFTED)
+        finish_processing(unit, sibling)
+    return str(sibling.id)
