@@ -5,13 +5,16 @@ from typing import Any, Literal
 from uuid import UUID
 
 import jwt
+from sqlalchemy import delete, select
 
 from backsheet.auth.schemas import TokenPair
 from backsheet.core.clock import get_current_time
+from backsheet.core.enums import MemberStatus
 from backsheet.core.errors import UnauthorizedError
 from backsheet.core.signing import SIGNING_ALGORITHM, load_signing_key
 from backsheet.core.unit_of_work import UnitOfWork
 from backsheet.models.users import AuthSession, User
+from backsheet.models.workspaces import Member
 
 TokenKind = Literal["access", "refresh"]
 
@@ -20,6 +23,7 @@ SIGNED_OUT_MESSAGE = "You have been signed out. Please sign in again."
 
 
 def start_auth_session(unit: UnitOfWork, user: User) -> TokenPair:
+    user.last_signed_in_at = get_current_time()
     auth_session = AuthSession(user=user)
     unit.session.add(auth_session)
     unit.session.flush()
@@ -44,14 +48,34 @@ def rotate_refresh_token(unit: UnitOfWork, refresh_token: str) -> TokenPair:
     if auth_session is None:
         raise UnauthorizedError(SIGNED_OUT_MESSAGE)
     if claims["generation"] < auth_session.generation - 1:
-        unit.session.delete(auth_session)
+        revoke_auth_session(unit, auth_session)
         unit.commit()
         raise UnauthorizedError(SIGNED_OUT_MESSAGE)
     auth_session.generation = claims["generation"] + 1
     return issue_tokens(unit, auth_session)
 
 
+def revoke_auth_session(unit: UnitOfWork, auth_session: AuthSession) -> None:
+    unit.session.execute(delete(AuthSession).where(AuthSession.id == auth_session.id))
+    publish_access_change(unit, auth_session.user_id)
+
+
+def revoke_user_sessions(unit: UnitOfWork, user: User, *, except_session_id: UUID | None = None) -> None:
+    unit.session.execute(
+        delete(AuthSession).where(AuthSession.user_id == user.id, AuthSession.id != except_session_id)
+    )
+    publish_access_change(unit, user.id)
+
+
+def publish_access_change(unit: UnitOfWork, user_id: UUID) -> None:
+    """Make the user's open sockets authenticate again, which closes those of revoked sessions."""
+    statement = select(Member).where(Member.user_id == user_id, Member.status == MemberStatus.ACTIVE)
+    for member in unit.session.scalars(statement):
+        unit.publish_event(member.workspace_id, "member.updated", member.id)
+
+
 def issue_tokens(unit: UnitOfWork, auth_session: AuthSession) -> TokenPair:
+    auth_session.tokens_issued_at = get_current_time()
     return TokenPair(
         access_token=encode_token(unit, auth_session, "access"),
         refresh_token=encode_token(unit, auth_session, "refresh"),

@@ -31,6 +31,8 @@ class Workspace(Row):
     fee_note_legend: Mapped[str] = mapped_column(default="")
     fee_note_prefix: Mapped[str] = mapped_column(default="FN-")
     next_fee_note_number: Mapped[int] = mapped_column(default=1)
+    # Outlives the fee note itself, so that a deleted fee note's number is not reused.
+    last_issued_fee_note_number: Mapped[int] = mapped_column(default=0)
 
     trial_ends_at: Mapped[datetime]
     subscription_status: Mapped[SubscriptionStatus] = mapped_column(default=SubscriptionStatus.TRIALING)
@@ -40,7 +42,10 @@ class Workspace(Row):
 
 class Member(WorkspaceRow):
     __tablename__ = "members"
-    __table_args__ = (Index(None, "workspace_id", "user_id", unique=True),)
+    __table_args__ = (
+        Index(None, "workspace_id", "user_id", unique=True),
+        Index(None, "workspace_id", "created_at", "id"),
+    )
 
     # None until an invitation is accepted, and after the user deletes their account.
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)

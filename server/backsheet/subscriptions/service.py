@@ -1,11 +1,16 @@
 """Decides whether a workspace may capture and send."""
 
+from datetime import timedelta
+
+from backsheet.audit.recording import record_background_audit_event
 from backsheet.core.clock import get_current_time
 from backsheet.core.enums import Role, SubscriptionStatus
 from backsheet.core.errors import PaymentRequiredError
 from backsheet.core.scope import WorkspaceScope
+from backsheet.core.unit_of_work import UnitOfWork
 from backsheet.models.workspaces import Workspace
 
+TRIAL_DURATION = timedelta(days=14)
 ENTITLED_STATUSES = {SubscriptionStatus.TRIALING, SubscriptionStatus.ACTIVE, SubscriptionStatus.PAST_DUE}
 
 
@@ -26,3 +31,14 @@ def require_entitlement(scope: WorkspaceScope) -> None:
         return
     remedy = "Subscribe" if scope.member.role is Role.OWNER else "Ask the owner to subscribe"
     raise PaymentRequiredError(f"This practice has no active subscription. {remedy} to capture and send.")
+
+
+def set_subscription_status(unit: UnitOfWork, workspace: Workspace, status: SubscriptionStatus) -> None:
+    """Record the operator's decision. TRIALING starts a new trial. No API route calls this."""
+    workspace.subscription_status = status
+    if status is SubscriptionStatus.TRIALING:
+        workspace.trial_ends_at = get_current_time() + TRIAL_DURATION
+    record_background_audit_event(
+        unit, workspace.id, None, "subscription.updated", workspace.id, status=status
+    )
+    unit.publish_event(workspace.id, "workspace.updated", workspace.id)

@@ -1,4 +1,3 @@
-from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
@@ -8,21 +7,26 @@ from sqlalchemy.orm import Session
 from backsheet.audit.recording import record_audit_event
 from backsheet.core.clock import get_current_time
 from backsheet.core.enums import Currency, DocumentType, Jurisdiction, MemberStatus, Role
+from backsheet.core.errors import ConflictError
 from backsheet.core.scope import WorkspaceScope
 from backsheet.core.unit_of_work import UnitOfWork
 from backsheet.members.schemas import MemberResponse
 from backsheet.models.templates import Template
 from backsheet.models.users import User
 from backsheet.models.workspaces import Member, Workspace
-from backsheet.subscriptions.service import get_subscription_status, has_entitlement
+from backsheet.subscriptions.service import TRIAL_DURATION, get_subscription_status, has_entitlement
 from backsheet.workspaces.schemas import WorkspaceCreate, WorkspaceFields, WorkspaceResponse
 
-TRIAL_DURATION = timedelta(days=14)
-IRISH_DEFAULTS = {"currency": Currency.EUR, "vat_rate_pct": Decimal(23)}
+IRISH_DEFAULTS = {"currency": Currency.EUR, "vat_rate_pct": Decimal(23), "fee_note_legend": ""}
 UK_DEFAULTS = {
     "currency": Currency.GBP,
     "vat_rate_pct": Decimal(20),
     "fee_note_legend": "This is not a VAT invoice until receipted.",
+}
+JURISDICTION_DEFAULTS = {
+    Jurisdiction.IRELAND: IRISH_DEFAULTS,
+    Jurisdiction.ENGLAND_WALES: UK_DEFAULTS,
+    Jurisdiction.NORTHERN_IRELAND: UK_DEFAULTS,
 }
 
 
@@ -30,7 +34,12 @@ def create_workspace(
     unit: UnitOfWork, owner: User, request: WorkspaceCreate, device_name: str | None
 ) -> WorkspaceScope:
     """Create a workspace on trial, with `owner` as its first member and a template for each type."""
-    defaults = IRISH_DEFAULTS if request.jurisdiction is Jurisdiction.IRELAND else UK_DEFAULTS
+    # The lock makes a repeated request wait for the first, and then find its workspace.
+    unit.session.refresh(owner, with_for_update={"key_share": True})
+    if find_owned_workspace(unit.session, owner):
+        raise ConflictError("You already have a practice.", code="workspace_exists")
+
+    defaults = JURISDICTION_DEFAULTS[request.jurisdiction]
     workspace = Workspace(
         **dict(request), **defaults, owner_id=owner.id, trial_ends_at=get_current_time() + TRIAL_DURATION
     )
@@ -43,7 +52,7 @@ def create_workspace(
         role=Role.OWNER,
         status=MemberStatus.ACTIVE,
         email=owner.email,
-        display_name=owner.display_name,
+        display_name=owner.display_name or request.name,
     )
     unit.session.add(member)
     unit.session.add_all(Template(workspace_id=workspace.id, doc_type=doc_type) for doc_type in DocumentType)
@@ -52,6 +61,10 @@ def create_workspace(
     scope = WorkspaceScope(unit, workspace, member, device_name)
     record_audit_event(scope, "workspace.created", workspace.id)
     return scope
+
+
+def find_owned_workspace(session: Session, user: User) -> Workspace | None:
+    return session.scalar(select(Workspace).where(Workspace.owner_id == user.id))
 
 
 def list_workspaces(session: Session, user: User) -> list[WorkspaceResponse]:

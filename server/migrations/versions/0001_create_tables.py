@@ -462,6 +462,7 @@ def upgrade() -> None:
         sa.Column("storage_key", sa.Text(), nullable=False),
         sa.Column("content_type", sa.Text(), nullable=False),
         sa.Column("checksum", sa.Text(), nullable=False),
+        sa.Column("duration_seconds", sa.Double(), nullable=True),
         sa.ForeignKeyConstraint(
             ["capture_id"], ["captures.id"], name=op.f("fk_capture_media_capture_id"), ondelete="CASCADE"
         ),

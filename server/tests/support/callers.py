@@ -3,12 +3,18 @@
 from functools import partialmethod
 from uuid import UUID, uuid4
 
+from backsheet.auth.passwords import hash_password
+from backsheet.auth.service import save_user
+from backsheet.auth.sessions import start_auth_session
 from backsheet.core.clock import get_current_time
 from backsheet.core.enums import MemberStatus
 from backsheet.models.users import User
 from backsheet.models.workspaces import Member
+from backsheet.workspaces.schemas import WorkspaceCreate
+from backsheet.workspaces.service import create_workspace
 
 PASSWORD = "correct horse battery"
+PASSWORD_HASH = hash_password(PASSWORD)
 
 
 def read_json(response):
@@ -41,14 +47,24 @@ class Caller:
     delete = partialmethod(request, "DELETE")
 
 
-def sign_up_user(client, display_name, *, is_verified=True, **fields):
-    email = f"{uuid4().hex}@example.com"
-    body = {"email": email, "password": PASSWORD, "displayName": display_name, **fields}
-    caller = Caller(client, email, read_json(client.post("/auth/signup", json=body)))
-    if is_verified:
-        with client.app.state.context.begin() as unit:
-            unit.session.get(User, caller.user_id).email_verified_at = get_current_time()
-    return caller
+def generate_email_address():
+    return f"{uuid4().hex}@example.com"
+
+
+def sign_up_user(client, display_name, *, is_verified=True, workspace=None):
+    """Bypass the sign-up route, so that a test starts with no job and no email."""
+    user = User(
+        email=generate_email_address(),
+        display_name=display_name,
+        password_hash=PASSWORD_HASH,
+        email_verified_at=get_current_time() if is_verified else None,
+    )
+    with client.app.state.context.begin() as unit:
+        save_user(unit.session, user)
+        if workspace:
+            create_workspace(unit, user, WorkspaceCreate(**workspace), device_name=None)
+        tokens = start_auth_session(unit, user)
+    return Caller(client, user.email, tokens.model_dump(by_alias=True))
 
 
 def sign_up_owner(client, display_name="Aoife Brennan", *, jurisdiction="ireland", is_verified=True):
