@@ -21,6 +21,10 @@
         margin: auto;
         overflow: hidden;
       }
+      /* A multiline TextInput grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>
