@@ -14,7 +14,6 @@ from backsheet.core.settings import Settings
 from backsheet.core.unit_of_work import JobHandlers, ServerContext
 from backsheet.dispatches import tasks as dispatches_tasks
 from backsheet.exports import tasks as exports_tasks
-from backsheet.members import tasks as members_tasks
 from backsheet.pipeline import tasks as pipeline_tasks
 from backsheet.storage_cleanup import tasks as storage_cleanup_tasks
 
@@ -25,7 +24,6 @@ JOB_HANDLERS: JobHandlers = {
     **auth_tasks.JOB_HANDLERS,
     **dispatches_tasks.JOB_HANDLERS,
     **exports_tasks.JOB_HANDLERS,
-    **members_tasks.JOB_HANDLERS,
     **pipeline_tasks.JOB_HANDLERS,
     **storage_cleanup_tasks.JOB_HANDLERS,
 }

@@ -1,3 +1,0 @@
-from backsheet.core.unit_of_work import JobHandlers
-
-JOB_HANDLERS: JobHandlers = {}
