@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import update
 
 from backsheet.audit.recording import record_audit_event
+from backsheet.core.advisory_locks import acquire_advisory_lock
 from backsheet.core.clock import get_current_time
 from backsheet.core.errors import ConflictError
 from backsheet.core.pagination import PageRequest, RowPage, fetch_page
@@ -11,7 +12,6 @@ from backsheet.core.scope import WorkspaceScope
 from backsheet.core.unit_of_work import UnitOfWork
 from backsheet.exports.jobs import BUILD_EXPORT, DELETE_EXPIRED_EXPORTS
 from backsheet.models.exports import DataExport, ExportStatus
-from backsheet.models.workspaces import Workspace
 from backsheet.storage_cleanup.service import schedule_storage_deletion
 
 EXPORT_LIFETIME = timedelta(hours=48)
@@ -69,4 +69,4 @@ def discard_exports(unit: UnitOfWork, workspace_id: UUID) -> None:
 
 def lock_exports(unit: UnitOfWork, workspace_id: UUID) -> None:
     """Serialise requests and deletions, so that no export starts unseen during a deletion."""
-    unit.session.get(Workspace, workspace_id, with_for_update={"key_share": True})
+    acquire_advisory_lock(unit.session, f"exports/{workspace_id}")

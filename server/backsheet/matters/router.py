@@ -6,6 +6,8 @@ from fastapi import APIRouter, Query
 from backsheet.core.enums import MatterStatus
 from backsheet.core.schemas import Page, SearchText
 from backsheet.matters import service
+from backsheet.matters.importing import service as import_service
+from backsheet.matters.importing.schemas import ImportReport, ImportRequest
 from backsheet.matters.schemas import MatterChanges, MatterCreate, MatterResponse, MatterUpdate
 from backsheet.models.matters import Matter
 from backsheet.web.dependencies import ClerkScope, PageQuery, ViewerScope
@@ -31,6 +33,16 @@ def list_matter_changes(
     scope: ViewerScope, cursor: Annotated[str | None, Query(max_length=2000)] = None
 ) -> MatterChanges:
     return service.list_matter_changes(scope, cursor)
+
+
+@router.post("/import-previews")
+def preview_matter_import(scope: ClerkScope, body: ImportRequest) -> ImportReport:
+    return import_service.preview_import(scope, body.text)
+
+
+@router.post("/imports")
+def import_matters(scope: ClerkScope, body: ImportRequest) -> ImportReport:
+    return import_service.import_matters(scope, body.text)
 
 
 @router.get("/{matter_id}")

@@ -4,11 +4,13 @@ from uuid import UUID
 from sqlalchemy import DateTime, func, select
 
 from backsheet.audit.recording import record_audit_event
+from backsheet.core.advisory_locks import acquire_advisory_lock
 from backsheet.core.enums import MatterStatus
 from backsheet.core.pagination import PageRequest, RowPage, encode_cursor, fetch_page
 from backsheet.core.scope import WorkspaceScope
 from backsheet.core.text import fold_text
 from backsheet.core.updates import apply_update
+from backsheet.drafts.content import refresh_matter_drafts
 from backsheet.matters.folder_paths import derive_folder_path, sanitize_folder_path
 from backsheet.matters.schemas import MatterChanges, MatterCreate, MatterUpdate
 from backsheet.models.matters import Matter
@@ -46,7 +48,7 @@ def lock_matters(scope: WorkspaceScope) -> datetime:
     It is read from the database's clock under the lock, so it increases in commit order and
     list_matter_changes misses no write.
     """
-    scope.session.refresh(scope.workspace, with_for_update={"key_share": True})
+    acquire_advisory_lock(scope.session, f"matters/{scope.workspace.id}")
     return scope.session.scalars(select(func.clock_timestamp(type_=DateTime(timezone=True)))).one()
 
 
@@ -78,6 +80,8 @@ def update_matter(scope: WorkspaceScope, matter_id: UUID, update: MatterUpdate) 
         matter.folder_path = ""
     refresh_derived_fields(matter)
     matter.updated_at = updated_at
+    if {"title", "clientName", "reference"}.intersection(changed_fields):
+        refresh_matter_drafts(scope.session, matter.id)
     action = STATUS_AUDIT_ACTIONS[matter.status] if "status" in changed_fields else "matter.updated"
     record_audit_event(scope, action, matter.id, fields=changed_fields)
     scope.publish_event("matter.updated", matter.id)

@@ -1,0 +1,1 @@
+"""Imports matters from rows pasted out of a spreadsheet or CSV file."""
