@@ -3,11 +3,14 @@
 from fastapi.middleware.cors import CORSMiddleware
 
 from backsheet.adapters.celery_queue import CeleryJobQueue
+from backsheet.adapters.embedded_handwriting.recognizer import RapidOcrRecognizer
+from backsheet.adapters.embedded_speech.recognizer import PocketSphinxRecognizer
 from backsheet.adapters.protocols import Adapters
 from backsheet.adapters.redis_events import RedisEventBus
 from backsheet.adapters.redis_rate_limiter import RedisRateLimiter
 from backsheet.adapters.smtp_mailer import SmtpMailer, SmtpSecurity
 from backsheet.api import create_app
+from backsheet.pipeline.stages.interpretation.rule_based import RuleBasedInterpreter
 from backsheet.worker import create_celery_app
 from dev.file_system_storage import FileSystemStorage
 from dev.settings import DevSettings
@@ -21,6 +24,9 @@ adapters = Adapters(
     job_queue=CeleryJobQueue(settings),
     event_bus=RedisEventBus(settings),
     rate_limiter=RedisRateLimiter(settings),
+    speech_recognizer=PocketSphinxRecognizer(),
+    handwriting_recognizer=RapidOcrRecognizer(),
+    interpreter=RuleBasedInterpreter(),
 )
 
 celery_app = create_celery_app(settings, adapters)

@@ -12,6 +12,7 @@ from backsheet.adapters.redis_rate_limiter import RedisRateLimiter
 from backsheet.api import create_app
 from backsheet.core.enums import Role
 from backsheet.models.base import Base
+from backsheet.pipeline.stages.interpretation.rule_based import RuleBasedInterpreter
 from dev.databases import create_missing_database, drop_database, migrate_database, replace_database_name
 from dev.file_system_storage import FileSystemStorage
 from dev.polling import wait_until
@@ -19,6 +20,8 @@ from dev.prepare import delete_redis_keys
 from dev.settings import DevSettings
 from tests.support.callers import add_member, sign_up_owner
 from tests.support.fakes import FakeJobQueue, FakeMailer
+from tests.support.inference_stub import run_inference_stub
+from tests.support.media import FakeHandwritingRecognizer, FakeSpeechRecognizer
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None)
 hypothesis_settings.load_profile("seeded")
@@ -62,13 +65,37 @@ def job_queue():
 
 
 @pytest.fixture
-def adapters(settings, storage, mailer, job_queue):
+def inference_stub():
+    with run_inference_stub() as stub:
+        yield stub
+
+
+@pytest.fixture
+def speech_recognizer():
+    return FakeSpeechRecognizer()
+
+
+@pytest.fixture
+def handwriting_recognizer():
+    return FakeHandwritingRecognizer()
+
+
+@pytest.fixture
+def interpreter():
+    return RuleBasedInterpreter()
+
+
+@pytest.fixture
+def adapters(settings, storage, mailer, job_queue, speech_recognizer, handwriting_recognizer, interpreter):
     return Adapters(
         storage=storage,
         mailer=mailer,
         job_queue=job_queue,
         event_bus=RedisEventBus(settings),
         rate_limiter=RedisRateLimiter(settings),
+        speech_recognizer=speech_recognizer,
+        handwriting_recognizer=handwriting_recognizer,
+        interpreter=interpreter,
     )
 
 

@@ -7,7 +7,11 @@ from email.message import EmailMessage
 from typing import IO, Protocol
 from uuid import UUID
 
+from PIL.Image import Image
+
 from backsheet.core.jobs import Job, JobArgument
+from backsheet.pipeline.recognition.results import RecognizedText
+from backsheet.pipeline.stages.interpretation.protocol import Interpreter
 
 
 class BrokerError(Exception):
@@ -24,6 +28,10 @@ class MailNotSentError(Exception):
 
 class MailUnconfirmedError(Exception):
     """The message was transmitted but no reply came, so it may have been delivered."""
+
+
+class InferenceError(Exception):
+    """An inference server gave no usable reply. The message never holds document content."""
 
 
 class Storage(Protocol):
@@ -63,6 +71,16 @@ class RateLimiter(Protocol):
         """Count one use of `key`. Return False if that exceeds `limit` uses in the window."""
 
 
+class SpeechRecognizer(Protocol):
+    def transcribe_speech(self, pcm: bytes, names: Sequence[str]) -> list[RecognizedText]:
+        """Return the words in one chunk of audio. `names` are the workspace's, likeliest first."""
+
+
+class HandwritingRecognizer(Protocol):
+    def read_page(self, page: Image) -> list[RecognizedText]:
+        """Return the lines of an upright RGB page, in reading order."""
+
+
 @dataclass(frozen=True)
 class Adapters:
     storage: Storage
@@ -70,3 +88,6 @@ class Adapters:
     job_queue: JobQueue
     event_bus: EventBus
     rate_limiter: RateLimiter
+    speech_recognizer: SpeechRecognizer
+    handwriting_recognizer: HandwritingRecognizer
+    interpreter: Interpreter

@@ -1,0 +1,1 @@
+"""Speech recognition with PocketSphinx and the model in its wheel."""

@@ -1,0 +1,1 @@
+"""Turns a capture's recording or photos into its transcript."""
