@@ -1,0 +1,33 @@
+import { format } from 'date-fns/format';
+import { isToday } from 'date-fns/isToday';
+import { parseISO } from 'date-fns/parseISO';
+import { useTranslation } from 'react-i18next';
+import { DRAFT_STATUS_TONES } from '../../constants/drafts';
+import { formatShortDate } from '../../utils/dates';
+import { Badge } from '../common/Badge';
+import { ThemedText } from '../common/ThemedText';
+import { Row } from '../layout/Flex';
+
+function formatUpdateTime(timestamp) {
+  const date = parseISO(timestamp);
+  return isToday(date) ? format(date, 'HH:mm') : formatShortDate(timestamp);
+}
+
+export function DraftStatusLine({ draft }) {
+  const { t } = useTranslation('drafts');
+  return (
+    <Row>
+      <Row fill wrap gap="xs">
+        <Badge label={t(`draftStatuses.${draft.status}`)} tone={DRAFT_STATUS_TONES[draft.status]} />
+        {draft.status === 'ready' && draft.reviewFlagCount > 0 && (
+          <Badge label={t('card.flagCount', { count: draft.reviewFlagCount })} tone="warning" />
+        )}
+        {draft.hasChangedSinceSent && <Badge label={t('card.changedSinceSent')} tone="warning" />}
+        {draft.issuedFeeNote?.cancelledAt && <Badge label={t('card.cancelled')} tone="muted" />}
+      </Row>
+      <ThemedText variant="caption" color="muted">
+        {formatUpdateTime(draft.updatedAt)}
+      </ThemedText>
+    </Row>
+  );
+}
