@@ -1,4 +1,4 @@
-"""The printed name of each document type."""
+"""Standard wording that documents print."""
 
 from backsheet.core.enums import DocumentType
 
@@ -10,3 +10,5 @@ DOCUMENT_TYPE_LABELS = {
     DocumentType.EMAIL: "Email",
     DocumentType.NOTE: "Note",
 }
+
+UK_VAT_LEGEND = "This is not a VAT invoice until receipted."

@@ -2,11 +2,12 @@ from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from backsheet.core.enums import Currency
 from backsheet.documents.blocks import Recipient
+from backsheet.documents.snapshot import DocumentFacts
 from backsheet.models.base import PydanticJson, WorkspaceRow
 
 
@@ -14,7 +15,15 @@ class IssuedFeeNote(WorkspaceRow):
     """The figures of a fee note as frozen by its first dispatch."""
 
     __tablename__ = "issued_fee_notes"
-    __table_args__ = (UniqueConstraint("workspace_id", "sequence_number"),)
+    __table_args__ = (
+        UniqueConstraint("workspace_id", "sequence_number"),
+        Index(
+            "ix_issued_fee_notes_outstanding",
+            "workspace_id",
+            "sequence_number",
+            postgresql_where=text("balance > 0"),
+        ),
+    )
 
     draft_id: Mapped[UUID] = mapped_column(ForeignKey("drafts.id", ondelete="CASCADE"), unique=True)
     sequence_number: Mapped[int]
@@ -33,3 +42,9 @@ class IssuedFeeNote(WorkspaceRow):
     # `total` less payments, withholding tax and write-offs. 0 once cancelled.
     balance: Mapped[Decimal]
     cancelled_at: Mapped[datetime | None]
+    # The draft that "Cancel and reissue" created.
+    replacement_draft_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("drafts.id", ondelete="SET NULL"), index=True
+    )
+    # The settings, template and matter as they stood at issue.
+    printed_facts: Mapped[DocumentFacts] = mapped_column(PydanticJson(DocumentFacts), deferred=True)

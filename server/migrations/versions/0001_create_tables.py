@@ -672,6 +672,14 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("recipients", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("cc", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("has_blind_copy", sa.Boolean(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("cover_note", sa.Text(), nullable=False),
+        sa.Column("snapshot", postgresql.JSONB(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("copy_key", sa.Text(), nullable=True),
+        sa.Column("provider_message_id", sa.Text(), nullable=True),
         sa.Column(
             "status",
             sa.Enum(
@@ -686,8 +694,11 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("provider_message_id", sa.Text(), nullable=True),
-        sa.Column("copy_key", sa.Text(), nullable=True),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("accepted_recipients", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("refused_recipients", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("last_error", sa.Text(), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -701,8 +712,20 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_dispatches")),
     )
-    op.create_index(op.f("ix_dispatches_draft_id"), "dispatches", ["draft_id"], unique=False)
+    op.create_index(
+        op.f("ix_dispatches_draft_id_created_at_id"),
+        "dispatches",
+        ["draft_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_dispatches_sender_id"), "dispatches", ["sender_id"], unique=False)
+    op.create_index(
+        op.f("ix_dispatches_status_changed_at"),
+        "dispatches",
+        ["status_changed_at"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('pending', 'sending')"),
+    )
     op.create_index(
         op.f("ix_dispatches_workspace_id_created_at"),
         "dispatches",
@@ -760,6 +783,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("matter_id", sa.Uuid(), nullable=True),
         sa.Column("content", postgresql.JSONB(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -767,6 +791,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(
             ["draft_id"], ["drafts.id"], name=op.f("fk_draft_versions_draft_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["matter_id"], ["matters.id"], name=op.f("fk_draft_versions_matter_id"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_draft_versions")),
     )
@@ -777,6 +804,7 @@ def upgrade() -> None:
         ["draft_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(op.f("ix_draft_versions_matter_id"), "draft_versions", ["matter_id"], unique=False)
     op.create_table(
         "fee_lines",
         sa.Column("draft_id", sa.Uuid(), nullable=False),
@@ -820,9 +848,17 @@ def upgrade() -> None:
         sa.Column("total", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("balance", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("replacement_draft_id", sa.Uuid(), nullable=True),
+        sa.Column("printed_facts", postgresql.JSONB(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["draft_id"], ["drafts.id"], name=op.f("fk_issued_fee_notes_draft_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["replacement_draft_id"],
+            ["drafts.id"],
+            name=op.f("fk_issued_fee_notes_replacement_draft_id"),
+            ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(
             ["workspace_id"],
@@ -835,6 +871,19 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "workspace_id", "sequence_number", name=op.f("uq_issued_fee_notes_workspace_id_sequence_number")
         ),
+    )
+    op.create_index(
+        "ix_issued_fee_notes_outstanding",
+        "issued_fee_notes",
+        ["workspace_id", "sequence_number"],
+        unique=False,
+        postgresql_where=sa.text("balance > 0"),
+    )
+    op.create_index(
+        op.f("ix_issued_fee_notes_replacement_draft_id"),
+        "issued_fee_notes",
+        ["replacement_draft_id"],
+        unique=False,
     )
     op.create_table(
         "step_claims",
@@ -884,16 +933,28 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_payments_fee_note_id"), table_name="payments")
     op.drop_table("payments")
     op.drop_table("step_claims")
+    op.drop_index(op.f("ix_issued_fee_notes_replacement_draft_id"), table_name="issued_fee_notes")
+    op.drop_index(
+        "ix_issued_fee_notes_outstanding",
+        table_name="issued_fee_notes",
+        postgresql_where=sa.text("balance > 0"),
+    )
     op.drop_table("issued_fee_notes")
     op.drop_table("fee_lines")
+    op.drop_index(op.f("ix_draft_versions_matter_id"), table_name="draft_versions")
     op.drop_index(op.f("ix_draft_versions_draft_id_created_at_id"), table_name="draft_versions")
     op.drop_index(op.f("ix_draft_versions_author_id"), table_name="draft_versions")
     op.drop_table("draft_versions")
     op.drop_index(op.f("ix_draft_sources_capture_id"), table_name="draft_sources")
     op.drop_table("draft_sources")
     op.drop_index(op.f("ix_dispatches_workspace_id_created_at"), table_name="dispatches")
+    op.drop_index(
+        op.f("ix_dispatches_status_changed_at"),
+        table_name="dispatches",
+        postgresql_where=sa.text("status IN ('pending', 'sending')"),
+    )
     op.drop_index(op.f("ix_dispatches_sender_id"), table_name="dispatches")
-    op.drop_index(op.f("ix_dispatches_draft_id"), table_name="dispatches")
+    op.drop_index(op.f("ix_dispatches_draft_id_created_at_id"), table_name="dispatches")
     op.drop_table("dispatches")
     op.drop_index(op.f("ix_actions_workspace_id_done_sort_date_created_at_id"), table_name="actions")
     op.drop_index(op.f("ix_actions_matter_id"), table_name="actions")

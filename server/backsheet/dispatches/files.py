@@ -1,0 +1,66 @@
+"""Renders a draft to a file."""
+
+from dataclasses import dataclass
+from enum import StrEnum, auto
+from io import BytesIO
+from uuid import UUID
+
+from backsheet.adapters.protocols import Storage
+from backsheet.core.errors import ConflictError
+from backsheet.core.scope import WorkspaceScope
+from backsheet.dispatches.snapshots import load_snapshot
+from backsheet.documents.layout.document import build_page_layout
+from backsheet.documents.renderers.pdf import render_pdf
+from backsheet.documents.renderers.word import render_docx
+from backsheet.documents.snapshot import DocumentSnapshot
+from backsheet.models.drafts import Draft
+
+CONTENT_TYPES = {
+    "pdf": "application/pdf",
+    "docx": "application/vnd.openxmlformats-officedocument.wordprocessingml.document",
+    "eml": "message/rfc822",
+}
+
+
+class FileFormat(StrEnum):
+    PDF = auto()
+    DOCX = auto()
+
+
+class DraftNotReadyError(ConflictError):
+    def __init__(self) -> None:
+        super().__init__("This draft is not ready yet.", code="draft_not_ready")
+
+
+@dataclass(frozen=True)
+class NamedFile:
+    name: str
+    content: bytes
+
+    @property
+    def content_type(self) -> str:
+        return CONTENT_TYPES[self.name.rpartition(".")[2]]
+
+
+def read_object(storage: Storage, key: str) -> bytes:
+    content = BytesIO()
+    storage.download_object(key, content)
+    return content.getvalue()
+
+
+def render_file(storage: Storage, snapshot: DocumentSnapshot, file_format: FileFormat) -> bytes:
+    """This may call `storage` for the letterhead, so commit first."""
+    letterhead_key = snapshot.facts.letterhead_key
+    letterhead_image = read_object(storage, letterhead_key) if letterhead_key else None
+    render_layout = render_pdf if file_format is FileFormat.PDF else render_docx
+    return render_layout(build_page_layout(snapshot), letterhead_image)
+
+
+def render_draft(scope: WorkspaceScope, draft_id: UUID, file_format: FileFormat) -> NamedFile:
+    draft = scope.get_row(Draft, draft_id)
+    if not draft.file_name:
+        raise DraftNotReadyError
+    snapshot = load_snapshot(scope, draft)
+    scope.unit.commit()
+    content = render_file(scope.unit.adapters.storage, snapshot, file_format)
+    return NamedFile(f"{draft.file_name}.{file_format}", content)

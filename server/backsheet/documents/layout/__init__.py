@@ -1,0 +1,1 @@
+"""Decides what each document type prints, and in what order, for every renderer."""

@@ -1,0 +1,1 @@
+"""Prints a Layout as a PDF, a Word file or the parts of an email."""
