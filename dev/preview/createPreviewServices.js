@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { version } from '../../package.json';
 import { createFakeNotifications } from '../fakeNotifications';
+import { createFakeSubscriptionService } from '../fakeSubscription';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { fileTransfer } from './fileTransfer';
@@ -55,6 +56,7 @@ export function createPreviewServices() {
     player,
     photos,
     notifications,
+    createSubscriptionService: createFakeSubscriptionService,
     DatePicker,
     PdfView,
   };

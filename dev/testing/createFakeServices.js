@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
 import { createFakeNotifications } from '../fakeNotifications';
+import { createFakeSubscriptionService } from '../fakeSubscription';
 import { createFakeFiles } from './fakeFiles';
 import { createFakeRecorder } from './fakeRecorder';
 
@@ -78,6 +79,7 @@ export function createFakeServices(overrides) {
     player: { startPlayback: createAsyncMock(), stopPlayback: createAsyncMock() },
     photos: { pickPhotos: createAsyncMock([]), takePhoto: createAsyncMock([]) },
     notifications: createFakeNotifications(),
+    createSubscriptionService: createFakeSubscriptionService,
     DatePicker: props => <View testID="date-picker" {...props} />,
     PdfView: props => <View testID="pdf-view" {...props} />,
     ...overrides,

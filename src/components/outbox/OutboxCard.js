@@ -8,11 +8,11 @@ import { formatDuration } from '../../utils/formatDuration';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
+import { ProgressBar } from '../common/ProgressBar';
 import { ThemedText } from '../common/ThemedText';
 import { Column, Row } from '../layout/Flex';
 import { CAPTURE_KIND_ICONS } from './captureKindIcons';
 import { OutboxCardActions } from './OutboxCardActions';
-import { UploadProgressBar } from './UploadProgressBar';
 
 const MAX_EXCERPT_LENGTH = 200;
 const STATUS_TONES = {
@@ -40,7 +40,7 @@ function StatusDetail({ item, status, progress }) {
   const { t } = useTranslation('capture');
   switch (status) {
     case 'uploading':
-      return <UploadProgressBar fraction={progress} />;
+      return <ProgressBar label={t('outbox.progress')} fraction={progress} />;
     case 'failed':
       return (
         <ThemedText role="alert" variant="small" color="danger">

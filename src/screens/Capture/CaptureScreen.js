@@ -1,5 +1,11 @@
-import { Screen } from '../../components/layout/Screen';
+import { useState } from 'react';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { CaptureBlocked } from './CaptureBlocked';
+import { CaptureForm } from './CaptureForm';
 
-export default function CaptureScreen() {
-  return <Screen title="CaptureScreen" />;
+export default function CaptureScreen({ route: { params = {} } }) {
+  const { hasEntitlement } = useWorkspace().workspace;
+  // A trial that ends during a dictation must not stop the recording.
+  const [hadEntitlement] = useState(hasEntitlement);
+  return hadEntitlement || hasEntitlement ? <CaptureForm params={params} /> : <CaptureBlocked />;
 }

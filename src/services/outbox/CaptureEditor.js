@@ -1,30 +1,43 @@
+import { ObservableValue } from '../../utils/ObservableValue';
 import { getItemPath } from './itemFiles';
 
 /** Edits one capture until it is submitted. Its outbox item exists only while it has content. */
 export class CaptureEditor {
-  #emptyItem;
+  /** Whether the content dates from an earlier visit to the screen. */
+  isResumed;
   #submission = null;
+  #emptyItem;
+  #itemId;
   #services;
+  #store;
 
-  /** `fields` holds the id, owner, kind and options of the item, which may already exist. */
+  /** `fields` holds the id, owner, kind and default options of the item, which may already exist. */
   constructor(services, store, fields) {
+    this.#emptyItem = new ObservableValue({ status: 'editing', media: [], ...fields });
+    this.isResumed = Boolean(store.getItem(fields.id));
+    this.#itemId = fields.id;
     this.#services = services;
-    this.#emptyItem = { status: 'editing', media: [], ...fields };
-    this.store = store;
-    this.itemId = fields.id;
+    this.#store = store;
   }
 
-  getItem = () => this.store.getItem(this.itemId) ?? this.#emptyItem;
+  getItem = () => this.#store.getItem(this.#itemId) ?? this.#emptyItem.getValue();
+
+  subscribe = listener => {
+    const subscriptions = [this.#store.items, this.#emptyItem].map(value =>
+      value.subscribe(listener),
+    );
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  };
 
   saveChanges(changes) {
     const capturedAt = new Date().toISOString();
-    return this.store.saveItem({ capturedAt, ...this.getItem(), ...changes });
+    return this.#store.saveItem({ capturedAt, ...this.getItem(), ...changes });
   }
 
-  /** `options` is `{ hintType, matterId }`. */
+  /** `options` holds `hintType` or `matterId`. */
   saveOptions(options) {
-    this.#emptyItem = { ...this.#emptyItem, ...options };
-    return this.store.updateItem(this.itemId, options);
+    this.#emptyItem.setValue({ ...this.#emptyItem.getValue(), ...options });
+    return this.#store.updateItem(this.#itemId, options);
   }
 
   async saveText(text) {
@@ -32,9 +45,7 @@ export class CaptureEditor {
     if (this.#submission) {
       return;
     }
-    // "Today" in a note means the day on which it was last typed.
-    const capturedAt = new Date().toISOString();
-    await (text ? this.saveChanges({ text, capturedAt }) : this.discardItem());
+    await (text ? this.saveChanges({ text }) : this.discardItem());
   }
 
   async addPages(photos) {
@@ -42,7 +53,7 @@ export class CaptureEditor {
       const page = { fileName: `${this.#services.generateUuid()}.jpg`, contentType: 'image/jpeg' };
       // The first write creates the directory that the photo moves into.
       await this.saveChanges({});
-      await this.#services.files.importFile(uri, getItemPath(this.itemId, page.fileName));
+      await this.#services.files.importFile(uri, getItemPath(this.#itemId, page.fileName));
       await this.saveChanges({ media: [...this.getItem().media, page] });
     }
   }
@@ -54,17 +65,27 @@ export class CaptureEditor {
   }
 
   async removePage({ fileName }) {
-    await this.#services.files.deletePath(getItemPath(this.itemId, fileName));
-    await this.store.pruneItem(this.itemId);
+    const media = this.getItem().media.filter(page => page.fileName !== fileName);
+    await (media.length > 0 ? this.saveChanges({ media }) : this.discardItem());
+    await this.#services.files.deletePath(getItemPath(this.#itemId, fileName));
+  }
+
+  writeCheckpoint(changes) {
+    return this.#store.writeCheckpoint(this.#itemId, changes);
+  }
+
+  pruneItem() {
+    return this.#store.pruneItem(this.#itemId);
   }
 
   discardItem() {
-    return this.store.deleteItem(this.itemId);
+    this.isResumed = false;
+    return this.#store.deleteItem(this.#itemId);
   }
 
   /** A repeated call has no effect, unless the previous one failed. */
   submitItem() {
-    this.#submission ??= this.store.queueItem(this.itemId).catch(error => {
+    this.#submission ??= this.#store.queueItem(this.#itemId).catch(error => {
       this.#submission = null;
       throw error;
     });

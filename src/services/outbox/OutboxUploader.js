@@ -4,7 +4,8 @@ import { uploadItem } from './uploadItem';
 
 export const RETRY_DELAYS_MS = [1000, 4000, 16_000];
 // A 401 that outlasts the token refresh ends the session, which stops the uploader.
-const RETRYABLE_STATUSES = [401, 408, 429];
+// A 404 can mean that the server purged an unfinished upload, which a retry creates again.
+const RETRYABLE_STATUSES = [401, 404, 408, 429];
 const CONNECTION_ERROR_CODES = ['network', 'timeout'];
 
 const isRetryable = error =>

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { ChipGroup } from '../../components/forms/ChipGroup';
+import { FieldFrame } from '../../components/forms/FieldFrame';
+import { MatterField } from '../../components/matters/MatterField';
+import { Card } from '../../components/common/Card';
+import { DOCUMENT_TYPES } from '../../constants/drafts';
+
+export function CaptureOptions({ item, onChange }) {
+  const { t } = useTranslation('capture');
+  const typeOptions = [
+    { value: null, label: t('options.automaticType') },
+    ...DOCUMENT_TYPES.map(value => ({ value, label: t(`documentTypes.${value}`) })),
+  ];
+
+  return (
+    <Card>
+      <MatterField
+        label={t('options.matter')}
+        placeholder={t('options.automaticMatter')}
+        isOptional
+        value={item.matterId}
+        onChange={matterId => onChange({ matterId })}
+      />
+      <FieldFrame label={t('options.type')}>
+        <ChipGroup
+          label={t('options.type')}
+          options={typeOptions}
+          wrap
+          value={item.hintType}
+          onChange={hintType => onChange({ hintType })}
+        />
+      </FieldFrame>
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import Mic from 'lucide-react-native/icons/mic';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/common/Banner';
+import { Button } from '../../components/common/Button';
+import { useObservableValue } from '../../hooks/useObservableValue';
+import { getDurationMs, hasContent } from '../../services/outbox/itemContent';
+import { ListenBackBar } from './ListenBackBar';
+import { PanelCard } from './PanelCard';
+import { PermissionCard } from './PermissionCard';
+import { RecordingButtons } from './RecordingButtons';
+import { RecordingMeter } from './RecordingMeter';
+import { usePermission } from './usePermission';
+
+function RecorderCard({ item, recorder, onStart, onDiscard }) {
+  const { t } = useTranslation('capture');
+  const state = useObservableValue(recorder.state);
+  const isMicrophoneOpen = state.status === 'starting' || state.status === 'recording';
+  const status = isMicrophoneOpen || hasContent(item) ? state.status : 'idle';
+
+  return (
+    <PanelCard
+      icon={Mic}
+      tone={status === 'recording' ? 'danger' : 'accent'}
+      title={t(`recorder.titles.${status}`)}
+      hint={t(`recorder.hints.${status}`)}
+    >
+      <RecordingMeter
+        metering={recorder.metering}
+        status={status}
+        savedDurationMs={getDurationMs(item)}
+      />
+      <RecordingButtons
+        status={status}
+        onStart={onStart}
+        onPause={() => recorder.pauseRecording()}
+        onStop={() => recorder.stopRecording()}
+      />
+      {state.notice && <Banner tone="warning" message={t(`recorder.notices.${state.notice}`)} />}
+      {!isMicrophoneOpen && hasContent(item) && <ListenBackBar item={item} onDiscard={onDiscard} />}
+    </PanelCard>
+  );
+}
+
+export function DictatePanel({ item, recorder, onDiscard, onTypeInstead }) {
+  const { t } = useTranslation('capture');
+  const { isDenied, requestAccess } = usePermission('microphone');
+
+  useEffect(() => {
+    requestAccess();
+  }, [requestAccess]);
+
+  // The microphone is never left open behind another tab or screen.
+  useEffect(
+    () => () => {
+      recorder.pauseRecording();
+    },
+    [recorder],
+  );
+
+  async function startRecording() {
+    if (await requestAccess()) {
+      await recorder.startRecording();
+    }
+  }
+
+  return isDenied ? (
+    <PermissionCard name="microphone">
+      <Button label={t('permission.typeInstead')} variant="neutral" onPress={onTypeInstead} />
+      {hasContent(item) && <ListenBackBar item={item} onDiscard={onDiscard} />}
+    </PermissionCard>
+  ) : (
+    <RecorderCard item={item} recorder={recorder} onStart={startRecording} onDiscard={onDiscard} />
+  );
+}
