@@ -34,7 +34,13 @@ function createSessionActions(services, queryClient) {
     },
     async startSession(tokens) {
       await tokenStore.startSession(tokens);
-      setAccount(await fetchAccount(services));
+      try {
+        setAccount(await fetchAccount(services));
+      } catch (error) {
+        // The sign-in screen is still showing, so no later request may carry these tokens.
+        await tokenStore.endSession();
+        throw error;
+      }
     },
     async endSession() {
       // Signing out must work offline. The server's record of the session then expires by itself.
