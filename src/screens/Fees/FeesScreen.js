@@ -1,5 +1,32 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/layout/Screen';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import { FeeList } from './FeeList';
+import { FeeReportDialog } from './FeeReportDialog';
 
 export default function FeesScreen() {
-  return <Screen title="FeesScreen" />;
+  const { t } = useTranslation('fees');
+  const { isOwner } = useWorkspace();
+  const [isReportDialogOpen, setIsReportDialogOpen] = useState(false);
+
+  return (
+    <Screen
+      title={t('screens.Fees')}
+      actions={
+        isOwner && (
+          <Button
+            label={t('reports.title')}
+            variant="link"
+            isCompact
+            onPress={() => setIsReportDialogOpen(true)}
+          />
+        )
+      }
+    >
+      <FeeList />
+      {isReportDialogOpen && <FeeReportDialog onClose={() => setIsReportDialogOpen(false)} />}
+    </Screen>
+  );
 }

@@ -30,7 +30,7 @@ def import_matters(scope: WorkspaceScope, text: str) -> ImportReport:
     ]
     if matters:
         scope.session.add_all(matters)
-        record_audit_event(scope, "workspace.matters_imported", scope.workspace.id, count=len(matters))
+        record_audit_event(scope, "workspace.matters_imported", scope.workspace.id, matter_count=len(matters))
         scope.publish_event("matters.updated", scope.workspace.id)
     return report
 

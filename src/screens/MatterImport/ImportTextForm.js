@@ -1,0 +1,58 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../components/common/Banner';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { ErrorBanner } from '../../components/common/ErrorBanner';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+
+export function ImportTextForm({ form, skippedRowCount }) {
+  const { t } = useTranslation('matters');
+  return (
+    <Screen
+      title={t('import.title')}
+      footer={
+        <>
+          <ErrorBanner error={form.submitError} />
+          <Button
+            label={t('import.preview')}
+            isLoading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+    >
+      <ScrollContent>
+        {skippedRowCount > 0 ? (
+          <Banner tone="warning" message={t('import.remaining', { count: skippedRowCount })} />
+        ) : (
+          <Banner
+            icon={FileSpreadsheet}
+            title={t('import.intro')}
+            message={t('import.instructions')}
+          />
+        )}
+        <Card>
+          <FormTextField
+            form={form}
+            name="text"
+            label={t('import.rows')}
+            placeholder={t('import.placeholder')}
+            hint={t('import.hint')}
+            multiline
+            autoCapitalize="none"
+            autoCorrect={false}
+            spellCheck={false}
+            style={styles.input}
+          />
+        </Card>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+// Without a fixed height, the field would grow to thousands of lines.
+const styles = StyleSheet.create({ input: { height: 180 } });

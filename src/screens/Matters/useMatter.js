@@ -1,0 +1,7 @@
+import { getMatter } from '../../api/matters';
+import { useWorkspaceQuery } from '../../hooks/workspaceQueries';
+
+export const useMatter = matterId =>
+  useWorkspaceQuery(['matters', matterId], http => getMatter(http, matterId), {
+    enabled: Boolean(matterId),
+  });
