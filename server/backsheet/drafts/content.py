@@ -51,6 +51,7 @@ def write_content(
             reason=reason,
             author_id=author_id,
             type=draft.type,
+            matter_id=draft.matter.id if draft.matter else None,
             content=content,
         )
     )

@@ -9,6 +9,7 @@ from backsheet.actions.mirroring import list_draft_actions
 from backsheet.core.enums import DispatchStatus
 from backsheet.core.errors import ConflictError
 from backsheet.core.scope import WorkspaceScope
+from backsheet.dispatches.copies import list_copy_keys
 from backsheet.drafts.lifecycle import record_draft_event
 from backsheet.drafts.locking import lock_draft, require_archived
 from backsheet.drafts.queries import list_sibling_drafts
@@ -36,7 +37,7 @@ def build_deletion_candidate(scope: WorkspaceScope, draft: Draft) -> DeletionCan
 
 def delete_draft(scope: WorkspaceScope, draft_id: UUID, *, includes_siblings: bool) -> None:
     """Foreign keys cascade to versions, fee lines, actions, dispatches, the issued fee note and payments."""
-    # This also locks the workspace. Concurrent deletions of two siblings would each keep the shared capture.
+    # This also serialises deletions. Two concurrent ones of siblings would each keep the shared capture.
     discard_exports(scope.unit, scope.workspace.id)
     draft = lock_draft(scope, draft_id)
     require_archived(draft)
@@ -60,7 +61,9 @@ def delete_sent_copies(scope: WorkspaceScope, draft_ids: list[UUID]) -> None:
     dispatches = scope.session.scalars(statement.with_for_update(of=Dispatch)).all()
     if any(dispatch.status is DispatchStatus.SENDING for dispatch in dispatches):
         raise ConflictError("This item is being sent. Try again in a moment.", code="dispatch_in_progress")
-    schedule_storage_deletion(scope.unit, [dispatch.copy_key for dispatch in dispatches if dispatch.copy_key])
+    schedule_storage_deletion(
+        scope.unit, [key for dispatch in dispatches for key in list_copy_keys(dispatch)]
+    )
     add_tombstones(scope, [dispatch.id for dispatch in dispatches])
 
 

@@ -19,7 +19,7 @@ from backsheet.drafts.state_machine import clear_failure
 from backsheet.models.drafts import Draft, VersionReason
 from backsheet.models.matters import Matter
 from backsheet.pipeline.stages.composition.refiling import apply_matter
-from backsheet.pipeline.stages.contracts import MatterRecord
+from backsheet.pipeline.workspace_context import build_matter_record
 from backsheet.templates.service import get_template
 
 # Matching action blocks to their rows is quadratic.
@@ -69,23 +69,17 @@ def refile_draft(
     draft.matter = scope.get_row(Matter, matter_id) if matter_id else None
     draft.candidate_matter_ids = []
     draft.has_changed_since_sent = draft.sent_at is not None
+    return readdress_content(scope, draft, content, previous_matter)
+
+
+def readdress_content(
+    scope: WorkspaceScope, draft: Draft, content: DraftContent, previous_matter: Matter | None
+) -> DraftContent:
+    """Replace what `content` took from `previous_matter` with the details of the draft's matter."""
     return apply_matter(
         content,
         draft.type,
         build_matter_record(draft.matter) if draft.matter else None,
         build_matter_record(previous_matter) if previous_matter else None,
         get_template(scope.session, draft.workspace_id, draft.type).style_rules,
-    )
-
-
-def build_matter_record(matter: Matter) -> MatterRecord:
-    return MatterRecord(
-        matter.id,
-        matter.title,
-        matter.client_name,
-        matter.reference,
-        matter.contacts,
-        matter.solicitor_reference,
-        matter.court,
-        matter.record_number,
     )

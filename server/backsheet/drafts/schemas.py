@@ -48,6 +48,7 @@ class IssuedFeeNoteSummary(ApiModel):
     total: TwoPlaceDecimal
     balance: TwoPlaceDecimal
     cancelled_at: datetime | None
+    replacement_draft_id: UUID | None
 
 
 class DraftSummary(ApiModel):

@@ -46,10 +46,12 @@ def build_workspace_term(workspace_id: UUID) -> str:
 
 
 def get_source_text(source: DraftSource) -> str:
-    """Return the draft's own part of the transcript, or all of it if the capture is not yet split."""
+    """Return the draft's own part of the transcript."""
     transcript = source.capture.transcript or source.capture.text or ""
-    span = source.segment_span
-    return transcript[span.start : span.end] if span else transcript
+    if span := source.segment_span:
+        return transcript[span.start : span.end]
+    # An unfinished "Dictate more" capture may yet move to a draft of its own, and be deleted with that.
+    return transcript if source.index == 0 else ""
 
 
 def list_searchable_texts(draft: Draft) -> list[str]:

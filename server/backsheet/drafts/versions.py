@@ -8,10 +8,12 @@ from backsheet.core.errors import NotFoundError
 from backsheet.core.pagination import PageRequest, RowPage, fetch_page
 from backsheet.core.scope import WorkspaceScope
 from backsheet.drafts.content import write_content
+from backsheet.drafts.editing import readdress_content
 from backsheet.drafts.lifecycle import record_draft_event
 from backsheet.drafts.locking import lock_editable_draft
 from backsheet.drafts.state_machine import clear_failure
 from backsheet.models.drafts import Draft, DraftVersion, VersionReason
+from backsheet.models.matters import Matter
 
 
 def list_versions(scope: WorkspaceScope, draft_id: UUID, page_request: PageRequest) -> RowPage[DraftVersion]:
@@ -34,8 +36,13 @@ def restore_version(scope: WorkspaceScope, draft_id: UUID, version_id: UUID, exp
     snapshot = get_version(scope, draft_id, version_id)
     if snapshot.type is not draft.type:
         draft.type = draft.chosen_type = snapshot.type
+    content = snapshot.content
+    if snapshot.matter_id != draft.matter_id:
+        # The draft stays in its matter, so it must not regain another matter's addressee.
+        snapshot_matter = scope.get_row(Matter, snapshot.matter_id) if snapshot.matter_id else None
+        content = readdress_content(scope, draft, content, snapshot_matter)
     draft.version += 1
-    write_content(scope.unit, draft, snapshot.content, VersionReason.RESTORED, scope.member.id)
+    write_content(scope.unit, draft, content, VersionReason.RESTORED, scope.member.id)
     clear_failure(scope.unit, draft)
     record_draft_event(scope, "draft.version_restored", draft, restored_version=snapshot.version)
     return draft

@@ -149,6 +149,8 @@ class DraftVersion(Row):
     # None when the pipeline wrote the content.
     author_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id", ondelete="SET NULL"), index=True)
     type: Mapped[DocumentType]
+    # The matter that the content was addressed from.
+    matter_id: Mapped[UUID | None] = mapped_column(ForeignKey("matters.id", ondelete="SET NULL"), index=True)
     content: Mapped[DraftContent] = mapped_column(PydanticJson(DraftContent), deferred=True)
 
     author: Mapped[Member | None] = relationship(lazy="joined")
