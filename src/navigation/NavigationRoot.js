@@ -4,10 +4,17 @@ import { StatusBar } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
 import { useSession } from '../context/SessionContext';
 import { WorkspaceProvider } from '../context/WorkspaceContext';
+import { useActionReminders } from '../hooks/useActionReminders';
 import { EmailLinkHandler } from './EmailLinkHandler';
 import { OnboardingStack } from './OnboardingStack';
 import { SignedOutStack } from './SignedOutStack';
 import { WorkspaceStack } from './WorkspaceStack';
+
+/** Stays mounted while signed out, so that signing out cancels the reminders. */
+function ReminderScheduler() {
+  useActionReminders();
+  return null;
+}
 
 function SessionStack({ user, workspace }) {
   if (!user) {
@@ -48,6 +55,7 @@ export function NavigationRoot() {
         <SessionStack user={user} workspace={workspace} />
       </NavigationContainer>
       <EmailLinkHandler />
+      <ReminderScheduler />
     </>
   );
 }

@@ -2,11 +2,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { ROUTE_NAMES } from '../constants/routeNames';
 import { renderScreenLayout } from '../context/ScreenFocusContext';
-import { useActionReminders } from '../hooks/useActionReminders';
-import { useRealtimeUpdates } from '../hooks/useRealtimeUpdates';
-import { selectLanguage } from '../locales/i18n';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { useMatterDirectory } from '../hooks/useMatterDirectory';
+import { useRealtimeUpdates } from '../hooks/useRealtimeUpdates';
+import { useUnsavedEditCleanup } from '../hooks/useUnsavedEditCleanup';
+import { useUsageReporting } from '../hooks/useUsageReporting';
+import { selectLanguage } from '../locales/i18n';
 import CaptureScreen from '../screens/Capture/CaptureScreen';
 import DraftReviewScreen from '../screens/DraftReview/DraftReviewScreen';
 import DraftVersionsScreen from '../screens/DraftVersions/DraftVersionsScreen';
@@ -33,7 +34,8 @@ function WorkspaceEffects() {
     selectLanguage(jurisdiction);
   }, [jurisdiction]);
   useRealtimeUpdates();
-  useActionReminders();
+  useUnsavedEditCleanup();
+  useUsageReporting();
   // Keeps the offline copy that the matter picker reads up to date.
   useMatterDirectory();
   return null;
