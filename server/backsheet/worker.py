@@ -9,6 +9,7 @@ from backsheet.account_deletion import tasks as account_deletion_tasks
 from backsheet.adapters.celery_queue import create_celery_client
 from backsheet.adapters.protocols import Adapters
 from backsheet.auth import tasks as auth_tasks
+from backsheet.captures import tasks as captures_tasks
 from backsheet.core.jobs import Job, JobArgument
 from backsheet.core.settings import Settings
 from backsheet.core.unit_of_work import JobHandlers, ServerContext
@@ -22,6 +23,7 @@ logger = logging.getLogger(__name__)
 JOB_HANDLERS: JobHandlers = {
     **account_deletion_tasks.JOB_HANDLERS,
     **auth_tasks.JOB_HANDLERS,
+    **captures_tasks.JOB_HANDLERS,
     **dispatches_tasks.JOB_HANDLERS,
     **exports_tasks.JOB_HANDLERS,
     **pipeline_tasks.JOB_HANDLERS,
