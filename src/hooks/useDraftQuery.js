@@ -1,0 +1,5 @@
+import { getDraft } from '../api/drafts';
+import { useWorkspaceQuery } from './workspaceQueries';
+
+export const useDraftQuery = draftId =>
+  useWorkspaceQuery(['draft', draftId], http => getDraft(http, draftId));

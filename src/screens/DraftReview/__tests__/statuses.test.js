@@ -1,0 +1,86 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildWorkspace } from '../../../../dev/testing/accountFixtures';
+import { buildFlag, buildFullDraft, DRAFT_PATH } from '../../../../dev/testing/reviewFixtures';
+import { createErrorResponse } from '../../../../dev/testing/stubServer';
+import { DOCUMENT_TYPES } from '../../../constants/drafts';
+import { pressButton, renderDraft } from './renderDraft';
+
+const REGENERATE_ROUTE = `POST ${DRAFT_PATH}/regenerate`;
+const FAILED_DRAFT = { status: 'failed', title: '', lastError: 'Drafting took too long.' };
+
+test.each(DOCUMENT_TYPES)(
+  'a viewer reads a draft of type %s with no edit or send control',
+  async type => {
+    await renderDraft(
+      { type, reviewFlags: [buildFlag()] },
+      { workspace: buildWorkspace({ role: 'viewer' }) },
+    );
+
+    expect(screen.getByText('I met Mr Kehoe.')).toBeOnTheScreen();
+    expect(screen.queryByDisplayValue(/./)).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: /Send|Save|Add|checked|Choose matter/ }),
+    ).toBeNull();
+  },
+);
+
+test('an email ends with the sign-off of the signed-in member', async () => {
+  await renderDraft({ type: 'email', counselName: 'Tom Whitaker' });
+
+  expect(screen.getByText('Kind regards Aoife Brennan')).toBeOnTheScreen();
+});
+
+test('a processing draft shows its progress', async () => {
+  await renderDraft({ status: 'processing', title: '', progressPct: 40 });
+
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
+});
+
+test('a failed draft shows the reason and its transcript', async () => {
+  await renderDraft(FAILED_DRAFT);
+
+  expect(screen.getByText('Drafting took too long.')).toBeOnTheScreen();
+  expect(await screen.findByText(/I met mister Kehoe/)).toBeOnTheScreen();
+});
+
+test('Retry regenerates a failed draft without fixing its type', async () => {
+  const { server } = await renderDraft(FAILED_DRAFT);
+
+  await pressButton('Retry');
+
+  await waitFor(() => expect(server.getRequests(REGENERATE_ROUTE)[0].body).toEqual({ version: 1 }));
+});
+
+test('a draft is regenerated as another type', async () => {
+  const { server } = await renderDraft();
+  await pressButton('More actions');
+  await pressButton('Regenerate');
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Email' }));
+  await pressButton('Regenerate');
+
+  await waitFor(() =>
+    expect(server.getRequests(REGENERATE_ROUTE)[0].body).toEqual({ version: 1, type: 'email' }),
+  );
+});
+
+test('a sent draft says that it has changed since', async () => {
+  await renderDraft({ status: 'sent', sentAt: '2027-01-08T11:00:00Z', hasChangedSinceSent: true });
+
+  expect(screen.getByText('Changed since it was sent')).toBeOnTheScreen();
+});
+
+test.each([
+  ['archived', buildFullDraft({ status: 'archived', version: 2 }), /unsaved edits are still here/],
+  ['deleted', createErrorResponse(404, { code: 'not_found' }), /deleted permanently/],
+])('saving a draft that was %s elsewhere says so', async (_name, response, expectedHint) => {
+  const { server } = await renderDraft();
+  server.routes[`GET ${DRAFT_PATH}`] = response;
+  server.routes[`PATCH ${DRAFT_PATH}`] = createErrorResponse(409, { code: 'item_archived' });
+  fireEvent.changeText(screen.getByLabelText('Subject'), 'Costs');
+
+  await pressButton('Save');
+
+  await screen.findByText(expectedHint);
+  expect(screen.getByText('This item was archived elsewhere.')).toBeOnTheScreen();
+});

@@ -1,0 +1,20 @@
+import { createContext, useContext } from 'react';
+import { useObservableValue } from '../../../hooks/useObservableValue';
+
+export const DocumentContext = createContext(null);
+
+/** Return `{ draft, editor, isEditable, matter, template, showSource }`. Typing does not change it. */
+export const useDocument = () => useContext(DocumentContext);
+
+/** Render again only when the part of the editor's state that `selectPart` returns has changed. */
+export const useEditorState = selectPart => useObservableValue(useDocument().editor, selectPart);
+
+export const useBodyValue = name => useEditorState(state => state.content.body[name]);
+
+export const useIsActiveItem = itemId => {
+  const { isEditable } = useDocument();
+  return useEditorState(state => isEditable && state.activeItemId === itemId);
+};
+
+export const useItemFlags = itemId =>
+  useEditorState(state => state.content.reviewFlags).filter(flag => flag.targetId === itemId);

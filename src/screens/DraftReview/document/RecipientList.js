@@ -1,0 +1,121 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/common/Button';
+import { Touchable } from '../../../components/common/Touchable';
+import { TextField } from '../../../components/forms/TextField';
+import { Row } from '../../../components/layout/Flex';
+import { EMPTY_RECIPIENT, updateBody } from '../editor/contentEdits';
+import { useBodyValue, useDocument, useEditorState, useIsActiveItem } from './DocumentContext';
+import { DocumentText } from './DocumentText';
+import { LINE_PADDING } from './EditableText';
+import { InlineForm } from './InlineForm';
+import { PrefixedRow } from './PrefixedRow';
+
+const INPUT_PROPS = {
+  name: { autoCapitalize: 'words' },
+  firm: { autoCapitalize: 'words' },
+  address: { autoCapitalize: 'words', multiline: true },
+  email: { autoCapitalize: 'none', inputMode: 'email' },
+};
+
+function formatRecipient({ name, firm, address, email }, isEmail) {
+  const lines = new Set(isEmail ? [name, email] : [name, firm, address]);
+  return [...lines].filter(Boolean).join('\n') || email;
+}
+
+function RecipientForm({ recipient, isEmail, onChange, onRemove }) {
+  const { t } = useTranslation('review');
+  const { editor } = useDocument();
+  return (
+    <InlineForm>
+      {(isEmail ? ['name', 'email'] : Object.keys(INPUT_PROPS)).map(name => (
+        <TextField
+          key={name}
+          label={t(`recipient.${name}`)}
+          value={recipient[name] ?? ''}
+          autoCorrect={false}
+          onChangeText={text => onChange({ ...recipient, [name]: text })}
+          {...INPUT_PROPS[name]}
+        />
+      ))}
+      <Row justify="space-between">
+        <Button label={t('item.remove')} variant="dangerLink" isCompact onPress={onRemove} />
+        <Button
+          label={t('item.done')}
+          variant="outline"
+          isCompact
+          onPress={() => editor.activateItem(null)}
+        />
+      </Row>
+    </InlineForm>
+  );
+}
+
+function Recipient({ itemId, prefix, recipient, ...formProps }) {
+  const { t } = useTranslation('review');
+  const { editor, isEditable } = useDocument();
+  const isEmail = useEditorState(state => state.base.type === 'email');
+  const isActive = useIsActiveItem(itemId);
+  const text = formatRecipient(recipient, isEmail);
+
+  if (isActive) {
+    return <RecipientForm recipient={recipient} isEmail={isEmail} {...formProps} />;
+  }
+  if (!text && !isEditable) {
+    return null;
+  }
+  const lines = (
+    <DocumentText color={text ? 'text' : 'accent'} style={styles.lines}>
+      {text || t('recipient.add')}
+    </DocumentText>
+  );
+  const row = prefix ? (
+    <PrefixedRow prefix={prefix} color="muted">
+      {lines}
+    </PrefixedRow>
+  ) : (
+    lines
+  );
+  return isEditable ? (
+    <Touchable accessibilityHint={t('editHint')} onPress={() => editor.activateItem(itemId)}>
+      {row}
+    </Touchable>
+  ) : (
+    row
+  );
+}
+
+/** Edits the body's list `name`. With `isRequired`, an empty list invites a first entry. */
+export function RecipientList({ name, prefix, isRequired }) {
+  const { editor } = useDocument();
+  const value = useBodyValue(name);
+  const recipients = value.length === 0 && isRequired ? [EMPTY_RECIPIENT] : value;
+
+  function replaceRecipient(index, replacements) {
+    editor.applyEdit(updateBody, {
+      [name]: [...recipients.slice(0, index), ...replacements, ...recipients.slice(index + 1)],
+    });
+  }
+
+  function removeRecipient(index) {
+    replaceRecipient(index, []);
+    editor.activateItem(null);
+  }
+
+  return (
+    <View>
+      {recipients.map((recipient, index) => (
+        <Recipient
+          key={index}
+          itemId={`${name}.${index}`}
+          prefix={prefix}
+          recipient={recipient}
+          onChange={changed => replaceRecipient(index, [changed])}
+          onRemove={() => removeRecipient(index)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ lines: { paddingVertical: LINE_PADDING } });

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '../../../../context/WorkspaceContext';
+import { FeeTable } from '../../fees/FeeTable';
+import { BlockList } from '../BlockList';
+import { BodyField } from '../BodyField';
+import { DetailTable } from '../DetailTable';
+import { DocumentText } from '../DocumentText';
+import { Letterhead } from '../Letterhead';
+import { RecipientList } from '../RecipientList';
+import { Signature } from '../Signature';
+import { DistinctSubject } from './DistinctSubject';
+import { useDetails } from './useDetails';
+
+export function FeeNoteLayout() {
+  const { t } = useTranslation('review');
+  const { workspace } = useWorkspace();
+  return (
+    <>
+      <Letterhead />
+      <BodyField name="title" variant="title" defaultText={t('printedTitles.fee_note')} />
+      <BodyField name="markings" variant="strong" />
+      <RecipientList name="recipients" isRequired />
+      <DetailTable
+        details={useDetails([
+          'number',
+          'date',
+          'matter',
+          'ourReference',
+          'yourReference',
+          'vatNumber',
+        ])}
+      />
+      <DistinctSubject />
+      <FeeTable />
+      <BlockList />
+      <DetailTable details={{ [t('details.payment')]: workspace.bankDetails }} />
+      <DocumentText variant="small" color="muted">
+        {workspace.isVatRegistered && workspace.feeNoteLegend}
+      </DocumentText>
+      <Signature />
+    </>
+  );
+}

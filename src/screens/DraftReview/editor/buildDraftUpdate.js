@@ -1,0 +1,42 @@
+import { parseFigures } from './feeArithmetic';
+
+const trimFields = record =>
+  Object.fromEntries(
+    Object.entries(record).map(([name, value]) => [
+      name,
+      typeof value === 'string' ? value.trim() : value,
+    ]),
+  );
+
+const normalizeLines = lines => lines.map(line => line.trim()).filter(Boolean);
+
+const normalizeRecipients = recipients =>
+  recipients
+    .map(trimFields)
+    .filter(recipient => Object.values(recipient).some(Boolean))
+    .map(recipient => ({ ...recipient, email: recipient.email?.toLowerCase() || null }));
+
+const normalizeBody = body => ({
+  ...trimFields(body),
+  markings: normalizeLines(body.markings),
+  recipients: normalizeRecipients(body.recipients),
+  copyRecipients: normalizeRecipients(body.copyRecipients),
+  blocks: body.blocks.map(trimFields).filter(block => block.text || block.label),
+  enclosures: normalizeLines(body.enclosures),
+});
+
+// The server computes `net`.
+const normalizeFeeLine = line => ({ ...trimFields(line), ...parseFigures(line), net: undefined });
+
+/** Return the PATCH body that turns the `base` snapshot into `content`. Blank parts are dropped. */
+export function buildDraftUpdate(base, content) {
+  const openFlagIds = new Set(content.reviewFlags.map(flag => flag.id));
+  return {
+    version: base.version,
+    body: normalizeBody(content.body),
+    feeLines: base.type === 'fee_note' ? content.feeLines.map(normalizeFeeLine) : undefined,
+    resolvedFlagIds: base.content.reviewFlags
+      .map(flag => flag.id)
+      .filter(id => !openFlagIds.has(id)),
+  };
+}

@@ -1,0 +1,76 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Touchable } from '../../../components/common/Touchable';
+import { useServices } from '../../../context/ServicesContext';
+import { useWorkspace } from '../../../context/WorkspaceContext';
+import { AddButton } from '../document/AddPartButton';
+import {
+  useDocument,
+  useEditorState,
+  useIsActiveItem,
+  useItemFlags,
+} from '../document/DocumentContext';
+import { FlagNotes } from '../document/FlagNotes';
+import { Rule } from '../document/Rule';
+import { SourcedRow } from '../document/SourcedRow';
+import { createFeeLine } from '../editor/contentEdits';
+import { FeeLineForm } from './FeeLineForm';
+import { FeeLineSummary } from './FeeLineSummary';
+import { FeeTotals } from './FeeTotals';
+import { VatTreatment } from './VatTreatment';
+
+function FeeLineRow({ line, index }) {
+  const { t } = useTranslation('review');
+  const { editor, isEditable } = useDocument();
+  const isActive = useIsActiveItem(line.id);
+  const flags = useItemFlags(line.id);
+  const summary = <FeeLineSummary line={line} quotes={flags.map(flag => flag.quote)} />;
+
+  return (
+    <View>
+      <SourcedRow span={line.sourceSpan} itemLabel={t('fees.line', { number: index + 1 })}>
+        {isEditable ? (
+          <Touchable
+            aria-expanded={isActive}
+            accessibilityHint={t('editHint')}
+            onPress={() => editor.activateItem(isActive ? null : line.id)}
+          >
+            {summary}
+          </Touchable>
+        ) : (
+          summary
+        )}
+      </SourcedRow>
+      <FlagNotes flags={flags} />
+      {isActive && <FeeLineForm line={line} index={index} />}
+      <Rule />
+    </View>
+  );
+}
+
+const MemoizedFeeLineRow = memo(FeeLineRow);
+
+export function FeeTable() {
+  const { t } = useTranslation('review');
+  const { generateUuid } = useServices();
+  const { workspace } = useWorkspace();
+  const { editor, isEditable } = useDocument();
+  const feeLines = useEditorState(state => state.content.feeLines);
+  const addLine = () =>
+    editor.addItem('feeLines', createFeeLine(generateUuid(), workspace.defaultHourlyRate));
+
+  return (
+    <View>
+      <Rule />
+      {feeLines.map((line, index) => (
+        <MemoizedFeeLineRow key={line.id} line={line} index={index} />
+      ))}
+      {isEditable && <AddButton label={t('fees.addLine')} onPress={addLine} />}
+      <SourcedRow>
+        <FeeTotals />
+      </SourcedRow>
+      {workspace.isVatRegistered && <VatTreatment />}
+    </View>
+  );
+}

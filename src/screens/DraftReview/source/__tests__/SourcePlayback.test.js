@@ -1,0 +1,75 @@
+import { SourcePlayback } from '../SourcePlayback';
+
+const CLIPS = [
+  { url: 'part-0', startSeconds: 2, endSeconds: 10 },
+  { url: 'part-1', startSeconds: 0, endSeconds: 5 },
+];
+
+function createPlayback() {
+  const player = { startPlayback: jest.fn(), stopPlayback: jest.fn() };
+  return {
+    player,
+    playback: new SourcePlayback(player),
+    getCallbacks: () => player.startPlayback.mock.lastCall[1],
+  };
+}
+
+test('the next part starts when one ends', async () => {
+  const { player, playback, getCallbacks } = createPlayback();
+  await playback.playClips('panel', CLIPS);
+
+  getCallbacks().onEnd();
+
+  expect(player.startPlayback).toHaveBeenLastCalledWith(
+    'part-1',
+    expect.objectContaining({ startSeconds: 0 }),
+  );
+});
+
+test('a position past the first part seeks inside the second', async () => {
+  const { player, playback } = createPlayback();
+
+  await playback.playClips('panel', CLIPS, 11);
+
+  expect(player.startPlayback).toHaveBeenCalledWith(
+    'part-1',
+    expect.objectContaining({ startSeconds: 3 }),
+  );
+});
+
+test('playback stops at the end of the last clip', async () => {
+  const { player, playback, getCallbacks } = createPlayback();
+  await playback.playClips('panel', CLIPS, 11);
+
+  getCallbacks().onProgress({ positionSeconds: 5.1 });
+
+  expect(player.stopPlayback).toHaveBeenCalled();
+});
+
+test('a late callback does not restart paused playback', async () => {
+  const { player, playback, getCallbacks } = createPlayback();
+  await playback.playClips('panel', CLIPS);
+  await playback.pausePlayback('panel');
+
+  getCallbacks().onEnd();
+
+  expect(player.startPlayback).toHaveBeenCalledTimes(1);
+});
+
+test('one control cannot pause the playback of another', async () => {
+  const { playback } = createPlayback();
+  await playback.playClips('panel', CLIPS);
+
+  await playback.pausePlayback('excerpt');
+
+  expect(playback.getValue().isPlaying).toBe(true);
+});
+
+test('a recording that cannot be loaded is reported', async () => {
+  const { player, playback } = createPlayback();
+  player.startPlayback.mockRejectedValue(new Error('network'));
+
+  await playback.playClips('panel', CLIPS);
+
+  expect(playback.getValue()).toMatchObject({ isPlaying: false, hasFailed: true });
+});

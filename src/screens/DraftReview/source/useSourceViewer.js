@@ -1,0 +1,29 @@
+import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { listDraftSources } from '../../../api/sources';
+import { useServices } from '../../../context/ServicesContext';
+import { useWorkspaceQuery } from '../../../hooks/workspaceQueries';
+import { SourcePlayback } from './SourcePlayback';
+
+// Signed media URLs expire after an hour.
+const URL_RENEWAL_INTERVAL_MS = 20 * 60_000;
+
+/** The draft's captures, their playback, and the `selection` that the user is checking. */
+export function useSourceViewer(draftId) {
+  const { player } = useServices();
+  const [playback] = useState(() => new SourcePlayback(player));
+  const [selection, setSelection] = useState(null);
+  const query = useWorkspaceQuery(
+    ['draftSources', draftId],
+    http => listDraftSources(http, draftId),
+    { refetchInterval: URL_RENEWAL_INTERVAL_MS },
+  );
+
+  // A new `key` replays a span that is already selected.
+  const showSource = useCallback(span => {
+    Keyboard.dismiss();
+    setSelection(previous => ({ span, key: (previous?.key ?? 0) + 1 }));
+  }, []);
+
+  return { query, playback, selection, showSource, clearSelection: () => setSelection(null) };
+}
