@@ -9,18 +9,32 @@ import { useServices } from './ServicesContext';
 const ACCOUNT_KEY = 'account';
 const SessionContext = createContext(null);
 
-async function fetchAccount({ http, keyValueStore, tokenStore }) {
+const deleteStoredCopies = ({ fileTransfer, keyValueStore }) =>
+  Promise.all([deleteCachedValues(keyValueStore), fileTransfer.deleteDownloads()]);
+
+/** A removed member's phone must not keep the workspace's matters or downloaded documents. */
+async function cacheAccount(services, account) {
+  const previousAccount = await readCachedValue(services.keyValueStore, ACCOUNT_KEY);
+  const workspaceIds = account.workspaces.map(({ id }) => id);
+  if (previousAccount?.workspaces.some(({ id }) => !workspaceIds.includes(id))) {
+    await deleteStoredCopies(services);
+  }
+  await writeCachedValue(services.keyValueStore, ACCOUNT_KEY, account);
+}
+
+async function fetchAccount(services) {
+  const { http, tokenStore } = services;
   const { sessionNumber } = tokenStore;
   const [user, workspacePage] = await Promise.all([getCurrentUser(http), listWorkspaces(http)]);
   const account = { user, workspaces: workspacePage.items };
   if (tokenStore.sessionNumber === sessionNumber) {
-    await writeCachedValue(keyValueStore, ACCOUNT_KEY, account);
+    await cacheAccount(services, account);
   }
   return account;
 }
 
 function createSessionActions(services, queryClient) {
-  const { fileTransfer, http, keyValueStore, tokenStore } = services;
+  const { http, keyValueStore, tokenStore } = services;
   const setAccount = (account, options) =>
     queryClient.setQueryData([ACCOUNT_KEY], account, options);
 
@@ -51,7 +65,7 @@ function createSessionActions(services, queryClient) {
       await queryClient.cancelQueries({ queryKey: [ACCOUNT_KEY] });
       setAccount(null);
       queryClient.removeQueries({ queryKey: ['workspace'] });
-      await Promise.all([deleteCachedValues(keyValueStore), fileTransfer.deleteDownloads()]);
+      await deleteStoredCopies(services);
     },
     reloadAccount: () => queryClient.invalidateQueries({ queryKey: [ACCOUNT_KEY] }),
   };

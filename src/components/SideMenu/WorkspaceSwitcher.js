@@ -24,8 +24,8 @@ export function WorkspaceSwitcher({ onStartPractice }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
-  const describeMembership = ({ membership }) =>
-    t('membership', { role: t(`roles.${membership.role}`), name: membership.displayName });
+  const describeMembership = ({ membership, chambersName }) =>
+    [t(`roles.${membership.role}`), chambersName].filter(Boolean).join(' · ');
 
   return (
     <>
@@ -36,7 +36,7 @@ export function WorkspaceSwitcher({ onStartPractice }) {
         onPress={() => setIsExpanded(!isExpanded)}
       >
         <Row gap="md">
-          <Avatar name={workspace.membership.displayName} />
+          <Avatar name={workspace.name} />
           <Column fill gap="xxs">
             <ThemedText variant="strong" numberOfLines={2}>
               {workspace.name}
