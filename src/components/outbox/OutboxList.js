@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useUnsentItems } from '../../context/OutboxContext';
-import { useIsScreenFocused } from '../../context/ScreenFocusContext';
 import { SectionHeading } from '../common/SectionHeading';
 import { Column } from '../layout/Flex';
 import { OutboxCard } from './OutboxCard';
@@ -9,9 +8,7 @@ import { OutboxCard } from './OutboxCard';
 export function OutboxList() {
   const { t } = useTranslation('capture');
   const items = useUnsentItems();
-  // Under the Capture screen, each keystroke would otherwise re-render the cards.
-  const isScreenFocused = useIsScreenFocused();
-  if (items.length === 0 || !isScreenFocused) {
+  if (items.length === 0) {
     return null;
   }
   return (

@@ -18,29 +18,43 @@ const STATUS_TONES = {
   stopped: 'success',
 };
 
-/** The timer and the waveform. This is the only component that subscribes to the metering. */
+function Timer({ metering, status, savedDurationMs }) {
+  const styles = useStyles();
+  const text = useObservableValue(metering, ({ elapsedMs }) =>
+    formatDuration((status === 'recording' ? elapsedMs : savedDurationMs) / 1000),
+  );
+  return (
+    <ThemedText role="timer" variant="display" style={styles.timer}>
+      {text}
+    </ThemedText>
+  );
+}
+
+function Waveform({ metering, status }) {
+  const styles = useStyles();
+  const { levels } = useObservableValue(metering);
+  const barStyle = [styles.bar, status === 'recording' && styles.liveBar];
+  const maxHeight = status === 'idle' ? 0 : WAVEFORM_HEIGHT;
+  return (
+    <View aria-hidden style={styles.waveform}>
+      {levels.map((level, index) => (
+        <View key={index} style={[barStyle, { height: Math.max(BAR_WIDTH, level * maxHeight) }]} />
+      ))}
+    </View>
+  );
+}
+
+/** Only Timer and Waveform subscribe to `metering`, so nothing else re-renders with it. */
 export function RecordingMeter({ metering, status, savedDurationMs }) {
   const { t } = useTranslation('capture');
   const styles = useStyles();
-  const { elapsedMs, levels } = useObservableValue(metering);
-  const isRecording = status === 'recording';
-
   return (
-    <Column gap="sm" style={[styles.meter, isRecording && styles.liveMeter]}>
+    <Column gap="sm" style={[styles.meter, status === 'recording' && styles.liveMeter]}>
       <Row justify="space-between" wrap>
-        <ThemedText role="timer" variant="display" style={styles.timer}>
-          {formatDuration((isRecording ? elapsedMs : savedDurationMs) / 1000)}
-        </ThemedText>
+        <Timer metering={metering} status={status} savedDurationMs={savedDurationMs} />
         <Badge label={t(`recorder.statuses.${status}`)} tone={STATUS_TONES[status]} />
       </Row>
-      <View aria-hidden style={styles.waveform}>
-        {levels.map((level, index) => {
-          const height = Math.max(BAR_WIDTH, status === 'idle' ? 0 : level * WAVEFORM_HEIGHT);
-          return (
-            <View key={index} style={[styles.bar, isRecording && styles.liveBar, { height }]} />
-          );
-        })}
-      </View>
+      <Waveform metering={metering} status={status} />
     </Column>
   );
 }

@@ -1,0 +1,60 @@
+/** Mock the hybrid object of react-native-nitro-sound. All its positions are in milliseconds. */
+class MockSound {
+  isPlaying = false;
+  setSubscriptionDuration = jest.fn();
+  seekToPlayer = jest.fn(async () => 'Seek completed');
+  stopRecorder = jest.fn(async () => 'recorder already stopped');
+
+  constructor(platform, fileSystem) {
+    this.platform = platform;
+    this.fileSystem = fileSystem;
+  }
+
+  /** Needs a bare path in an existing directory. */
+  async startRecorder(path, audioSettings, isMeteringEnabled) {
+    this.fileSystem.writeEntry(path, 'audio');
+    Object.assign(this, { audioSettings, isMeteringEnabled });
+    return `file://${path}`;
+  }
+
+  emitMetering(currentPosition, decibels) {
+    const currentMetering = this.isMeteringEnabled ? decibels : 0;
+    this.recordListener?.({ isRecording: true, currentPosition, currentMetering });
+  }
+
+  /** Stays pending until the test calls `finishLoading` or `failLoading`. */
+  startPlayer(uri) {
+    return new Promise((resolve, reject) => {
+      this.failLoading = reject;
+      this.finishLoading = resolve;
+    }).then(() => {
+      this.isPlaying = true;
+      return uri;
+    });
+  }
+
+  async stopPlayer() {
+    this.isPlaying = false;
+    if (this.platform === 'android') {
+      this.failLoading?.(new Error('Player start was superseded'));
+    }
+  }
+
+  addRecordBackListener = listener => (this.recordListener = listener);
+  removeRecordBackListener = () => (this.recordListener = null);
+  addPlayBackListener = listener => (this.progressListener = listener);
+  removePlayBackListener = () => (this.progressListener = null);
+  addPlaybackEndListener = listener => (this.endListener = listener);
+  removePlaybackEndListener = () => (this.endListener = null);
+}
+
+/** Return the list to which each Sound is added when the library creates it. */
+export function mockSoundModule(platform, fileSystem) {
+  const sounds = [];
+  function createHybridObject() {
+    sounds.push(new MockSound(platform, fileSystem));
+    return sounds.at(-1);
+  }
+  jest.doMock('react-native-nitro-modules', () => ({ NitroModules: { createHybridObject } }));
+  return sounds;
+}
