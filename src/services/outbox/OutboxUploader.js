@@ -29,6 +29,7 @@ export class OutboxUploader {
   #activeQueueNames = new Set();
   #retryTimers = new Map();
   #retryCounts = new Map();
+  #sentPaths = new Set();
   #isRunning = false;
   #options;
 
@@ -50,7 +51,7 @@ export class OutboxUploader {
     };
   }
 
-  /** Skip any backoff, and try again the items that failed only for want of a connection. */
+  /** Skip any backoff, and try again the items that failed with a connection error. */
   flushItems() {
     this.#clearRetryTimers();
     this.#getItems('failed')
@@ -86,6 +87,7 @@ export class OutboxUploader {
     this.#setProgress(item.id, 0);
     try {
       await uploadItem(services, item, {
+        sentPaths: this.#sentPaths,
         onProgress: fraction => this.#setProgress(item.id, fraction),
         throwIfCancelled: () => this.#throwIfCancelled(item.id),
       });
@@ -106,6 +108,10 @@ export class OutboxUploader {
   }
 
   async #handleFailure(item, error) {
+    // After a refusal, the server may no longer hold the files that it accepted earlier.
+    if (error.isTransient === false) {
+      this.#sentPaths.clear();
+    }
     if (!this.#isRunning) {
       return;
     }

@@ -2,10 +2,15 @@ import { createCapture, submitCapture, uploadCaptureMedia } from '../../api/capt
 import { getItemPath } from './itemFiles';
 
 /**
- * Send one item from its start. Each call is idempotent, so a repeat never duplicates a capture.
- * It resolves only once the server has accepted the checksums of the files on this phone.
+ * Send one item, except for the files in `sentPaths`, to which each sent file is added. Each call
+ * is idempotent, so a repeat never duplicates a capture. This resolves only once the server has
+ * accepted the checksums of the files on this phone.
  */
-export async function uploadItem({ http, files }, item, { onProgress, throwIfCancelled }) {
+export async function uploadItem(
+  { http, files },
+  item,
+  { sentPaths, onProgress, throwIfCancelled },
+) {
   const { id, kind, capturedAt, text, hintType, matterId, appendToDraftId, media } = item;
   const capture = { id, kind, capturedAt, text, hintType, matterId, appendToDraftId };
   await createCapture(http.scopeToWorkspace(item.workspaceId), capture);
@@ -15,15 +20,18 @@ export async function uploadItem({ http, files }, item, { onProgress, throwIfCan
     const path = getItemPath(id, fileName);
     // This also rejects a missing file, which Android would upload as an empty part.
     mediaChecksums.push(await files.computeChecksum(path));
-    const uri = await files.resolveUri(path);
-    throwIfCancelled();
-    await uploadCaptureMedia(http, id, {
-      uri,
-      fileName,
-      contentType,
-      fields: { index },
-      onProgress: fraction => onProgress((index + fraction) / media.length),
-    });
+    if (!sentPaths.has(path)) {
+      const uri = await files.resolveUri(path);
+      throwIfCancelled();
+      await uploadCaptureMedia(http, id, {
+        uri,
+        fileName,
+        contentType,
+        fields: { index },
+        onProgress: fraction => onProgress((index + fraction) / media.length),
+      });
+      sentPaths.add(path);
+    }
   }
 
   throwIfCancelled();

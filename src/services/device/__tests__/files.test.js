@@ -73,7 +73,10 @@ test('on ios a queued dictation uploads after an update has moved the documents 
   const store = new OutboxStore(files);
 
   await store.loadItems();
-  await uploadItem({ http, files }, store.getItem('item-1'), { throwIfCancelled() {} });
+  await uploadItem({ http, files }, store.getItem('item-1'), {
+    sentPaths: new Set(),
+    throwIfCancelled() {},
+  });
 
   expect(http.uploadFile.mock.calls[0][1].uri).toBe(
     'file:///container-2/Documents/outbox/item-1/segment.aac',

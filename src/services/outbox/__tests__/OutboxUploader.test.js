@@ -71,7 +71,7 @@ test('retryItem uploads a failed item', async () => {
   expect(server.getDraftContents()).toHaveLength(1);
 });
 
-test('a flush uploads an item that failed only for want of a connection', async () => {
+test('a flush uploads an item that failed with a connection error', async () => {
   const { server, uploader } = await launchWithFailedItem(rejectConnection);
 
   uploader.flushItems();
@@ -94,7 +94,35 @@ test('going offline during each of ten attempts uses no retry', async () => {
   expect(getItems()).toMatchObject([{ status: 'queued' }]);
 });
 
-test('files that arrive corrupted are kept on the phone', async () => {
+test('after a dropped connection, only the missing part is sent again', async () => {
+  const { server, uploader } = await launchWithFailedItem(({ body }, handleRequest) =>
+    body.index === 1 ? rejectConnection() : handleRequest(),
+  );
+  server.requestPaths = [];
+
+  uploader.flushItems();
+  await waitUntilIdle();
+
+  expect(server.requestPaths.filter(path => path.endsWith('/media'))).toHaveLength(1);
+  expect(server.getDraftContents()).toEqual(['page-1;page-2;']);
+});
+
+test('a part that arrives corrupted once is sent again', async () => {
+  const { server, uploader } = await launchWithQueuedPhotos();
+  server.interceptRequest = ({ body }, handleRequest) => {
+    if (server.requestPaths.length === 2) {
+      body.content = 'corrupted';
+    }
+    return handleRequest();
+  };
+
+  uploader.startUploading();
+  await waitUntilIdle();
+
+  expect(server.getDraftContents()).toEqual(['page-1;page-2;']);
+});
+
+test('files that always arrive corrupted are kept on the phone', async () => {
   const { files, server } = await launchWithFailedItem((request, handleRequest) => {
     request.body.content = 'corrupted';
     return handleRequest();
