@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from backsheet.auth.html_templates import render_html_template
 from backsheet.auth.links import INVITATION_LIFETIME_DAYS, LINK_LIFETIME_MINUTES
 from backsheet.core.unit_of_work import UnitOfWork
+from backsheet.documents.formatting import to_single_line
 from backsheet.models.users import EmailLink, LinkPurpose
 from backsheet.models.workspaces import Member
 from backsheet.workspaces.service import get_owner_member
@@ -56,13 +57,13 @@ ACCOUNT_WORDINGS = {
 
 
 def build_invitation_wording(session: Session, member: Member) -> EmailWording:
-    owner_name = " ".join(get_owner_member(session, member.workspace_id).display_name.split())
+    owner_name = to_single_line(get_owner_member(session, member.workspace_id).display_name)
     return EmailWording(
         # The subject holds no text that a user typed.
         subject="Your invitation to a practice on Backsheet",
         introduction=(
             f"{owner_name} has invited you to join their practice on Backsheet as a {member.role}. "
-            f"It costs you nothing. Sign in to the app, or create an account, as {member.email}."
+            "It costs you nothing. Sign in or sign up with this email address, then tap Join a practice."
         ),
         action="Accept the invitation",
         footer=(

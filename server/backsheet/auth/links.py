@@ -20,14 +20,14 @@ MAX_CODE_ATTEMPTS = 5
 LINK_LIFETIME_MINUTES = 15
 INVITATION_LIFETIME_DAYS = 7
 # The window equals the lifetime, so a stranger who exhausts the limit leaves a valid link in the mailbox.
-LINK_EMAIL_LIMIT = RateLimit("link-emails", max_count=5, window_minutes=LINK_LIFETIME_MINUTES)
+LINK_EMAIL_LIMIT = RateLimit("link-emails", max_count=8, window_minutes=LINK_LIFETIME_MINUTES)
 
 
 def create_email_link(
     unit: UnitOfWork, email: str, purpose: LinkPurpose, *, member_id: UUID | None = None
 ) -> None:
     """Record the link and enqueue its email. The mail job generates the token and the code."""
-    enforce_rate_limit(unit, LINK_EMAIL_LIMIT, f"{purpose} {email} {member_id}")
+    enforce_rate_limit(unit, LINK_EMAIL_LIMIT, f"{email} {member_id}")
     if purpose is LinkPurpose.INVITATION:
         lifetime = timedelta(days=INVITATION_LIFETIME_DAYS)
     else:

@@ -10,6 +10,7 @@ from backsheet.core.enums import Currency, DocumentType, Jurisdiction, MemberSta
 from backsheet.core.errors import ConflictError
 from backsheet.core.scope import WorkspaceScope
 from backsheet.core.unit_of_work import UnitOfWork
+from backsheet.documents.labels import UK_VAT_LEGEND
 from backsheet.members.schemas import MemberResponse
 from backsheet.models.templates import Template
 from backsheet.models.users import User
@@ -21,7 +22,7 @@ IRISH_DEFAULTS = {"currency": Currency.EUR, "vat_rate_pct": Decimal(23), "fee_no
 UK_DEFAULTS = {
     "currency": Currency.GBP,
     "vat_rate_pct": Decimal(20),
-    "fee_note_legend": "This is not a VAT invoice until receipted.",
+    "fee_note_legend": UK_VAT_LEGEND,
 }
 JURISDICTION_DEFAULTS = {
     Jurisdiction.IRELAND: IRISH_DEFAULTS,

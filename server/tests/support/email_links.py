@@ -32,3 +32,7 @@ def request_link(client, address, purpose="sign-in"):
 def update_all_links(context, **values):
     with context.begin() as unit:
         unit.session.execute(update(EmailLink).values(**values))
+
+
+def verify_link(client_or_caller, **body):
+    return client_or_caller.post("/auth/link/verify", json=body)

@@ -1,7 +1,7 @@
 <!doctype html>
 <html lang="en-GB">
   <body style="margin: 0; padding: 24px; background: #f1f5f9; color: #0f172a; font: 16px/1.5 system-ui, sans-serif">
-    <div style="max-width: 440px; margin: auto; padding: 24px; border-radius: 18px; background: #ffffff">
+    <div style="max-width: 440px; margin: auto; padding: 24px; border-radius: 18px; background: #ffffff; word-break: break-word">
       <h1 style="margin: 0; font-size: 20px">Backsheet</h1>
       <p>$introduction</p>
       <p>
