@@ -1,31 +1,49 @@
-from backsheet.core.enums import DocumentType
-from backsheet.documents.blocks import Block, BlockType, DraftBody, SourceSpan
+"""Runs the text stages. Every source span is an offset into the text that was passed in."""
+
+from dataclasses import replace
+
+from backsheet.documents.blocks import SourceSpan
 from backsheet.documents.content import DraftContent
+from backsheet.pipeline.stages.composition.merging import merge_content
+from backsheet.pipeline.stages.composition.stage import compose_body
 from backsheet.pipeline.stages.contracts import ComposedDraft, DraftingContext
-from backsheet.pipeline.stages.interpretation.protocol import Interpreter
+from backsheet.pipeline.stages.interpretation.protocol import Interpreter, ParsedDraft
 from backsheet.pipeline.stages.matching.index import MatterIndex
+from backsheet.pipeline.stages.matching.stage import MatterMatch, match_matter
+from backsheet.pipeline.stages.normalization.stage import normalize_transcript
+from backsheet.pipeline.stages.segmentation.stage import segment_transcript
 from backsheet.pipeline.stages.spans import shift_spans
+from backsheet.pipeline.stages.tokens import Tokens, get_span, strip_boundaries
+from backsheet.pipeline.stages.verification.stage import verify_sources
+
+INSTRUCTION_SEPARATOR = " … "
 
 
 def draft_documents(
     transcript: str, context: DraftingContext, matter_index: MatterIndex, interpreter: Interpreter
 ) -> list[ComposedDraft]:
-    return [draft_single_document(transcript, context, matter_index, interpreter)]
+    """Return one or more drafts, in dictated order. The hint and the chosen matter decide the first."""
+    segments = segment_transcript(normalize_transcript(transcript, context, matter_index))
+    offsets = [0, *(get_span(segment).start for segment in segments[1:]), len(transcript)]
+    drafts = []
+    match: MatterMatch | None = None
+    for index, tokens in enumerate(segments):
+        parsed = interpreter.interpret_instruction(tokens, context)
+        match = choose_matter(tokens, parsed, context, matter_index, previous=match)
+        span = SourceSpan(start=offsets[index], end=offsets[index + 1])
+        drafts.append(compose_draft(transcript, span, tokens, parsed, match, context))
+        context = replace(context, hint_type=None, chosen_matter_id=None)
+    return drafts
 
 
 def draft_single_document(
     text: str, context: DraftingContext, matter_index: MatterIndex, interpreter: Interpreter
 ) -> ComposedDraft:
-    span = SourceSpan(start=0, end=len(text))
-    body = DraftBody(blocks=[Block(type=BlockType.PARAGRAPH, text=text, source_span=span)])
-    return ComposedDraft(
-        context.hint_type or DocumentType.NOTE,
-        "",
-        span,
-        context.chosen_matter_id,
-        (),
-        DraftContent(body=body),
-    )
+    """Draft all of `text` as one document, for Regenerate."""
+    tokens = normalize_transcript(text, context, matter_index)
+    parsed = interpreter.interpret_instruction(tokens, context)
+    match = choose_matter(tokens, parsed, context, matter_index, previous=None)
+    return compose_draft(text, SourceSpan(start=0, end=len(text)), tokens, parsed, match, context)
 
 
 def extend_content(
@@ -36,9 +54,46 @@ def extend_content(
     matter_index: MatterIndex,
     interpreter: Interpreter,
 ) -> DraftContent:
-    addition = shift_spans(
-        draft_single_document(text, context, matter_index, interpreter).content, 0, source_index
+    """Return `content` with `text` added, for "Dictate more". `context.hint_type` is the draft's type."""
+    addition = draft_single_document(text, context, matter_index, interpreter).content
+    return merge_content(content, shift_spans(addition, 0, source_index))
+
+
+def choose_matter(
+    tokens: Tokens,
+    parsed: ParsedDraft,
+    context: DraftingContext,
+    matter_index: MatterIndex,
+    previous: MatterMatch | None,
+) -> MatterMatch:
+    """A later segment inherits the `previous` match unless it names a matter of its own."""
+    if chosen := matter_index.get_profile(context.chosen_matter_id):
+        return MatterMatch(chosen.matter)
+    match = match_matter(tokens, parsed, matter_index)
+    if previous is None or (match.matter and not previous.matter):
+        return match
+    fits_previous = previous.matter in match.candidates and not parsed.unknown_matter_name
+    return previous if fits_previous or not match.is_named else match
+
+
+def compose_draft(
+    text: str,
+    span: SourceSpan,
+    tokens: Tokens,
+    parsed: ParsedDraft,
+    match: MatterMatch,
+    context: DraftingContext,
+) -> ComposedDraft:
+    content = compose_body(parsed, match, context)
+    content.review_flags += verify_sources(content, tokens, parsed, match, context)
+    instruction_spans = [
+        get_span(words) for part in parsed.instruction_parts if (words := strip_boundaries(part))
+    ]
+    return ComposedDraft(
+        type=parsed.type,
+        instruction=INSTRUCTION_SEPARATOR.join(text[part.start : part.end] for part in instruction_spans),
+        segment_span=span,
+        matter_id=match.matter.id if match.matter else None,
+        candidate_matter_ids=[matter.id for matter in match.candidates],
+        content=content,
     )
-    extended = content.model_copy(deep=True)
-    extended.body.blocks += addition.body.blocks
-    return extended

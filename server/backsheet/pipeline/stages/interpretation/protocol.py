@@ -1,5 +1,28 @@
+"""What an interpreter takes and returns."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
 from typing import Protocol
+
+from backsheet.core.enums import DocumentType
+from backsheet.documents.content import DraftContent
+from backsheet.pipeline.stages.contracts import DraftingContext
+from backsheet.pipeline.stages.tokens import Tokens
+
+
+@dataclass(frozen=True)
+class ParsedDraft:
+    type: DocumentType
+    # Holds only what was dictated: recipients have no addresses yet, and nothing has a default.
+    content: DraftContent
+    # The runs of tokens that said what to produce.
+    instruction_parts: Sequence[Tokens] = ()
+    # What was said before the instruction and left out of the content.
+    preamble: Tokens = ()
+    # The dictated name of a matter that the workspace does not have.
+    unknown_matter_name: str = ""
 
 
 class Interpreter(Protocol):
-    pass
+    def interpret_instruction(self, tokens: Tokens, context: DraftingContext) -> ParsedDraft:
+        """`tokens` is one normalised segment. Arithmetic, filing and layout belong to later stages."""

@@ -1,2 +1,11 @@
+from backsheet.pipeline.stages.lexicon.phrases import load_entry
+
+
 def list_speech_terms() -> list[str]:
-    return ["res judicata", "ex parte", "inter alia", "prima facie", "full stop", "new paragraph"]
+    """Return the legal terms and dictation commands that a speech engine should expect."""
+    return [
+        *load_entry("terms.latin"),
+        *load_entry("terms.legal"),
+        *load_entry("terms.proper_nouns"),
+        *load_entry("commands.speech_hints"),
+    ]

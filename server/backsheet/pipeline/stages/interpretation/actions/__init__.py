@@ -1,0 +1,1 @@
+"""Finds action points and their due dates."""

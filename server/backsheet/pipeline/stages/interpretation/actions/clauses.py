@@ -1,0 +1,188 @@
+"""Finds where each action starts inside a sentence, with or without punctuation."""
+
+from typing import NamedTuple
+
+from backsheet.pipeline.stages.interpretation.actions.due_dates import PERIOD_ENDS, has_deadline
+from backsheet.pipeline.stages.interpretation.actions.openings import (
+    MAX_ACTION_TOKEN_COUNT,
+    Setting,
+    find_assigned_verb,
+    find_imperative_verb,
+    find_own_verb,
+    has_nearby_deadline,
+)
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    DETERMINERS,
+    FUNCTION_WORDS,
+    SUBORDINATORS,
+    TASK_VERBS,
+    is_finite_verb,
+)
+from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, skip_key
+
+CONNECTORS = load_phrases("actions.connectors")
+STRONG_CONNECTORS = load_phrases("actions.strong_connectors")
+DEADLINE_OBLIGATIONS = load_phrases("actions.deadline_obligations")
+HYPOTHETICAL_CUES = load_words("actions.hypothetical_cues")
+CONTACT_VERBS = load_words("actions.contact_verbs")
+BACK_REFERENCES = frozenset({"it", "them", "him", "same"})
+MIN_ACTION_WORD_COUNT = 2
+
+
+class ActionStart(NamedTuple):
+    # Where the text before the action ends: connecting words lie between this and `start`.
+    previous_end: int
+    start: int
+    verb_index: int
+
+
+def find_action_starts(tokens: Tokens, setting: Setting) -> list[ActionStart]:
+    starts = [first] if (first := find_first_action(tokens, setting)) else []
+    is_hypothetical = False
+    for index in range(1, len(tokens)):
+        previous_key = tokens[index - 1].key
+        is_hypothetical = (is_hypothetical or previous_key in HYPOTHETICAL_CUES) and previous_key not in (
+            ";",
+            "so",
+        )
+        current = starts[-1] if starts else None
+        if tokens[index].is_boundary or (current and index < current.verb_index + MIN_ACTION_WORD_COUNT):
+            continue
+        verb_index = find_later_verb(tokens, index, current, setting)
+        if verb_index is not None and (current or not is_hypothetical or has_nearby_deadline(tokens, index)):
+            starts.append(ActionStart(CONNECTORS.skip_backward(tokens, index), index, verb_index))
+    return starts
+
+
+def find_first_action(tokens: Tokens, setting: Setting) -> ActionStart | None:
+    start = CONNECTORS.skip_forward(tokens, 0)
+    # A deadline may come first: "By Friday, draft the reply".
+    date_index = skip_key(tokens, start, "by", "before", "on", "within")
+    is_dated = get_token(tokens, date_index).kind in (TokenKind.DATE, TokenKind.PERIOD)
+    index = skip_key(tokens, date_index + 1, ",", ":", "-") if is_dated else start
+    for verb_index in (
+        find_own_verb(tokens, index),
+        find_imperative_verb(tokens, index, setting),
+        find_assigned_verb(tokens, index, setting),
+    ):
+        if verb_index is not None:
+            return ActionStart(0, start, verb_index)
+    obligation = DEADLINE_OBLIGATIONS.find_first(tokens[start : start + 8])
+    if (
+        obligation
+        and len(tokens) <= MAX_ACTION_TOKEN_COUNT
+        and has_deadline(tokens)
+        and not any(
+            (is_finite_verb(token.key) and get_key(tokens, position - 1) not in DETERMINERS)
+            or token.key in ("i", "we", ",")
+            for position, token in enumerate(tokens[start : start + obligation.start], start)
+        )
+    ):
+        return ActionStart(0, start, start + obligation.end - 1)
+    return None
+
+
+def find_later_verb(tokens: Tokens, index: int, current: ActionStart | None, setting: Setting) -> int | None:
+    """Return the verb's index if a new action starts at `index`, in the middle of a sentence."""
+    token, previous = tokens[index], tokens[index - 1]
+    if previous.key in SUBORDINATORS:
+        return None
+    if (verb_index := find_own_verb(tokens, index)) is not None:
+        is_object = token.key in ("me", "counsel", "myself") and not follows_break(tokens, index)
+        is_relative_clause = (
+            current is not None and not follows_break(tokens, index) and tokens[verb_index - 1].key != "to"
+        )
+        return None if is_object or is_relative_clause else verb_index
+    if token.key in TASK_VERBS:
+        return (
+            find_imperative_verb(tokens, index, setting)
+            if starts_imperative(tokens, index, current)
+            else None
+        )
+    if follows_break(tokens, index):
+        return find_assigned_verb(
+            tokens,
+            index,
+            setting._replace(is_in_list=False)
+            if previous.key == "and" and token.kind is not TokenKind.PERSON
+            else setting,
+        ) or (find_imperative_verb(tokens, index, setting) if token.key in ("need", "must") else None)
+    is_object = (
+        previous.key in FUNCTION_WORDS - {"it", "them", "him"}
+        or (current and index - current.verb_index <= 1)
+        or previous.key in CONTACT_VERBS
+        or is_finite_verb(previous.key)
+        or previous.key in ("want", "need", "chase")
+    )
+    if (
+        token.kind is TokenKind.PERSON
+        and not is_object
+        and get_key(tokens, index + 1) in ("to", "is", "will")
+    ):
+        return find_assigned_verb(tokens, index, setting._replace(is_in_list=False))
+    return None
+
+
+def follows_break(tokens: Tokens, index: int) -> bool:
+    """Return whether punctuation, a connecting word or a deadline comes directly before `index`."""
+    previous = tokens[index - 1]
+    return (
+        previous.key in (",", ";", "-", ":", "+", "and", "but")
+        or ends_with_deadline(tokens, index)
+        or bool(STRONG_CONNECTORS.match_before(tokens, index))
+    )
+
+
+def ends_with_deadline(tokens: Tokens, end: int) -> bool:
+    return get_token(tokens, end - 1).kind in (TokenKind.DATE, TokenKind.PERIOD) or bool(
+        PERIOD_ENDS.match_before(tokens, end)
+    )
+
+
+def starts_imperative(tokens: Tokens, index: int, current: ActionStart | None) -> bool:
+    """Return whether the task verb at `index` starts its own action and does not continue a clause."""
+    previous, following = tokens[index - 1], get_token(tokens, index + 1)
+    previous_end = CONNECTORS.skip_backward(tokens, index)
+    if previous.key == ";":
+        return True
+    if following.key in BACK_REFERENCES and current and not has_nearby_deadline(tokens, index):
+        return False
+    if STRONG_CONNECTORS.match_before(tokens, index):
+        return (
+            get_key(tokens, previous_end - 1) not in FUNCTION_WORDS - {"it", "them", "that", "all"}
+            or previous_end < index - 1
+        )
+    if current is None:
+        has_object = following.key in DETERMINERS or following.kind is TokenKind.PERSON
+        is_unpunctuated_start = (
+            previous.key not in FUNCTION_WORDS - {"it"}
+            and previous.kind is not TokenKind.PERSON
+            and has_object
+            and has_nearby_deadline(tokens, index)
+        )
+        return (
+            previous.key in ("-", ":")
+            or (previous.key == "," and (has_object or has_nearby_deadline(tokens, index)))
+            or is_unpunctuated_start
+        )
+    if ends_with_deadline(tokens, previous_end):
+        return (
+            tokens[current.verb_index].key not in CONTACT_VERBS
+            or tokens[index].key not in ("ask", "tell", "find", "let")
+            or has_nearby_deadline(tokens, index)
+        )
+    if previous.key in (",", "+") or tokens[previous_end].key == ",":
+        return True
+    # "Read the papers and draft the reply by Friday" has one deadline, so it is one action.
+    is_shared = (
+        tokens[current.verb_index].key in CONTACT_VERBS - {"get"}
+        or has_nearby_deadline(tokens, index)
+        or current.verb_index > current.start + 3
+    )
+    return (
+        previous.key == "and"
+        and previous_end - current.verb_index >= MIN_ACTION_WORD_COUNT
+        and not is_shared
+        and tokens[current.start].kind is not TokenKind.PERSON
+    )

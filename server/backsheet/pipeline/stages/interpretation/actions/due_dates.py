@@ -1,0 +1,152 @@
+"""Works out when an action is due."""
+
+from datetime import date, timedelta
+from typing import NamedTuple
+
+from dateutil.relativedelta import FR, relativedelta
+from dateutil.rrule import DAILY, rrule
+
+from backsheet.documents.formatting import format_date
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS
+from backsheet.pipeline.stages.normalization.dates import MONTHS
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token
+
+DEADLINE_CUES = load_phrases("actions.due_dates.deadline_cues")
+PERIOD_CUES = load_phrases("actions.due_dates.period_cues")
+PERIOD_ENDS = load_phrases("actions.due_dates.period_ends")
+DESCRIPTIVE_CUES = load_words("actions.due_dates.descriptive_cues")
+EVENT_NOUNS = load_words("actions.due_dates.event_nouns")
+MAX_PERIOD_COUNT = 400
+# How far after "14 days from" the date of the event may be, in tokens.
+MAX_EVENT_DISTANCE = 8
+
+
+class DueDate(NamedTuple):
+    # None if it counts from an event whose date was not dictated.
+    value: date | None
+    start: int
+    end: int
+    # Why the user should check it, if they should.
+    warning: str = ""
+
+
+def find_due_date(tokens: Tokens, today: date) -> DueDate | None:
+    """An explicit deadline is preferred to a date that is only mentioned."""
+    indexes = range(len(tokens))
+    explicit = (parse_deadline(tokens, index, today) for index in indexes)
+    implied = (parse_implied_date(tokens, index, today) for index in reversed(indexes))
+    return next(filter(None, explicit), None) or next(filter(None, implied), None)
+
+
+def starts_with_deadline(tokens: Tokens, index: int) -> bool:
+    # The result does not depend on the day, so any day serves.
+    return get_key(tokens, index) == "tomorrow" or bool(
+        index < len(tokens) and parse_deadline(tokens, index, date(2000, 1, 1))
+    )
+
+
+def has_deadline(tokens: Tokens) -> bool:
+    return any(starts_with_deadline(tokens, index) for index in range(len(tokens)))
+
+
+def parse_deadline(tokens: Tokens, index: int, today: date) -> DueDate | None:
+    cue = DEADLINE_CUES.match_at(tokens, index)
+    if cue and get_token(tokens, cue.end).dates:
+        return create_due_date(tokens, cue.end, today)._replace(start=index)
+    period_cue = PERIOD_CUES.match_at(tokens, index) or cue
+    if period_cue and get_token(tokens, period_cue.end).kind is TokenKind.PERIOD:
+        return parse_period(tokens, period_cue.end, today)._replace(start=index)
+    if (
+        tokens[index].kind is TokenKind.PERIOD
+        and get_key(tokens, index + 1) in ("from", "after", "before")
+        and get_key(tokens, index - 1) not in ("the", "for")
+    ):
+        return parse_period(tokens, index, today)
+    return parse_period_end(tokens, index, today)
+
+
+def parse_implied_date(tokens: Tokens, index: int, today: date) -> DueDate | None:
+    """Parse the date of "ring Orla tomorrow", but not of "get the letter of 3 March"."""
+    token = tokens[index]
+    if token.dates is None or token.dates.future < today or get_key(tokens, index - 1) in DESCRIPTIVE_CUES:
+        return None
+    earlier_keys = [earlier.key for earlier in tokens[max(0, index - 5) : index]]
+    dates_event = not EVENT_NOUNS.isdisjoint(earlier_keys[-2:]) and earlier_keys[-1] in ("on", "for")
+    if dates_event and not {"before", "by", "ahead"} & set(earlier_keys):
+        return None
+    following = get_token(tokens, index + 1)
+    is_adjective = earlier_keys[-1:] == ["the"] and not (
+        following.is_boundary or following.key in FUNCTION_WORDS
+    )
+    return None if is_adjective else create_due_date(tokens, index, today)
+
+
+def create_due_date(tokens: Tokens, index: int, today: date) -> DueDate:
+    token = tokens[index]
+    value = token.dates.future if token.dates else None
+    if value and token.key.startswith("next ") and value.isocalendar().week == today.isocalendar().week:
+        value += timedelta(weeks=1)
+        return DueDate(
+            value, index, index + 1, f"“{{quote}}” was taken as {format_date(value)}, not the one this week."
+        )
+    return DueDate(value, index, index + 1)
+
+
+def parse_period(tokens: Tokens, index: int, today: date) -> DueDate:
+    """Count the period at `index` from today, or from the event named after it."""
+    link_key = get_key(tokens, index + 1)
+    if link_key not in ("of", "from", "after", "before") or get_key(tokens, index + 2) == "now":
+        return DueDate(add_period(today, tokens[index], 1), index, index + 1)
+    for event_index in range(index + 2, min(len(tokens), index + 2 + MAX_EVENT_DISTANCE)):
+        if dates := tokens[event_index].dates:
+            nearest = min(dates.future, dates.past, key=lambda reading: abs(reading - today))
+            due = (
+                add_period(dates.future, tokens[index], -1)
+                if link_key == "before"
+                else add_period(nearest, tokens[index], 1)
+            )
+            return DueDate(due, index, event_index + 1)
+    end = min(len(tokens), index + 3 + (get_key(tokens, index + 2) == "the"))
+    return DueDate(
+        None, index, end, "“{quote}” counts from a date that was not given, so this action has no due date."
+    )
+
+
+def add_period(origin: date, period: Token, direction: int) -> date | None:
+    if period.number > MAX_PERIOD_COUNT or not 1900 < origin.year < 2200:
+        return None
+    count = direction * int(period.number)
+    *qualifiers, unit = period.key.split()
+    if {"working", "business"} & set(qualifiers):
+        if count <= 0:
+            return None
+        return rrule(DAILY, dtstart=origin + timedelta(days=1), byweekday=range(5), count=count)[-1].date()  # type: ignore[no-any-return]
+    if unit.startswith(("m", "y")):
+        return origin + relativedelta(months=count * (12 if unit.startswith("y") else 1))
+    return origin + timedelta(days=direction * int(period.number * {"w": 7, "f": 14}.get(unit[0], 1)))
+
+
+def parse_period_end(tokens: Tokens, index: int, today: date) -> DueDate | None:
+    """Parse "by the end of the week", which is its Friday, and "by the end of January"."""
+    match = PERIOD_ENDS.match_at(tokens, index)
+    if match is None:
+        return None
+    if match.value == "named_month":
+        month = MONTHS.get(get_key(tokens, match.end))
+        return (
+            DueDate(
+                today + relativedelta(years=month < today.month, month=month, day=31), index, match.end + 1
+            )
+            if month
+            else None
+        )
+    offsets = {
+        "day": relativedelta(),
+        "week": relativedelta(weekday=FR),
+        "next_week": relativedelta(days=7 - today.weekday(), weekday=FR),
+        "month": relativedelta(day=31),
+        "next_month": relativedelta(months=1, day=31),
+        "year": relativedelta(month=12, day=31),
+    }
+    return DueDate(today + offsets[match.value], index, match.end)

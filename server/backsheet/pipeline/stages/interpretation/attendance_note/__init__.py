@@ -1,0 +1,1 @@
+"""Structures the record of a hearing, meeting or call."""

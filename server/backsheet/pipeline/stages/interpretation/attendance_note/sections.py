@@ -1,0 +1,95 @@
+"""Lays out an attendance note. The narrative keeps its dictated order, and an empty section is left out."""
+
+from collections.abc import Iterator, Sequence
+from datetime import date
+
+from backsheet.documents.blocks import Block, BlockType, DraftBody
+from backsheet.documents.content import DraftContent
+from backsheet.documents.formatting import format_date
+from backsheet.pipeline.stages.contracts import DraftingContext
+from backsheet.pipeline.stages.interpretation.actions.extraction import extract_actions
+from backsheet.pipeline.stages.interpretation.attendance_note.attendees import find_attendees
+from backsheet.pipeline.stages.interpretation.instruction.separation import SeparatedDictation
+from backsheet.pipeline.stages.interpretation.paragraphs import build_paragraphs, create_block
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.lexicon.word_classes import WORK_WORDS, is_finite_verb
+from backsheet.pipeline.stages.people import is_judge, is_possessive
+from backsheet.pipeline.stages.rendering import capitalize_first
+from backsheet.pipeline.stages.sentences import Sentence, split_sentences
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, count_words, get_key, skip_key
+
+SECTION_OPENERS = load_phrases("attendance.section_openers")
+FIRST_SECTION = "Discussion"
+# The particulars of a meeting are given in its first words.
+OPENING_TOKEN_COUNT = 30
+
+
+def interpret_attendance_note(dictation: SeparatedDictation, context: DraftingContext) -> DraftContent:
+    # "Attendance note of a consultation" leaves "of" behind.
+    tokens = dictation.content[
+        skip_key(dictation.content, 0, "of", "for", "from", "on") if dictation.noun else 0 :
+    ]
+    extracted = extract_actions(split_sentences(tokens), context.captured_on, is_record_of_event=True)
+    attendees, narrative = find_attendees(extracted.narrative)
+    blocks = [
+        *list_details(tokens, context.captured_on),
+        *attendees,
+        *build_sections(narrative),
+        *extracted.blocks,
+    ]
+    return DraftContent(body=DraftBody(blocks=blocks), review_flags=extracted.flags)
+
+
+def list_details(tokens: Tokens, today: date) -> Iterator[Block]:
+    opening = tokens[:OPENING_TOKEN_COUNT]
+    # After the first verb, a date or a duration belongs to the story and not to the meeting.
+    particulars = opening[
+        : next(
+            (index for index, token in enumerate(opening) if index and is_finite_verb(token.key)),
+            len(opening),
+        )
+    ]
+    for index, token in enumerate(particulars):
+        is_event_date = get_key(particulars, index - 1) in WORK_WORDS | {"on", ","} or token.key.startswith(
+            "yesterday"
+        )
+        if token.dates and is_event_date and 0 < (today - token.dates.past).days < 60:
+            yield create_detail("Attended on", format_date(token.dates.past), token)
+            break
+    if judge := next((token for token in opening if is_judge(token) and not is_possessive(token)), None):
+        yield create_detail("Before", judge.text, judge)
+    if duration := next((token for token in particulars if token.kind is TokenKind.DURATION), None):
+        qualifier = (
+            "about "
+            if get_key(particulars, particulars.index(duration) - 1) in ("about", "approximately", "roughly")
+            else ""
+        )
+        yield create_detail("Duration", capitalize_first(qualifier + duration.text), duration)
+
+
+def create_detail(label: str, text: str, source: Token) -> Block:
+    block = create_block(BlockType.DETAIL, text, [source])
+    block.label = label
+    return block
+
+
+def build_sections(sentences: Sequence[Sentence]) -> list[Block]:
+    if any(sentence.layout_kind is TokenKind.HEADING for sentence in sentences):
+        return build_paragraphs(sentences)
+    sections: dict[str, list[Sentence]] = {FIRST_SECTION: []}
+    current = sections[FIRST_SECTION]
+    for sentence in sentences:
+        opener = SECTION_OPENERS.match_at(sentence.tokens, 0)
+        # An outcome needs a heading of its own only to end the advice.
+        if opener and opener.value not in sections and (opener.value == "Advice" or "Advice" in sections):
+            current = sections[opener.value] = []
+            if sentence.tokens[opener.end - 1].key == ":":
+                sentence = Sentence(sentence.tokens[opener.end :])
+        if count_words(sentence.tokens):
+            current.append(sentence)
+    return [
+        block
+        for heading, section in sections.items()
+        if section
+        for block in (Block(type=BlockType.HEADING, text=heading), *build_paragraphs(section))
+    ]

@@ -1,0 +1,113 @@
+"""Letters and emails."""
+
+from dataclasses import replace
+
+from backsheet.core.enums import DocumentType
+from backsheet.documents.blocks import DraftBody, Recipient
+from backsheet.documents.content import DraftContent
+from backsheet.pipeline.stages.contracts import DraftingContext
+from backsheet.pipeline.stages.interpretation.instruction.salutations import (
+    GREETINGS,
+    Salutation,
+    find_salutation,
+    parse_vocative,
+)
+from backsheet.pipeline.stages.interpretation.instruction.separation import SeparatedDictation
+from backsheet.pipeline.stages.interpretation.paragraphs import build_paragraphs
+from backsheet.pipeline.stages.interpretation.reported_speech import convert_reported_speech
+from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases
+from backsheet.pipeline.stages.lexicon.word_classes import DETERMINERS, PREPOSITIONS
+from backsheet.pipeline.stages.limits import MAX_LIST_LENGTH, truncate_text
+from backsheet.pipeline.stages.rendering import capitalize_first, render_name, render_phrase
+from backsheet.pipeline.stages.sentences import split_sentences
+from backsheet.pipeline.stages.tokens import Tokens, count_words, get_key, get_token, strip_boundaries
+
+CLOSINGS = load_phrases("correspondence.closings")
+INFORMAL_CLOSINGS = load_phrases("correspondence.informal_closings")
+ENCLOSURE_CUES = load_phrases("correspondence.enclosure_cues")
+POSTSCRIPT_CUES = load_phrases("correspondence.postscript_cues")
+MAX_SIGNATURE_WORD_COUNT = 2
+# How much may be said before the salutation of a letter that has no instruction, in tokens.
+MAX_SALUTATION_OFFSET = 25
+
+
+def interpret_correspondence(dictation: SeparatedDictation, context: DraftingContext) -> DraftContent:
+    tokens = dictation.content
+    first_word_index = next(
+        (index for index, token in enumerate(tokens) if not token.is_boundary), len(tokens)
+    )
+    salutation = find_salutation(tokens, 0, MAX_SALUTATION_OFFSET) or parse_vocative(tokens, first_word_index)
+    body = DraftBody()
+    if salutation:
+        body.salutation = truncate_text(render_salutation(tokens, salutation))
+        body.recipients = [
+            Recipient(name=truncate_text(capitalize_first(name.text))) for name in salutation.names
+        ]
+        tokens = tokens[salutation.end :]
+    else:
+        tokens = convert_reported_speech(tokens[first_word_index:], get_key(dictation.noun, 0))
+
+    closing = find_closing(tokens)
+    body.blocks = build_paragraphs(split_sentences(tokens[: closing.start] if closing else tokens))
+    if closing:
+        body.closing = closing.value if dictation.type is DocumentType.LETTER else ""
+        add_endnotes(body, tokens[closing.end :])
+    return DraftContent(body=body)
+
+
+def render_salutation(tokens: Tokens, salutation: Salutation) -> str:
+    text = render_name(tokens[salutation.start : salutation.end])
+    is_vocative = tokens[salutation.start] in salutation.names or salutation.end - salutation.start == 1
+    if is_vocative:
+        return f"Dear {text}"
+    greeting = GREETINGS.match_at(tokens, salutation.start)
+    return (
+        f"{render_phrase(tokens[greeting.start : greeting.end])} {render_name(tokens[greeting.end : salutation.end])}"
+        if greeting
+        else text
+    )
+
+
+def find_closing(tokens: Tokens) -> PhraseMatch | None:
+    """Return the closing. It starts at any informal one just before it: "Kind regards, yours sincerely"."""
+    closings = [
+        match
+        for match in CLOSINGS.find_all(tokens)
+        if get_key(tokens, match.end) not in PREPOSITIONS or match.value.startswith("Yours")
+        if get_key(tokens, match.start - 1) not in ("my", "our")
+    ]
+    if closings:
+        is_doubled = len(closings) > 1 and not count_words(tokens[closings[-2].end : closings[-1].start])
+        return closings[-1]._replace(start=closings[-2].start) if is_doubled else closings[-1]
+    return next((match for match in INFORMAL_CLOSINGS.find_all(tokens) if is_sign_off(tokens, match)), None)
+
+
+def is_sign_off(tokens: Tokens, match: PhraseMatch) -> bool:
+    if len(tokens) - match.end > MAX_SIGNATURE_WORD_COUNT + 3 or not count_words(tokens[: match.start]):
+        return False
+    signature = strip_boundaries(tokens[match.end :])
+    previous = get_token(tokens, match.start - 1)
+    is_set_apart = previous.is_boundary or (
+        tokens[match.start].key != "best" and previous.key not in DETERMINERS | PREPOSITIONS
+    )
+    return (
+        is_set_apart
+        and len(signature) <= MAX_SIGNATURE_WORD_COUNT
+        and all(token.is_capitalized for token in signature)
+    )
+
+
+def add_endnotes(body: DraftBody, tokens: Tokens) -> None:
+    """Keep the enclosures and the postscript after a closing. The signature is added at render time."""
+    sentences = split_sentences(tokens)
+    for index, sentence in enumerate(sentences):
+        words = strip_boundaries(sentence.tokens)
+        if POSTSCRIPT_CUES.match_at(words, 0):
+            label = replace(words[0], text="PS")
+            body.blocks += build_paragraphs(
+                [replace(sentence, tokens=[label, *words[1:]]), *sentences[index + 1 :]]
+            )
+            return
+        cue = ENCLOSURE_CUES.match_at(words, 0)
+        if cue and cue.end < len(words) and len(body.enclosures) < MAX_LIST_LENGTH:
+            body.enclosures.append(truncate_text(render_phrase(words[cue.end :])))

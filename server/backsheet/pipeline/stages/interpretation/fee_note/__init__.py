@@ -1,0 +1,1 @@
+"""Turns dictated work and figures into fee lines."""

@@ -1,0 +1,140 @@
+"""Reduces the words around a figure to a description of the work."""
+
+from backsheet.pipeline.stages.interpretation.fee_note.modifiers import OUTLAY_WORDS, parse_modifier
+from backsheet.pipeline.stages.lexicon.phrases import load_words
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    EXPENSE_WORDS,
+    FINITE_VERBS,
+    FUNCTION_WORDS,
+    MATTER_NOUNS,
+    SUBJECT_PRONOUNS,
+    WORK_WORDS,
+    is_finite_verb,
+)
+from backsheet.pipeline.stages.rendering import capitalize_first, render_tokens
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token
+
+EDGE_WORDS = load_words("fees.edge_words")
+GENERIC_DESCRIPTIONS = load_words("fees.generic_descriptions")
+REMARK_OPENERS = load_words("fees.remark_openers")
+BILLABLE_WORDS = WORK_WORDS | EXPENSE_WORDS
+NON_DESCRIPTIVE_WORDS = (
+    EDGE_WORDS | FUNCTION_WORDS | GENERIC_DESCRIPTIONS | MATTER_NOUNS - WORK_WORDS | OUTLAY_WORDS
+)
+CLAUSE_SEPARATORS = frozenset(",;:-().?!")
+
+
+def split_clauses(tokens: Tokens) -> list[Tokens]:
+    """Return the trimmed clauses of `tokens` that could describe work."""
+    clauses: list[list[Token]] = [[]]
+    index = 0
+    while index < len(tokens):
+        token, modifier = tokens[index], parse_modifier(tokens, index)
+        if modifier or token.key in CLAUSE_SEPARATORS or token.key in REMARK_OPENERS:
+            clauses.append([])
+        if not modifier and token.key not in CLAUSE_SEPARATORS and not is_work_date(token):
+            clauses[-1].append(token)
+        elif is_work_date(token) and clauses[-1] and clauses[-1][-1].key in ("on", "for", "of"):
+            clauses[-1].pop()
+        index = modifier.end if modifier else index + 1
+    return [trimmed for clause in clauses if is_descriptive(clause) and (trimmed := trim_edges(clause))]
+
+
+def is_work_date(token: Token) -> bool:
+    """A weekday stays in the description, because it tells one refresher from another."""
+    return token.dates is not None and (token.dates.has_month or token.dates.past == token.dates.future)
+
+
+def is_descriptive(clause: Tokens) -> bool:
+    if has_billable_word(clause):
+        return not all(token.key in NON_DESCRIPTIVE_WORDS for token in clause)
+    content = [
+        token
+        for token in clause
+        if not (token.is_boundary or token.is_party or token.key in NON_DESCRIPTIVE_WORDS)
+    ]
+    is_remark = (bool(clause) and clause[0].key in REMARK_OPENERS - {"i", "we"}) or any(
+        token.key in FINITE_VERBS - EDGE_WORDS for token in clause
+    )
+    return any(token.kind is not TokenKind.PERSON for token in content) and not is_remark
+
+
+def has_billable_word(tokens: Tokens) -> bool:
+    return any(token.key in BILLABLE_WORDS for token in tokens)
+
+
+def trim_edges(tokens: Tokens) -> Tokens:
+    indexes = [
+        index for index, token in enumerate(tokens) if token.key not in EDGE_WORDS and not token.is_boundary
+    ]
+    if not indexes:
+        return []
+    # "Travel time" keeps its last word.
+    end = (
+        indexes[-1]
+        + 1
+        + (
+            get_key(tokens, indexes[-1] + 1) == "time"
+            or (tokens[indexes[-1]].key == "reading" and get_key(tokens, indexes[-1] + 1) == "in")
+        )
+    )
+    return tokens[indexes[0] : end]
+
+
+def describe_work(before: Tokens, after: Tokens, context: Tokens) -> str:
+    """`context` is the sentence before the figure's own, which may name the work."""
+    clauses = [*split_clauses(before), *split_clauses(after)]
+    if any(map(has_billable_word, clauses)):
+        clauses = [clause for clause in clauses if has_billable_word(clause) or not is_statement(clause)]
+    texts = [
+        render_tokens(
+            extract_work_phrase(clause) if is_statement(clause) and has_billable_word(clause) else clause
+        )
+        for clause in clauses
+    ]
+    context_text = render_tokens(extract_work_phrase(context))
+    if context_text and (not texts or texts[0].lower() == "brief fee"):
+        texts.append(context_text)
+    if (
+        len(texts) > 1
+        and get_key(after, 0) in ("for", "with", "on", "in")
+        and split_clauses(before)
+        and split_clauses(after)
+    ):
+        link = render_tokens(after[: after.index(split_clauses(after)[0][0])][:2])
+        texts[-2:] = [f"{texts[-2]} {link} {texts[-1]}"]
+    return capitalize_first(", ".join(dict.fromkeys(texts)))
+
+
+def is_statement(clause: Tokens) -> bool:
+    return any(token.key in SUBJECT_PRONOUNS or token.key in FINITE_VERBS for token in clause)
+
+
+def extract_work_phrase(tokens: Tokens) -> Tokens:
+    """Return "High Court bail application" from "Just out of the High Court bail application for him"."""
+    start = next((index for index, token in enumerate(tokens) if token.key in BILLABLE_WORDS), None)
+    if start is None:
+        return []
+    end = start + 1
+    while is_phrase_word(get_token(tokens, start - 1)) and not is_finite_verb(tokens[start - 1].key):
+        start -= 1
+    index = end
+    while index < len(tokens) and (
+        is_phrase_word(tokens[index])
+        or tokens[index].key in ("of", "for", "on", "in", "to", "with", "the", "a", "an")
+    ):
+        index += 1
+        end = index if is_phrase_word(tokens[index - 1]) else end
+    return tokens[start:end]
+
+
+def is_phrase_word(token: Token) -> bool:
+    is_name_of_party = token.is_party and token.is_capitalized and token.key not in BILLABLE_WORDS
+    is_content = (
+        token.key not in FUNCTION_WORDS and token.key not in EDGE_WORDS and token.key not in FINITE_VERBS
+    )
+    return (
+        token.kind in (TokenKind.WORD, TokenKind.PROVISION, TokenKind.PERIOD)
+        and is_content
+        and not is_name_of_party
+    )

@@ -1,0 +1,189 @@
+"""Divides a fee note's words among its figures."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+
+from backsheet.pipeline.stages.interpretation.fee_note.descriptions import (
+    BILLABLE_WORDS,
+    EDGE_WORDS,
+    has_billable_word,
+    is_phrase_word,
+    split_clauses,
+)
+from backsheet.pipeline.stages.interpretation.fee_note.figures import CHARGE_KINDS
+from backsheet.pipeline.stages.interpretation.fee_note.modifiers import OUTLAY_WORDS, parse_modifier
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    EXPENSE_WORDS,
+    FUNCTION_WORDS,
+    PREPOSITIONS,
+    WORK_WORDS,
+)
+from backsheet.pipeline.stages.sentences import Sentence
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token, skip_key
+
+STRONG_SEPARATORS = (";", "+", "plus", "then", "also")
+SEPARATORS = (*STRONG_SEPARATORS, ",", "and", "&")
+
+
+@dataclass
+class FeeItem:
+    before: Tokens
+    # A MONEY or DURATION token.
+    charge: Token
+    after: Tokens
+    # The sentence with no figure that comes directly before the item.
+    context: Tokens = ()
+    # The sentences with no figure between this item and the next.
+    remarks: list[Tokens] = field(default_factory=list)
+
+    @property
+    def tokens(self) -> list[Token]:
+        return [*self.before, self.charge, *self.after]
+
+    @property
+    def has_description(self) -> bool:
+        return bool(split_clauses(self.before) or split_clauses(self.after))
+
+
+def split_items(sentences: Sequence[Sentence]) -> tuple[list[Tokens], list[FeeItem]]:
+    """Return the sentences before the first figure, and the items."""
+    introduction: list[Tokens] = []
+    items: list[FeeItem] = []
+    for sentence in sentences:
+        remarks = items[-1].remarks if items else introduction
+        if sentence_items := split_sentence(sentence.tokens):
+            sentence_items[0].context = next(
+                filter(has_billable_word, reversed(remarks)), remarks[-1] if remarks else ()
+            )
+            items += sentence_items
+        else:
+            remarks.append(sentence.tokens)
+    return introduction, items
+
+
+def split_sentence(tokens: Tokens) -> list[FeeItem]:
+    charge_indexes = [index for index, token in enumerate(tokens) if token.kind in CHARGE_KINDS]
+    limits = [*charge_indexes, len(tokens), len(tokens)]
+    items = []
+    start = 0
+    for position, index in enumerate(charge_indexes):
+        next_index, following_index = limits[position + 1], limits[position + 2]
+        before, gap = tokens[start:index], tokens[index + 1 : next_index]
+        is_last = next_index == len(tokens)
+        length = (
+            len(gap)
+            if is_last
+            else find_item_end(before, tokens[index], gap, tokens[next_index + 1 : following_index])
+        )
+        items.append(FeeItem(before, tokens[index], gap[:length]))
+        start = index + 1 + length
+    return items
+
+
+def find_item_end(before: Tokens, charge: Token, gap: Tokens, next_gap: Tokens) -> int:
+    """Return how many tokens of `gap`, which lies between two figures, belong to the first."""
+    start = skip_modifiers(before, charge, gap)
+    separators = [
+        index
+        for index in range(start, len(gap))
+        if gap[index].key in SEPARATORS and not parse_modifier(gap, index)
+    ]
+    strong = [index for index in separators if gap[index].key in STRONG_SEPARATORS]
+    if strong:
+        return strong[0]
+    # The next item starts at the last separator that leaves it a description, preferring a comma.
+    leaving_description = [index for index in separators if split_clauses(gap[index:])]
+    if split_clauses(before):
+        continues = (
+            get_key(gap, skip_key(gap, start, ","))
+            in PREPOSITIONS | {"(", "which", "that", "thats", "so", "but"}
+            or get_token(gap, start).kind is TokenKind.DATE
+        )
+        later = [index for index in leaving_description or separators if index > start]
+        end = later[0] if continues and later else start
+        return end + skip_modifiers(before, charge, gap[end:])
+    if separators and not split_clauses(gap[separators[-1] :]) and split_clauses(next_gap[:4]):
+        return separators[-1]
+    candidates = [index for index in leaving_description if split_clauses(gap[:index])]
+    if candidates:
+        commas = [index for index in candidates if gap[index].key == ","]
+        end = (commas or candidates)[0]
+        return end + skip_modifiers(gap[:end], charge, gap[end:])
+    if separators and not split_clauses(gap[: separators[0]]):
+        return separators[0]
+    return len(gap) if split_clauses(next_gap[:4]) else find_last_phrase_start(gap, start)
+
+
+def skip_modifiers(before: Tokens, charge: Token, gap: Tokens) -> int:
+    """Return the end of the rate, VAT and payee phrases that directly follow a figure."""
+    index = end = 0
+    while index < len(gap):
+        modifier = parse_modifier(gap, index)
+        if modifier and (modifier.name != "noise" or index == end):
+            index = end = (
+                skip_vat_target(before, gap, modifier.end) if modifier.name == "vat" else modifier.end
+            )
+        elif (gap[index].key in OUTLAY_WORDS and is_trailing_outlay(before, charge, gap, index)) or (
+            gap[index].key in (")", "flat", "fixed", "agreed") and index == end
+        ):
+            index = end = index + 1
+        elif (gap[index].key in EDGE_WORDS or gap[index].is_boundary) and gap[
+            index
+        ].key not in STRONG_SEPARATORS:
+            index += 1
+        else:
+            break
+    return end
+
+
+def skip_vat_target(before: Tokens, gap: Tokens, index: int) -> int:
+    """Skip the end of "no VAT on the parking", if the parking is this item."""
+    if get_key(gap, index) not in ("on", "for", "to"):
+        return index
+    own_keys = {token.key for token in before} - FUNCTION_WORDS | {"it", "that", "this", "one"}
+    start = end = skip_key(gap, index + 1, "the")
+    while get_key(gap, end) in own_keys:
+        end += 1
+    return end if end > start else index
+
+
+def is_trailing_outlay(before: Tokens, charge: Token, gap: Tokens, index: int) -> bool:
+    """Tell "train fare €48, outlay" from "brief fee €900, outlay, stamp duty €20"."""
+    if charge.kind is TokenKind.DURATION or (
+        not split_clauses(gap[index + 1 :]) and not parse_modifier(gap, skip_key(gap, index + 1, ","))
+    ):
+        return False
+    earlier_keys = {token.key for token in gap[:index]}
+    if earlier_keys & {"as", "thats", "is", "("}:
+        return True
+    keys = {token.key for token in before}
+    return (
+        "and" not in earlier_keys
+        and keys.isdisjoint(OUTLAY_WORDS)
+        and (keys.isdisjoint(WORK_WORDS) or not keys.isdisjoint(EXPENSE_WORDS))
+    )
+
+
+def find_last_phrase_start(gap: Tokens, start: int) -> int:
+    """Split unpunctuated "drafting the defence consultation" before its last kind of work."""
+    work_indexes = [index for index in range(start, len(gap)) if gap[index].key in BILLABLE_WORDS]
+    if not work_indexes:
+        return start
+    index = next(
+        (
+            index
+            for index in reversed(work_indexes)
+            if gap[index].key.endswith("ing") and index > work_indexes[0]
+        ),
+        work_indexes[-1],
+    )
+    while (
+        index > start
+        and is_phrase_word(gap[index - 1])
+        and gap[index - 1].key not in BILLABLE_WORDS
+        and get_key(gap, index - 2) not in FUNCTION_WORDS
+    ):
+        index -= 1
+    return (
+        index if has_billable_word(gap[:index]) and get_key(gap, index - 1) not in FUNCTION_WORDS else start
+    )

@@ -1,0 +1,156 @@
+"""Decides which lines each remark about VAT applies to."""
+
+from collections.abc import Iterator
+
+from backsheet.pipeline.stages.interpretation.fee_note.descriptions import NON_DESCRIPTIVE_WORDS
+from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry
+from backsheet.pipeline.stages.interpretation.fee_note.figures import ALL_LINES
+from backsheet.pipeline.stages.interpretation.fee_note.modifiers import OUTLAY_WORDS, VAT_PHRASES
+from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases
+from backsheet.pipeline.stages.lexicon.word_classes import EXPENSE_WORDS
+from backsheet.pipeline.stages.tokens import Tokens, create_key, get_key
+
+PROBABLE_OUTLAY = load_phrases("fees.probable_outlay")
+# How many lines before and after a remark its words are looked for in.
+MAX_NAMED_ENTRY_COUNT = 40
+MAX_TARGET_TOKEN_COUNT = 7
+
+
+def assign_vat_treatments(introduction: list[Tokens], entries: list[FeeEntry]) -> None:
+    for sentence in introduction:
+        for statement in VAT_PHRASES.find_all(sentence):
+            set_treatment(
+                find_named_entries(get_target(sentence, statement), entries) or entries, statement.value
+            )
+    for entry in entries:
+        tokens = entry.item.tokens
+        for statement in find_statements(tokens):
+            target = get_target(tokens, statement)
+            is_general = (
+                ALL_LINES.find_first(
+                    [*tokens[max(len(entry.item.before) + 1, statement.start - 3) : statement.start], *target]
+                )
+                and get_key(tokens, statement.start - 1) != "in"
+            )
+            named_entries = [] if is_general else find_named_entries(target, entries)
+            apply_statement(
+                statement,
+                [entry] if entry in named_entries else named_entries,
+                entry,
+                entries,
+                tokens if is_general else [],
+            )
+        for remark in entry.item.remarks:
+            for statement in find_statements(remark):
+                subject = (
+                    get_target(remark, statement)
+                    or remark[max(0, statement.start - 2 * MAX_TARGET_TOKEN_COUNT) : statement.start]
+                )
+                named_entries = find_named_entries(subject, entries) or find_named_entries(
+                    remark[: statement.start], entries
+                )
+                apply_statement(
+                    statement, named_entries, entry, entries, remark if ALL_LINES.find_first(remark) else []
+                )
+    for entry in entries:
+        if not entry.vat_treatment and PROBABLE_OUTLAY.find_first(entry.item.tokens):
+            entry.warnings.append("VAT was added to this line. Turn it off if this is outlay.")
+
+
+def find_statements(tokens: Tokens) -> Iterator[PhraseMatch]:
+    """Outlay comes first, so that an explicit "plus VAT" overrides it."""
+    yield from (
+        PhraseMatch(index, index + 1, "exempt")
+        for index, token in enumerate(tokens)
+        if token.key in OUTLAY_WORDS
+    )
+    yield from VAT_PHRASES.find_all(tokens)
+
+
+def get_target(tokens: Tokens, statement: PhraseMatch) -> Tokens:
+    """Return "the parking" from "no VAT on the parking"."""
+    if get_key(tokens, statement.end) not in ("on", "for", "to", "at"):
+        return []
+    target = tokens[statement.end + 1 : statement.end + 1 + MAX_TARGET_TOKEN_COUNT]
+    return target[
+        : next(
+            (
+                index
+                for index, token in enumerate(target)
+                if token.is_boundary or token.key in ("but", "as", "because")
+            ),
+            len(target),
+        )
+    ]
+
+
+def find_named_entries(tokens: Tokens, entries: list[FeeEntry]) -> list[FeeEntry]:
+    """Return the entries whose descriptions share the most words with `tokens`."""
+    keys = {
+        token.key.removesuffix("s")
+        for token in tokens
+        if not token.is_boundary and token.key not in NON_DESCRIPTIVE_WORDS
+    }
+    if not keys or len(entries) > MAX_NAMED_ENTRY_COUNT:
+        return []
+    shared_words = [
+        keys & {word.strip(",").removesuffix("s") for word in create_key(entry.description).split()}
+        for entry in entries
+    ]
+    return [
+        entry
+        for entry, words in zip(entries, shared_words, strict=True)
+        if words and not any(words < other for other in shared_words)
+    ]
+
+
+def apply_statement(
+    statement: PhraseMatch,
+    named_entries: list[FeeEntry],
+    current: FeeEntry,
+    entries: list[FeeEntry],
+    general_words: Tokens,
+) -> None:
+    """`general_words` holds the statement's sentence if that says "all", "both" or the like."""
+    if named_entries:
+        set_treatment(named_entries, statement.value)
+    elif general_words:
+        apply_general_statement(statement, current, entries, {token.key for token in general_words})
+    else:
+        set_treatment([current], statement.value)
+        may_cover_all = (
+            current is entries[-1]
+            and len(entries) > 1
+            and not is_expense(current)
+            and not entries[0].vat_treatment
+        )
+        if may_cover_all and statement.value != "standard":
+            current.warnings.append(
+                "What you said about VAT was applied to this line only. Check the other lines."
+            )
+
+
+def apply_general_statement(
+    statement: PhraseMatch, current: FeeEntry, entries: list[FeeEntry], keys: set[str]
+) -> None:
+    recent_entries = entries[: entries.index(current) + 1][-MAX_NAMED_ENTRY_COUNT:]
+    if keys & {"both", "either", "neither"}:
+        set_treatment(recent_entries[-2:], statement.value)
+    elif keys & {"those", "these", "them"} and is_expense(current):
+        set_treatment(list(filter(is_expense, recent_entries)), statement.value)
+    else:
+        set_treatment([entry for entry in entries if not entry.vat_treatment], statement.value)
+    if keys & {"except", "apart", "other", "bar", "save", "none", "neither"}:
+        current.warnings.append("Check which lines carry VAT.")
+
+
+def set_treatment(entries: list[FeeEntry], treatment: str) -> None:
+    for entry in entries:
+        entry.vat_treatment = treatment
+
+
+def is_expense(entry: FeeEntry) -> bool:
+    tokens = entry.item.tokens
+    return not entry.is_hourly and (
+        any(token.key in EXPENSE_WORDS for token in tokens) or bool(PROBABLE_OUTLAY.find_first(tokens))
+    )

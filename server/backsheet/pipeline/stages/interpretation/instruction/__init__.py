@@ -1,0 +1,1 @@
+"""Finds the words that say what to produce, for whom and in which matter."""

@@ -1,0 +1,52 @@
+"""Words that are said to the typist and belong in no document."""
+
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.tokens import Tokens, get_token
+
+ASIDES = load_phrases("instructions.asides")
+ASIDE_OPENERS = load_phrases("instructions.aside_openers")
+# After another word, these end an ordinary sentence: "he was right", "I think so".
+ORDINARY_LAST_WORDS = (
+    "right",
+    "so",
+    "now",
+    "well",
+    "grand",
+    "okay",
+    "ok",
+    "alright",
+    "anyway",
+    "end",
+    "things",
+    "day",
+    "morning",
+    "afternoon",
+    "evening",
+    "do",
+    "please",
+)
+
+
+def is_aside(tokens: Tokens) -> bool:
+    words = [token for token in tokens if not token.is_boundary]
+    return ASIDES.skip_forward(words, 0) == len(words)
+
+
+def find_trailing_aside_start(tokens: Tokens) -> int:
+    """Return where a closing remark such as "that's it, thanks" starts, or the length of `tokens`."""
+    start = index = len(tokens)
+    while True:
+        while index and tokens[index - 1].is_boundary:
+            index -= 1
+        aside = ASIDES.match_before(tokens, index)
+        if aside is None:
+            return start
+        previous = get_token(tokens, aside.start - 1)
+        is_linked = start < len(tokens) and start == index and tokens[index - 1].key in ("okay", "ok", "and")
+        if (
+            (tokens[index - 1].key in ORDINARY_LAST_WORDS or previous.key == "the")
+            and not previous.ends_sentence
+            and not is_linked
+        ):
+            return start
+        start = index = aside.start

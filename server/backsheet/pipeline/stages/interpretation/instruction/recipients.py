@@ -1,0 +1,119 @@
+"""Reads the people that a document is addressed to."""
+
+from typing import NamedTuple
+
+from backsheet.documents.blocks import Recipient
+from backsheet.pipeline.stages.interpretation.instruction.matter_names import find_party_end
+from backsheet.pipeline.stages.lexicon.phrases import load_words
+from backsheet.pipeline.stages.lexicon.word_classes import MATTER_NOUNS, ORGANIZATION_WORDS, VERSUS_WORDS
+from backsheet.pipeline.stages.limits import MAX_LIST_LENGTH, truncate_text
+from backsheet.pipeline.stages.matching.contacts import ROLE_PHRASES
+from backsheet.pipeline.stages.people import is_possessive, remove_possessive
+from backsheet.pipeline.stages.rendering import render_name, render_phrase
+from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, skip_key
+
+ROLE_WORDS = load_words("attendance.role_words")
+
+
+class ParsedRecipients(NamedTuple):
+    recipients: list[Recipient]
+    end: int
+
+
+def parse_recipients(tokens: Tokens, start: int, *, allows_unknown: bool = True) -> ParsedRecipients | None:
+    """`allows_unknown` says whether lower-case words that no matter knows may be a name."""
+    parsed = parse_recipient(tokens, start, allows_unknown=allows_unknown)
+    while (
+        parsed
+        and len(parsed.recipients) < MAX_LIST_LENGTH
+        and get_key(tokens, parsed.end) in ("and", "+", "&", ",", ";")
+    ):
+        index = skip_key(tokens, skip_key(tokens, parsed.end + 1, "and"), "to")
+        following = parse_recipient(tokens, index, allows_unknown=False)
+        if following is None or not is_further_recipient(tokens, parsed, index, following.end):
+            break
+        parsed = ParsedRecipients(parsed.recipients + following.recipients, following.end)
+    return parsed
+
+
+def is_further_recipient(tokens: Tokens, earlier: ParsedRecipients, start: int, end: int) -> bool:
+    """After a comma, a name is usually the matter's or the start of the message."""
+    token = tokens[start]
+    if token.kind is not TokenKind.PERSON and not ROLE_PHRASES.match_at(tokens, start):
+        return False
+    if tokens[start - 1].key != ",":
+        return True
+    is_repeated = any(token.text.split()[-1] in recipient.name for recipient in earlier.recipients)
+    return (
+        token.kind is TokenKind.PERSON
+        and not is_repeated
+        and (not token.is_party or get_key(tokens, end) in ("+", "&"))
+        and (get_token(tokens, end).is_boundary or get_key(tokens, end) in ("and", "re"))
+    )
+
+
+def parse_recipient(tokens: Tokens, start: int, *, allows_unknown: bool) -> ParsedRecipients | None:
+    role = ROLE_PHRASES.match_at(tokens, start)
+    description_end = role.end if role else skip_role_description(tokens, start)
+    person_index = skip_key(tokens, description_end, ",", "(") if description_end > start else start
+    person = get_token(tokens, person_index)
+    names_matter = get_key(tokens, person_index + 1) in VERSUS_WORDS | MATTER_NOUNS - {"one"} or (
+        role and role.value != "client" and person.is_party
+    )
+    is_bare_surname = role and person.is_party and " " not in person.text
+    if person.kind is TokenKind.PERSON and not names_matter and not is_bare_surname:
+        name, end = remove_possessive(person), skip_key(tokens, person_index + 1, "bl", "sc", "kc")
+        if is_possessive(person) and (owned_role := ROLE_PHRASES.match_at(tokens, end)):
+            name, end = render_phrase(tokens[end : owned_role.end]), owned_role.end
+    elif description_end > start:
+        name, end = render_phrase(tokens[start:description_end]), description_end
+    elif "@" in person.text[1:]:
+        name, end = person.text, start + 1
+    elif organization_end := find_organization_end(tokens, start, allows_unknown=allows_unknown):
+        name, end = render_name(tokens[start:organization_end]), organization_end
+    else:
+        return None
+    firm, end = parse_firm(tokens, skip_apposition(tokens, end))
+    return ParsedRecipients([Recipient(name=truncate_text(name), firm=truncate_text(firm))], end)
+
+
+def skip_role_description(tokens: Tokens, start: int) -> int:
+    """Skip a phrase such as "the guardian" or "our forensic accountant"."""
+    first_index = end = skip_key(tokens, start, "the", "our", "my", "their")
+    while first_index > start and get_key(tokens, end) in ROLE_WORDS:
+        end += 1
+    if get_key(tokens, start) in ("senior", "junior") and get_key(tokens, start + 1) == "counsel":
+        return start + 2
+    return end if end > first_index else start
+
+
+def skip_apposition(tokens: Tokens, end: int) -> int:
+    """Skip the role in "Orla Keane, my solicitor, …"."""
+    start = skip_key(tokens, skip_key(tokens, skip_key(tokens, end, ",", "("), "whos"), "on")
+    role = ROLE_PHRASES.match_at(tokens, start)
+    role_end = role.end if role else skip_role_description(tokens, start)
+    following = get_token(tokens, role_end)
+    is_apposition = role_end > start and (
+        following.is_boundary or following.key in ("in", "on", "re", "about", "at", "dear")
+    )
+    return skip_key(tokens, role_end, ")") if is_apposition else end
+
+
+def find_organization_end(tokens: Tokens, start: int, *, allows_unknown: bool) -> int | None:
+    name_start = skip_key(tokens, start, "the")
+    first = get_token(tokens, name_start)
+    is_matter_name = first.is_party and first.key not in ORGANIZATION_WORDS
+    if is_matter_name or not (first.is_capitalized or allows_unknown):
+        return None
+    return find_party_end(tokens, name_start)
+
+
+def parse_firm(tokens: Tokens, end: int) -> tuple[str, int]:
+    """Parse "at Ferrers and Lowe" into the firm's name and its end."""
+    start = skip_key(tokens, end + 1, "the")
+    firm_end = find_party_end(tokens, start) if get_key(tokens, end) in ("at", "of", "from") else None
+    if firm_end is None:
+        return "", end
+    if get_key(tokens, firm_end) == "and" and get_token(tokens, firm_end + 1).kind is TokenKind.WORD:
+        firm_end = find_party_end(tokens, firm_end + 1) or firm_end
+    return render_name(tokens[start:firm_end]), firm_end

@@ -1,0 +1,79 @@
+"""Finds the greeting that opens a letter or an email."""
+
+from typing import NamedTuple
+
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.lexicon.word_classes import DETERMINERS, FUNCTION_WORDS, SUBJECT_PRONOUNS
+from backsheet.pipeline.stages.people import is_possessive
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token, skip_key
+
+GREETINGS = load_phrases("correspondence.greetings")
+COMPLETE_SALUTATIONS = load_phrases("correspondence.complete_salutations")
+MESSAGE_OPENERS = (
+    SUBJECT_PRONOUNS
+    | DETERMINERS
+    | {"thanks", "thank", "please", "just", "sorry", "apologies", "good", "quick", "further", "many"}
+)
+# How far into a dictation its salutation may be, in tokens.
+MAX_SALUTATION_INDEX = 70
+
+
+class Salutation(NamedTuple):
+    start: int
+    end: int
+    names: list[Token]
+
+
+def parse_salutation(tokens: Tokens, start: int) -> Salutation | None:
+    """Parse a greeting such as "Dear Alastair and Joanne"."""
+    greeting = GREETINGS.match_at(tokens, start)
+    first = get_token(tokens, greeting.end if greeting else start)
+    if first.kind is not TokenKind.PERSON and (complete := COMPLETE_SALUTATIONS.match_at(tokens, start)):
+        return Salutation(start, complete.end, [])
+    if greeting is None or get_key(tokens, start - 1) in DETERMINERS | {"oh", "very", "too"}:
+        return None
+    is_unknown_name = (
+        first.kind is TokenKind.WORD
+        and first.key not in FUNCTION_WORDS
+        and (first.is_capitalized or tokens[start].key == "dear")
+    )
+    return (
+        parse_names(tokens, start, greeting.end)
+        if first.kind is TokenKind.PERSON or is_unknown_name
+        else None
+    )
+
+
+def parse_names(tokens: Tokens, start: int, name_index: int) -> Salutation:
+    names = [tokens[name_index]]
+    end = name_index + 1
+    while (
+        get_key(tokens, end) in ("and", "&", "+", "/") and get_token(tokens, end + 1).kind is TokenKind.PERSON
+    ):
+        names.append(tokens[end + 1])
+        end += 2
+    return Salutation(start, end, names)
+
+
+def parse_vocative(tokens: Tokens, start: int) -> Salutation | None:
+    """Parse a name with no greeting, as in "Imogen, I've read it"."""
+    first = get_token(tokens, start)
+    if first.key in ("both", "all") and get_key(tokens, start + 1) in (",", "-"):
+        return Salutation(start, start + 1, [])
+    if first.kind is not TokenKind.PERSON or is_possessive(first):
+        return None
+    vocative = parse_names(tokens, start, start)
+    following = get_token(tokens, vocative.end)
+    is_question = get_key(tokens, vocative.end + 1) in ("you", "we", "i") and following.key in FUNCTION_WORDS
+    is_set_apart = (
+        following.key in (",", "-", ":", "\n")
+        and get_token(tokens, skip_key(tokens, vocative.end, ",")).kind is not TokenKind.PERSON
+    )
+    return vocative if is_set_apart or is_question or following.key in MESSAGE_OPENERS else None
+
+
+def find_salutation(
+    tokens: Tokens, start: int = 0, max_distance: int = MAX_SALUTATION_INDEX
+) -> Salutation | None:
+    indexes = range(start, min(len(tokens), start + max_distance))
+    return next(filter(None, (parse_salutation(tokens, index) for index in indexes)), None)

@@ -1,0 +1,64 @@
+"""Turns "ask her if she can attend" into the words that the recipient reads."""
+
+from dataclasses import replace
+
+from backsheet.pipeline.stages.interpretation.instruction.header import REPORTED_SPEECH
+from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_entry
+from backsheet.pipeline.stages.lexicon.word_classes import FINITE_VERBS
+from backsheet.pipeline.stages.tokens import (
+    Token,
+    Tokens,
+    create_sentence_end,
+    get_key,
+    get_token,
+    merge_tokens,
+)
+
+SECOND_PERSON_VERBS: dict[str, str] = load_entry("correspondence.second_person_verbs")
+QUESTION_OPENER = "please let me know whether"
+# What replaces the first word of the message after "Ask Orla" or "Tell Orla".
+OPENERS_BY_VERB = {
+    "ask": {"to": "please", "if": QUESTION_OPENER, "whether": QUESTION_OPENER, "for": "please let me have"},
+    "tell": {"to": "please"},
+}
+
+
+def convert_reported_speech(tokens: Tokens, instruction_verb: str) -> list[Token]:
+    """Leave `tokens` unchanged unless the message opens in reported speech."""
+    opener = find_opener(tokens, instruction_verb)
+    if opener is None and instruction_verb not in ("tell", "let", "ask"):
+        return list(tokens)
+    later_openers = [
+        match
+        for match in REPORTED_SPEECH.find_all(tokens)
+        if match.start >= (opener.end if opener else 1) and is_later_opener(tokens, match)
+    ]
+    output: list[Token] = []
+    index = 0
+    for match in ([opener] if opener else []) + later_openers:
+        output += [*tokens[index : match.start], create_sentence_end(tokens[match.start].start)]
+        if match.value:
+            output.append(merge_tokens(tokens[match.start : match.end], text=match.value))
+        index = match.end
+        verb = SECOND_PERSON_VERBS.get(get_key(tokens, index + 1))
+        if match.value == QUESTION_OPENER and get_key(tokens, index) in ("he", "she") and verb:
+            output += [replace(tokens[index], text="you"), replace(tokens[index + 1], text=verb)]
+            index += 2
+    return [*output, *tokens[index:]]
+
+
+def find_opener(tokens: Tokens, instruction_verb: str) -> PhraseMatch | None:
+    if replacement := OPENERS_BY_VERB.get(instruction_verb, {}).get(get_key(tokens, 0)):
+        return PhraseMatch(0, 1, replacement)
+    # In "That is fine", the word is the message's own subject.
+    is_demonstrative = get_key(tokens, 0) == "that" and (
+        tokens[0].is_capitalized or get_key(tokens, 1) in FINITE_VERBS
+    )
+    return None if is_demonstrative else REPORTED_SPEECH.match_at(tokens, 0)
+
+
+def is_later_opener(tokens: Tokens, match: PhraseMatch) -> bool:
+    first_key = tokens[match.start].key
+    if first_key == "and":
+        return match.end - match.start > 2
+    return first_key != "that" and get_token(tokens, match.start - 1).ends_sentence

@@ -1,0 +1,50 @@
+"""The word classes that several stages use."""
+
+from backsheet.pipeline.stages.lexicon.phrases import load_words
+
+DETERMINERS = load_words("grammar.determiners")
+PREPOSITIONS = load_words("grammar.prepositions")
+SUBJECT_PRONOUNS = load_words("grammar.subject_pronouns")
+AUXILIARY_VERBS = load_words("grammar.auxiliary_verbs")
+FINITE_VERBS = AUXILIARY_VERBS | load_words("grammar.finite_verbs")
+SUBORDINATORS = load_words("grammar.subordinators")
+FUNCTION_WORDS = (
+    DETERMINERS
+    | PREPOSITIONS
+    | SUBJECT_PRONOUNS
+    | AUXILIARY_VERBS
+    | SUBORDINATORS
+    | load_words("grammar.other_function_words")
+)
+TASK_VERBS = load_words("actions.task_verbs")
+WORK_WORDS = load_words("fees.work_words")
+EXPENSE_WORDS = load_words("fees.expense_words", "fees.outlay_words")
+GIVEN_NAMES = load_words("names.given_names")
+ORGANIZATION_WORDS = load_words("names.organization_words")
+PERSONAL_TITLES = load_words("names.title_words")
+VERSUS_WORDS = load_words("names.versus_words")
+MATTER_NOUNS = load_words("names.matter_nouns")
+COMMON_WORDS = (
+    FUNCTION_WORDS
+    | FINITE_VERBS
+    | TASK_VERBS
+    | WORK_WORDS
+    | EXPENSE_WORDS
+    | ORGANIZATION_WORDS
+    | MATTER_NOUNS
+    | PERSONAL_TITLES
+    | load_words("grammar.common_words", "attendance.role_words")
+)
+
+MIN_INFLECTED_WORD_LENGTH = 6
+
+
+def is_common_word(key: str) -> bool:
+    """Return whether `key` is probably not a name, for text in which letter case says nothing."""
+    return key in COMMON_WORDS or (
+        len(key) >= MIN_INFLECTED_WORD_LENGTH and key.endswith(("ed", "ing", "tion", "ment"))
+    )
+
+
+def is_finite_verb(key: str) -> bool:
+    return key in FINITE_VERBS or (len(key) >= MIN_INFLECTED_WORD_LENGTH and key.endswith("ed"))

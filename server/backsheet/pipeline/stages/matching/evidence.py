@@ -1,0 +1,180 @@
+"""Weighs the mentions of one matter. A mention that may mean something else counts for nothing."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from enum import IntEnum
+
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    MATTER_NOUNS,
+    ORGANIZATION_WORDS,
+    PERSONAL_TITLES,
+    VERSUS_WORDS,
+    is_common_word,
+)
+from backsheet.pipeline.stages.matching.mentions import Mention
+from backsheet.pipeline.stages.matching.name_words import are_similar_names, split_name
+from backsheet.pipeline.stages.matching.profiles import MatterProfile
+from backsheet.pipeline.stages.people import is_judge
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token, skip_key
+
+PASSING_MENTION_CUES = load_phrases("names.passing_mention_cues")
+CASE_NAME_DISTANCE = 6
+
+
+class Prominence(IntEnum):
+    INSTRUCTION = 0
+    OPENING = 1
+    BODY = 2
+
+
+@dataclass(frozen=True)
+class Evidence:
+    profile: MatterProfile
+    # Where the matter is first named by a key word.
+    prominence: Prominence
+    # Each of the matter's words that was said, and the most prominent position where it was.
+    words: dict[str, Prominence]
+    is_exact: bool
+
+    def get_words(self, max_prominence: Prominence) -> set[str]:
+        return {word for word, prominence in self.words.items() if prominence <= max_prominence}
+
+
+def collect_evidence(
+    profile: MatterProfile, tokens: Tokens, mentions: Sequence[Mention], prominences: Sequence[Prominence]
+) -> Evidence | None:
+    """Return None unless a key word of the matter is used as its name."""
+    profile_words = profile.words
+    own = [
+        mention
+        for mention in mentions
+        if mention.word in profile_words and not is_passing_mention(tokens, mention.start)
+    ]
+    key_mentions = [
+        mention
+        for mention in own
+        if mention.word in profile.key_words and is_used_as_name(tokens, mention, prominences)
+    ]
+    own_indexes = {index for mention in own for index in range(mention.start, mention.end)}
+    conflicts = [has_conflict(profile, tokens, mention, own_indexes) for mention in key_mentions]
+    # Once the name is introduced as someone else's, its later uses mean that person too.
+    if not key_mentions or conflicts[0]:
+        return None
+    key_mentions = [
+        mention for mention, is_conflict in zip(key_mentions, conflicts, strict=True) if not is_conflict
+    ]
+    positions = [
+        (mention.word, mention.start)
+        for mention in own
+        if mention in key_mentions or tokens[mention.start].kind is TokenKind.PERSON
+    ]
+    positions += [
+        (word, index)
+        for index, token in enumerate(tokens)
+        if token.is_party and is_descriptive_use(tokens, index)
+        for word in split_name(token.text)
+        if word in profile.party_words - profile.key_words
+    ]
+    words: dict[str, Prominence] = {}
+    for word, index in positions:
+        words[word] = min(prominences[index], words.get(word, Prominence.BODY))
+    prominence = min(prominences[mention.start] for mention in key_mentions)
+    return Evidence(profile, prominence, words, is_exact=any(mention.is_exact for mention in key_mentions))
+
+
+def is_passing_mention(tokens: Tokens, index: int) -> bool:
+    """Return whether the name at `index` is excluded or compared, as in "not the Coolflow one"."""
+    limit = max(0, index - CASE_NAME_DISTANCE)
+    while index > limit and (
+        tokens[index - 1].is_party or tokens[index - 1].key in ("the", "v", "other", "that")
+    ):
+        index -= 1
+    return bool(PASSING_MENTION_CUES.match_before(tokens, index))
+
+
+def is_used_as_name(tokens: Tokens, mention: Mention, prominences: Sequence[Prominence]) -> bool:
+    token = tokens[mention.start]
+    if (
+        is_judge(token)
+        or get_token(tokens, mention.end).text in ("J", "LJ", "CJ")
+        or is_cited_authority(tokens, mention.end)
+    ):
+        return False
+    return (
+        token.is_capitalized
+        or mention.end - mention.start > 1
+        or (
+            prominences[mention.start] is Prominence.INSTRUCTION
+            and token.is_party
+            and get_key(tokens, mention.start - 1) in ("re", "in", "for", "on", "v")
+        )
+    )
+
+
+def is_cited_authority(tokens: Tokens, index: int) -> bool:
+    for token in tokens[index : index + CASE_NAME_DISTANCE]:
+        if token.kind is TokenKind.CITATION:
+            return True
+        if not (token.is_capitalized or token.key in VERSUS_WORDS or token.key in ("and", ",")):
+            break
+    return False
+
+
+def is_descriptive_use(tokens: Tokens, index: int) -> bool:
+    """Return whether a word such as "insurance" describes the matter, as in "the insurance case"."""
+    previous, following = get_token(tokens, index - 1), get_token(tokens, index + 1)
+    if is_passing_mention(tokens, index):
+        return False
+    link_index = index - 1 - (previous.key == "the")
+    is_other_party = (
+        get_key(tokens, link_index) in VERSUS_WORDS | {"and", "/", "("}
+        and get_token(tokens, link_index - 1).is_party
+    )
+    return previous.is_party or following.is_party or following.key in MATTER_NOUNS or is_other_party
+
+
+def has_conflict(profile: MatterProfile, tokens: Tokens, mention: Mention, own_indexes: set[int]) -> bool:
+    """Return whether the words around `mention` show another person or case with the same name."""
+    token = tokens[mention.start]
+    if token.kind is TokenKind.PERSON and not all(
+        is_known_word(profile, word) for word in split_name(token.text) if word not in PERSONAL_TITLES
+    ):
+        return True
+    end = mention.end
+    while end in own_indexes:
+        end += 1
+    following = get_token(tokens, end)
+    if (
+        following.is_capitalized
+        and following.key
+        in ORGANIZATION_WORDS
+        - {"court", "high", "circuit", "district", "crown", "county", "family", "ltd", "limited"}
+        and is_foreign_name(profile, following)
+    ):
+        return True
+    opponent_index = skip_key(tokens, end + 1, "the")
+    if following.key in VERSUS_WORDS and opponent_index not in own_indexes:
+        return is_foreign_name(profile, get_token(tokens, opponent_index))
+    if (
+        get_key(tokens, mention.start - 1) in VERSUS_WORDS - {"against"}
+        and mention.start - 2 not in own_indexes
+    ):
+        return is_foreign_name(profile, get_token(tokens, mention.start - 2))
+    return False
+
+
+def is_known_word(profile: MatterProfile, word: str) -> bool:
+    """A short form such as "Chris" or an initial counts as the name that it starts."""
+    return any(known.startswith(word) or are_similar_names(word, known) for known in profile.words)
+
+
+def is_foreign_name(profile: MatterProfile, token: Token) -> bool:
+    is_name = token.is_capitalized or not (token.is_boundary or is_common_word(token.key))
+    # An acronym such as "SSHD" may stand for the other party.
+    is_acronym = token.text.isupper() and len(token.text) > 1
+    return (
+        is_name
+        and not is_acronym
+        and not any(is_known_word(profile, word) for word in split_name(token.text))
+    )

@@ -1,0 +1,69 @@
+"""The words by which a dictation can name a matter."""
+
+import re
+from dataclasses import dataclass
+
+from backsheet.pipeline.stages.contracts import MatterRecord
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    FUNCTION_WORDS,
+    GIVEN_NAMES,
+    ORGANIZATION_WORDS,
+    PERSONAL_TITLES,
+)
+from backsheet.pipeline.stages.matching.name_words import split_name
+
+PARTY_SEPARATOR_PATTERN = re.compile(r"\s(?:-?vs?\.?-?|versus|and|&)\s|[,(:]", re.IGNORECASE)
+NON_IDENTIFYING_WORDS = FUNCTION_WORDS | ORGANIZATION_WORDS | PERSONAL_TITLES
+
+
+@dataclass(frozen=True, eq=False)
+class MatterProfile:
+    matter: MatterRecord
+    # Each of these names the matter by itself: a party's surname, or the first word of a company.
+    key_words: frozenset[str]
+    # Every word of the title and the client's name.
+    party_words: frozenset[str]
+    contact_words: frozenset[str]
+
+    @property
+    def words(self) -> frozenset[str]:
+        return self.key_words | self.party_words | self.contact_words
+
+
+def build_profile(matter: MatterRecord) -> MatterProfile:
+    title_words, client_words = split_name(matter.title), split_name(matter.client_name)
+    key_words = {
+        word for party in PARTY_SEPARATOR_PATTERN.split(matter.title) for word in list_key_words(party)
+    }
+    if not key_words:
+        # An anonymised title such as "Re J" is recognised by its first two words together.
+        key_words = {"".join(title_words[:2])} - NON_IDENTIFYING_WORDS
+    if key_words.isdisjoint(client_words) or is_personal_name(client_words):
+        key_words.update(list_key_words(matter.client_name, is_client=True))
+    contact_words = {word for contact in matter.contacts for word in split_name(contact.name)}
+    return MatterProfile(
+        matter,
+        key_words=frozenset(key_words),
+        party_words=frozenset({*title_words, *client_words} - FUNCTION_WORDS - PERSONAL_TITLES),
+        contact_words=frozenset(contact_words - NON_IDENTIFYING_WORDS),
+    )
+
+
+def is_personal_name(words: tuple[str, ...]) -> bool:
+    return len(words) > 1 and ORGANIZATION_WORDS.isdisjoint(words)
+
+
+def list_key_words(party: str, *, is_client: bool = False) -> list[str]:
+    all_words = split_name(party)
+    words = [
+        word
+        for word in all_words
+        if word not in NON_IDENTIFYING_WORDS and len(word) > 1 and not word.isdigit()
+    ]
+    if not words:
+        return []
+    is_person = words[0] in GIVEN_NAMES or (is_client and is_personal_name(all_words))
+    key_word = words[-1] if is_person else words[0]
+    # Either half of a double-barrelled name identifies it.
+    halves = next((parts for part in party.split() if key_word in (parts := split_name(part))), (key_word,))
+    return [word for word in halves if word in words]

@@ -1,0 +1,135 @@
+"""Chooses a matter only when the dictation supports it and no other."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from backsheet.pipeline.stages.contracts import MatterRecord
+from backsheet.pipeline.stages.interpretation.protocol import ParsedDraft
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.matching.contacts import find_contact
+from backsheet.pipeline.stages.matching.evidence import (
+    Evidence,
+    Prominence,
+    collect_evidence,
+    is_passing_mention,
+)
+from backsheet.pipeline.stages.matching.index import MatterIndex
+from backsheet.pipeline.stages.matching.mentions import find_mentions, find_references
+from backsheet.pipeline.stages.matching.profiles import MatterProfile
+from backsheet.pipeline.stages.tokens import Tokens
+
+NEW_MATTER_CUES = load_phrases("names.new_matter_cues")
+MIN_OPENING_WORD_COUNT = 4
+MAX_OPENING_TOKEN_COUNT = 25
+MAX_CANDIDATE_COUNT = 5
+
+
+@dataclass(frozen=True)
+class MatterMatch:
+    matter: MatterRecord | None = None
+    # The matters to offer first when `matter` is None.
+    candidates: Sequence[MatterRecord] = ()
+    # Whether the dictation says which matter it is about, even one that is unknown or ambiguous.
+    is_named: bool = False
+
+
+def match_matter(tokens: Tokens, parsed: ParsedDraft, matter_index: MatterIndex) -> MatterMatch:
+    prominences = list_prominences(tokens, parsed)
+    mentions = find_mentions(tokens, matter_index)
+    profiles = matter_index.find_by_words(dict.fromkeys(mention.word for mention in mentions))
+    all_evidence = [
+        evidence
+        for profile in profiles
+        if (evidence := collect_evidence(profile, tokens, mentions, prominences))
+    ]
+    best_prominence = min((evidence.prominence for evidence in all_evidence), default=Prominence.BODY)
+    contenders = [evidence for evidence in all_evidence if evidence.prominence == best_prominence]
+
+    if referenced := find_referenced_profiles(tokens, prominences, contenders, matter_index):
+        return create_match(referenced[0] if len(referenced) == 1 else None, referenced, is_named=True)
+    names_other_matter = bool(parsed.unknown_matter_name or NEW_MATTER_CUES.find_first(tokens))
+    winner = find_dominant(contenders, best_prominence) or find_dominant(contenders, Prominence.BODY)
+    is_chosen = winner and is_sufficient(winner, parsed, names_other_matter=names_other_matter)
+    candidates = [*(evidence.profile for evidence in contenders + all_evidence)] or profiles
+    is_named = names_other_matter or (bool(contenders) and best_prominence < Prominence.BODY)
+    return create_match(winner.profile if winner and is_chosen else None, candidates, is_named=is_named)
+
+
+def create_match(
+    chosen: MatterProfile | None, candidates: list[MatterProfile], *, is_named: bool
+) -> MatterMatch:
+    if chosen:
+        return MatterMatch(chosen.matter, is_named=is_named)
+    matters = [profile.matter for profile in dict.fromkeys(candidates)]
+    return MatterMatch(None, matters[:MAX_CANDIDATE_COUNT], is_named)
+
+
+def list_prominences(tokens: Tokens, parsed: ParsedDraft) -> list[Prominence]:
+    """Return the prominence of each token. The opening is the first sentence of the content."""
+    instruction_offsets = {token.start for part in parsed.instruction_parts for token in part}
+    ignored_offsets = {token.start for token in parsed.preamble}
+    prominences = []
+    opening_length = 0
+    for token in tokens:
+        if token.start in instruction_offsets:
+            prominences.append(Prominence.INSTRUCTION)
+        elif token.start in ignored_offsets or opening_length >= MAX_OPENING_TOKEN_COUNT:
+            prominences.append(Prominence.BODY)
+        else:
+            prominences.append(Prominence.OPENING)
+            opening_length = (
+                MAX_OPENING_TOKEN_COUNT
+                if token.ends_sentence and opening_length >= MIN_OPENING_WORD_COUNT
+                else opening_length + (not token.is_boundary)
+            )
+    return prominences
+
+
+def find_referenced_profiles(
+    tokens: Tokens, prominences: list[Prominence], contenders: list[Evidence], matter_index: MatterIndex
+) -> list[MatterProfile]:
+    """A reference decides, unless it is less prominent than the name of a different matter."""
+    named_profiles = [evidence.profile for evidence in contenders]
+    references = [
+        (prominences[indexes.start], profile)
+        for indexes, profiles in find_references(tokens, matter_index)
+        if not is_passing_mention(tokens, indexes.start)
+        for profile in profiles
+        if profile in named_profiles
+        or not contenders
+        or prominences[indexes.start] <= contenders[0].prominence
+    ]
+    best_prominence = min((prominence for prominence, _ in references), default=None)
+    profiles = list(
+        dict.fromkeys(profile for prominence, profile in references if prominence == best_prominence)
+    )
+    is_contradicted = (
+        contenders
+        and contenders[0].prominence == best_prominence
+        and set(profiles).isdisjoint(named_profiles)
+    )
+    return profiles + named_profiles if is_contradicted else profiles
+
+
+def find_dominant(contenders: list[Evidence], max_prominence: Prominence) -> Evidence | None:
+    """Return the matter that accounts for every word that any other does, and more."""
+    word_sets = [evidence.get_words(max_prominence) for evidence in contenders]
+    for evidence, words in zip(contenders, word_sets, strict=True):
+        if all(other is words or other < words for other in word_sets):
+            return evidence
+    return None
+
+
+def is_sufficient(evidence: Evidence, parsed: ParsedDraft, *, names_other_matter: bool) -> bool:
+    party_word_count = len(evidence.words.keys() & evidence.profile.party_words)
+    if names_other_matter and (evidence.prominence is Prominence.BODY or party_word_count <= 1):
+        return False
+    if len(evidence.words) > 1:
+        return True
+    if evidence.prominence is Prominence.BODY:
+        contacts = evidence.profile.matter.contacts
+        is_to_outsider = any(
+            find_contact(recipient.name, contacts) is None for recipient in parsed.content.body.recipients
+        )
+        return evidence.is_exact and not is_to_outsider
+    return evidence.is_exact or evidence.prominence is Prominence.INSTRUCTION

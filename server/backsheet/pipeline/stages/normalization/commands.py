@@ -1,0 +1,116 @@
+"""Spoken punctuation and layout."""
+
+from decimal import Decimal
+
+from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_entry, load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.word_classes import AUXILIARY_VERBS, DETERMINERS
+from backsheet.pipeline.stages.normalization.rewriting import Rewrite
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, create_key, get_key, get_token
+
+MARKS = load_phrases("commands.marks")
+JOINERS = load_phrases("commands.joiners")
+LITERAL_AFTER = load_words("commands.literal_after")
+LABEL_NOUNS = load_words("commands.label_nouns")
+LITERAL_AFTER_BY_MARK = {
+    mark: set(map(create_key, words.split()))
+    for mark, words in load_entry("commands.literal_after_by_mark").items()
+}
+LITERAL_BEFORE_BY_MARK = {
+    mark: set(words.split()) for mark, words in load_entry("commands.literal_before_by_mark").items()
+}
+LITERAL_STOP_AFTER = (
+    DETERMINERS | AUXILIARY_VERBS | {"to", "not", "bus", "and", "please", "full", "emergency", "sudden"}
+)
+ENGINE_MARKS = frozenset(".,?!:;")
+MAX_QUOTATION_TOKEN_COUNT = 80
+
+
+def apply_commands(tokens: Tokens) -> list[Token]:
+    """Replace each spoken command with its mark, which supersedes the engine's own punctuation."""
+    output: list[Token] = []
+    index = 0
+    for match in find_commands(tokens):
+        output.extend(tokens[index : match.start])
+        mark = create_mark(tokens[match.start : match.end], match.value)
+        superseded_keys = ENGINE_MARKS if mark.text in ENGINE_MARKS else {","}
+        if match.start > index and output[-1].key in superseded_keys:
+            output.pop()
+        output.append(mark)
+        following_key = get_key(tokens, match.end)
+        is_superseded = (
+            following_key == "," if mark.text in (")", "]", "”") else following_key in ENGINE_MARKS
+        )
+        index = match.end + is_superseded
+    return [*output, *tokens[index:]]
+
+
+def find_commands(tokens: Tokens) -> list[PhraseMatch]:
+    commands = [match for match in MARKS.find_all(tokens) if not is_literal(tokens, match)]
+    if any(match.value == "." for match in commands) or any(token.key == "." for token in tokens):
+        return commands
+    # Someone who never says "full stop" may say "stop".
+    stops = [
+        PhraseMatch(index, index + 1, ".")
+        for index, token in enumerate(tokens)
+        if token.key == "stop" and get_key(tokens, index - 1) not in LITERAL_STOP_AFTER
+    ]
+    return sorted(commands + stops) if len(stops) > 1 else commands
+
+
+def is_literal(tokens: Tokens, match: PhraseMatch) -> bool:
+    previous_key = get_key(tokens, match.start - 1)
+    if previous_key in LITERAL_AFTER and not ends_with_label(tokens, match):
+        return True
+    if tokens[match.start].key == "quote":
+        following = tokens[match.end : match.end + MAX_QUOTATION_TOKEN_COUNT]
+        if not any(mark.value == "”" for mark in MARKS.find_all(following)):
+            return True
+    return previous_key in LITERAL_AFTER_BY_MARK.get(match.value, ()) or get_key(
+        tokens, match.end
+    ) in LITERAL_BEFORE_BY_MARK.get(match.value, ())
+
+
+def ends_with_label(tokens: Tokens, match: PhraseMatch) -> bool:
+    """Return whether the word before `match` ends a clause, as in "exhibit a" and "he said no"."""
+    previous_key = get_key(tokens, match.start - 1)
+    if previous_key == "a":
+        return get_key(tokens, match.start - 2) in LABEL_NOUNS
+    return previous_key in (
+        "no",
+        "any",
+        "another",
+        "each",
+        "missing",
+        "complete",
+        "whole",
+        "entirely",
+        "proposed",
+    ) and match.value in (".", ",")
+
+
+def create_mark(command: Tokens, value: str) -> Token:
+    start, end = command[0].start, command[-1].end
+    if value == "<subitem>":
+        return Token("(a)", "\n", start, end, TokenKind.LIST_ITEM, number=Decimal(1))
+    if value.startswith("<"):
+        return Token("", "\n", start, end, TokenKind(value))
+    return Token(value, "-" if value == "–" else value, start, end, TokenKind.PUNCTUATION)
+
+
+def join_words(tokens: Tokens, index: int) -> Rewrite | None:
+    """Rewrite "cross hyphen examine" and "and stroke or" as one word."""
+    text = tokens[index].text
+    end = index + 1
+    while (match := JOINERS.match_at(tokens, end)) and not get_token(tokens, match.end).is_boundary:
+        is_code = text.isupper() or text[-1:].isdigit() or tokens[match.end].key == "or"
+        if (
+            tokens[index].is_boundary
+            or is_literal(tokens, match)
+            or (match.value == "/" and not is_code and tokens[match.end - 1].key != "slash")
+        ):
+            break
+        text += match.value + tokens[match.end].text
+        end = match.end + 1
+    if end == index + 1:
+        return None
+    return Rewrite(end, [Token(text, create_key(text), tokens[index].start, tokens[end - 1].end)])

@@ -1,0 +1,190 @@
+"""Self-corrections: "two hours, sorry, three" and "scratch that"."""
+
+from dataclasses import dataclass, replace
+
+from backsheet.documents.content import FlagCode
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    AUXILIARY_VERBS,
+    DETERMINERS,
+    FUNCTION_WORDS,
+    SUBJECT_PRONOUNS,
+)
+from backsheet.pipeline.stages.normalization.repairs import find_restart, repair_value
+from backsheet.pipeline.stages.rendering import render_tokens
+from backsheet.pipeline.stages.sentences import find_sentence_start
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, Uncertainty, get_key, get_token
+
+CUES = load_phrases("commands.corrections")
+LEAD_INS = load_phrases("commands.correction_context.lead_ins")
+APOLOGY_AFTER = load_words("commands.correction_context.apology_after")
+APOLOGY_BEFORE = load_words("commands.correction_context.apology_before")
+RETRACTION_OBJECTS = load_words("commands.correction_context.literal_objects")
+VERB_INTRODUCERS = AUXILIARY_VERBS | SUBJECT_PRONOUNS - {"it"} | {"to", "please", "not"}
+PAUSE_KEYS = frozenset(",.-:;!")
+# How far back restated words may start, in tokens.
+NEAR_DISTANCE = 4
+FAR_DISTANCE = 14
+# A longer run with no punctuation is more than the speaker meant to retract.
+MAX_RETRACTED_TOKEN_COUNT = 30
+
+
+@dataclass(frozen=True)
+class Cue:
+    """One or more correction phrases in a row, such as "no, sorry, make that"."""
+
+    start: int
+    # The index of the first restated token.
+    end: int
+    is_retraction: bool
+    is_strong: bool
+    # Whether the engine or the typist put punctuation on both sides.
+    is_set_apart: bool
+
+
+def apply_corrections(tokens: Tokens) -> list[Token]:
+    output: list[Token] = []
+    index = 0
+    while index < len(tokens):
+        cue = read_cue(tokens, index) if output else None
+        resume_index = apply_correction(output, tokens, cue) if cue else None
+        if resume_index is None:
+            output.append(tokens[index])
+        index = resume_index or index + 1
+    return output
+
+
+def read_cue(tokens: Tokens, start: int) -> Cue | None:
+    values = []
+    end = phrase_end = start
+    while len(values) < NEAR_DISTANCE and (match := CUES.match_at(tokens, end)):
+        if values and tokens[end].key == "no" and get_key(tokens, match.end) == "vat":
+            break
+        values.append(match.value)
+        end = phrase_end = match.end
+        while get_key(tokens, end) in PAUSE_KEYS:
+            end += 1
+    if not values or is_literal_cue(tokens, start, phrase_end, values):
+        return None
+    return Cue(
+        start,
+        end,
+        is_retraction="retraction" in values,
+        is_strong=len(values) > 1 or values[0] != "weak",
+        is_set_apart=tokens[start - 1].is_boundary and end > phrase_end,
+    )
+
+
+def is_literal_cue(tokens: Tokens, start: int, end: int, values: list[str]) -> bool:
+    previous_key, following_key = get_key(tokens, start - 1), get_key(tokens, end)
+    if values == ["retraction"]:
+        is_idiom = any(token.key == "scratch" for token in tokens[start:end])
+        return not is_idiom and (previous_key in VERB_INTRODUCERS or following_key in RETRACTION_OBJECTS)
+    if tokens[start].key == "correction":
+        return (
+            previous_key in DETERMINERS
+            or previous_key in ("for", "of", "to", "one", "small")
+            or following_key in ("of", "to")
+        )
+    return tokens[start].key == "sorry" and previous_key in APOLOGY_AFTER and len(values) == 1
+
+
+def apply_correction(output: list[Token], tokens: Tokens, cue: Cue) -> int | None:
+    """Remove the corrected words from `output`. Return where to resume, or None if `cue` is literal."""
+    word_count = len(output)
+    while word_count and output[word_count - 1].key in PAUSE_KEYS:
+        word_count -= 1
+    offset = max(find_sentence_start(output, word_count), word_count - MAX_RETRACTED_TOKEN_COUNT)
+    before = output[offset:word_count]
+    if not before:
+        return None
+    is_certain = cue.is_strong or (
+        cue.is_set_apart
+        and tokens[cue.start].key in ("sorry", "no")
+        and not tokens[cue.start - 1].ends_sentence
+    )
+    reaches_far = is_certain or tokens[cue.start].key in ("sorry", "make", "change", "i")
+    restated_start = LEAD_INS.skip_forward(tokens, cue.end)
+    after = tokens[restated_start : restated_start + FAR_DISTANCE]
+    if repair := repair_value(before, after, FAR_DISTANCE if reaches_far else 1):
+        output[offset:] = repair.tokens
+        return restated_start + repair.consumed_count
+    if cue.is_retraction:
+        return retract_sentence(output, offset, before, tokens, cue)
+    if is_certain:
+        return restate_words(output, offset, before, tokens, cue)
+    if (
+        is_probable_correction(tokens, cue)
+        and (restart := find_restart(before, tokens[cue.end : cue.end + 3], NEAR_DISTANCE)) is not None
+    ):
+        del output[offset + restart :]
+        return cue.end
+    return None
+
+
+def is_probable_correction(tokens: Tokens, cue: Cue) -> bool:
+    """Return whether a lone "sorry" or "I mean" in unpunctuated speech may be a correction."""
+    key = tokens[cue.start].key
+    if tokens[cue.start - 1].ends_sentence:
+        return key == "sorry" and cue.is_set_apart
+    return key in ("i", "make") or (key == "sorry" and get_key(tokens, cue.end) not in APOLOGY_BEFORE)
+
+
+def retract_sentence(output: list[Token], offset: int, before: Tokens, tokens: Tokens, cue: Cue) -> int:
+    after = tokens[cue.end : cue.end + 3]
+    is_whole_sentence = tokens[cue.start - 1].ends_sentence
+    restart = (
+        None if is_whole_sentence else find_restart(before, after, MAX_RETRACTED_TOKEN_COUNT, min_overlap=2)
+    )
+    if restart is not None:
+        del output[offset + restart :]
+    elif is_whole_sentence:
+        del output[find_sentence_start(output, offset) :]
+    elif offset > 0 and output[offset - 1].ends_sentence:
+        del output[offset:]
+    else:
+        # The sentence also holds the instruction, or has no known start, so only its last clause goes.
+        clause_starts = [
+            index
+            for index, token in enumerate(before)
+            if token.key in SUBJECT_PRONOUNS - {"it", "you"} or token.key in ("and", ",", "plus")
+        ]
+        restart = clause_starts[-1] if clause_starts else find_restart(before, after, FAR_DISTANCE)
+        return remove_with_flag(
+            output, offset + (len(before) - 1 if restart is None else restart), tokens, cue.end
+        )
+    return cue.end
+
+
+def restate_words(output: list[Token], offset: int, before: Tokens, tokens: Tokens, cue: Cue) -> int | None:
+    for start in dict.fromkeys((cue.end, LEAD_INS.skip_forward(tokens, cue.end))):
+        if (restart := find_restart(before, tokens[start : start + 3], FAR_DISTANCE)) is not None:
+            del output[offset + restart :]
+            return start
+    restated = get_token(tokens, start)
+    if restated.is_boundary or restated.key in FUNCTION_WORDS or before[-1].kind is not restated.kind:
+        # Nothing is replaced, so the cue stays in the draft for the user to resolve.
+        message = "This sounds like a correction, but it was not clear what to change."
+        output.append(replace(tokens[cue.start], uncertainty=Uncertainty(FlagCode.UNCERTAIN_TEXT, message)))
+        output.extend(tokens[cue.start + 1 : cue.end])
+        return cue.end
+    is_full_name = all(
+        token.is_capitalized and token.kind is TokenKind.WORD
+        for token in (*before[-2:], restated, get_token(tokens, start + 1))
+    )
+    return remove_with_flag(output, offset + max(0, len(before) - 1 - is_full_name), tokens, start)
+
+
+def remove_with_flag(output: list[Token], start: int, tokens: Tokens, resume_index: int) -> int:
+    """Remove `output[start:]` where the extent of the correction is a guess."""
+    removed_text = render_tokens(output[start:]).strip(" ,.")
+    uncertainty = Uncertainty(
+        FlagCode.UNCERTAIN_TEXT,
+        f"“{removed_text}” was taken out as a correction. Check that the right words went.",
+    )
+    del output[start:]
+    if resume_index < len(tokens):
+        output.append(replace(tokens[resume_index], uncertainty=uncertainty))
+    elif output:
+        output[-1] = replace(output[-1], uncertainty=uncertainty)
+    return resume_index + 1

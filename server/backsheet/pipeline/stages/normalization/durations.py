@@ -1,0 +1,120 @@
+"""Hours and minutes. A duration keeps its words, and carries its value in hours."""
+
+import re
+from decimal import Decimal
+
+from backsheet.pipeline.stages.lexicon.phrases import load_words
+from backsheet.pipeline.stages.normalization.money import CURRENCY_UNITS
+from backsheet.pipeline.stages.normalization.numbers import (
+    CARDINALS,
+    FRACTIONS,
+    ParsedNumber,
+    parse_digits,
+    parse_number,
+)
+from backsheet.pipeline.stages.normalization.rewriting import Rewrite
+from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, merge_tokens, skip_key
+
+HOUR_UNITS = load_words("numbers.hour_units")
+MINUTE_UNITS = load_words("numbers.minute_units")
+WRITTEN_HOURS_PATTERN = re.compile(
+    r"(?P<hours>[0-9.½¼¾]+)-?(?:h|hrs?|hours?)(?:(?P<minutes>[0-5]?[0-9])(?:m|mins?)?)?"
+)
+WRITTEN_MINUTES_PATTERN = re.compile(r"(?P<minutes>[0-9]{1,3})-?(?:m|mins?|minutes?)")
+CLOCK_PATTERN = re.compile(r"(?P<hours>[0-9]{1,2}):(?P<minutes>[0-5][0-9])")
+
+
+def read_duration(tokens: Tokens, index: int) -> Rewrite | None:
+    hours = parse_hours(tokens, index)
+    duration = (
+        add_remainder(tokens, hours)
+        if hours
+        else parse_minutes(tokens, index) or parse_part_hour(tokens, index)
+    )
+    if duration is None:
+        return None
+    return Rewrite(
+        duration.end, [merge_tokens(tokens[index : duration.end], TokenKind.DURATION, number=duration.value)]
+    )
+
+
+def parse_hours(tokens: Tokens, index: int) -> ParsedNumber | None:
+    key, next_key = tokens[index].key, get_key(tokens, index + 1)
+    if match := WRITTEN_HOURS_PATTERN.fullmatch(tokens[index].text.lower()):
+        hours = parse_digits(match["hours"])
+        return None if hours is None else ParsedNumber(hours + Decimal(match["minutes"] or 0) / 60, index + 1)
+    if next_key in HOUR_UNITS and (match := CLOCK_PATTERN.fullmatch(key)):
+        return ParsedNumber(Decimal(match["hours"]) + Decimal(match["minutes"]) / 60, index + 2)
+    if key.endswith("-hour") and (count := CARDINALS.get(key.removesuffix("-hour"))):
+        return ParsedNumber(Decimal(count), index + 1)
+    if key in ("an", "a", "another"):
+        unit_index = skip_key(
+            tokens, index + 1, "full", "further", "good", "extra", "additional", "solid", "single"
+        )
+        return (
+            ParsedNumber(Decimal(1), unit_index + 1)
+            if get_key(tokens, unit_index) in ("hour", "hours", "hr")
+            else None
+        )
+    if key == "hour" and next_key == "and" and FRACTIONS.match_at(tokens, index + 2):
+        return ParsedNumber(Decimal(1), index + 1)
+    number = parse_number(tokens, index)
+    if number is None:
+        return None
+    if number.value < 1 and [token.key for token in tokens[number.end : number.end + 3]] == [
+        "of",
+        "an",
+        "hour",
+    ]:
+        return ParsedNumber(number.value, number.end + 3)
+    unit_index = skip_key(tokens, number.end, "full", "more", "further", "solid", "billable", "extra")
+    return ParsedNumber(number.value, unit_index + 1) if get_key(tokens, unit_index) in HOUR_UNITS else None
+
+
+def parse_minutes(tokens: Tokens, index: int) -> ParsedNumber | None:
+    key = get_key(tokens, index)
+    if match := WRITTEN_MINUTES_PATTERN.fullmatch(key):
+        return ParsedNumber(Decimal(match["minutes"]) / 60, index + 1)
+    if key.endswith("-minute") and (count := CARDINALS.get(key.removesuffix("-minute"))):
+        return ParsedNumber(Decimal(count) / 60, index + 1)
+    number = parse_number(tokens, index)
+    if number and get_key(tokens, number.end) in MINUTE_UNITS:
+        return ParsedNumber(number.value / 60, number.end + 1)
+    return None
+
+
+def parse_part_hour(tokens: Tokens, index: int) -> ParsedNumber | None:
+    """Parse "half an hour", "a half-hour" and "three quarters of an hour"."""
+    if tokens[index].key == "half-hour":
+        return ParsedNumber(Decimal("0.5"), index + 1)
+    fraction = FRACTIONS.match_at(tokens, index)
+    if fraction is None:
+        return None
+    unit_index = skip_key(tokens, skip_key(tokens, fraction.end, "of"), "an")
+    return (
+        ParsedNumber(Decimal(fraction.value), unit_index + 1)
+        if get_key(tokens, unit_index) in HOUR_UNITS
+        else None
+    )
+
+
+def add_remainder(tokens: Tokens, hours: ParsedNumber) -> ParsedNumber:
+    """Add "and a half", "and fifteen minutes" or a bare "forty five" to whole `hours`."""
+    start = skip_key(tokens, hours.end, "and")
+    if hours.value % 1 or start >= len(tokens) or parse_part_hour(tokens, start):
+        return hours
+    if start > hours.end and (fraction := FRACTIONS.match_at(tokens, start)):
+        return ParsedNumber(hours.value + Decimal(fraction.value), fraction.end)
+    if minutes := parse_minutes(tokens, start):
+        return ParsedNumber(hours.value + minutes.value, minutes.end) if minutes.value < 1 else hours
+    number = parse_number(tokens, start)
+    if number is None or number.value not in range(10, 60, 5) or parse_hours(tokens, start):
+        return hours
+    if CURRENCY_UNITS.match_at(tokens, number.end) or get_key(tokens, number.end) in (
+        "pages",
+        "miles",
+        "percent",
+        "per",
+    ):
+        return hours
+    return ParsedNumber(hours.value + number.value / 60, number.end)

@@ -1,0 +1,65 @@
+"""Legal terms, abbreviations, British spelling and the workspace's vocabulary."""
+
+from collections.abc import Iterator
+from dataclasses import replace
+from functools import lru_cache
+
+from backsheet.pipeline.stages.contracts import VocabularyEntry
+from backsheet.pipeline.stages.lexicon.phrases import PhraseSet, load_entry, load_phrases
+from backsheet.pipeline.stages.lexicon.word_classes import COMMON_WORDS
+from backsheet.pipeline.stages.normalization.tokenizer import tokenize_text
+from backsheet.pipeline.stages.rendering import capitalize_first
+from backsheet.pipeline.stages.tokens import Token, Tokens, create_key
+
+BRITISH_SPELLINGS: dict[str, str] = load_entry("terms.british_spellings")
+REPLACEMENTS = load_phrases("terms.mishearings", "terms.abbreviations")
+CASED_TERMS = PhraseSet(
+    (create_key(term).split(), term)
+    for term in [
+        *load_entry("terms.proper_nouns"),
+        *load_entry("terms.capitalized"),
+        *load_entry("terms.acronyms").split(),
+    ]
+)
+# These have the same keys as "I'll" and "I'd".
+CONTRACTION_HOMOGRAPHS = ("ill", "id")
+
+
+def apply_terms(tokens: Tokens, vocabulary: tuple[VocabularyEntry, ...]) -> list[Token]:
+    """The workspace vocabulary is applied first, because its mishearings are of the untouched transcript."""
+    workspace_terms = [index_vocabulary(vocabulary)] if vocabulary else []
+    for phrases in (*workspace_terms, REPLACEMENTS, CASED_TERMS):
+        tokens = replace_phrases(tokens, phrases)
+    return [
+        replace(token, text=spelling, key=spelling)
+        if (spelling := BRITISH_SPELLINGS.get(token.text))
+        else token
+        for token in tokens
+    ]
+
+
+def replace_phrases(tokens: Tokens, phrases: PhraseSet) -> list[Token]:
+    output: list[Token] = []
+    index = 0
+    for match in phrases.find_all(tokens):
+        first, last = tokens[match.start], tokens[match.end - 1]
+        if first.text.lower() in CONTRACTION_HOMOGRAPHS:
+            continue
+        text = capitalize_first(match.value) if first.text.istitle() else match.value
+        output.extend(tokens[index : match.start])
+        output.extend(Token(word, create_key(word), first.start, last.end) for word in text.split())
+        index = match.end
+    return [*output, *tokens[index:]]
+
+
+@lru_cache(maxsize=64)
+def index_vocabulary(vocabulary: tuple[VocabularyEntry, ...]) -> PhraseSet:
+    return PhraseSet(pair for entry in vocabulary for pair in list_vocabulary_phrases(entry))
+
+
+def list_vocabulary_phrases(entry: VocabularyEntry) -> Iterator[tuple[list[str], str]]:
+    # A name that is also a common word, such as "Will", must not recase that word.
+    is_distinctive = create_key(entry.term) not in COMMON_WORDS
+    for text in (entry.misheard_as, entry.term if is_distinctive else ""):
+        if keys := [token.key for token in tokenize_text(text)]:
+            yield keys, entry.term

@@ -1,0 +1,95 @@
+"""Splits a transcript into words, punctuation and layout."""
+
+import re
+import unicodedata
+from dataclasses import replace
+from decimal import Decimal
+
+from backsheet.documents.formatting import ILLEGAL_CHARACTER_PATTERN
+from backsheet.pipeline.stages.lexicon.phrases import load_words
+from backsheet.pipeline.stages.lexicon.word_classes import is_common_word
+from backsheet.pipeline.stages.normalization.rewriting import Rewrite, apply_rule
+from backsheet.pipeline.stages.tokens import (
+    Token,
+    TokenKind,
+    Tokens,
+    create_key,
+    create_sentence_end,
+    get_token,
+)
+
+LETTERS = r"[\w\u0300-\u036f]+"
+# The first pattern that matches wins.
+TOKEN_PATTERNS = {
+    "list_item": r"(?:^|(?<=\n))[ \t]{0,8}(?:[-*•–]|\d{1,2}[.)]|\(?(?:[a-h]|[ivx]{1,4}|\d)\))(?=[ \t])",
+    "paragraph_break": r"\n(?:[ \t]{0,80}\n)+",
+    "line_break": r"\n",
+    "address": r"[\w.+-]{1,64}@[^\W\d][\w-]*(?:\.[\w-]+)+|https?://\S*[\w/]",
+    "initials": r"(?:[A-Za-z]\.){2,}",
+    "shorthand": r"[wW]/(?:o\b)?",
+    "number": r"[€£$]?(?:(?<![\w.])\.)?\d+(?:[.:/]\d+|,\d{2,3}(?!\d))*\w*(?:[-'’]\w+(?:[.:]\d+)?)*%?",
+    "word": rf"{LETTERS}(?:['’&-]{LETTERS}|[./]\d\w*|(?<=[A-Z\d])/[A-Z]+\b)*",
+    "punctuation": r"\S",
+}
+TOKEN_PATTERN = re.compile("|".join(f"(?P<{name}>{pattern})" for name, pattern in TOKEN_PATTERNS.items()))
+BREAK_KINDS = {"paragraph_break": TokenKind.PARAGRAPH_BREAK, "line_break": TokenKind.LINE_BREAK}
+PUNCTUATION_KEYS = {"–": "-", "—": "-", "…": ","}
+ABBREVIATIONS = load_words("grammar.abbreviations")
+FINAL_ABBREVIATIONS = load_words("grammar.final_abbreviations")
+
+
+def tokenize_text(text: str) -> list[Token]:
+    # One space for each character keeps the offsets.
+    printable_text = ILLEGAL_CHARACTER_PATTERN.sub(" ", text)
+    tokens = [create_token(match) for match in TOKEN_PATTERN.finditer(printable_text)]
+    return apply_rule(tokens, resolve_abbreviation_stop)
+
+
+def create_token(match: re.Match[str]) -> Token:
+    text = unicodedata.normalize("NFC", match.group().strip())
+    start, end = match.span()
+    if match.lastgroup in BREAK_KINDS:
+        return Token("", "\n", start, end, BREAK_KINDS[match.lastgroup])
+    if match.lastgroup == "list_item":
+        return Token(text, "\n", start, end, TokenKind.LIST_ITEM, number=Decimal(get_list_level(text)))
+    if match.lastgroup == "punctuation":
+        return Token(text, PUNCTUATION_KEYS.get(text, text), start, end, TokenKind.PUNCTUATION)
+    return Token(text, create_key(text), start, end)
+
+
+def get_list_level(marker: str) -> int:
+    label = marker.strip("().")
+    if not label.isalpha():
+        return 0
+    return 2 if label[0] in "ivx" else 1
+
+
+def resolve_abbreviation_stop(tokens: Tokens, index: int) -> Rewrite | None:
+    """Drop the full stop of "Mr.", and restore the sentence end that "D.K." absorbs."""
+    token, following = tokens[index], get_token(tokens, index + 1)
+    if following.key == "." and following.start == token.end:
+        next_word = get_token(tokens, index + 2)
+        is_abbreviation = token.key in ABBREVIATIONS or (
+            token.key in FINAL_ABBREVIATIONS and not next_word.is_capitalized
+        )
+        return Rewrite(index + 2, [token]) if is_abbreviation and not next_word.is_boundary else None
+    if token.kind is TokenKind.WORD and token.key.endswith("."):
+        ends_sentence = (
+            following.is_capitalized
+            and is_common_word(following.key)
+            and token.key not in ("e.g.", "i.e.", "p.s.")
+        )
+        initials = replace(token, key=token.key.replace(".", ""))
+        return Rewrite(index + 1, [initials, create_sentence_end(token.end)] if ends_sentence else [initials])
+    return None
+
+
+def join_wrapped_line(tokens: Tokens, index: int) -> Rewrite | None:
+    """Drop a line break at which handwriting reached the edge of the page."""
+    if tokens[index].kind is not TokenKind.LINE_BREAK:
+        return None
+    is_wrapped = (
+        get_token(tokens, index - 1).kind is TokenKind.WORD
+        and not get_token(tokens, index + 1).is_capitalized
+    )
+    return Rewrite(index + 1, []) if is_wrapped else None

@@ -1,0 +1,58 @@
+"""Turns tokens back into text."""
+
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.tokens import LAYOUT_KINDS, Token, TokenKind, Tokens
+
+CLOSING_MARKS = frozenset(".,;:?!)]”%")
+OPENING_MARKS = frozenset("([“")
+DANGLING_MARKS = " ,;-–—/+"
+MINOR_WORDS = frozenset(
+    {"a", "an", "the", "and", "or", "of", "on", "in", "for", "to", "v", "against", "versus"}
+)
+QUESTION_OPENERS = load_phrases("grammar.question_openers")
+
+
+def render_tokens(tokens: Tokens) -> str:
+    parts: list[str] = []
+    previous: Token | None = None
+    for token in tokens:
+        if not token.text or token.kind in LAYOUT_KINDS:
+            continue
+        if previous and needs_space(previous, token):
+            parts.append(" ")
+        parts.append(token.text)
+        previous = token
+    return "".join(parts)
+
+
+def needs_space(previous: Token, token: Token) -> bool:
+    if token.text in CLOSING_MARKS or previous.text in OPENING_MARKS:
+        return False
+    has_punctuation = TokenKind.PUNCTUATION in (previous.kind, token.kind)
+    return not (has_punctuation and previous.end == token.start)
+
+
+def capitalize_first(text: str) -> str:
+    """Leave a first word that has its own casing, such as "iPhone" or an email address, unchanged."""
+    first_word = text.partition(" ")[0]
+    return text[:1].upper() + text[1:] if first_word.islower() and "@" not in first_word else text
+
+
+def render_phrase(tokens: Tokens) -> str:
+    """Return text for a heading, subject or description: capitalised, with no final full stop."""
+    is_stopped = bool(tokens) and tokens[-1].key == "."
+    text = render_tokens(tokens[:-1] if is_stopped else tokens)
+    return capitalize_first(text.lstrip(DANGLING_MARKS + ":.)").rstrip(DANGLING_MARKS + ":("))
+
+
+def render_sentence(tokens: Tokens) -> str:
+    text = capitalize_first(render_tokens(tokens).lstrip(DANGLING_MARKS + ":.)").rstrip(DANGLING_MARKS))
+    if not text or text.rstrip(")”’\"'").endswith((".", "?", "!", ":", "…")):
+        return text
+    return text + ("?" if QUESTION_OPENERS.match_at(tokens, 0) else ".")
+
+
+def render_name(tokens: Tokens) -> str:
+    """Return `tokens` as a name or title, with each significant word capitalised."""
+    words = render_phrase(tokens).split()
+    return " ".join(word if word in MINOR_WORDS else capitalize_first(word) for word in words)

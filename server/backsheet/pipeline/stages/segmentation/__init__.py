@@ -1,0 +1,1 @@
+"""Splits a dictation that asks for several documents."""

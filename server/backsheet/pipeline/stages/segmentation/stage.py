@@ -1,0 +1,219 @@
+"""A request starts a new document only if that document's content follows it."""
+
+from backsheet.core.enums import DocumentType
+from backsheet.pipeline.stages.interpretation.correspondence import CLOSINGS, INFORMAL_CLOSINGS
+from backsheet.pipeline.stages.interpretation.instruction.header import CORRESPONDENCE_TYPES
+from backsheet.pipeline.stages.interpretation.instruction.requests import (
+    MAX_SALUTATION_DISTANCE,
+    Request,
+    find_requests,
+    has_message,
+    is_task,
+)
+from backsheet.pipeline.stages.interpretation.instruction.salutations import find_salutation
+from backsheet.pipeline.stages.interpretation.instruction.selection import (
+    find_opening,
+    has_charges,
+    infer_type,
+    is_embedded,
+    is_restart,
+)
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.tokens import (
+    LAYOUT_KINDS,
+    TokenKind,
+    Tokens,
+    count_words,
+    get_key,
+    get_token,
+    strip_boundaries,
+)
+
+CONNECTORS = load_phrases("segments.connectors")
+TYPIST_CUES = load_phrases("segments.typist_cues")
+TASK_CUES = load_phrases("segments.task_cues")
+NOTE_TYPES = (DocumentType.NOTE, DocumentType.ATTENDANCE_NOTE)
+MAX_SEGMENT_COUNT = 20
+MIN_CONTENT_WORD_COUNT = 3
+MIN_BRIEF_WORD_COUNT = 12
+# A first part with no instruction is a document, and not a preamble, from this length.
+MIN_UNLABELLED_WORD_COUNT = 20
+# How far after a request its content is looked for, in tokens.
+CONTENT_DISTANCE = 40
+CLOSING_DISTANCE = 400
+
+
+def segment_transcript(tokens: Tokens) -> list[Tokens]:
+    """Return one or more runs of tokens that together make up `tokens`."""
+    requests = find_requests(tokens)
+    current = find_opening(tokens, requests)
+    if current and infer_unlabelled_type(tokens, current):
+        current = None
+    starts = [0]
+    for request in requests:
+        if len(starts) == MAX_SEGMENT_COUNT or (current and request.start <= current.start):
+            continue
+        if current and is_restart(tokens, current, request):
+            current = request
+        elif is_candidate(tokens, request) and starts_document(tokens, request, current):
+            starts.append(request.start)
+            current = request
+    return [tokens[start:end] for start, end in zip(starts, [*starts[1:], len(tokens)], strict=True)]
+
+
+def infer_unlabelled_type(tokens: Tokens, request: Request) -> DocumentType | None:
+    """Return the type of the words before `request`, if they are a whole document with no instruction."""
+    earlier = tokens[: min(request.start, CLOSING_DISTANCE)]
+    if (
+        find_salutation(earlier, 0, MAX_SALUTATION_DISTANCE)
+        and count_words(earlier) > MAX_SALUTATION_DISTANCE // 2
+    ):
+        return (
+            DocumentType.LETTER
+            if follows_closing(tokens, request) or CONNECTORS.find_first(request.lead_in)
+            else None
+        )
+    if count_words(earlier) < MIN_UNLABELLED_WORD_COUNT or get_key(request.lead_in, 0) not in (
+        "then",
+        "and",
+        "also",
+        "next",
+        "separately",
+    ):
+        return None
+    is_record = request.type not in NOTE_TYPES and infer_type(earlier) is DocumentType.ATTENDANCE_NOTE
+    return DocumentType.ATTENDANCE_NOTE if is_record else None
+
+
+def is_candidate(tokens: Tokens, request: Request) -> bool:
+    lead_keys = [token.key for token in request.lead_in]
+    names_existing_document = lead_keys[-1:] in (["the"], ["my"], ["that"], ["this"]) and not {
+        "then",
+        "now",
+        "do",
+        "finally",
+        "next",
+    } & set(lead_keys)
+    refers_back = request.is_self_referring and not {"next", "second", "third", "last", "now"} & set(
+        lead_keys
+    )
+    return not (
+        names_existing_document or refers_back or is_task(tokens, request) or is_embedded(tokens, request)
+    )
+
+
+def starts_document(tokens: Tokens, request: Request, current: Request | None) -> bool:
+    current_type = current.type if current else infer_unlabelled_type(tokens, request)
+    if current_type is None or (
+        current and count_words(tokens[current.end : request.start][:CONTENT_DISTANCE]) < 2
+    ):
+        return False
+    is_after_closing = follows_closing(tokens, request)
+    if current_type in CORRESPONDENCE_TYPES and not is_after_closing and is_before_closing(tokens, request):
+        return False
+    is_announced = is_after_closing or bool(CONNECTORS.find_first(request.lead_in))
+    if request.type in CORRESPONDENCE_TYPES and find_salutation(
+        tokens, request.end, MAX_SALUTATION_DISTANCE // 2
+    ):
+        return True
+    if current_type in NOTE_TYPES and is_action_point(tokens, request):
+        return False
+    if not (is_announced or request.starts_clause):
+        return False
+    return has_own_content(tokens, request, current_type, is_announced=is_announced)
+
+
+def follows_closing(tokens: Tokens, request: Request) -> bool:
+    earlier = strip_boundaries(tokens[max(0, request.start - 8) : request.start])
+    return any(closings.match_before(earlier, len(earlier)) for closings in (CLOSINGS, INFORMAL_CLOSINGS))
+
+
+def is_before_closing(tokens: Tokens, request: Request) -> bool:
+    """Return whether the current letter's closing is still to come."""
+    following = tokens[request.end : request.end + CLOSING_DISTANCE]
+    closing = CLOSINGS.find_first(following)
+    has_own_message = (
+        request.type in CORRESPONDENCE_TYPES and request.has_article and has_message(tokens, request)
+    )
+    return bool(closing and not has_own_message and not find_salutation(following, 0, closing.start))
+
+
+def is_action_point(tokens: Tokens, request: Request) -> bool:
+    """Return whether a request in a note is a task, as in "email Orla and ask for the report"."""
+    if TYPIST_CUES.find_first(request.lead_in) or get_key(tokens, request.end) == ":":
+        return False
+    is_verb = (
+        request.type in CORRESPONDENCE_TYPES
+        and not request.has_article
+        and (
+            request.noun[0].key in ("write", "reply")
+            or get_key(tokens, request.start + len(request.lead_in) + len(request.noun)) != "to"
+        )
+    )
+    return (
+        is_verb
+        or bool(TASK_CUES.find_first(request.lead_in))
+        or get_token(tokens, request.start - 1).kind is TokenKind.LIST_ITEM
+    )
+
+
+def has_own_content(
+    tokens: Tokens, request: Request, current_type: DocumentType, *, is_announced: bool
+) -> bool:
+    content = tokens[request.end : request.end + CONTENT_DISTANCE]
+    word_count = count_words(content)
+    is_named = request.header.names_matter or any(
+        token.key in ("another", "separate", "second") for token in request.lead_in
+    )
+    is_introduced = is_announced and request.has_article
+    if request.type is DocumentType.FEE_NOTE:
+        starts_line = get_token(tokens, request.start - 1).kind in LAYOUT_KINDS
+        if request.is_retained or request.noun[0].key in ("fees", "charge"):
+            return (
+                has_charges(content)
+                and is_announced
+                and (current_type in NOTE_TYPES or follows_closing(tokens, request))
+            )
+        return (
+            has_charges(content)
+            and (is_announced or starts_line or request.is_unmistakable)
+            and (is_named or current_type is not request.type)
+        )
+    if request.type in CORRESPONDENCE_TYPES:
+        is_fee_line = current_type is DocumentType.FEE_NOTE and has_charges(content[:3])
+        return (
+            bool(request.header.recipients)
+            and not is_fee_line
+            and word_count >= MIN_CONTENT_WORD_COUNT
+            and (
+                is_introduced
+                or (
+                    has_message(tokens, request)
+                    and (
+                        current_type not in CORRESPONDENCE_TYPES
+                        or (
+                            request.noun[0].key in ("email", "letter")
+                            and not any(token.key in ("you", "please") for token in request.lead_in)
+                        )
+                    )
+                )
+            )
+        )
+    if request.type is DocumentType.BRIEF:
+        is_fee_line = current_type is DocumentType.FEE_NOTE and has_charges(content[:MIN_BRIEF_WORD_COUNT])
+        return (
+            word_count >= MIN_BRIEF_WORD_COUNT
+            and not is_fee_line
+            and (is_introduced or (is_named and is_announced))
+        )
+    if (
+        request.is_retained
+        or word_count < MIN_CONTENT_WORD_COUNT
+        or (current_type is DocumentType.FEE_NOTE and has_charges(content[:4]))
+    ):
+        return False
+    if current_type in NOTE_TYPES:
+        return (request.is_unmistakable or is_introduced) and (
+            is_named or (is_introduced and current_type is not request.type)
+        )
+    return request.is_unmistakable or is_introduced

@@ -1,0 +1,32 @@
+"""The words of a draft, for comparison with its sources."""
+
+import re
+
+from backsheet.core.text import fold_text
+from backsheet.documents.content import DraftContent
+
+# A number keeps its separators, so that 1,500 does not match 500.
+WORD_PATTERN = re.compile(r"[0-9]+(?:[.,][0-9]+)*|[a-z]+")
+
+
+def list_words(text: str) -> list[str]:
+    return WORD_PATTERN.findall(fold_text(text))
+
+
+def list_header_texts(content: DraftContent) -> list[str]:
+    body = content.body
+    names = [
+        text
+        for recipient in (*body.recipients, *body.copy_recipients)
+        for text in (recipient.name, recipient.firm)
+    ]
+    return [body.title, body.subject, body.salutation, body.closing, *body.markings, *body.enclosures, *names]
+
+
+def collect_draft_words(content: DraftContent) -> set[str]:
+    texts = [
+        *list_header_texts(content),
+        *(f"{block.label} {block.text}" for block in content.body.blocks),
+        *(f"{line.description} {line.payee} {line.reference}" for line in content.fee_lines),
+    ]
+    return set(list_words(" ".join(texts)))
