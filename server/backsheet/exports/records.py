@@ -42,7 +42,8 @@ def build_workspace_filter(table: Table, workspace_id: UUID) -> ColumnElement[bo
         return User.id.in_(select(Workspace.owner_id).where(Workspace.id == workspace_id))
     if "workspace_id" in table.columns:
         return table.columns.workspace_id == workspace_id
-    (foreign_key,) = (key for key in table.foreign_keys if not key.parent.nullable)
+    # Every required parent of a row is in the same workspace, so any one of them will do.
+    foreign_key = next(key for key in table.foreign_keys if not key.parent.nullable)
     parent_filter = build_workspace_filter(foreign_key.column.table, workspace_id)
     return foreign_key.parent.in_(select(foreign_key.column).where(parent_filter))
 

@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.callers import read_json
-from tests.support.factories import create_matter
+from tests.support.draft_calls import get_draft
+from tests.support.factories import create_matter, insert_draft
 
 
 def list_titles(caller, **params):
@@ -58,3 +59,12 @@ def test_matter_of_another_workspace_is_not_found(owner, other_owner):
     matter = create_matter(owner)
 
     assert other_owner.get(f"matters/{matter['id']}").status_code == 404
+
+
+def test_renaming_the_client_renames_the_files_of_the_matter(owner):
+    matter = create_matter(owner)
+    draft_id = insert_draft(owner, matter=matter)
+
+    read_json(owner.patch(f"matters/{matter['id']}", json={"clientName": "Niamh Walsh"}))
+
+    assert get_draft(owner, draft_id)["fileName"] == "2027-01-08_Niamh Walsh_Note"

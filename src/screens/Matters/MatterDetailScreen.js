@@ -9,8 +9,8 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useEntitlementGuard } from '../../hooks/useEntitlementGuard';
+import { useMatter } from '../../hooks/useMatter';
 import { MatterSections } from './MatterSections';
-import { useMatter } from './useMatter';
 
 export default function MatterDetailScreen({ navigation, route }) {
   const { t } = useTranslation('matters');

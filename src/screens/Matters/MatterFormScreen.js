@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { useMatter } from '../../hooks/useMatter';
 import { MatterForm } from './MatterForm';
-import { useMatter } from './useMatter';
 
 export default function MatterFormScreen({ route }) {
   const { t } = useTranslation('matters');

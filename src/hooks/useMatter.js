@@ -1,5 +1,5 @@
-import { getMatter } from '../../api/matters';
-import { useWorkspaceQuery } from '../../hooks/workspaceQueries';
+import { getMatter } from '../api/matters';
+import { useWorkspaceQuery } from './workspaceQueries';
 
 export const useMatter = matterId =>
   useWorkspaceQuery(['matters', matterId], http => getMatter(http, matterId), {
