@@ -1,5 +1,6 @@
 """Composes the email of a dispatch."""
 
+import re
 from email import policy
 from email.headerregistry import Address
 from email.message import EmailMessage
@@ -14,11 +15,17 @@ from backsheet.models.dispatches import Dispatch
 
 # 7-bit content passes through every mail server unchanged.
 MESSAGE_POLICY = policy.SMTP.clone(cte_type="7bit")
+ADDRESS_SYNTAX_PATTERN = re.compile(r'[,;:<>@"()\[\]\\]')
 
 
 def sanitize_header_text(text: str) -> str:
     """The email package decodes an RFC 2047 encoded word in a header value, so "=?" is broken up."""
     return to_single_line(text).replace("=?", "= ?")
+
+
+def sanitize_display_name(name: str) -> str:
+    """Some Python releases drop a long name's quotes when folding it, and a comma then splits the address."""
+    return sanitize_header_text(ADDRESS_SYNTAX_PATTERN.sub(" ", name))
 
 
 def build_message_id(settings: Settings, dispatch: Dispatch) -> str:
@@ -31,13 +38,13 @@ def compose_message(
 ) -> EmailMessage:
     """Return a covering email for `attachment`, or without one, the document as the message."""
     snapshot = dispatch.snapshot
-    sender_name = sanitize_header_text(snapshot.sender.display_name)
+    sender_name = sanitize_display_name(snapshot.sender.display_name)
     message = EmailMessage(MESSAGE_POLICY)
     message["From"] = Address(f"{sender_name} via Backsheet", addr_spec=settings.mail_from_address)
     message["Reply-To"] = Address(sender_name, *snapshot.sender.email.rsplit("@", 1))
-    message["To"] = dispatch.recipients
+    message["To"] = ", ".join(dispatch.recipients)
     if dispatch.cc:
-        message["Cc"] = dispatch.cc
+        message["Cc"] = ", ".join(dispatch.cc)
     message["Subject"] = sanitize_header_text(dispatch.subject)
     message["Date"] = get_current_time().astimezone(LOCAL_TIME_ZONE)
     message["Message-ID"] = dispatch.provider_message_id

@@ -12,6 +12,8 @@ CURRENCY_SYMBOLS = {Currency.EUR: "€", Currency.GBP: "£"}
 ORDINAL_SUFFIXES = {1: "st", 2: "nd", 3: "rd", 21: "st", 22: "nd", 23: "rd", 31: "st"}
 # Control characters, surrogates and non-characters, which XML cannot hold.
 ILLEGAL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b-\x1f\x7f-\x9f\ud800-\udfff\ufffe\uffff]")
+# Soft hyphens, zero-width spaces and direction marks arrive with pasted text, and a PDF would show them.
+INVISIBLE_CHARACTER_PATTERN = re.compile(r"[\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufe0f\ufeff]")
 
 
 def format_date(value: date, date_format: DateFormat = DateFormat.LONG) -> str:
@@ -32,7 +34,8 @@ def format_quantity(value: Decimal) -> str:
 
 def sanitize_text(text: str) -> str:
     """Return NFC text whose only control character is the line feed."""
-    normalized_text = "\n".join(text.replace("\t", " ").splitlines())
+    visible_text = INVISIBLE_CHARACTER_PATTERN.sub("", text)
+    normalized_text = "\n".join(visible_text.replace("\t", " ").splitlines())
     return unicodedata.normalize("NFC", ILLEGAL_CHARACTER_PATTERN.sub("", normalized_text))
 
 

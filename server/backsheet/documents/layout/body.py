@@ -19,6 +19,7 @@ DEFAULT_HEADINGS = {
     BlockType.ACTION: "Action points",
     BlockType.SUMMARY: "Summary",
 }
+HEADING_AFTER_SUMMARY = "Full note"
 
 
 def format_roman_numeral(number: int) -> str:
@@ -75,7 +76,8 @@ def layout_blocks(
     previous_type = None
     for block_type, group in groups:
         if previous_type is not BlockType.HEADING:
-            elements += build_paragraphs(styles.HEADING, DEFAULT_HEADINGS.get(block_type, ""))
+            fallback_heading = HEADING_AFTER_SUMMARY if previous_type is BlockType.SUMMARY else ""
+            elements += build_paragraphs(styles.HEADING, DEFAULT_HEADINGS.get(block_type, fallback_heading))
         if block_type is BlockType.DETAIL:
             elements += build_details_table(list_details(group))
         else:

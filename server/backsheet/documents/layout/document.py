@@ -13,13 +13,15 @@ from backsheet.documents.layout.correspondence import (
     layout_letter,
     layout_printed_email,
 )
-from backsheet.documents.layout.elements import Layout, Paragraph, build_paragraphs
+from backsheet.documents.layout.elements import Element, Layout, Paragraph, build_paragraphs
 from backsheet.documents.layout.fee_note import layout_fee_note
 from backsheet.documents.layout.notes import layout_brief, layout_note
 from backsheet.documents.snapshot import DocumentFacts, DocumentSnapshot
 
 # Fits one line of the running header, and Word's limit on a document property.
 MAX_PROPERTY_LENGTH = 100
+# Moving a longer paragraph to the signature's page would leave a large gap behind it.
+MAX_KEPT_PARAGRAPH_LENGTH = 600
 LAYOUT_FUNCTIONS = {
     DocumentType.FEE_NOTE: layout_fee_note,
     DocumentType.ATTENDANCE_NOTE: layout_note,
@@ -58,16 +60,33 @@ def layout_notations(snapshot: DocumentSnapshot) -> list[Paragraph]:
     return build_paragraphs(styles.BODY, lines)
 
 
+def keep_ending_with_signature(elements: list[Element]) -> list[Element]:
+    """Prevent a page that holds only the signature: the last paragraph and its heading move with it."""
+    marked_elements = []
+    is_above_signature = has_text = False
+    for element in reversed(elements):
+        if not isinstance(element, Paragraph) or len(element.text) > MAX_KEPT_PARAGRAPH_LENGTH:
+            is_above_signature = False
+        elif is_above_signature and (element.style.keeps_with_next or not has_text):
+            has_text = has_text or not element.style.keeps_with_next
+            element = replace(element, is_kept_with_signature=True)
+        else:
+            is_above_signature = element.style is styles.SIGNATURE
+        marked_elements.append(element)
+    return marked_elements[::-1]
+
+
 def build_page_layout(snapshot: DocumentSnapshot) -> Layout:
     """The document as a PDF or a Word file."""
     facts = snapshot.facts
+    elements = LAYOUT_FUNCTIONS[snapshot.type](snapshot)
     numbered_title = join_non_empty(" ", snapshot.title, facts.fee_note_number)
     return Layout(
         title=shorten_property(join_non_empty(" · ", numbered_title, facts.matter.title)),
         author=shorten_property(facts.counsel_name),
         font=facts.style_rules.font,
         letterhead=layout_letterhead(facts),
-        elements=[*LAYOUT_FUNCTIONS[snapshot.type](snapshot), *layout_notations(snapshot)],
+        elements=[*keep_ending_with_signature(elements), *layout_notations(snapshot)],
         footer=build_paragraphs(styles.FOOTER, facts.footer_text),
     )
 

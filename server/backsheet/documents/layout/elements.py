@@ -22,6 +22,7 @@ class Paragraph:
     runs: Sequence[Run]
     # The bullet or number of a list item. Word computes its own from the style.
     marker: str = ""
+    is_kept_with_signature: bool = False
 
     @property
     def text(self) -> str:

@@ -77,7 +77,7 @@ def build_lines_table(snapshot: DocumentSnapshot) -> Table:
         rows.append(TableRow([cells[heading] for heading in columns], styles.LIGHT_RULE_COLOR))
     remaining_fraction = 1 - sum(COLUMN_FRACTIONS.get(heading, 0) for heading in columns)
     fractions = [COLUMN_FRACTIONS.get(heading, remaining_fraction) for heading in columns]
-    return Table(fractions, rows, row_padding=5, has_header_row=True)
+    return Table(fractions, rows, row_padding=styles.MAX_ROW_PADDING, has_header_row=True)
 
 
 def build_totals_table(snapshot: DocumentSnapshot) -> Table:

@@ -17,6 +17,7 @@ rl_config.useA85 = 0
 FONT_SUBSET_LOCK = Lock()
 PAGE_LABEL_BASELINE = styles.HEADER_MARGIN
 FOOTER_BOTTOM = PAGE_LABEL_BASELINE + styles.FOOTER.line_height
+MAX_FOOTER_HEIGHT = styles.PAGE_HEIGHT / 4
 
 
 class PageLabelCanvas(Canvas):
@@ -46,9 +47,9 @@ def build_page_templates(layout: Layout) -> list[platypus.PageTemplate]:
         convert_paragraph(item, layout.font) for item in build_paragraphs(styles.RUNNING_HEADER, layout.title)
     ]
     footer = [convert_paragraph(item, layout.font) for item in layout.footer]
-    footer_top = FOOTER_BOTTOM + sum(
-        item.wrap(styles.CONTENT_WIDTH, styles.PAGE_HEIGHT)[1] for item in footer
-    )
+    footer_height = sum(item.wrap(styles.CONTENT_WIDTH, styles.PAGE_HEIGHT)[1] for item in footer)
+    footer_top = FOOTER_BOTTOM + min(footer_height, MAX_FOOTER_HEIGHT)
+    fitted_footer = platypus.KeepInFrame(styles.CONTENT_WIDTH, MAX_FOOTER_HEIGHT, [*footer], mode="shrink")
     body_bottom = max(styles.PAGE_MARGIN, footer_top + styles.FOOTER_CLEARANCE)
     header_top = styles.PAGE_HEIGHT - styles.HEADER_MARGIN
     body_top = styles.PAGE_HEIGHT - styles.PAGE_MARGIN
@@ -56,7 +57,7 @@ def build_page_templates(layout: Layout) -> list[platypus.PageTemplate]:
     def draw_margins(canvas: Canvas, document: platypus.BaseDocTemplate) -> None:
         if canvas.getPageNumber() > 1:
             build_frame(body_top, header_top).addFromList([*header], canvas)
-        build_frame(0, footer_top).addFromList([*footer], canvas)
+        build_frame(0, footer_top).addFromList([fitted_footer], canvas)
 
     first_frame, later_frame = build_frame(body_bottom, header_top), build_frame(body_bottom, body_top)
     return [

@@ -14,11 +14,20 @@ from backsheet.documents.layout.elements import Element, Paragraph, Run, Table
 from backsheet.documents.renderers.fonts import FALLBACK_FACE, get_face_name, load_face, load_family
 from backsheet.documents.style import Font
 
+# In points: a heading and the first lines under it.
+MIN_HEIGHT_FOR_HEADING = 85
 ALIGNMENTS: dict[styles.Alignment, Literal[0, 1, 2]] = {
     styles.Alignment.LEFT: TA_LEFT,
     styles.Alignment.CENTER: TA_CENTER,
     styles.Alignment.RIGHT: TA_RIGHT,
 }
+
+
+class PaddedTable(platypus.LongTable):
+    """ReportLab ignores the bottom padding when it splits a row, and then finds the part too tall."""
+
+    def split(self, availWidth: float, availHeight: float) -> list[platypus.Flowable]:  # noqa: N803
+        return super().split(availWidth, availHeight - styles.MAX_ROW_PADDING)
 
 
 @cache
@@ -36,7 +45,6 @@ def convert_style(style: styles.TextStyle, font: Font) -> ParagraphStyle:
         bulletIndent=style.left_indent - styles.LIST_INDENT,
         bulletFontName=get_face_name(font),
         bulletFontSize=style.font_size,
-        keepWithNext=style.keeps_with_next,
         allowWidows=0,
     )
 
@@ -81,7 +89,7 @@ def convert_table(table: Table, font: Font) -> platypus.Flowable:
         for row_index, row in enumerate(table.rows)
         if row.rule_color
     ]
-    flowable = platypus.LongTable(
+    flowable = PaddedTable(
         [
             [[convert_paragraph(item, font) for item in cell] or "" for cell in row.cells]
             for row in table.rows
@@ -110,6 +118,11 @@ def convert_element(element: Element, font: Font) -> list[platypus.Flowable]:
     if isinstance(element, Table):
         return [convert_table(element, font)]
     flowables: list[platypus.Flowable] = [convert_paragraph(element, font)]
+    if element.is_kept_with_signature:
+        flowables[0].keepWithNext = True
+    elif element.style.keeps_with_next:
+        # keepWithNext would move the whole of a long next paragraph, and leave this page half empty.
+        flowables.insert(0, platypus.CondPageBreak(MIN_HEIGHT_FOR_HEADING))
     if element.style.has_rule_above:
         flowables.insert(0, build_rule(element.style.space_before, styles.RULE_GAP))
     if element.style.has_rule_below:

@@ -79,7 +79,9 @@ def add_headers(section: Section, layout: Layout, letterhead_image: bytes | None
         fill_container(letterhead_paragraph, layout.letterhead)
         return
     width, height = styles.fit_letterhead(letterhead_image)
-    letterhead_paragraph.add_run().add_picture(BytesIO(letterhead_image), Pt(width), Pt(height))
+    picture = letterhead_paragraph.add_run().add_picture(BytesIO(letterhead_image), Pt(width), Pt(height))
+    # LibreOffice indents a picture whose distances from the text are not stated.
+    picture._inline.attrib.update({"distL": "0", "distR": "0"})
     letterhead_paragraph.alignment = WD_ALIGN_PARAGRAPH.CENTER
     letterhead_paragraph.paragraph_format.space_after = Pt(styles.LETTERHEAD_DETAILS.space_after)
 
