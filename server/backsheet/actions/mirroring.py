@@ -21,9 +21,9 @@ MAX_COMPARED_LENGTH = 300
 REPLACING_REASONS = (VersionReason.REGENERATED, VersionReason.RESTORED)
 
 
-def list_draft_actions(session: Session, draft_id: UUID) -> Sequence[Action]:
+def list_draft_actions(session: Session, draft_id: UUID, *, for_update: bool = False) -> Sequence[Action]:
     statement = select(Action).where(Action.draft_id == draft_id).order_by(Action.created_at, Action.id)
-    return session.scalars(statement).all()
+    return session.scalars(statement.with_for_update() if for_update else statement).all()
 
 
 def list_action_blocks(body: DraftBody) -> list[Block]:
@@ -35,7 +35,7 @@ def mirror_actions(session: Session, draft: Draft, previous_body: DraftBody, rea
     is_user_edit = reason is VersionReason.EDITED
     blocks = list_action_blocks(draft.body)
     previous_blocks = {block.id: block for block in list_action_blocks(previous_body)}
-    actions = list_draft_actions(session, draft.id)
+    actions = list_draft_actions(session, draft.id, for_update=True)
     matches = match_actions(blocks, actions, allows_similar_text=reason in REPLACING_REASONS)
 
     for index, block in enumerate(blocks):

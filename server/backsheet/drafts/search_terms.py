@@ -29,6 +29,9 @@ def convert_to_term(word: str) -> str:
 
 def list_word_terms(word: str) -> set[str]:
     """Return the terms that find `word`: "obrien", "o" and "brien" for "O’Brien"."""
+    # Nearly every word takes this branch, which matters when snippets scan long drafts.
+    if word.isascii() and word.isalnum():
+        return {word.lower()[:MAX_TERM_LENGTH]}
     return {
         convert_to_term(part)
         for part in {word, POSSESSIVE_PATTERN.sub("", word), *APOSTROPHE_PATTERN.split(word)}

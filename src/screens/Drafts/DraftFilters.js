@@ -21,8 +21,6 @@ export function DraftFilters({ status, type, onChange }) {
         ]}
         value={status}
         onChange={value => onChange({ status: value })}
-        // "See all" on Home selects a status, which must be visible without scrolling.
-        wrap
       />
       <ChipGroup
         label={t('filters.type')}

@@ -15,11 +15,15 @@ import { useHomeOverview } from './useHomeOverview';
 
 export default function PracticeHomeScreen() {
   const { t } = useTranslation();
-  const { workspace, canEdit } = useWorkspace();
+  const { workspace, canEdit, isOwner } = useWorkspace();
   const query = useHomeOverview();
 
   return (
-    <Screen title={t('screens.Home')} subtitle={workspace.name} actions={<DraftSearchButton />}>
+    <Screen
+      title={t('screens.Home')}
+      subtitle={isOwner ? null : workspace.name}
+      actions={<DraftSearchButton />}
+    >
       <ScrollContent onRefresh={query.refetch}>
         <HomeGreeting />
         {canEdit && <DictateCard />}

@@ -1,0 +1,104 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildWorkspace, WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
+import {
+  buildAction,
+  buildDraftSummary,
+  buildPage,
+  getDateFromToday,
+} from '../../../../dev/testing/draftListFixtures';
+import { renderScreen } from '../../../../dev/testing/renderScreen';
+import PracticeHomeScreen from '../PracticeHomeScreen';
+
+const ACTIONS_ROUTE = `GET ${WORKSPACE_PATH}/actions`;
+const REGENERATE_ROUTE = `POST ${WORKSPACE_PATH}/drafts/draft-1/regenerate`;
+const FAILED_DRAFT = buildDraftSummary({ status: 'failed', lastError: 'No speech was heard.' });
+
+async function renderHome({ drafts = [], actions = [], workspace } = {}) {
+  const routes = {
+    [`GET ${WORKSPACE_PATH}/drafts`]: ({ query }) => {
+      const items = drafts.filter(draft => draft.status === query.status);
+      return { items: items.slice(0, query.limit), nextCursor: items[query.limit]?.id ?? null };
+    },
+    [ACTIONS_ROUTE]: buildPage(...actions),
+    [REGENERATE_ROUTE]: {},
+  };
+  const result = await renderScreen(PracticeHomeScreen, { routes, workspace });
+  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
+  return result;
+}
+
+test('a new practice is told to tap Dictate', async () => {
+  await renderHome();
+
+  expect(screen.getByText('No drafts yet — tap Dictate.')).toBeVisible();
+});
+
+test('Dictate opens Capture', async () => {
+  const { navigationRef } = await renderHome();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Dictate' }));
+
+  expect(navigationRef.getCurrentRoute().name).toBe('Capture');
+});
+
+test('Dictate does not open Capture after the trial has expired', async () => {
+  const workspace = buildWorkspace({ subscriptionStatus: 'expired', hasEntitlement: false });
+  const { navigationRef } = await renderHome({ workspace });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Dictate' }));
+
+  expect(navigationRef.getCurrentRoute().name).toBe('ScreenUnderTest');
+});
+
+test('only a status that has drafts gets a heading', async () => {
+  await renderHome({
+    drafts: ['sent', 'ready'].map(status => buildDraftSummary({ id: status, status })),
+  });
+
+  const headings = screen.getAllByRole('heading').map(heading => heading.props.children);
+  expect(headings).toEqual(['Home', 'Ready for review', 'Sent']);
+});
+
+test('a processing draft shows its progress', async () => {
+  await renderHome({ drafts: [buildDraftSummary({ status: 'processing', progressPct: 40 })] });
+
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
+});
+
+test('Retry regenerates a failed draft', async () => {
+  const { server } = await renderHome({ drafts: [FAILED_DRAFT] });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  await waitFor(() => expect(server.getRequests(REGENERATE_ROUTE)[0].body).toEqual({ version: 1 }));
+});
+
+test('See all opens the drafts of that status', async () => {
+  const drafts = ['a', 'b', 'c', 'd'].map(id => buildDraftSummary({ id, status: 'sent' }));
+  const { navigationRef } = await renderHome({ drafts });
+
+  fireEvent.press(screen.getByRole('button', { name: 'See all' }));
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Drafts',
+    params: { status: 'sent' },
+  });
+});
+
+test('Due this week covers overdue actions and the next seven days', async () => {
+  const { server } = await renderHome({
+    actions: [buildAction({ dueDate: getDateFromToday(-2) })],
+  });
+
+  expect(screen.getByText('2 days overdue')).toBeVisible();
+  expect(server.getRequests(ACTIONS_ROUTE)[0].query.dueBefore).toBe(getDateFromToday(7));
+});
+
+test('a viewer gets no control that changes anything', async () => {
+  const workspace = buildWorkspace({ role: 'viewer' });
+
+  await renderHome({ drafts: [FAILED_DRAFT], actions: [buildAction()], workspace });
+
+  expect(screen.queryByRole('button', { name: /Dictate|Retry|Draft replies/ })).toBeNull();
+  expect(screen.queryByRole('checkbox')).toBeNull();
+});

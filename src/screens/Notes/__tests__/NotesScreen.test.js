@@ -1,0 +1,151 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildWorkspace, WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
+import {
+  buildAction,
+  buildDraftSummary,
+  buildPage,
+  getDateFromToday,
+} from '../../../../dev/testing/draftListFixtures';
+import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { createErrorResponse } from '../../../../dev/testing/stubServer';
+import NotesScreen from '../NotesScreen';
+
+const LIST_ROUTE = `GET ${WORKSPACE_PATH}/actions`;
+const CREATE_ROUTE = `POST ${WORKSPACE_PATH}/actions`;
+const UPDATE_ROUTE = `PATCH ${WORKSPACE_PATH}/actions/action-1`;
+const ARCHIVE_ROUTE = `POST ${WORKSPACE_PATH}/drafts/draft-1/archive`;
+const UNAVAILABLE = createErrorResponse(503, { code: 'unavailable', message: 'Try again soon.' });
+const OTHER_MATTER = {
+  id: 'matter-2',
+  title: 'Re Walsh',
+  clientName: 'Tom Walsh',
+  reference: '',
+  status: 'open',
+};
+
+function renderNotes({ actions = [buildAction()], ...options } = {}) {
+  const routes = {
+    [LIST_ROUTE]: ({ query }) => (query.matterId ? buildPage() : buildPage(...actions)),
+    [CREATE_ROUTE]: ({ body }) => buildAction(body),
+    [UPDATE_ROUTE]: ({ body }) => buildAction(body),
+    [`GET ${WORKSPACE_PATH}/drafts`]: buildPage(buildDraftSummary({ version: 3 })),
+    [ARCHIVE_ROUTE]: {},
+    [`GET ${WORKSPACE_PATH}/matters/changes`]: {
+      items: [OTHER_MATTER],
+      cursor: 'c',
+      hasMore: false,
+    },
+  };
+  return renderScreen(NotesScreen, { routes, ...options });
+}
+
+const pressButton = name => fireEvent.press(screen.getByRole('button', { name }));
+
+function startNewAction(text) {
+  pressButton('Add action');
+  fireEvent.changeText(screen.getByLabelText('What needs doing'), text);
+}
+
+test('actions are grouped by how soon they are due', async () => {
+  const dueDates = [...[-3, -1, 0, 6, 7].map(getDateFromToday), null];
+
+  await renderNotes({ actions: dueDates.map((dueDate, id) => buildAction({ id, dueDate })) });
+
+  await screen.findByText('No date');
+  const headings = screen.getAllByRole('heading').map(heading => heading.props.children);
+  expect(headings.slice(1)).toEqual(['Overdue', 'Today', 'This week', 'Later', 'No date']);
+});
+
+test('choosing a matter filters the actions', async () => {
+  const { server } = await renderNotes();
+
+  pressButton('All matters');
+  fireEvent.press(await screen.findByText('Re Walsh'));
+
+  await screen.findByText('Nothing to do');
+  expect(server.getRequests(LIST_ROUTE).at(-1).query.matterId).toBe('matter-2');
+});
+
+test('the checkbox completes an action', async () => {
+  const { server } = await renderNotes();
+
+  fireEvent.press(await screen.findByRole('checkbox'));
+
+  await screen.findByText('Marked as done');
+  expect(server.getRequests(UPDATE_ROUTE)[0].body).toEqual({ done: true });
+});
+
+test('an action stays open when completing it fails', async () => {
+  const { server } = await renderNotes();
+  server.routes[UPDATE_ROUTE] = UNAVAILABLE;
+
+  fireEvent.press(await screen.findByRole('checkbox'));
+
+  await screen.findByText('Try again soon.');
+  expect(screen.getByRole('checkbox')).not.toBeChecked();
+});
+
+test('a new action is saved with its date and the filtered matter', async () => {
+  const { server } = await renderNotes({ params: { matter: OTHER_MATTER } });
+
+  startNewAction('Ring Orla');
+  pressButton(/^Due date/);
+  fireEvent(screen.getByTestId('date-picker'), 'select', new Date(2027, 1, 1));
+  pressButton('Save');
+
+  await waitFor(() => expect(server.getRequests(CREATE_ROUTE)).toHaveLength(1));
+  expect(server.getRequests(CREATE_ROUTE)[0].body).toEqual({
+    text: 'Ring Orla',
+    dueDate: '2027-02-01',
+    matterId: 'matter-2',
+  });
+});
+
+test('an edit sends only the field that changed', async () => {
+  const { server } = await renderNotes({ actions: [buildAction({ dueDate: '2027-02-01' })] });
+
+  fireEvent.press(await screen.findByText('Draft replies'));
+  pressButton('Clear Due date');
+  pressButton('Save');
+
+  await waitFor(() => expect(server.getRequests(UPDATE_ROUTE)[0].body).toEqual({ dueDate: null }));
+});
+
+test('typed text stays when saving fails', async () => {
+  const { server } = await renderNotes();
+  server.routes[CREATE_ROUTE] = UNAVAILABLE;
+
+  startNewAction('Ring Orla');
+  pressButton('Save');
+
+  await screen.findByText('Try again soon.');
+  expect(screen.getByLabelText('What needs doing')).toHaveDisplayValue('Ring Orla');
+});
+
+test('closing the form asks before discarding typed text', async () => {
+  await renderNotes();
+
+  startNewAction('Ring Orla');
+  pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('clearing a note archives the version on screen', async () => {
+  const { server } = await renderNotes({ params: { tab: 'notes' } });
+
+  fireEvent.press(await screen.findByText('Clear note'));
+
+  await screen.findByText('Moved to the Archive');
+  expect(server.getRequests(ARCHIVE_ROUTE)[0].body).toEqual({ version: 3 });
+});
+
+test.each([
+  ['actions', 'Draft replies'],
+  ['notes', 'The motion was adjourned.'],
+])('a viewer cannot change %s', async (tab, text) => {
+  await renderNotes({ params: { tab }, workspace: buildWorkspace({ role: 'viewer' }) });
+
+  await screen.findByText(text);
+  expect(screen.queryByRole('button', { name: /Add action|Clear note/ })).toBeNull();
+});
