@@ -100,8 +100,9 @@ def adapters(settings, storage, mailer, job_queue, speech_recognizer, handwritin
 
 
 @pytest.fixture
-def client(settings, adapters):
+def client(settings, adapters, storage):
     app = create_app(settings, adapters)
+    app.include_router(storage.create_router())
     with TestClient(app) as test_client:
         wait_until(lambda: app.state.broadcaster.is_connected)
         yield test_client

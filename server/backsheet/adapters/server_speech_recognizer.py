@@ -40,9 +40,9 @@ class ServerSpeechRecognizer:
         wav = encode_wav(pcm)
         duration_seconds = get_duration_seconds(pcm)
         prompt = build_prompt(names)
-        words = self._request_words(wav, "")
-        if words:
-            words = adopt_spellings(words, self._request_words(wav, prompt))
+        words = self._request_words(wav, prompt)
+        if shares_word_with_prompt(words, prompt):
+            words = adopt_spellings(self._request_words(wav, ""), words)
         text = " ".join(words)
         if has_repetition_loop(words) and len(text) > duration_seconds * MAX_CHARACTERS_PER_SECOND:
             raise InferenceError(f"the reply repeats itself beyond duration_seconds={duration_seconds}")
@@ -72,6 +72,11 @@ def build_prompt(names: Sequence[str]) -> str:
 def take_phrases(phrases: Sequence[str], max_length: int) -> list[str]:
     lengths = accumulate(len(f"{phrase}, ") for phrase in phrases)
     return [phrase for phrase, length in zip(phrases, lengths, strict=True) if length <= max_length]
+
+
+def shares_word_with_prompt(words: list[str], prompt: str) -> bool:
+    prompt_words = set(re.findall(r"\w+", fold_text(prompt)))
+    return not prompt_words.isdisjoint(re.findall(r"\w+", fold_text(" ".join(words))))
 
 
 def adopt_spellings(plain_words: list[str], prompted_words: list[str]) -> list[str]:

@@ -6,6 +6,7 @@ import av
 import numpy as np
 from PIL import Image
 
+from backsheet.pipeline.recognition.audio_decoding import decode_recording
 from backsheet.pipeline.recognition.results import SAMPLE_RATE, RecognizedText, get_duration_seconds
 from dev.settings import PROJECT_DIRECTORY
 
@@ -15,6 +16,17 @@ CODECS_BY_CONTAINER = {"adts": "aac", "mp4": "aac", "webm": "libopus", "wav": "p
 
 def build_silence(seconds):
     return np.zeros(round(seconds * SAMPLE_RATE), np.int16)
+
+
+def build_noise(seconds, standard_deviation):
+    return (
+        np.random.default_rng(0).normal(0, standard_deviation, round(seconds * SAMPLE_RATE)).astype(np.int16)
+    )
+
+
+def load_fixture_samples(file_name):
+    with (FIXTURE_DIRECTORY / file_name).open("rb") as file:
+        return np.frombuffer(decode_recording([file])[0].pcm, np.int16)
 
 
 def build_tone(seconds, frequency=700):

@@ -1,25 +1,38 @@
-import os
 from functools import cache
-from typing import Any
 
-import numpy as np
 from PIL.Image import Image
 
+from backsheet.adapters.embedded_handwriting.beam_search import decode_greedily, decode_probabilities
+from backsheet.adapters.embedded_handwriting.engine import FloatArray, OcrEngine
+from backsheet.adapters.embedded_handwriting.language_model import LanguageModel
+from backsheet.adapters.embedded_handwriting.reading_order import group_into_lines
 from backsheet.pipeline.recognition.results import RecognizedText
+
+MIN_CONFIDENCE = 0.95
 
 
 @cache
-def load_engine() -> Any:  # noqa: ANN401
-    os.environ["ORT_DISABLE_TELEMETRY"] = "1"
-    from rapidocr import RapidOCR
-
-    return RapidOCR(params={"Global.log_level": "critical", "Global.use_cls": False})
+def load_models() -> tuple[OcrEngine, LanguageModel]:
+    return OcrEngine(), LanguageModel()
 
 
 class RapidOcrRecognizer:
     def read_page(self, page: Image) -> list[RecognizedText]:
-        result = load_engine()(np.asarray(page)[:, :, ::-1])
-        return [
-            RecognizedText(text, is_doubtful=score < 0.95)
-            for text, score in zip(result.txts or [], result.scores or [], strict=True)
-        ]
+        engine, language_model = load_models()
+        boxes = engine.detect_boxes(page)
+        lines = []
+        for box_indexes in group_into_lines(boxes) if len(boxes) else []:
+            phrases = [
+                decode_box(engine.read_box(page, boxes[index]), language_model) for index in box_indexes
+            ]
+            if text := " ".join(phrase.text for phrase in phrases if phrase.text):
+                lines.append(RecognizedText(text, is_doubtful=any(phrase.is_doubtful for phrase in phrases)))
+        return lines
+
+
+def decode_box(probabilities: FloatArray, language_model: LanguageModel) -> RecognizedText:
+    """The text is doubtful if the OCR model was unsure, or the language model changed a character."""
+    text = decode_probabilities(probabilities, language_model)
+    literal_text, confidence = decode_greedily(probabilities)
+    is_changed = text.replace(" ", "") != literal_text.replace(" ", "")
+    return RecognizedText(text, is_doubtful=is_changed or confidence < MIN_CONFIDENCE)

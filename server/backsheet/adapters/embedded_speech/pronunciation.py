@@ -3,9 +3,15 @@
 import re
 from collections.abc import Callable
 from functools import cache
+from itertools import chain
 from pathlib import Path
 
 from backsheet.core.text import fold_text
+
+WORD_PATTERN = re.compile(r"\b\w\.|[\w']+")
+
+Phones = tuple[str, ...]
+WordLookup = Callable[[str], str | None]
 
 
 @cache
@@ -15,19 +21,31 @@ def load_table(file_name: str) -> dict[str, list[str]]:
     return {key: phones for key, *phones in rows}
 
 
-def pronounce_phrase(phrase: str, lookup_word: Callable[[str], str | None]) -> tuple[str, ...]:
-    """Return no phones for a phrase with a digit, which could be read aloud in several ways."""
+def list_pronunciations(phrase: str, lookup_word: WordLookup) -> list[Phones]:
+    """Return the local and the dictionary's pronunciation, with abbreviations both said and spelled out.
+
+    A phrase with a digit gets none, because a number can be read aloud in too many ways.
+    """
     if re.search(r"\d", phrase):
-        return ()
-    phones = []
-    for word in re.findall(r"[\w']+", phrase.lower().replace("’", "'")):
-        folded_word = fold_text(word)
-        phones += (
-            load_table("pronunciations.txt").get(folded_word)
-            or (lookup_word(word) or lookup_word(folded_word) or "").split()
-            or guess_phones(folded_word)
-        )
-    return tuple(phones)
+        return []
+    local_phones = load_table("pronunciations.txt")
+    pronunciations = []
+    for spoken_phrase in (phrase, spell_out_abbreviations(phrase)):
+        words = WORD_PATTERN.findall(spoken_phrase.lower().replace("’", "'"))
+        for overrides in (local_phones, {}):
+            word_phones = (overrides.get(fold_text(word)) or find_phones(word, lookup_word) for word in words)
+            pronunciations.append(tuple(chain.from_iterable(word_phones)))
+    return pronunciations
+
+
+def spell_out_abbreviations(phrase: str) -> str:
+    """Turn "no VAT" into "no V. A. T.", which is how the dictionary lists the names of letters."""
+    return re.sub(r"\b[A-Z]{2,5}\b", lambda match: ". ".join(match[0]) + ".", phrase)
+
+
+def find_phones(word: str, lookup_word: WordLookup) -> list[str]:
+    phones = lookup_word(word) or lookup_word(fold_text(word))
+    return phones.split() if phones else guess_phones(fold_text(word))
 
 
 def guess_phones(word: str) -> list[str]:

@@ -3,9 +3,9 @@ from collections.abc import Iterable, Sequence
 from functools import lru_cache
 from threading import Lock
 
-from pocketsphinx import Decoder
+from pocketsphinx import Config, Decoder, NGramModel
 
-from backsheet.adapters.embedded_speech.pronunciation import pronounce_phrase
+from backsheet.adapters.embedded_speech.pronunciation import Phones, list_pronunciations
 from backsheet.pipeline.recognition.results import RecognizedText
 from backsheet.pipeline.stages.lexicon.speech_terms import list_speech_terms
 
@@ -17,6 +17,13 @@ SEARCH_NAME = "with_phrases"
 MARKUP_PATTERN = re.compile(r"<.*>|\[.*\]|\(\d+\)")
 MIN_PHONE_COUNT = 3
 MAX_PHRASE_WEIGHT = 100
+# The default of 30,000 is slower and no more accurate.
+MAX_ACTIVE_STATE_COUNT = 8000
+# The American language model prefers "per our" and "no fat".
+FEE_PHRASES = [
+    *(f"{currency} {unit}" for currency in ("euro", "pounds") for unit in ("an hour", "per hour")),
+    *(f"{treatment} VAT" for treatment in ("no", "plus", "without", "including", "inclusive of")),
+]
 
 
 class PhraseDecoder:
@@ -24,13 +31,14 @@ class PhraseDecoder:
 
     def __init__(self, phrases: Iterable[str]) -> None:
         # Log lines below FATAL can quote words.
-        self._decoder = Decoder(loglevel="FATAL")
+        self._decoder = Decoder(lm=None, maxhmmpf=MAX_ACTIVE_STATE_COUNT, loglevel="FATAL")
         self._phrases_by_token: dict[str, str] = {}
         self._lock = Lock()
-        language_model = self._decoder.get_lm()
-        phrases_by_phones: dict[tuple[str, ...], str] = {}
+        language_model = NGramModel(self._decoder.config, self._decoder.logmath, Config()["lm"])
+        phrases_by_phones: dict[Phones, str] = {}
         for phrase in phrases:
-            phrases_by_phones.setdefault(pronounce_phrase(phrase, self._decoder.lookup_word), phrase)
+            for phones in list_pronunciations(phrase, self._decoder.lookup_word):
+                phrases_by_phones.setdefault(phones, phrase)
         for phones, phrase in phrases_by_phones.items():
             if len(phones) >= MIN_PHONE_COUNT:
                 token = f"phrase_{len(self._phrases_by_token)}"
@@ -67,7 +75,9 @@ def compute_phrase_weight(phone_count: int) -> float:
 def load_decoder(names: frozenset[str]) -> PhraseDecoder:
     """A decoder cannot forget a word, so each set of names has its own."""
     name_words = {word for name in names for word in name.split() if not word.islower()}
-    return PhraseDecoder([*sorted(names | name_words), *list_speech_terms()])
+    # "Byrne" alone loses to "burn", but "Byrne matter" is long enough to win.
+    matter_phrases = {f"{name.split()[-1]} matter" for name in names}
+    return PhraseDecoder([*sorted(names | name_words | matter_phrases), *list_speech_terms(), *FEE_PHRASES])
 
 
 class PocketSphinxRecognizer:

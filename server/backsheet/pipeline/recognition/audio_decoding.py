@@ -17,11 +17,12 @@ MAX_DURATION_SECONDS = 930
 MIN_INPUT_SAMPLE_RATE = 8000
 MAX_DAMAGED_PACKET_COUNT = 1000
 DURATION_TOLERANCE_SECONDS = 0.5
+AUDIO_CODECS = "aac,alac,flac,opus,vorbis,pcm_alaw,pcm_mulaw,pcm_u8,pcm_s16le,pcm_s24le,pcm_s32le,pcm_f32le"
 DEMUXER_OPTIONS = {
     # No container may refer to another file or a URL.
     "protocol_whitelist": "none",
     # Opening a container probes each of its streams, and a video frame can be of any size.
-    "codec_whitelist": "aac,alac,flac,opus,vorbis,pcm_alaw,pcm_mulaw,pcm_u8,pcm_s16le,pcm_s24le,pcm_s32le,pcm_f32le",
+    "codec_whitelist": AUDIO_CODECS,
 }
 
 TOO_LONG_MESSAGE = "This recording is longer than 15 minutes. Dictate it in shorter parts."

@@ -39,7 +39,7 @@ def flag_unread_pages(chunks: Sequence[RecognitionChunk]) -> list[ReviewFlag]:
     return [
         ReviewFlag(
             code=FlagCode.OMITTED_CONTENT,
-            message=f"No writing could be read on page {chunk.media_index + 1}. Check that nothing is missing.",
+            message=f"Page {chunk.media_index + 1} could not be read. Check that nothing is missing.",
         )
         for chunk in chunks
         if not chunk.result
