@@ -4,7 +4,7 @@ import { SectionHeading } from '../common/SectionHeading';
 import { Column } from '../layout/Flex';
 import { OutboxCard } from './OutboxCard';
 
-/** The user's captures that are only on this phone. Renders nothing when there are none. */
+/** The user's captures that are only on this phone, newest first. Renders nothing when there are none. */
 export function OutboxList() {
   const { t } = useTranslation('capture');
   const items = useUnsentItems();
@@ -14,7 +14,7 @@ export function OutboxList() {
   return (
     <Column>
       <SectionHeading title={t('outbox.title')} />
-      {items.map(item => (
+      {[...items].reverse().map(item => (
         <OutboxCard key={item.id} item={item} />
       ))}
     </Column>

@@ -19,7 +19,8 @@ export function CaptureForm({ params }) {
   const { t } = useTranslation('capture');
   const session = useCaptureSession(params);
   const confirmDiscard = useItemDiscardConfirmation();
-  const pageAction = useDeviceAction();
+  // Actions in one scope run in sequence, so `isPending` lasts until all have finished.
+  const pageAction = useDeviceAction({ scope: { id: 'capturePages' } });
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const { editor, item } = session;
   const isAppending = Boolean(params.appendToDraftId);

@@ -54,7 +54,7 @@ export function RecordingMeter({ metering, status, savedDurationMs }) {
         <Timer metering={metering} status={status} savedDurationMs={savedDurationMs} />
         <Badge label={t(`recorder.statuses.${status}`)} tone={STATUS_TONES[status]} />
       </Row>
-      <Waveform metering={metering} status={status} />
+      {status !== 'stopped' && <Waveform metering={metering} status={status} />}
     </Column>
   );
 }

@@ -9,7 +9,8 @@ import { useIsOnline } from '../../hooks/deviceStatus';
 import { useDeviceAction } from '../../hooks/useDeviceAction';
 import { getTextLength, hasContent } from '../../services/outbox/itemContent';
 
-const canSubmitItem = item => hasContent(item) && getTextLength(item) <= MAX_TEXT_LENGTH;
+const canSubmitItem = item =>
+  item.status === 'editing' && hasContent(item) && getTextLength(item) <= MAX_TEXT_LENGTH;
 
 export function SubmitFooter({ session: { editor, item, recorder }, hasSaveFailed, disabled }) {
   const { t } = useTranslation('capture');
