@@ -30,7 +30,9 @@ def send_link_email(context: ServerContext, link_id: UUID) -> None:
         message = claim_link(unit, link)
 
     try:
-        context.adapters.mailer.send_message(message, [link.email])
+        refused_recipients = context.adapters.mailer.send_message(message, [link.email])
+        if refused_recipients:
+            logger.warning("the mail server refused the recipient of link_id=%s", link_id)
     except MailNotSentError:
         logger.warning("the email of link_id=%s was not sent and stays pending", link_id)
         return
