@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import Eye from 'lucide-react-native/icons/eye';
 import FileX from 'lucide-react-native/icons/file-x';
@@ -64,6 +65,8 @@ export function DraftMenu({ onClose, ...itemOptions }) {
   const { t } = useTranslation('review');
   const styles = useStyles();
   const items = useMenuItems(itemOptions);
+  // The back button closes the menu, not the screen.
+  usePreventRemove(true, onClose);
 
   function selectItem(item) {
     onClose();

@@ -23,8 +23,7 @@ function FlagNote({ flag }) {
       <Row wrap>
         {isEditable && (
           <Button
-            label={t('flags.checked')}
-            aria-label={t('flags.markChecked')}
+            label={t('flags.markChecked')}
             icon={Check}
             variant="neutral"
             isCompact

@@ -50,5 +50,5 @@ export function PhotoStrip({ captureId, pages }) {
 
 const useStyles = createStyleHook(colors => ({
   page: { flex: 1, gap: SPACING.xs },
-  image: { height: 140, borderRadius: RADII.tile, backgroundColor: colors.inset },
+  image: { aspectRatio: 3 / 4, borderRadius: RADII.tile, backgroundColor: colors.inset },
 }));

@@ -44,10 +44,10 @@ export function SourceExcerpt({ viewer: { query, playback, selection, clearSelec
         <>
           <ScrollView contentContainerStyle={styles.content}>
             <TranscriptText parts={extractExcerpt(source.transcript, span)} />
+            {source.kind === 'photo' && (
+              <PhotoStrip captureId={source.captureId} pages={findSpanMedia(source, span)} />
+            )}
           </ScrollView>
-          {source.kind === 'photo' && (
-            <PhotoStrip captureId={source.captureId} pages={findSpanMedia(source, span)} />
-          )}
           {source.kind === 'audio' && (
             <ClipPlayer
               playback={playback}
@@ -77,5 +77,5 @@ const useStyles = createStyleHook(colors => ({
     backgroundColor: colors.card,
   },
   closeButton: { marginRight: -SPACING.md },
-  content: { paddingBottom: SPACING.xs },
+  content: { gap: SPACING.sm, paddingBottom: SPACING.xs },
 }));
