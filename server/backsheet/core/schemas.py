@@ -26,6 +26,14 @@ def remove_null_characters(value: object) -> object:
     return value.replace("\0", "") if isinstance(value, str) else value
 
 
+def normalize_email_address(address: str) -> str:
+    # A mail library would decode "=?...?=" as an RFC 2047 word, and so into a different address.
+    if "=?" in address:
+        raise ValueError("An email address cannot contain “=?”.")
+    # Phone keyboards replace the apostrophe in a name such as O'Brien with U+2019.
+    return address.lower().replace("’", "'")
+
+
 class ApiModel(BaseModel):
     """snake_case in Python, camelCase in JSON."""
 
@@ -56,7 +64,7 @@ TwoPlaceDecimal = Annotated[
     Decimal, PlainSerializer(lambda value: f"{value:.2f}", return_type=str, when_used="json")
 ]
 Money = Annotated[TwoPlaceDecimal, Field(ge=0, le=Decimal("99999999.99"), decimal_places=2)]
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email_address)]
 RequiredText = Annotated[str, StringConstraints(min_length=1, max_length=300)]
 ShortText = Annotated[str, StringConstraints(max_length=300)]
 MultilineText = Annotated[str, StringConstraints(max_length=1000)]

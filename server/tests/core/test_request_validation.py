@@ -40,3 +40,15 @@ def test_oversized_chunked_body_is_refused(owner):
 
 def test_deeply_nested_json_is_refused(owner):
     assert owner.post("matters", content="[" * 200_000, headers=JSON_HEADERS).status_code == 422
+
+
+def test_typographic_apostrophe_in_an_email_address_is_straightened(owner):
+    matter = create_matter(owner, contacts=[{"name": "Orla", "email": "O’Brien@keane.example"}])
+
+    assert matter["contacts"][0]["email"] == "o'brien@keane.example"
+
+
+def test_encoded_word_in_an_email_address_is_refused(owner):
+    body = {"email": "=?utf-8?q?a=0Ab?=@example.com", "role": "clerk"}
+
+    assert owner.post("members", json=body).status_code == 422
