@@ -10,6 +10,7 @@ from backsheet.core.errors import ConflictError
 from backsheet.core.scope import WorkspaceScope
 from backsheet.dispatches.snapshots import load_snapshot
 from backsheet.documents.layout.document import build_page_layout
+from backsheet.documents.renderers.limits import require_renderable_size
 from backsheet.documents.renderers.pdf import render_pdf
 from backsheet.documents.renderers.word import render_docx
 from backsheet.documents.snapshot import DocumentSnapshot
@@ -50,10 +51,12 @@ def read_object(storage: Storage, key: str) -> bytes:
 
 def render_file(storage: Storage, snapshot: DocumentSnapshot, file_format: FileFormat) -> bytes:
     """This may call `storage` for the letterhead, so commit first."""
+    layout = build_page_layout(snapshot)
+    require_renderable_size(layout, is_pdf=file_format is FileFormat.PDF)
     letterhead_key = snapshot.facts.letterhead_key
     letterhead_image = read_object(storage, letterhead_key) if letterhead_key else None
     render_layout = render_pdf if file_format is FileFormat.PDF else render_docx
-    return render_layout(build_page_layout(snapshot), letterhead_image)
+    return render_layout(layout, letterhead_image)
 
 
 def render_draft(scope: WorkspaceScope, draft_id: UUID, file_format: FileFormat) -> NamedFile:

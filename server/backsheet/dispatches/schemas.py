@@ -12,15 +12,19 @@ from backsheet.documents.contacts import Contact
 MAX_RECIPIENT_COUNT = 20
 
 
-def require_ascii(address: str) -> str:
-    """Few mail servers deliver to such an address, and an accent in one is nearly always a slip."""
+def require_deliverable_address(address: str) -> str:
+    # Few mail servers deliver to a non-ASCII address, and an accent in one is nearly always a typing error.
     if not address.isascii():
-        raise ValueError(f"Remove the accents from {address}. An email address cannot have any.")
+        raise ValueError("Remove the accents from this email address.")
+    # A header parser would decode this as an RFC 2047 encoded word, giving a different address.
+    if "=?" in address:
+        raise ValueError("Remove “=?” from this email address.")
     return address
 
 
 Addresses = Annotated[
-    list[Annotated[EmailAddress, AfterValidator(require_ascii)]], Field(max_length=MAX_RECIPIENT_COUNT)
+    list[Annotated[EmailAddress, AfterValidator(require_deliverable_address)]],
+    Field(max_length=MAX_RECIPIENT_COUNT),
 ]
 
 

@@ -24,6 +24,8 @@ from backsheet.dispatches.schemas import DispatchCreate, DispatchTarget, Dispatc
 from backsheet.dispatches.snapshots import load_snapshot
 from backsheet.dispatches.warnings import list_warnings
 from backsheet.documents.formatting import to_single_line
+from backsheet.documents.layout.document import build_page_layout
+from backsheet.documents.renderers.limits import require_renderable_size
 from backsheet.documents.snapshot import DocumentSnapshot
 from backsheet.drafts.locking import ItemArchivedError, lock_draft, lock_live_draft
 from backsheet.fee_notes.issuing import is_awaiting_issue, issue_fee_note
@@ -90,6 +92,7 @@ def validate_request(
     elif request.cc or request.channel is DispatchChannel.EMAIL:
         raise InvalidFieldError("recipients", "Add at least one recipient.")
     require_sendable(draft, snapshot)
+    require_renderable_size(build_page_layout(snapshot), is_pdf=request.channel is DispatchChannel.PDF)
     require_no_dispatch_in_progress(scope, draft)
     if not request.acknowledge_warnings and (warnings := list_warnings(scope, draft, snapshot, request)):
         raise InvalidInputError(

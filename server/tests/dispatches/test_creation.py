@@ -68,6 +68,7 @@ def test_the_id_of_another_workspaces_dispatch_is_refused(owner, other_owner, le
         ({"channel": "email", "recipients": []}, (422, "invalid_input")),
         ({"recipients": [], "cc": ["niamh@example.com"]}, (422, "invalid_input")),
         ({"recipients": ["orla at keane"]}, (422, "invalid_input")),
+        ({"recipients": ["=?utf-8?q?a=0Ab?=@example.com"]}, (422, "invalid_input")),
         ({"recipients": ["seán@example.com"]}, (422, "invalid_input")),
         ({"recipients": [f"{index}@example.com" for index in range(21)]}, (422, "invalid_input")),
     ],

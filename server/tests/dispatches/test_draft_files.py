@@ -3,8 +3,9 @@ from urllib.parse import unquote
 import pytest
 
 from backsheet.core.enums import DocumentType
-from backsheet.documents.blocks import DraftBody, Recipient
+from backsheet.documents.blocks import Block, BlockType, DraftBody, Recipient
 from tests.documents.readers import TEXT_READERS, read_pdf_text
+from tests.support.dispatch_calls import post_dispatch
 from tests.support.factories import create_matter, insert_draft
 
 
@@ -47,3 +48,16 @@ def test_post_nominals_are_printed_once(owner, display_name):
     text = read_pdf_text(owner.get(f"drafts/{insert_draft(owner)}/file").content)
 
     assert text.startswith("Aoife Brennan BL Law Library")
+
+
+@pytest.mark.parametrize(
+    "block_texts",
+    [["word " * 11_000] * 10, ["line\n" * 3100], ["王" * 5100]],
+    ids=["characters", "line breaks", "unprintable"],
+)
+def test_an_oversized_draft_is_neither_rendered_nor_sent(owner, block_texts):
+    body = DraftBody(blocks=[Block(type=BlockType.PARAGRAPH, text=text) for text in block_texts])
+    draft_id = insert_draft(owner, body=body)
+
+    assert owner.get(f"drafts/{draft_id}/file").status_code == 413
+    assert post_dispatch(owner, draft_id).status_code == 413

@@ -1,5 +1,6 @@
 """Reads rendered files as a recipient's software would."""
 
+import sys
 from io import BytesIO
 from xml.etree import ElementTree
 from zipfile import ZipFile
@@ -39,3 +40,7 @@ def read_docx_text(content, part_prefix="word/"):
 
 
 TEXT_READERS = {"pdf": read_pdf_text, "docx": read_docx_text}
+
+# The end-to-end tests pipe a file to this module, and pass its format as the argument.
+if __name__ == "__main__":
+    print(TEXT_READERS[sys.argv[1]](sys.stdin.buffer.read()))

@@ -146,6 +146,7 @@ def test_a_title_of_proceedings_names_no_court_unless_the_matter_does():
             ["A v B", "C v Minister for Justice"],
         ),
         ("Byrne v Harbour Freight Ltd was adjourned", []),
+        pytest.param(f"A v {'B.C. ' * 30}x [2020] IESC 6", [], id="a long run of initials"),
         ("The Judge relied on [2020] IESC 6", []),
     ],
 )

@@ -114,6 +114,18 @@ def test_word_numbers_paragraphs_through_a_linked_style():
     assert level.find(f"{WORD_NAMESPACE}pStyle").get(f"{WORD_NAMESPACE}val") == paragraph.style.style_id
 
 
+@pytest.mark.parametrize("letterhead_image", [None, build_letterhead_image()], ids=["typeset", "image"])
+def test_a_word_file_defines_every_style_that_it_uses(letterhead_image):
+    parts = parse_docx_parts(render_docx(build_long_fee_note(), letterhead_image)).values()
+
+    def collect_values(tag, attribute):
+        return {
+            node.get(WORD_NAMESPACE + attribute) for part in parts for node in part.iter(WORD_NAMESPACE + tag)
+        }
+
+    assert collect_values("pStyle", "val") <= collect_values("style", "styleId")
+
+
 def test_a_word_file_names_counsel_as_its_author():
     content = render_docx(build_page_layout(build_sample_snapshot()))
 

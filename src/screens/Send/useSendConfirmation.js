@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../context/DialogContext';
 import { formatMoney } from '../../utils/money';
 
+const DISCLOSURE_WARNING_CODES = ['opposing_recipient', 'unexpected_recipient'];
+
 /** Return `confirmDispatch`, which asks only when there are warnings or a fee note is being issued. */
 export function useSendConfirmation() {
   const { t } = useTranslation('send');
@@ -22,6 +24,7 @@ export function useSendConfirmation() {
       message: paragraphs.join('\n\n'),
       confirmLabel: t(`${pendingIssue ? 'issue' : 'warnings'}.${action}`),
       cancelLabel: t('goBack'),
+      isDestructive: warnings.some(warning => DISCLOSURE_WARNING_CODES.includes(warning.code)),
     });
   };
 }

@@ -9,7 +9,8 @@ INTRODUCTORY_WORDS = (
     "After|Also|Although|And|Applying|As|Because|Before|Both|But|Cf|Check|Cite|Cited|Compare|Consider|"
     "Following|From|Given|However|If|In|Neither|On|Per|Read|See|Since|Then|Under|Unlike|Whereas|While"
 )
-NAME_WORD = r"\(?[A-ZÀ-ÖØ-ÞĀ-Ž][\w'’-]*(?:(?:\.[A-Z])+\.?)?\)?"
+# Atomic, because backtracking over a run of initials would take exponential time.
+NAME_WORD = r"(?>\(?[A-ZÀ-ÖØ-ÞĀ-Ž][\w'’-]*(?:(?:\.[A-Z])+\.?)?\)?)"
 FIRST_PARTY = (
     rf"(?!(?:{INTRODUCTORY_WORDS}) ){NAME_WORD}(?: (?:{NAME_WORD}|&|for|of|plc|\(on the application))*"
 )

@@ -39,7 +39,7 @@ def describe_time(line: FeeLine, facts: DocumentFacts) -> str:
 
 def build_line_cells(line: FeeLine, facts: DocumentFacts) -> dict[str, Cell]:
     """Return the line's cell for each column heading."""
-    is_payee_counsel = line.payee in ("", facts.counsel_name, facts.counsel_name.rpartition(" ")[0])
+    is_payee_counsel = not line.payee or f"{facts.counsel_name} ".startswith(f"{line.payee} ")
     note = join_non_empty(
         " · ",
         describe_time(line, facts),

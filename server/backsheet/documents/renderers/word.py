@@ -22,6 +22,8 @@ MAX_UNSPLIT_ROW_LENGTH = 400
 
 def fill_paragraph(target: WordParagraph, paragraph: Paragraph) -> None:
     target.style = paragraph.style.name
+    if paragraph.is_kept_with_signature:
+        target.paragraph_format.keep_with_next = True
     for run in paragraph.runs:
         word_run = target.add_run(run.text)
         if run.is_bold:
@@ -82,6 +84,7 @@ def add_headers(section: Section, layout: Layout, letterhead_image: bytes | None
     picture = letterhead_paragraph.add_run().add_picture(BytesIO(letterhead_image), Pt(width), Pt(height))
     # LibreOffice indents a picture whose distances from the text are not stated.
     picture._inline.attrib.update({"distL": "0", "distR": "0"})
+    letterhead_paragraph.style = styles.RUNNING_HEADER.name
     letterhead_paragraph.alignment = WD_ALIGN_PARAGRAPH.CENTER
     letterhead_paragraph.paragraph_format.space_after = Pt(styles.LETTERHEAD_DETAILS.space_after)
 
@@ -89,6 +92,7 @@ def add_headers(section: Section, layout: Layout, letterhead_image: bytes | None
 def add_footers(section: Section, layout: Layout) -> None:
     for footer in (section.first_page_footer, section.footer):
         page_label = footer.paragraphs[0]
+        page_label.style = styles.FOOTER.name
         for paragraph in layout.footer:
             fill_paragraph(page_label.insert_paragraph_before(), paragraph)
         for text, field_name in (("Page ", "PAGE"), (" of ", "NUMPAGES")):

@@ -43,6 +43,8 @@ def define_style(document: Document, style: styles.TextStyle) -> None:
     word_style = document.styles.add_style(style.name, WD_STYLE_TYPE.PARAGRAPH, builtin=True)
     word_style.base_style = document.styles["Normal"]
     word_style.quick_style = True
+    if style.keeps_with_next:
+        word_style.next_paragraph_style = document.styles[styles.BODY.name]
     word_style.font.size = Pt(style.font_size)
     word_style.font.bold = style.is_bold
     word_style.font.all_caps = style.is_uppercase

@@ -1,0 +1,36 @@
+export const buildDispatch = overrides => ({
+  id: 'dispatch-1',
+  draftId: 'draft-1',
+  channel: 'pdf',
+  recipients: ['orla@keane.example'],
+  cc: [],
+  subject: 'Byrne v Harbour Freight Ltd',
+  fileName: 'Letter.pdf',
+  senderName: 'Aoife Brennan',
+  status: 'sent',
+  refusedRecipients: [],
+  lastError: null,
+  canRetry: false,
+  hasCopy: true,
+  sentAt: null,
+  createdAt: '2027-01-08T10:30:00Z',
+  ...overrides,
+});
+
+export const buildDispatchDefaults = overrides => ({
+  version: 3,
+  type: 'letter',
+  fileName: 'Letter',
+  channel: 'pdf',
+  recipients: ['orla@keane.example'],
+  cc: [],
+  subject: 'Byrne v Harbour Freight Ltd',
+  coverNote: 'Please find attached the letter.',
+  contacts: [
+    { name: 'Orla Keane', email: 'orla@keane.example', role: 'solicitor' },
+    { name: 'Niamh Byrne', email: 'niamh@example.com', role: 'client' },
+  ],
+  pendingIssue: null,
+  blockingReason: null,
+  ...overrides,
+});
