@@ -72,7 +72,7 @@ def choose_matter(
     match = match_matter(tokens, parsed, matter_index)
     if previous is None or (match.matter and not previous.matter):
         return match
-    fits_previous = previous.matter in match.candidates and not parsed.unknown_matter_name
+    fits_previous = previous.matter in match.candidates and not parsed.is_matter_unknown
     return previous if fits_previous or not match.is_named else match
 
 

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from enum import StrEnum
+from functools import lru_cache
 
 from backsheet.core.text import fold_text
 from backsheet.documents.blocks import SourceSpan
@@ -74,6 +75,8 @@ class Token:
     dates: DateReadings | None = None
     # Whether the token is in the title or client name of a matter that the transcript mentions.
     is_party: bool = False
+    # Whether it is in the name of one of that matter's contacts.
+    is_contact: bool = False
     uncertainty: Uncertainty | None = None
 
     @property
@@ -94,6 +97,7 @@ Tokens = Sequence[Token]
 OUT_OF_RANGE_TOKEN = Token("", "", 0, 0, TokenKind.OUT_OF_RANGE)
 
 
+@lru_cache(maxsize=65_536)
 def create_key(text: str) -> str:
     lower_text = text.lower().replace("’", "'")
     return lower_text if lower_text in AMBIGUOUS_CONTRACTIONS else fold_text(text)
@@ -142,5 +146,6 @@ def merge_tokens(
         kind=kind,
         number=number,
         is_party=any(token.is_party for token in tokens),
+        is_contact=tokens[-1].is_contact,
         uncertainty=next((token.uncertainty for token in tokens if token.uncertainty), None),
     )

@@ -13,7 +13,12 @@ from backsheet.documents.style import StyleRules
 from backsheet.pipeline.stages.contracts import MatterRecord
 from backsheet.pipeline.stages.interpretation.instruction.header import CORRESPONDENCE_TYPES
 from backsheet.pipeline.stages.lexicon.phrases import load_words
-from backsheet.pipeline.stages.lexicon.word_classes import ORGANIZATION_WORDS, PERSONAL_TITLES
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    FUNCTION_WORDS,
+    MATTER_NOUNS,
+    ORGANIZATION_WORDS,
+    PERSONAL_TITLES,
+)
 from backsheet.pipeline.stages.limits import truncate_text
 from backsheet.pipeline.stages.matching.contacts import find_contact
 from backsheet.pipeline.stages.matching.name_words import split_name
@@ -87,11 +92,18 @@ def get_default_closing(salutation: str) -> str:
 
 
 def build_subject(topic: str, document_type: DocumentType, matter: MatterRecord | None) -> str:
-    """The other document types print the matter's title themselves."""
-    title = (
-        matter.title if matter and document_type in CORRESPONDENCE_TYPES and matter.title not in topic else ""
-    )
-    return truncate_text(join_non_empty(SUBJECT_SEPARATOR, title, topic), MAX_SUBJECT_LENGTH)
+    """Only a letter or email takes the matter's title, because the other types print it themselves."""
+    parts = topic.split(SUBJECT_SEPARATOR)
+    if matter:
+        matter_words = (
+            MATTER_NOUNS
+            | FUNCTION_WORDS
+            | set(split_name(f"{matter.title} {matter.client_name} {matter.reference}"))
+        )
+        parts = [part for part in parts if not matter_words.issuperset(split_name(part))]
+        if document_type in CORRESPONDENCE_TYPES and not any(matter.title in part for part in parts):
+            parts.insert(0, matter.title)
+    return truncate_text(join_non_empty(SUBJECT_SEPARATOR, *parts), MAX_SUBJECT_LENGTH)
 
 
 def list_recipient_flags(body: DraftBody, matter: MatterRecord | None) -> list[ReviewFlag]:

@@ -24,11 +24,20 @@ def compose_body(parsed: ParsedDraft, match: MatterMatch, context: DraftingConte
     content = parsed.content.model_copy(
         update={"body": parsed.content.body.model_copy(), "review_flags": list(parsed.content.review_flags)}
     )
-    topic = join_non_empty(SUBJECT_SEPARATOR, parsed.unknown_matter_name, content.body.subject)
+    topic = join_non_empty(
+        SUBJECT_SEPARATOR, "" if match.matter else parsed.matter_name, content.body.subject
+    )
     content.body.subject = build_subject(topic, parsed.type, match.matter)
-    if match.matter is None and parsed.type in CORRESPONDENCE_TYPES:
-        borrow_addresses(content, match)
-    address_content(content, parsed.type, match.matter, context.style_rules.get(parsed.type, StyleRules()))
+    style_rules = context.style_rules.get(parsed.type, StyleRules())
+    if parsed.type in CORRESPONDENCE_TYPES:
+        # A contact's name has no Mr or Ms, so a dictated one is taken before the name is replaced.
+        if any(recipient.name.startswith(("Mr", "Ms", "Miss ")) for recipient in content.body.recipients):
+            content.body.salutation = content.body.salutation or get_default_salutation(
+                content.body.recipients, parsed.type, style_rules
+            )
+        if match.matter is None:
+            borrow_addresses(content, match)
+    address_content(content, parsed.type, match.matter, style_rules)
     return content
 
 

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
+from itertools import pairwise
 
 from backsheet.documents.blocks import BlockType, DraftBody
 from backsheet.documents.content import DraftContent
@@ -101,7 +102,7 @@ def mark_headings(sentences: Sequence[Sentence]) -> Iterator[Sentence]:
 def group_sentences(sentences: Sequence[Sentence]) -> list[list[Sentence]]:
     has_dictated_paragraphs = any(
         sentence.layout and TokenKind.HEADING not in (sentence.layout_kind, previous.layout_kind)
-        for previous, sentence in zip(sentences, sentences[1:], strict=False)
+        for previous, sentence in pairwise(sentences)
     )
     groups: list[list[Sentence]] = []
     for sentence in sentences:

@@ -27,8 +27,6 @@ INFORMAL_CLOSINGS = load_phrases("correspondence.informal_closings")
 ENCLOSURE_CUES = load_phrases("correspondence.enclosure_cues")
 POSTSCRIPT_CUES = load_phrases("correspondence.postscript_cues")
 MAX_SIGNATURE_WORD_COUNT = 2
-# How much may be said before the salutation of a letter that has no instruction, in tokens.
-MAX_SALUTATION_OFFSET = 25
 
 
 def interpret_correspondence(dictation: SeparatedDictation, context: DraftingContext) -> DraftContent:
@@ -36,7 +34,7 @@ def interpret_correspondence(dictation: SeparatedDictation, context: DraftingCon
     first_word_index = next(
         (index for index, token in enumerate(tokens) if not token.is_boundary), len(tokens)
     )
-    salutation = find_salutation(tokens, 0, MAX_SALUTATION_OFFSET) or parse_vocative(tokens, first_word_index)
+    salutation = find_salutation(tokens) or parse_vocative(tokens, first_word_index)
     body = DraftBody()
     if salutation:
         body.salutation = truncate_text(render_salutation(tokens, salutation))
@@ -69,17 +67,22 @@ def render_salutation(tokens: Tokens, salutation: Salutation) -> str:
 
 
 def find_closing(tokens: Tokens) -> PhraseMatch | None:
-    """Return the closing. It starts at any informal one just before it: "Kind regards, yours sincerely"."""
-    closings = [
-        match
-        for match in CLOSINGS.find_all(tokens)
-        if get_key(tokens, match.end) not in PREPOSITIONS or match.value.startswith("Yours")
-        if get_key(tokens, match.start - 1) not in ("my", "our")
-    ]
+    """Return the closing, from the start of any other that leads into it."""
+    closings = [match for match in CLOSINGS.find_all(tokens) if is_closing(tokens, match)]
     if closings:
         is_doubled = len(closings) > 1 and not count_words(tokens[closings[-2].end : closings[-1].start])
         return closings[-1]._replace(start=closings[-2].start) if is_doubled else closings[-1]
     return next((match for match in INFORMAL_CLOSINGS.find_all(tokens) if is_sign_off(tokens, match)), None)
+
+
+def is_closing(tokens: Tokens, match: PhraseMatch) -> bool:
+    """Tell a closing from "the choice is yours" and "my best wishes to Tom"."""
+    previous, following = get_token(tokens, match.start - 1), get_token(tokens, match.end)
+    if match.value == "Yours":
+        return previous.ends_sentence and following.is_boundary
+    return previous.key not in ("my", "our") and (
+        match.value.startswith("Yours") or following.key not in PREPOSITIONS
+    )
 
 
 def is_sign_off(tokens: Tokens, match: PhraseMatch) -> bool:

@@ -3,15 +3,20 @@
 from collections.abc import Sequence
 
 from backsheet.documents.blocks import Block, BlockType, DraftBody
-from backsheet.documents.content import DraftContent
+from backsheet.documents.content import DraftContent, FlagCode
 from backsheet.pipeline.stages.contracts import DraftingContext
+from backsheet.pipeline.stages.flags import create_flag
 from backsheet.pipeline.stages.interpretation.actions.extraction import extract_actions
+from backsheet.pipeline.stages.interpretation.actions.openings import Setting
+from backsheet.pipeline.stages.interpretation.instruction.requests import TASK_LIST_NOUNS
+from backsheet.pipeline.stages.interpretation.instruction.selection import has_charges
 from backsheet.pipeline.stages.interpretation.instruction.separation import SeparatedDictation
 from backsheet.pipeline.stages.interpretation.paragraphs import build_block, build_paragraphs
-from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS
+from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, WORK_WORDS, is_finite_verb
 from backsheet.pipeline.stages.sentences import Sentence, split_sentences
-from backsheet.pipeline.stages.tokens import TokenKind
+from backsheet.pipeline.stages.tokens import Token, TokenKind, get_key, get_token
 
+POSSIBLE_FEE_NOTE = "“{quote}” was not billed. If this should be a fee note, regenerate it as one."
 # A note with no more sentences than this is its own summary.
 MAX_SHORT_NOTE_SENTENCE_COUNT = 3
 SUMMARY_SENTENCE_COUNT = 2
@@ -23,15 +28,36 @@ DEPENDENT_OPENERS = frozenset(
 
 
 def interpret_note(dictation: SeparatedDictation, context: DraftingContext) -> DraftContent:
+    # "Make a note that …" leaves "that" behind.
+    is_reported = (
+        bool(dictation.noun)
+        and get_token(dictation.content, 0).text == "that"
+        and not is_finite_verb(get_key(dictation.content, 1))
+    )
+    setting = Setting(
+        is_in_list=TASK_LIST_NOUNS.get_value(dictation.noun) is not None, is_record_of_event=False
+    )
     extracted = extract_actions(
-        split_sentences(dictation.content), context.captured_on, is_record_of_event=False
+        split_sentences(dictation.content[is_reported:]), context.captured_on, setting
     )
     blocks = build_paragraphs(extracted.narrative)
     if len(blocks) == 1 and len(extracted.narrative) <= MAX_SHORT_NOTE_SENTENCE_COUNT:
         blocks[0].type = BlockType.SUMMARY
     elif len(extracted.narrative) > MAX_SHORT_NOTE_SENTENCE_COUNT:
         blocks = [build_summary(extracted.narrative), Block(type=BlockType.HEADING, text="Note"), *blocks]
+    if not dictation.noun and (charge := find_possible_charge(extracted.narrative)):
+        extracted.flags.append(create_flag(FlagCode.UNCERTAIN_AMOUNT, POSSIBLE_FEE_NOTE, [charge]))
     return DraftContent(body=DraftBody(blocks=blocks + extracted.blocks), review_flags=extracted.flags)
+
+
+def find_possible_charge(sentences: Sequence[Sentence]) -> Token | None:
+    """A dictation that names no document becomes a note, so time or a fee in it could go unbilled."""
+    for sentence in sentences:
+        mentions_work = any(token.key in WORK_WORDS or token.key == "fee" for token in sentence.tokens)
+        for token in sentence.tokens:
+            if token.kind is TokenKind.DURATION or (mentions_work and has_charges([token])):
+                return token
+    return None
 
 
 def build_summary(sentences: Sequence[Sentence]) -> Block:

@@ -19,8 +19,9 @@ class ParsedDraft:
     instruction_parts: Sequence[Tokens] = ()
     # What was said before the instruction and left out of the content.
     preamble: Tokens = ()
-    # The dictated name of a matter that the workspace does not have.
-    unknown_matter_name: str = ""
+    # The matter as the instruction names it, and whether that name is in no matter of the workspace.
+    matter_name: str = ""
+    is_matter_unknown: bool = False
 
 
 class Interpreter(Protocol):

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from backsheet.pipeline.stages.interpretation.instruction.header import REPORTED_SPEECH
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_entry
-from backsheet.pipeline.stages.lexicon.word_classes import FINITE_VERBS
+from backsheet.pipeline.stages.lexicon.word_classes import FINITE_VERBS, get_lemmas
 from backsheet.pipeline.stages.tokens import (
     Token,
     Tokens,
@@ -44,6 +44,13 @@ def convert_reported_speech(tokens: Tokens, instruction_verb: str) -> list[Token
         if match.value == QUESTION_OPENER and get_key(tokens, index) in ("he", "she") and verb:
             output += [replace(tokens[index], text="you"), replace(tokens[index + 1], text=verb)]
             index += 2
+        elif (
+            match.value == QUESTION_OPENER
+            and get_key(tokens, index) in ("hes", "shes")
+            and "ADJ" in get_lemmas(get_key(tokens, index + 1))
+        ):
+            output.append(replace(tokens[index], text="you are"))
+            index += 1
     return [*output, *tokens[index:]]
 
 

@@ -49,5 +49,6 @@ class RuleBasedInterpreter:
             content,
             dictation.instruction_parts,
             dictation.preamble,
-            header.unknown_matter_name,
+            header.matter_name,
+            header.is_matter_unknown,
         )

@@ -13,7 +13,7 @@ from functools import cache
 from importlib.resources import files
 from typing import Any, NamedTuple
 
-from backsheet.pipeline.stages.tokens import Tokens, create_key
+from backsheet.pipeline.stages.tokens import Tokens, create_key, get_token
 
 
 class PhraseMatch(NamedTuple):
@@ -35,6 +35,7 @@ class PhraseSet:
         """`entries` holds `(keys, value)` pairs. The first value for the same keys wins."""
         self._root = TrieNode()
         self._max_length = 0
+        self._last_keys: set[str] = set()
         for keys, value in entries:
             node = self._root
             for key in keys:
@@ -42,24 +43,31 @@ class PhraseSet:
             if node.value is None:
                 node.value = value
             self._max_length = max(self._max_length, len(keys))
+            self._last_keys.update(keys[-1:])
 
     def match_at(self, tokens: Tokens, start: int) -> PhraseMatch | None:
         """Return the longest phrase that starts at `start`."""
-        longest = None
-        node = self._root
-        index = start
-        while 0 <= index < len(tokens):
-            child = node.children.get(tokens[index].key) or node.children.get(tokens[index].kind)
-            if child is None:
-                break
-            node = child
-            index += 1
-            if node.value is not None:
-                longest = PhraseMatch(start, index, node.value)
+        if not 0 <= start < len(tokens):
+            return None
+        token, first_keys = tokens[start], self._root.children
+        is_possible = token.key in first_keys or token.kind in first_keys
+        return self._find_longest(self._root, tokens, start, start) if is_possible else None
+
+    def _find_longest(self, node: TrieNode, tokens: Tokens, start: int, index: int) -> PhraseMatch | None:
+        longest = None if node.value is None else PhraseMatch(start, index, node.value)
+        if index < len(tokens):
+            for key in (tokens[index].key, tokens[index].kind):
+                if key in node.children and (
+                    match := self._find_longest(node.children[key], tokens, start, index + 1)
+                ):
+                    longest = match if longest is None or match.end > longest.end else longest
         return longest
 
     def match_before(self, tokens: Tokens, end: int) -> PhraseMatch | None:
         """Return the longest phrase whose last token is at `end - 1`."""
+        last = get_token(tokens, end - 1)
+        if last.key not in self._last_keys and last.kind not in self._last_keys:
+            return None
         for start in range(max(0, end - self._max_length), end):
             if (value := self.get_value(tokens[start:end])) is not None:
                 return PhraseMatch(start, end, value)

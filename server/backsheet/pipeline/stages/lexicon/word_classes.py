@@ -1,5 +1,9 @@
 """The word classes that several stages use."""
 
+from functools import lru_cache
+
+from lemminflect import getAllLemmas
+
 from backsheet.pipeline.stages.lexicon.phrases import load_words
 
 DETERMINERS = load_words("grammar.determiners")
@@ -36,15 +40,26 @@ COMMON_WORDS = (
     | load_words("grammar.common_words", "attendance.role_words")
 )
 
-MIN_INFLECTED_WORD_LENGTH = 6
+
+@lru_cache(maxsize=65_536)
+def get_lemmas(key: str) -> dict[str, tuple[str, ...]]:
+    """Return the base forms of `key` by part of speech. A name has none."""
+    lemmas: dict[str, tuple[str, ...]] = {} if key in GIVEN_NAMES else getAllLemmas(key)
+    return lemmas
 
 
 def is_common_word(key: str) -> bool:
-    """Return whether `key` is probably not a name, for text in which letter case says nothing."""
-    return key in COMMON_WORDS or (
-        len(key) >= MIN_INFLECTED_WORD_LENGTH and key.endswith(("ed", "ing", "tion", "ment"))
-    )
+    """Return whether `key` is an ordinary word, for text in which letter case says nothing."""
+    return key in COMMON_WORDS or (len(key) > 1 and bool(get_lemmas(key)))
+
+
+def is_base_verb(key: str) -> bool:
+    return key in TASK_VERBS or (key not in FUNCTION_WORDS and key in get_lemmas(key).get("VERB", ()))
 
 
 def is_finite_verb(key: str) -> bool:
-    return key in FINITE_VERBS or (len(key) >= MIN_INFLECTED_WORD_LENGTH and key.endswith("ed"))
+    """A past participle counts too, because it has the same form."""
+    if key in FINITE_VERBS:
+        return True
+    lemmas = get_lemmas(key) if key.endswith(("ed", "s")) else {}
+    return "VERB" in lemmas and key not in lemmas["VERB"] and "NOUN" not in lemmas

@@ -6,11 +6,11 @@ from enum import IntEnum
 
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import (
+    COMMON_WORDS,
     MATTER_NOUNS,
     ORGANIZATION_WORDS,
     PERSONAL_TITLES,
     VERSUS_WORDS,
-    is_common_word,
 )
 from backsheet.pipeline.stages.matching.mentions import Mention
 from backsheet.pipeline.stages.matching.name_words import are_similar_names, split_name
@@ -170,7 +170,7 @@ def is_known_word(profile: MatterProfile, word: str) -> bool:
 
 
 def is_foreign_name(profile: MatterProfile, token: Token) -> bool:
-    is_name = token.is_capitalized or not (token.is_boundary or is_common_word(token.key))
+    is_name = token.is_capitalized or not (token.is_boundary or token.key in COMMON_WORDS)
     # An acronym such as "SSHD" may stand for the other party.
     is_acronym = token.text.isupper() and len(token.text) > 1
     return (

@@ -3,7 +3,12 @@
 from collections.abc import Iterator
 from typing import NamedTuple
 
-from backsheet.pipeline.stages.lexicon.word_classes import PERSONAL_TITLES, VERSUS_WORDS, is_common_word
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    COMMON_WORDS,
+    PERSONAL_TITLES,
+    VERSUS_WORDS,
+    is_common_word,
+)
 from backsheet.pipeline.stages.matching.index import MatterIndex
 from backsheet.pipeline.stages.matching.name_words import canonicalize_word, split_name, split_reference
 from backsheet.pipeline.stages.matching.profiles import MatterProfile
@@ -39,11 +44,15 @@ def read_mentions(tokens: Tokens, index: int, matter_index: MatterIndex) -> Iter
     # An engine splits an unfamiliar name in two: "mac ateer", "derry moyle".
     if len(words) == 1 and following.kind in NAME_KINDS and (following_words := split_name(following.text)):
         joined_word = canonicalize_word(words[0] + following_words[0])
-        if matter_index.has_word(joined_word) and not (
-            is_common_word(token.key) and is_common_word(following.key)
+        if (
+            matter_index.has_word(joined_word)
+            and not (token.key in COMMON_WORDS and following.key in COMMON_WORDS)
+            and not is_common_word(joined_word)
         ):
             yield Mention(index, index + 2, joined_word)
             return
+    if len(words) > 1 and matter_index.has_word(joined_word := canonicalize_word("".join(words))):
+        words = (joined_word,)
     for word in words:
         if matter_index.has_word(word):
             yield Mention(index, index + 1, word)

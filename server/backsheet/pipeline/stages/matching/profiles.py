@@ -13,7 +13,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
 from backsheet.pipeline.stages.matching.name_words import split_name
 
 PARTY_SEPARATOR_PATTERN = re.compile(r"\s(?:-?vs?\.?-?|versus|and|&)\s|[,(:]", re.IGNORECASE)
-NON_IDENTIFYING_WORDS = FUNCTION_WORDS | ORGANIZATION_WORDS | PERSONAL_TITLES
+NON_IDENTIFYING_WORDS = (FUNCTION_WORDS | ORGANIZATION_WORDS | PERSONAL_TITLES) - {"will", "may"}
 
 
 @dataclass(frozen=True, eq=False)

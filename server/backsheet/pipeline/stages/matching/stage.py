@@ -36,7 +36,13 @@ class MatterMatch:
 def match_matter(tokens: Tokens, parsed: ParsedDraft, matter_index: MatterIndex) -> MatterMatch:
     prominences = list_prominences(tokens, parsed)
     mentions = find_mentions(tokens, matter_index)
-    profiles = matter_index.find_by_words(dict.fromkeys(mention.word for mention in mentions))
+    profiles = matter_index.find_by_words(
+        dict.fromkeys(
+            mention.word
+            for mention in mentions
+            if tokens[mention.start].is_capitalized or tokens[mention.start].is_party
+        )
+    )
     all_evidence = [
         evidence
         for profile in profiles
@@ -47,7 +53,7 @@ def match_matter(tokens: Tokens, parsed: ParsedDraft, matter_index: MatterIndex)
 
     if referenced := find_referenced_profiles(tokens, prominences, contenders, matter_index):
         return create_match(referenced[0] if len(referenced) == 1 else None, referenced, is_named=True)
-    names_other_matter = bool(parsed.unknown_matter_name or NEW_MATTER_CUES.find_first(tokens))
+    names_other_matter = bool(parsed.is_matter_unknown or NEW_MATTER_CUES.find_first(tokens))
     winner = find_dominant(contenders, best_prominence) or find_dominant(contenders, Prominence.BODY)
     is_chosen = winner and is_sufficient(winner, parsed, names_other_matter=names_other_matter)
     candidates = [*(evidence.profile for evidence in contenders + all_evidence)] or profiles

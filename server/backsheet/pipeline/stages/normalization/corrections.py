@@ -8,18 +8,32 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     AUXILIARY_VERBS,
     DETERMINERS,
     FUNCTION_WORDS,
+    MATTER_NOUNS,
     SUBJECT_PRONOUNS,
+    TASK_VERBS,
+    is_finite_verb,
 )
-from backsheet.pipeline.stages.normalization.repairs import find_restart, repair_value
+from backsheet.pipeline.stages.normalization.repairs import VALUE_KINDS, find_restart, repair_value
 from backsheet.pipeline.stages.rendering import render_tokens
-from backsheet.pipeline.stages.sentences import find_sentence_start
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, Uncertainty, get_key, get_token
+from backsheet.pipeline.stages.sentences import find_sentence_end, find_sentence_start
+from backsheet.pipeline.stages.tokens import (
+    Token,
+    TokenKind,
+    Tokens,
+    Uncertainty,
+    get_key,
+    get_token,
+    skip_key,
+)
 
 CUES = load_phrases("commands.corrections")
 LEAD_INS = load_phrases("commands.correction_context.lead_ins")
 APOLOGY_AFTER = load_words("commands.correction_context.apology_after")
 APOLOGY_BEFORE = load_words("commands.correction_context.apology_before")
 RETRACTION_OBJECTS = load_words("commands.correction_context.literal_objects")
+RETRACTION_REMARKS = load_phrases("commands.correction_context.retraction_remarks")
+RESTATEMENT_CUES = load_phrases("commands.correction_context.restatement_cues")
+CLAUSE_LINKS = ("and", ",", ";", "plus")
 VERB_INTRODUCERS = AUXILIARY_VERBS | SUBJECT_PRONOUNS - {"it"} | {"to", "please", "not"}
 PAUSE_KEYS = frozenset(",.-:;!")
 # How far back restated words may start, in tokens.
@@ -66,6 +80,8 @@ def read_cue(tokens: Tokens, start: int) -> Cue | None:
             end += 1
     if not values or is_literal_cue(tokens, start, phrase_end, values):
         return None
+    if end > phrase_end and "retraction" not in values:
+        end = skip_explanation(tokens, end)
     return Cue(
         start,
         end,
@@ -73,6 +89,20 @@ def read_cue(tokens: Tokens, start: int) -> Cue | None:
         is_strong=len(values) > 1 or values[0] != "weak",
         is_set_apart=tokens[start - 1].is_boundary and end > phrase_end,
     )
+
+
+def skip_explanation(tokens: Tokens, start: int) -> int:
+    """Skip to the figure in "no, it ran over, call it two and a half"."""
+    for index in range(start, min(len(tokens), start + FAR_DISTANCE)):
+        if tokens[index].ends_sentence:
+            break
+        if tokens[index].kind in VALUE_KINDS:
+            return (
+                index
+                if get_key(tokens, index - 2) in ("make", "call") or tokens[index - 1].key == "say"
+                else start
+            )
+    return start
 
 
 def is_literal_cue(tokens: Tokens, start: int, end: int, values: list[str]) -> bool:
@@ -86,7 +116,14 @@ def is_literal_cue(tokens: Tokens, start: int, end: int, values: list[str]) -> b
             or previous_key in ("for", "of", "to", "one", "small")
             or following_key in ("of", "to")
         )
-    return tokens[start].key == "sorry" and previous_key in APOLOGY_AFTER and len(values) == 1
+    follows_greeting = tokens[start - 1].kind is TokenKind.PERSON and get_key(
+        tokens, skip_key(tokens, end, ",")
+    ) in APOLOGY_BEFORE - {"its"}
+    return (
+        tokens[start].key == "sorry"
+        and len(values) == 1
+        and (previous_key in APOLOGY_AFTER or follows_greeting)
+    )
 
 
 def apply_correction(output: list[Token], tokens: Tokens, cue: Cue) -> int | None:
@@ -98,6 +135,14 @@ def apply_correction(output: list[Token], tokens: Tokens, cue: Cue) -> int | Non
     before = output[offset:word_count]
     if not before:
         return None
+    if (
+        cue.is_retraction
+        and offset > 1
+        and is_comment_on_wording(before)
+        and not tokens[cue.start - 1].ends_sentence
+    ):
+        del output[find_sentence_start(output, offset - 1) :]
+        return skip_retraction_remark(tokens, cue.end)
     is_certain = cue.is_strong or (
         cue.is_set_apart
         and tokens[cue.start].key in ("sorry", "no")
@@ -106,7 +151,23 @@ def apply_correction(output: list[Token], tokens: Tokens, cue: Cue) -> int | Non
     reaches_far = is_certain or tokens[cue.start].key in ("sorry", "make", "change", "i")
     restated_start = LEAD_INS.skip_forward(tokens, cue.end)
     after = tokens[restated_start : restated_start + FAR_DISTANCE]
-    if repair := repair_value(before, after, FAR_DISTANCE if reaches_far else 1):
+    # "No, Wednesday is no good either" is a sentence of its own.
+    if (
+        not cue.is_strong
+        and tokens[cue.start - 1].ends_sentence
+        and is_finite_verb(get_key(after, 1))
+        and restated_start == cue.end
+    ):
+        return None
+    is_restated_in_full = (
+        cue.is_retraction
+        and find_restart(before, after, MAX_RETRACTED_TOKEN_COUNT, min_overlap=3) is not None
+    )
+    if not is_restated_in_full and (
+        repair := repair_value(
+            before, after, FAR_DISTANCE if reaches_far else 1, is_certain=is_certain and not cue.is_retraction
+        )
+    ):
         output[offset:] = repair.tokens
         return restated_start + repair.consumed_count
     if cue.is_retraction:
@@ -122,6 +183,13 @@ def apply_correction(output: list[Token], tokens: Tokens, cue: Cue) -> int | Non
     return None
 
 
+def is_comment_on_wording(tokens: Tokens) -> bool:
+    """Return whether `tokens` is the first half of "That's a bit bald, scratch that"."""
+    return len(tokens) < 2 * NEAR_DISTANCE and (
+        any(token.key == "thats" for token in tokens[:3]) or bool(RETRACTION_REMARKS.find_first(tokens))
+    )
+
+
 def is_probable_correction(tokens: Tokens, cue: Cue) -> bool:
     """Return whether a lone "sorry" or "I mean" in unpunctuated speech may be a correction."""
     key = tokens[cue.start].key
@@ -131,29 +199,74 @@ def is_probable_correction(tokens: Tokens, cue: Cue) -> bool:
 
 
 def retract_sentence(output: list[Token], offset: int, before: Tokens, tokens: Tokens, cue: Cue) -> int:
-    after = tokens[cue.end : cue.end + 3]
+    resume_index = skip_retraction_remark(tokens, cue.end)
+    after = tokens[resume_index : resume_index + 3]
     is_whole_sentence = tokens[cue.start - 1].ends_sentence
-    restart = (
-        None if is_whole_sentence else find_restart(before, after, MAX_RETRACTED_TOKEN_COUNT, min_overlap=2)
+    restart = find_restart(
+        before, after, MAX_RETRACTED_TOKEN_COUNT, min_overlap=3 if is_whole_sentence else 2
     )
     if restart is not None:
         del output[offset + restart :]
-    elif is_whole_sentence:
-        del output[find_sentence_start(output, offset) :]
-    elif offset > 0 and output[offset - 1].ends_sentence:
-        del output[offset:]
-    else:
-        # The sentence also holds the instruction, or has no known start, so only its last clause goes.
-        clause_starts = [
+        return resume_index
+    is_partial = any(token.key in ("bit", "part") for token in tokens[cue.start : cue.end]) and any(
+        token.key == "," for token in before
+    )
+    has_known_start = is_whole_sentence or (offset > 0 and output[offset - 1].ends_sentence)
+    figure_indexes = [
+        index
+        for index, token in enumerate(before)
+        if token.kind in (TokenKind.MONEY, TokenKind.DURATION) or token.number >= 50
+    ]
+    if len(figure_indexes) > 1 and figure_indexes[-1] >= len(before) - NEAR_DISTANCE:
+        # In a list of fees, only the last one is retracted.
+        separators = (
             index
-            for index, token in enumerate(before)
-            if token.key in SUBJECT_PRONOUNS - {"it", "you"} or token.key in ("and", ",", "plus")
-        ]
-        restart = clause_starts[-1] if clause_starts else find_restart(before, after, FAR_DISTANCE)
-        return remove_with_flag(
-            output, offset + (len(before) - 1 if restart is None else restart), tokens, cue.end
+            for index in range(figure_indexes[-2] + 1, figure_indexes[-1])
+            if before[index].key in CLAUSE_LINKS
         )
-    return cue.end
+        if (separator := next(separators, None)) or before[figure_indexes[-1]].kind is not TokenKind.RATE:
+            return remove_with_flag(
+                output, offset + (separator or figure_indexes[-2] + 1), tokens, resume_index
+            )
+    if has_known_start and not is_partial:
+        del output[find_sentence_start(output, offset) :]
+        return resume_index
+    return remove_with_flag(output, offset + find_last_clause_start(before, after), tokens, resume_index)
+
+
+def skip_retraction_remark(tokens: Tokens, index: int) -> int:
+    """Skip the reason for a retraction ("that's too strong") and the "say" before the new words."""
+    end = find_sentence_end(tokens, index)
+    remark = RETRACTION_REMARKS.find_first(tokens[index : min(end, index + MAX_RETRACTED_TOKEN_COUNT)])
+    if remark and (remark.start == 0 or not tokens[index - 1].ends_sentence):
+        restatements = (
+            position
+            for position in range(index + remark.end, end)
+            if RESTATEMENT_CUES.match_at(tokens, position)
+        )
+        index = next(restatements, end if end - index - remark.end <= NEAR_DISTANCE else index + remark.end)
+        index = skip_key(tokens, index, *PAUSE_KEYS)
+    return RESTATEMENT_CUES.skip_forward(tokens, index)
+
+
+def find_last_clause_start(before: Tokens, after: Tokens) -> int:
+    for index in reversed(range(len(before) - 1)):
+        key = before[index].key
+        is_imperative = (
+            key in TASK_VERBS
+            and (before[index + 1].key in DETERMINERS or before[index + 1].kind is TokenKind.PERSON)
+            and get_key(before, index - 1) not in VERB_INTRODUCERS
+        )
+        if key in SUBJECT_PRONOUNS - {"it", "you"} or key in CLAUSE_LINKS or is_imperative:
+            return index
+        if (
+            index < len(before) - 2
+            and (before[index].is_party or key in MATTER_NOUNS)
+            and get_token(before, index - 1).is_party
+        ):
+            return index + 1
+    restart = find_restart(before, after, FAR_DISTANCE)
+    return len(before) - 1 if restart is None else restart
 
 
 def restate_words(output: list[Token], offset: int, before: Tokens, tokens: Tokens, cue: Cue) -> int | None:
@@ -178,8 +291,11 @@ def restate_words(output: list[Token], offset: int, before: Tokens, tokens: Toke
 def remove_with_flag(output: list[Token], start: int, tokens: Tokens, resume_index: int) -> int:
     """Remove `output[start:]` where the extent of the correction is a guess."""
     removed_text = render_tokens(output[start:]).strip(" ,.")
+    has_figure = any(
+        token.kind in (TokenKind.MONEY, TokenKind.DURATION) or token.number >= 50 for token in output[start:]
+    )
     uncertainty = Uncertainty(
-        FlagCode.UNCERTAIN_TEXT,
+        FlagCode.UNCERTAIN_AMOUNT if has_figure else FlagCode.UNCERTAIN_TEXT,
         f"“{removed_text}” was taken out as a correction. Check that the right words went.",
     )
     del output[start:]

@@ -213,6 +213,7 @@ def read_month(tokens: Tokens, index: int) -> Rewrite | None:
         return None
     is_introduced = get_key(tokens, index - 1) in (
         "in",
+        "from",
         "since",
         "until",
         "last",

@@ -63,7 +63,8 @@ def parse_written_sum(tokens: Tokens, index: int) -> tuple[ParsedNumber, str] | 
     match = WRITTEN_SUM_PATTERN.fullmatch(tokens[index].text.lower())
     amount = parse_digits(match["digits"]) if match else None
     # Without a symbol, "45m" is minutes or metres and "4c" is a label.
-    if match is None or amount is None or not (match["prefix"] or match["suffix"] not in (None, "m", "c")):
+    unmarked_suffixes = (None, "m") if get_key(tokens, index - 1) in ("at", "@") else (None, "m", "c")
+    if match is None or amount is None or (not match["prefix"] and match["suffix"] in unmarked_suffixes):
         return None
     if match["suffix"] == "p" and (amount > 99 or tokens[index].text.endswith("P")):
         return None

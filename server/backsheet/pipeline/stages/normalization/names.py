@@ -4,19 +4,36 @@ from collections.abc import Iterator
 from dataclasses import dataclass, field, replace
 from uuid import UUID
 
+from backsheet.pipeline.stages.lexicon.phrases import load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     COMMON_WORDS,
     DETERMINERS,
     GIVEN_NAMES,
-    MATTER_NOUNS,
     PERSONAL_TITLES,
+    VERSUS_WORDS,
+    is_common_word,
+    is_finite_verb,
 )
 from backsheet.pipeline.stages.matching.index import MatterIndex
 from backsheet.pipeline.stages.matching.mentions import Mention, find_mentions, find_references
 from backsheet.pipeline.stages.matching.name_words import SURNAME_PREFIXES, split_name
 from backsheet.pipeline.stages.matching.profiles import MatterProfile, is_personal_name
+from backsheet.pipeline.stages.normalization.persons import AMBIGUOUS_GIVEN_NAMES
 from backsheet.pipeline.stages.people import is_possessive, remove_possessive
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, create_key, get_key, merge_tokens
+from backsheet.pipeline.stages.tokens import (
+    Token,
+    TokenKind,
+    Tokens,
+    create_key,
+    get_key,
+    get_token,
+    merge_tokens,
+)
+
+# A matter is named within this many tokens of the start, if the instruction comes first.
+MAX_INSTRUCTION_INDEX = 14
+MATTER_INTRODUCERS = load_words("names.matter_introducers")
+PERSON_OBJECT_CUES = load_words("names.person_object_cues")
 
 
 @dataclass
@@ -76,8 +93,11 @@ def mark_names(tokens: Tokens, matter_index: MatterIndex, chosen_matter_id: UUID
     ]
     output: list[Token] = []
     index = 0
+    given_names: set[str] = set()
     for group in group_mentions(mentions, names):
-        if is_name_use(marked, group, names):
+        # Once "Rob" is a name here, it stays one. "Will" is too often a verb.
+        if is_name_use(marked, group, names) or group[0].word in given_names:
+            given_names |= {group[0].word} & AMBIGUOUS_GIVEN_NAMES - COMMON_WORDS
             output += [*marked[index : group[0].start], create_name_token(marked, group, names)]
             index = group[-1].end
     return [*output, *marked[index:]]
@@ -105,16 +125,46 @@ def group_mentions(mentions: list[Mention], names: KnownNames) -> list[list[Ment
 def is_name_use(tokens: Tokens, group: list[Mention], names: KnownNames) -> bool:
     """Return whether `group` is a name here, and not an ordinary word such as "price" or "marine"."""
     start, end, word, _ = group[0]
-    previous_key = get_key(tokens, start - 1)
-    if len(group) > 1 or end - start > 1 or previous_key in PERSONAL_TITLES:
+    if (
+        len(group) > 1
+        or end - start > 1
+        or get_key(tokens, start - 1) in PERSONAL_TITLES - {"judge", "doctor", "justice"}
+    ):
         return True
-    if word in COMMON_WORDS:
-        return tokens[start].is_capitalized and start > 0 and not tokens[start - 1].ends_sentence
-    if tokens[start].is_capitalized:
+    if not is_common_word(word):
+        return tokens[start].is_capitalized or word in names.key_words or word in names.person_words
+    if tokens[start].is_capitalized and (
+        not get_token(tokens, start - 1).ends_sentence or get_token(tokens, end).is_boundary
+    ):
         return True
-    follows_determiner = previous_key in DETERMINERS and get_key(tokens, end) not in MATTER_NOUNS
-    return (word in names.key_words or word in names.person_words) and not (
-        follows_determiner and word not in names.key_words
+    return (word in names.key_words and is_in_matter_position(tokens, start)) or (
+        word in names.person_words and is_in_person_position(tokens, start)
+    )
+
+
+def is_in_matter_position(tokens: Tokens, index: int) -> bool:
+    following_key = get_key(tokens, index + 1)
+    is_first_party = following_key in VERSUS_WORDS | {"and"} and get_token(tokens, index + 2).is_party
+    is_second_party = (
+        get_key(tokens, index - 1) in VERSUS_WORDS | {"and"} and get_token(tokens, index - 2).is_party
+    )
+    is_introduced = get_key(tokens, index - 1) in MATTER_INTRODUCERS and index < MAX_INSTRUCTION_INDEX
+    return is_first_party or is_second_party or is_introduced or following_key in ("case", "matter", "file")
+
+
+def is_in_person_position(tokens: Tokens, index: int) -> bool:
+    previous, following_key = get_token(tokens, index - 1), get_key(tokens, index + 1)
+    if tokens[index].key not in AMBIGUOUS_GIVEN_NAMES and not tokens[index].is_capitalized:
+        return False
+    is_subject = (
+        (previous.is_boundary or previous.key == "and")
+        and (is_finite_verb(following_key) or following_key == "to")
+        and following_key not in ("have", "do")
+    )
+    return (
+        is_subject
+        or previous.key in PERSON_OBJECT_CUES
+        or (previous.key == "to" and index < MAX_INSTRUCTION_INDEX and following_key not in DETERMINERS)
     )
 
 
@@ -138,7 +188,14 @@ def create_name_token(tokens: Tokens, group: list[Mention], names: KnownNames) -
     else:
         text = " ".join(token.text[:1].upper() + token.text[1:] for token in source)
     kind = TokenKind.PERSON if names.person_words.issuperset(words) else TokenKind.WORD
-    return replace(merge_tokens(source, kind, text), is_party=names.party_words.issuperset(words))
+    token = merge_tokens(source, kind, text)
+    # With a capital in its key, "Will" or "Bill" no longer matches the ordinary word in any phrase.
+    return replace(
+        token,
+        key=token.key.title() if token.key in COMMON_WORDS else token.key,
+        is_contact=kind is TokenKind.PERSON,
+        is_party=names.party_words.issuperset(words),
+    )
 
 
 def keep_letters(text: str) -> str:

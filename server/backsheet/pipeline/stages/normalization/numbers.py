@@ -126,9 +126,17 @@ def parse_hundreds(tokens: Tokens, index: int) -> ParsedNumber | None:
 
 
 def parse_elided_hundred(tokens: Tokens, first: ParsedNumber) -> ParsedNumber | None:
-    """Parse "seven fifty", "twenty twenty six" and "nineteen oh five"."""
+    """Parse "seven fifty", "two seven five", "twenty twenty six" and "nineteen oh five"."""
     if get_key(tokens, first.end) == "oh" and (unit := UNITS.get(get_key(tokens, first.end + 1))):
         return ParsedNumber(first.value * 100 + unit, first.end + 2)
+    tens, units, following_key = (get_key(tokens, first.end + offset) for offset in range(3))
+    if (
+        first.value < 10
+        and tens in DIGIT_WORDS
+        and units in ("five", "oh", "zero")
+        and following_key not in {"hundred", *SCALES, *MAX_COUNTS}
+    ):
+        return ParsedNumber(first.value * 100 + DIGIT_WORDS[tens] * 10 + DIGIT_WORDS[units], first.end + 2)
     rest = parse_below_hundred(tokens, first.end)
     if rest is None or rest.value < 10 or get_key(tokens, rest.end) == "hundred":
         return None

@@ -7,7 +7,12 @@ from dateutil.relativedelta import relativedelta
 
 from backsheet.documents.content import FlagCode
 from backsheet.pipeline.stages.lexicon.phrases import load_entry
-from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, GIVEN_NAMES, PREPOSITIONS
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    FUNCTION_WORDS,
+    GIVEN_NAMES,
+    PREPOSITIONS,
+    is_finite_verb,
+)
 from backsheet.pipeline.stages.normalization.money import format_sum
 from backsheet.pipeline.stages.tokens import (
     DateReadings,
@@ -49,7 +54,7 @@ class Repair(NamedTuple):
     consumed_count: int
 
 
-def repair_value(before: Tokens, after: Tokens, max_distance: int) -> Repair | None:
+def repair_value(before: Tokens, after: Tokens, max_distance: int, *, is_certain: bool) -> Repair | None:
     """Replace the last sum, duration or date in `before` with the one that `after` starts with."""
     new_index = next(
         (index for index, token in enumerate(after[: MAX_PREFIX_LENGTH + 1]) if token.kind in VALUE_KINDS),
@@ -62,7 +67,11 @@ def repair_value(before: Tokens, after: Tokens, max_distance: int) -> Repair | N
     if old_index is None:
         return None
     earlier_keys = {token.key for token in before[:old_index]}
-    if not all(token.key in earlier_keys or token.key in VALUE_QUALIFIERS for token in prefix):
+    new_keys = {token.key for token in prefix} - earlier_keys - VALUE_QUALIFIERS
+    # After a certain cue, "I quoted" and "it was actually" only introduce the value.
+    if new_keys and not (
+        is_certain and all(key in FUNCTION_WORDS or is_finite_verb(key) for key in new_keys)
+    ):
         return None
     tail = before[old_index + 1 :]
     repeats_tail = bool(tail) and tail[0].key == get_key(following, 0)
@@ -153,9 +162,13 @@ def inherit_date(old: Token, old_dates: DateReadings, new: Token) -> Token:
 def find_restart(before: Tokens, after: Tokens, max_distance: int, min_overlap: int = 1) -> int | None:
     """Return the index in `before` from which `after` says the same thing again."""
     starts = range(len(before) - 1, max(-1, len(before) - 1 - max_distance), -1)
+    overlap = max(2, min_overlap)
     after_keys = [token.key for token in after]
     for start in starts:
-        if len(after) > 1 and [token.key for token in before[start : start + 2]] == after_keys[:2]:
+        if (
+            len(after) >= overlap
+            and [token.key for token in before[start : start + overlap]] == after_keys[:overlap]
+        ):
             return start
     if min_overlap > 1 or not after:
         return None

@@ -26,7 +26,7 @@ TOKEN_PATTERNS = {
     "line_break": r"\n",
     "address": r"[\w.+-]{1,64}@[^\W\d][\w-]*(?:\.[\w-]+)+|https?://\S*[\w/]",
     "initials": r"(?:[A-Za-z]\.){2,}",
-    "shorthand": r"[wW]/(?:o\b)?",
+    "shorthand": r"[wW]/(?:(?:o|in)\b)?",
     "number": r"[€£$]?(?:(?<![\w.])\.)?\d+(?:[.:/]\d+|,\d{2,3}(?!\d))*\w*(?:[-'’]\w+(?:[.:]\d+)?)*%?",
     "word": rf"{LETTERS}(?:['’&-]{LETTERS}|[./]\d\w*|(?<=[A-Z\d])/[A-Z]+\b)*",
     "punctuation": r"\S",

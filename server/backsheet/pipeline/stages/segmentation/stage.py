@@ -172,7 +172,8 @@ def has_own_content(
             return (
                 has_charges(content)
                 and is_announced
-                and (current_type in NOTE_TYPES or follows_closing(tokens, request))
+                and (current_type not in CORRESPONDENCE_TYPES or follows_closing(tokens, request))
+                and current_type is not request.type
             )
         return (
             has_charges(content)

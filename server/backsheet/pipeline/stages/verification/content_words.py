@@ -2,15 +2,15 @@
 
 import re
 
-from backsheet.core.text import fold_text
 from backsheet.documents.content import DraftContent
+from backsheet.pipeline.stages.tokens import create_key
 
 # A number keeps its separators, so that 1,500 does not match 500.
 WORD_PATTERN = re.compile(r"[0-9]+(?:[.,][0-9]+)*|[a-z]+")
 
 
 def list_words(text: str) -> list[str]:
-    return WORD_PATTERN.findall(fold_text(text))
+    return WORD_PATTERN.findall(" ".join(map(create_key, text.split())))
 
 
 def list_header_texts(content: DraftContent) -> list[str]:

@@ -5,6 +5,7 @@ from collections.abc import Iterator, Sequence
 from uuid import UUID
 
 from backsheet.documents.content import DraftContent, FlagCode, ReviewFlag
+from backsheet.documents.formatting import format_date
 from backsheet.pipeline.stages.contracts import DraftingContext, MatterRecord
 from backsheet.pipeline.stages.lexicon.phrases import load_words
 from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS
@@ -21,16 +22,14 @@ def collect_source_words(
 ) -> set[str]:
     texts = [
         *(f"{token.text} {token.number or ''}" for token in tokens),
+        *(f"{token.dates.future:%d %m} {format_date(token.dates.past)}" for token in tokens if token.dates),
         *(f"{matter.title} {matter.client_name}" for matter in matters),
         *(f"{contact.name} {contact.firm}" for matter in matters for contact in matter.contacts),
         *(style_rules.salutation for style_rules in context.style_rules.values()),
     ]
     words = set(list_words(" ".join(texts)))
-    # "Keane's" is the source of "Keane", and a date is the source of its house style form.
-    numeric_dates = {
-        part for token in tokens if token.dates for part in f"{token.dates.future:%d %m}".split()
-    }
-    return words | {word.removesuffix("s") for word in words} | numeric_dates | STANDARD_WORDS
+    # "Keane's" is the source of "Keane".
+    return words | {word.removesuffix("s") for word in words} | STANDARD_WORDS
 
 
 def find_unsourced_facts(content: DraftContent, source_words: set[str]) -> Iterator[ReviewFlag]:

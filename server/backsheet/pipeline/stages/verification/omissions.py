@@ -10,7 +10,7 @@ from backsheet.pipeline.stages.interpretation.protocol import ParsedDraft
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS
 from backsheet.pipeline.stages.sentences import split_sentences
-from backsheet.pipeline.stages.tokens import FIGURE_KINDS, Token, TokenKind, Tokens, strip_boundaries
+from backsheet.pipeline.stages.tokens import FIGURE_KINDS, Token, TokenKind, Tokens, get_key
 from backsheet.pipeline.stages.verification.content_words import collect_draft_words, list_words
 
 # Words that the layout replaces.
@@ -37,6 +37,10 @@ FEE_PHRASES = load_phrases(
     "fees.reference_cues",
     "fees.total_cues",
     "fees.all_lines",
+    "fees.revision_cues",
+    "fees.removal_cues",
+    "fees.vat_reasons",
+    "names.title_words",
 )
 
 
@@ -53,16 +57,21 @@ def find_omissions(
             and not is_in_draft(sentence.tokens[index], draft_words)
         ]
         if missing_indexes:
-            quoted = [token for token in sentence.tokens if token.start not in instruction_offsets]
+            start = missing_indexes[0]
+            while (
+                get_key(sentence.tokens, start - 1) in FUNCTION_WORDS
+                and sentence.tokens[start - 1].start not in instruction_offsets
+            ):
+                start -= 1
             yield create_flag(
                 FlagCode.OMITTED_CONTENT,
-                "Some of this is not in the draft: “{quote}”",
-                strip_boundaries(quoted),
+                "This was left out: “{quote}”",
+                sentence.tokens[start : missing_indexes[-1] + 1],
             )
 
 
 def is_in_draft(token: Token, draft_words: set[str]) -> bool:
-    return token.key in draft_words or draft_words.issuperset(list_words(token.text))
+    return token.key.removesuffix("s") in draft_words or draft_words.issuperset(list_words(token.text))
 
 
 def list_content_indexes(tokens: Tokens, document_type: DocumentType) -> list[int]:

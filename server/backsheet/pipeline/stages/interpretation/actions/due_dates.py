@@ -57,12 +57,14 @@ def parse_deadline(tokens: Tokens, index: int, today: date) -> DueDate | None:
     period_cue = PERIOD_CUES.match_at(tokens, index) or cue
     if period_cue and get_token(tokens, period_cue.end).kind is TokenKind.PERIOD:
         return parse_period(tokens, period_cue.end, today)._replace(start=index)
-    if (
-        tokens[index].kind is TokenKind.PERIOD
-        and get_key(tokens, index + 1) in ("from", "after", "before")
-        and get_key(tokens, index - 1) not in ("the", "for")
-    ):
-        return parse_period(tokens, index, today)
+    if tokens[index].kind is TokenKind.PERIOD:
+        previous_key, following = get_key(tokens, index - 1), get_token(tokens, index + 1)
+        counts_from_event = following.key in ("from", "after", "before") and previous_key not in (
+            "the",
+            "for",
+        )
+        is_label = previous_key in ("-", "(") and following.is_boundary
+        return parse_period(tokens, index, today) if counts_from_event or is_label else None
     return parse_period_end(tokens, index, today)
 
 
@@ -143,6 +145,9 @@ def parse_period_end(tokens: Tokens, index: int, today: date) -> DueDate | None:
         )
     offsets = {
         "day": relativedelta(),
+        "in_week": relativedelta(weeks=1),
+        "in_fortnight": relativedelta(weeks=2),
+        "in_month": relativedelta(months=1),
         "week": relativedelta(weekday=FR),
         "next_week": relativedelta(days=7 - today.weekday(), weekday=FR),
         "month": relativedelta(day=31),

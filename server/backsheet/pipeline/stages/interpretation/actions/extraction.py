@@ -3,6 +3,7 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field, replace
 from datetime import date
+from itertools import pairwise
 
 from backsheet.documents.blocks import Block, BlockType
 from backsheet.documents.content import FlagCode, ReviewFlag
@@ -14,10 +15,10 @@ from backsheet.pipeline.stages.interpretation.actions.clauses import (
     find_first_action,
 )
 from backsheet.pipeline.stages.interpretation.actions.due_dates import find_due_date, has_deadline
-from backsheet.pipeline.stages.interpretation.actions.openings import Setting
+from backsheet.pipeline.stages.interpretation.actions.openings import Setting, has_nearby_deadline
 from backsheet.pipeline.stages.interpretation.paragraphs import create_block, join_sentences
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
-from backsheet.pipeline.stages.lexicon.word_classes import FINITE_VERBS, FUNCTION_WORDS
+from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, SUBJECT_PRONOUNS, is_finite_verb
 from backsheet.pipeline.stages.sentences import Sentence
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, count_words, get_key, get_token, skip_key
 
@@ -27,6 +28,7 @@ NO_ACTION_CUES = load_phrases("actions.no_action_cues")
 CONTINUATIONS = load_phrases("actions.continuations")
 REMINDERS = load_phrases("actions.reminders")
 LIST_SETTING = Setting(is_in_list=True, is_record_of_event=False)
+NARRATIVE_SETTING = Setting(is_in_list=False, is_record_of_event=False)
 MAX_CONTINUATION_WORD_COUNT = 12
 
 
@@ -37,10 +39,10 @@ class ExtractedActions:
     flags: list[ReviewFlag] = field(default_factory=list)
 
 
-def extract_actions(
-    sentences: Sequence[Sentence], today: date, *, is_record_of_event: bool
-) -> ExtractedActions:
-    marked_sentences = list(mark_list_sentences(sentences))
+def extract_actions(sentences: Sequence[Sentence], today: date, setting: Setting) -> ExtractedActions:
+    """`setting` describes the start of the text."""
+    is_record_of_event = setting.is_record_of_event
+    marked_sentences = list(mark_list_sentences(sentences, is_in_list=setting.is_in_list))
     has_list = any(is_in_list for _, is_in_list in marked_sentences)
     extracted = ExtractedActions()
     actions: list[list[Sentence]] = []
@@ -56,14 +58,11 @@ def extract_actions(
         if count_words(narrative):
             extracted.narrative.append(replace(sentence, tokens=narrative))
         ends = [
-            *(
-                max(later.previous_end, earlier.start + 1)
-                for earlier, later in zip(starts, starts[1:], strict=False)
-            ),
+            *(max(later.previous_end, earlier.start + 1) for earlier, later in pairwise(starts)),
             len(sentence.tokens),
         ]
         actions += [
-            [Sentence(remove_reminder(sentence.tokens[start.start : end]))]
+            [Sentence(tidy_opening(sentence.tokens[start.start : end]))]
             for start, end in zip(starts, ends, strict=False)
         ]
         follows_action = bool(starts)
@@ -72,14 +71,16 @@ def extract_actions(
     return extracted
 
 
-def mark_list_sentences(sentences: Sequence[Sentence]) -> Iterator[tuple[Sentence, bool]]:
+def mark_list_sentences(
+    sentences: Sequence[Sentence], *, is_in_list: bool
+) -> Iterator[tuple[Sentence, bool]]:
     """Remove each heading such as "Action points", and say which sentences come under one."""
-    is_in_list = has_items = False
-    for sentence in sentences:
+    has_items = False
+    for sentence in map(replace_enumerators, sentences):
         if (
             has_items
             and sentence.layout_kind in (TokenKind.PARAGRAPH_BREAK, TokenKind.HEADING)
-            and not find_first_action(sentence.tokens, LIST_SETTING._replace(is_in_list=False))
+            and not find_first_action(sentence.tokens, NARRATIVE_SETTING)
         ):
             is_in_list = False
         if heading := find_heading(sentence.tokens):
@@ -92,13 +93,42 @@ def mark_list_sentences(sentences: Sequence[Sentence]) -> Iterator[tuple[Sentenc
             yield sentence, is_in_list
 
 
+def replace_enumerators(sentence: Sentence) -> Sentence:
+    """Turn the numbers of "action points one Grace to draft it two I will settle it" into semicolons."""
+    tokens = list(sentence.tokens)
+    for index, token in enumerate(tokens):
+        previous = get_token(tokens, index - 1)
+        is_at_break = (
+            previous.is_boundary
+            or previous.kind in (TokenKind.DATE, TokenKind.PERIOD)
+            or previous.key in ("points", "actions", "steps", "do", "things", "jobs", "and")
+        )
+        if (
+            token.kind is TokenKind.NUMBER
+            and token.number < 10
+            and is_at_break
+            and (action := find_first_action(tokens[index + 1 :], NARRATIVE_SETTING))
+            and (
+                tokens[index + 1].kind is TokenKind.PERSON
+                or tokens[index + 1].key in SUBJECT_PRONOUNS
+                or action.verb_index == 0
+            )
+        ):
+            tokens[index] = replace(token, text=";", key=";", kind=TokenKind.PUNCTUATION)
+    return replace(sentence, tokens=tokens)
+
+
 def find_heading(tokens: Tokens) -> range | None:
     for match in HEADINGS.find_all(tokens):
         start = CONNECTORS.skip_backward(tokens, match.start)
         following = get_token(tokens, match.end)
         if NO_ACTION_CUES.match_at(tokens, CONNECTORS.skip_forward(tokens, match.end)):
             continue
-        if start == 0 and (following.is_boundary or find_first_action(tokens[match.end :], LIST_SETTING)):
+        if start == 0 and (
+            following.is_boundary
+            or tokens[match.end - 1].is_boundary
+            or find_first_action(tokens[match.end :], LIST_SETTING)
+        ):
             return range(match.end)
         is_in_phrase = get_key(tokens, start - 1) in FUNCTION_WORDS - {"it", "them"} and start == match.start
         is_announced = following.key == ":" or (
@@ -118,16 +148,20 @@ def list_action_starts(sentence: Sentence, setting: Setting) -> list[ActionStart
     start = CONNECTORS.skip_forward(tokens, 0)
     if start >= len(tokens) or (tokens[-1].key == "?" and not setting.is_in_list):
         return []
-    starts = find_action_starts(tokens, setting)
-    if starts or not setting.is_in_list or NO_ACTION_CUES.match_at(tokens, start):
-        return starts
-    is_fragment = not any(token.key in FINITE_VERBS or token.kind is TokenKind.DURATION for token in tokens)
-    is_item = (
-        sentence.layout_kind is TokenKind.LIST_ITEM
-        or has_deadline(tokens)
-        or (is_fragment and not setting.is_record_of_event)
-    )
-    return [ActionStart(0, start, start)] if is_item else []
+    first = find_first_action(tokens, setting)
+    if first is None and setting.is_in_list and not NO_ACTION_CUES.match_at(tokens, start):
+        # Under a heading, an item needs no verb: "Schedule of loss, 24 November".
+        is_fragment = not any(
+            is_finite_verb(token.key) or token.key in SUBJECT_PRONOUNS or token.kind is TokenKind.DURATION
+            for token in tokens
+        )
+        if (
+            sentence.layout_kind is TokenKind.LIST_ITEM
+            or has_nearby_deadline(tokens, start)
+            or (is_fragment and not setting.is_record_of_event)
+        ):
+            first = ActionStart(0, start, start - 1)
+    return find_action_starts(tokens, first, setting)
 
 
 def is_continuation(sentence: Sentence, action: list[Sentence]) -> bool:
@@ -141,7 +175,10 @@ def is_continuation(sentence: Sentence, action: list[Sentence]) -> bool:
     return continuation.value == "undated" or (has_deadline(tokens) and not has_deadline(action[0].tokens))
 
 
-def remove_reminder(tokens: Tokens) -> Tokens:
+def tidy_opening(tokens: Tokens) -> Tokens:
+    """Drop "remind me to", and write "me to draft" as "Counsel to draft"."""
+    if tokens[0].key in ("me", "self", "myself"):
+        return [replace(tokens[0], text="Counsel"), *tokens[1:]]
     reminder = REMINDERS.match_at(tokens, 0)
     return tokens[reminder.end if reminder else skip_key(tokens, 0, "to") :] or tokens
 

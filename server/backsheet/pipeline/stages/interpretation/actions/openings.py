@@ -1,5 +1,6 @@
 """Recognises the words that an action starts with."""
 
+from itertools import takewhile
 from typing import NamedTuple
 
 from backsheet.pipeline.stages.interpretation.actions.due_dates import has_deadline
@@ -12,6 +13,8 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     SUBJECT_PRONOUNS,
     SUBORDINATORS,
     TASK_VERBS,
+    get_lemmas,
+    is_base_verb,
     is_finite_verb,
 )
 from backsheet.pipeline.stages.people import is_judge
@@ -22,6 +25,7 @@ SUBJECTLESS_OBLIGATIONS = load_phrases("actions.subjectless_obligations")
 INTENTIONS = load_phrases("actions.intentions", "actions.requests")
 ASSIGNMENTS = load_phrases("actions.assignments")
 PREDICTIONS = load_phrases("actions.predictions")
+CONTRACTED_PREDICTIONS = load_phrases("actions.contracted_predictions")
 PAST_CUES = load_phrases("actions.past_cues")
 STATIVE_VERBS = load_words("actions.stative_verbs")
 AMBIGUOUS_VERBS = load_words("actions.ambiguous_verbs")
@@ -62,15 +66,28 @@ def find_own_verb(tokens: Tokens, index: int) -> int | None:
             or has_nearby_deadline(tokens, verb_index)
             else None
         )
-    return None
+    is_agreed = [get_key(tokens, index + offset) for offset in (-1, 0, 1)] == ["that", "i", "would"]
+    return index + 2 if is_agreed and get_key(tokens, index + 2) in TASK_VERBS else None
+
+
+def is_action_verb(key: str) -> bool:
+    return is_base_verb(key) and key not in STATIVE_VERBS
 
 
 def has_nearby_deadline(tokens: Tokens, index: int) -> bool:
-    return has_deadline(tokens[index : index + MAX_ACTION_TOKEN_COUNT])
+    window = tokens[index : index + MAX_ACTION_TOKEN_COUNT]
+    return has_deadline(list(takewhile(lambda token: token.key not in ("so", ";", "but"), window)))
 
 
 def find_assigned_verb(tokens: Tokens, index: int, setting: Setting) -> int | None:
     """Return the index of the verb in "Orla to write" or "the defendant is to serve"."""
+    if contraction := CONTRACTED_PREDICTIONS.match_at(tokens, index):
+        is_task = is_action_verb(get_key(tokens, contraction.end)) and tokens[index].key != "theyll"
+        return (
+            contraction.end
+            if is_task and (setting.is_in_list or has_nearby_deadline(tokens, index))
+            else None
+        )
     for subject_end in range(index + 1, min(len(tokens), index + MAX_SUBJECT_TOKEN_COUNT + 1)):
         subject = tokens[index:subject_end]
         if not can_be_in_subject(subject[-1], is_first=len(subject) == 1):
@@ -94,7 +111,7 @@ def can_be_in_subject(token: Token, *, is_first: bool) -> bool:
     return (
         token.key not in FUNCTION_WORDS
         or token.key in DETERMINERS - {"no", "that", "this"}
-        or token.key in ("he", "she", "they", "both", "other")
+        or token.key in ("he", "she", "they", "me", "both", "other")
         or (token.key in ("and", "i") and not is_first)
     )
 
@@ -116,7 +133,10 @@ def is_assignment(
         "client",
         "solicitor",
         "solicitors",
+        "me",
     )
+    if tokens[link_index].is_boundary:
+        return is_named and is_task_verb and find_imperative_verb(tokens, verb_index, setting) is not None
     if PREDICTIONS.match_at(tokens, link_index):
         is_testimony = verb.key in (
             "give",
@@ -137,9 +157,12 @@ def is_assignment(
             "make",
             "call",
         ) and get_key(tokens, verb_index + 1) not in ("up", "instructions")
-        return is_task_verb and (
-            (is_named and not is_testimony)
-            or (subject[-1].key != "they" and has_nearby_deadline(tokens, verb_index))
+        is_promise = is_task_verb and is_named and not is_testimony and tokens[link_index].key != "would"
+        is_person = is_named or subject[-1].key in ROLE_WORDS | {"he", "she"}
+        return is_promise or (
+            (is_task_verb or (is_person and is_action_verb(verb.key)))
+            and subject[-1].key != "they"
+            and has_nearby_deadline(tokens, verb_index)
         )
     is_actor = (
         is_named
@@ -161,18 +184,14 @@ def find_imperative_verb(tokens: Tokens, index: int, setting: Setting) -> int | 
     has_object = following.key in DETERMINERS | PARTICLES or following.kind is TokenKind.PERSON
     if verb.key not in TASK_VERBS:
         is_unlisted_verb = (
-            verb.kind is TokenKind.WORD
-            and verb.key not in FUNCTION_WORDS
-            and not is_finite_verb(verb.key)
-            and not verb.key.endswith(("s", "ing", "ly"))
-            and not verb.is_party
+            is_base_verb(verb.key)
+            and verb.key not in STATIVE_VERBS | FINITE_VERBS
+            and not has_own_verb(tokens, index + 1)
         )
+        is_clear = has_object and not setting.is_record_of_event and "ADJ" not in get_lemmas(verb.key)
         return (
             index
-            if is_unlisted_verb
-            and has_object
-            and not has_own_verb(tokens, index + 1)
-            and has_nearby_deadline(tokens, index)
+            if is_unlisted_verb and (is_clear or setting.is_in_list or has_nearby_deadline(tokens, index))
             else None
         )
     if (

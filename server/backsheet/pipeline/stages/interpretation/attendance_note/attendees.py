@@ -27,7 +27,7 @@ ABSENCE_BEFORE = load_phrases("attendance.absence_before")
 ABSENCE_AFTER = load_phrases("attendance.absence_after")
 POST_NOMINALS = ("bl", "sc", "kc", "qc")
 LIST_WORDS = DETERMINERS | {"and", "me", "myself", "self", "i", "also", *POST_NOMINALS}
-OPENING_SENTENCE_COUNT = 3
+OPENING_SENTENCE_COUNT = 4
 MAX_ROLE_TOKEN_COUNT = 8
 
 
@@ -51,7 +51,14 @@ def find_attendees(sentences: Sequence[Sentence]) -> tuple[list[Block], list[Sen
 
 
 def list_present_people(tokens: Tokens, *, is_opening: bool) -> list[int]:
-    if not (PRESENCE_CUES.find_first(tokens) or (is_opening and OPENING_PRESENCE_CUES.find_first(tokens))):
+    people = [token for token in tokens if token.kind is TokenKind.PERSON]
+    full_name_count = sum(len(list_name_words(person.text)) > 1 for person in people)
+    is_verbless = not any(is_finite_verb(token.key) for token in tokens)
+    is_list = full_name_count > 1 or (is_verbless and (len(people) > 1 or full_name_count > 0))
+    if not (
+        PRESENCE_CUES.find_first(tokens)
+        or (is_opening and (is_list or OPENING_PRESENCE_CUES.find_first(tokens)))
+    ):
         return []
     return [
         index
@@ -71,7 +78,13 @@ def is_attendee(tokens: Tokens, index: int) -> bool:
         )
     )
     is_absent = ABSENCE_BEFORE.match_before(tokens, index) or ABSENCE_AFTER.match_at(tokens, index + 1)
-    return not (is_judge(token) or is_possessive(token) or names_matter or is_absent)
+    return not (
+        is_judge(token)
+        or get_token(tokens, index + 1).text in ("J", "LJ")
+        or is_possessive(token)
+        or names_matter
+        or is_absent
+    )
 
 
 def create_attendee(tokens: Tokens, index: int) -> Block:

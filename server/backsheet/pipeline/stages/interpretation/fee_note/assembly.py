@@ -7,31 +7,38 @@ from backsheet.documents.content import DraftContent, FlagCode, ReviewFlag
 from backsheet.documents.fees import FeeLine, FeeLineKind, compute_fee_totals
 from backsheet.pipeline.stages.contracts import DraftingContext
 from backsheet.pipeline.stages.flags import create_flag
-from backsheet.pipeline.stages.interpretation.fee_note.descriptions import describe_work, has_billable_word
+from backsheet.pipeline.stages.interpretation.fee_note.clock_times import read_time_range
+from backsheet.pipeline.stages.interpretation.fee_note.descriptions import describe_work
 from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry
-from backsheet.pipeline.stages.interpretation.fee_note.figures import PER_UNIT, UNUSED_SUM, classify_figures
+from backsheet.pipeline.stages.interpretation.fee_note.figures import UNUSED_SUM, classify_figures
 from backsheet.pipeline.stages.interpretation.fee_note.items import FeeItem, split_items
 from backsheet.pipeline.stages.interpretation.fee_note.lines import build_lines
-from backsheet.pipeline.stages.interpretation.fee_note.modifiers import OUTLAY_WORDS, find_modifiers
-from backsheet.pipeline.stages.interpretation.fee_note.multiples import find_multiple
+from backsheet.pipeline.stages.interpretation.fee_note.modifiers import OUTLAY_WORDS
 from backsheet.pipeline.stages.interpretation.fee_note.rates import assign_rates
+from backsheet.pipeline.stages.interpretation.fee_note.residue import has_adjustment, list_residue_warnings
+from backsheet.pipeline.stages.interpretation.fee_note.revisions import apply_removals, apply_revision
 from backsheet.pipeline.stages.interpretation.fee_note.vat import assign_vat_treatments
 from backsheet.pipeline.stages.interpretation.instruction.separation import SeparatedDictation
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.limits import truncate_text
+from backsheet.pipeline.stages.normalization.rewriting import apply_rule
 from backsheet.pipeline.stages.sentences import split_sentences
 from backsheet.pipeline.stages.spans import SpanIndex
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_span, strip_boundaries
+from backsheet.pipeline.stages.tokens import (
+    Token,
+    TokenKind,
+    Tokens,
+    get_span,
+    strip_boundaries,
+)
 
 TOTAL_CUES = load_phrases("fees.total_cues")
-ADJUSTMENT_CUES = load_phrases("fees.adjustment_cues")
-VAGUE_TIMES = load_phrases("fees.vague_times")
 DEFAULT_DESCRIPTION = "Professional fee"
 ADJUSTMENT_WARNING = "“{quote}” may change a figure, and was not applied. Check the fees."
 
 
 def interpret_fee_note(dictation: SeparatedDictation, context: DraftingContext) -> DraftContent:
-    tokens = classify_figures(dictation.content)
+    tokens = classify_figures(apply_rule(dictation.content, read_time_range))
     introduction, items = split_items(split_sentences(tokens))
     entries, stated_totals = create_entries(items)
     unused_rates = assign_rates(introduction, entries)
@@ -40,7 +47,7 @@ def interpret_fee_note(dictation: SeparatedDictation, context: DraftingContext) 
     content = DraftContent()
     for entry, following in zip(entries, [*entries[1:], None], strict=False):
         lines = build_lines(entry, context)
-        warnings = [*entry.warnings, *list_wording_warnings(entry, following)]
+        warnings = [*entry.warnings, *list_residue_warnings(entry, following)]
         content.fee_lines += lines
         content.review_flags += [
             create_amount_flag(warning, [entry.item.charge], lines[0]) for warning in dict.fromkeys(warnings)
@@ -66,6 +73,8 @@ def create_entries(items: list[FeeItem]) -> tuple[list[FeeEntry], list[Token]]:
     entries: list[FeeEntry] = []
     stated_totals = []
     for item in items:
+        if apply_revision(item, entries):
+            continue
         previous = entries[-1] if entries else None
         if (
             previous is None
@@ -89,10 +98,18 @@ def create_entries(items: list[FeeItem]) -> tuple[list[FeeEntry], list[Token]]:
                 *item.remarks,
             ]
         else:
-            entries.append(
-                FeeEntry(item, previous.description, warnings=["It was not clear what “{quote}” is for."])
+            # "Reading, two hours on Monday and three on Tuesday" is the same work on another day.
+            is_clear = previous.description == DEFAULT_DESCRIPTION or any(
+                token.dates for token in item.tokens
             )
-    return entries, stated_totals
+            entries.append(
+                FeeEntry(
+                    item,
+                    previous.description,
+                    warnings=[] if is_clear else ["It was not clear what “{quote}” is for."],
+                )
+            )
+    return apply_removals(entries), stated_totals
 
 
 def describe_item(item: FeeItem) -> str:
@@ -110,49 +127,6 @@ def add_unpriced_line(content: DraftContent, tokens: Tokens) -> None:
     content.fee_lines.append(line)
     content.review_flags.append(
         create_amount_flag("No fee or time was given. Enter one before sending.", tokens, line)
-    )
-
-
-def list_wording_warnings(entry: FeeEntry, following: FeeEntry | None) -> Iterator[str]:
-    item = entry.item
-    if any(has_adjustment(tokens, is_introduction=False) for tokens in (item.tokens, *item.remarks)):
-        yield "Something said here may change “{quote}”, and was not applied. Check this line against the source."
-    if (PER_UNIT.find_first(item.after[:2]) and not find_multiple(item)) or (
-        any(token.key == "refreshers" for token in item.tokens) and not find_multiple(item)
-    ):
-        yield "“{quote}” was charged once. Check whether it applies more than once."
-    unused_remarks = [
-        remark
-        for remark in item.remarks
-        if not (following and remark is following.item.context) and not any(find_modifiers(remark))
-    ]
-    trailing_words = item.after[
-        next(
-            (index for index, token in enumerate(item.after) if token.key in ("and", "plus", "+", ";")),
-            len(item.after),
-        ) :
-    ]
-    is_described_before = has_billable_word(item.before)
-    if (
-        any(map(has_billable_word, unused_remarks))
-        or (
-            is_described_before
-            and has_billable_word(trailing_words)
-            and not any(find_modifiers(trailing_words))
-        )
-        or (entry.is_hourly and VAGUE_TIMES.find_first(item.tokens))
-    ):
-        yield "Work was mentioned here with no fee or time. Check whether a line is missing."
-
-
-def has_adjustment(tokens: Tokens, *, is_introduction: bool) -> bool:
-    if any(token.text.endswith("%") for token in tokens) and not any(token.key == "vat" for token in tokens):
-        return True
-    cues = [tokens[cue.start].key for cue in ADJUSTMENT_CUES.find_all(tokens)]
-    # Before the first figure, there is nothing for a correction to correct.
-    return any(
-        not is_introduction or key.startswith(("discount", "reduc", "cap", "half", "double", "uplift"))
-        for key in cues
     )
 
 

@@ -1,7 +1,7 @@
 """Reduces the words around a figure to a description of the work."""
 
 from backsheet.pipeline.stages.interpretation.fee_note.modifiers import OUTLAY_WORDS, parse_modifier
-from backsheet.pipeline.stages.lexicon.phrases import load_words
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     EXPENSE_WORDS,
     FINITE_VERBS,
@@ -11,10 +11,13 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     WORK_WORDS,
     is_finite_verb,
 )
+from backsheet.pipeline.stages.people import is_possessive
 from backsheet.pipeline.stages.rendering import capitalize_first, render_tokens
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token
 
 EDGE_WORDS = load_words("fees.edge_words")
+KEPT_BEGINNINGS = load_phrases("fees.kept_beginnings")
+KEPT_ENDINGS = load_phrases("fees.kept_endings")
 GENERIC_DESCRIPTIONS = load_words("fees.generic_descriptions")
 REMARK_OPENERS = load_words("fees.remark_openers")
 BILLABLE_WORDS = WORK_WORDS | EXPENSE_WORDS
@@ -65,24 +68,19 @@ def has_billable_word(tokens: Tokens) -> bool:
 
 def trim_edges(tokens: Tokens) -> Tokens:
     indexes = [
-        index for index, token in enumerate(tokens) if token.key not in EDGE_WORDS and not token.is_boundary
+        index
+        for index, token in enumerate(tokens)
+        if (token.key not in EDGE_WORDS and not token.is_boundary) or KEPT_BEGINNINGS.match_at(tokens, index)
     ]
     if not indexes:
         return []
-    # "Travel time" keeps its last word.
-    end = (
-        indexes[-1]
-        + 1
-        + (
-            get_key(tokens, indexes[-1] + 1) == "time"
-            or (tokens[indexes[-1]].key == "reading" and get_key(tokens, indexes[-1] + 1) == "in")
-        )
-    )
-    return tokens[indexes[0] : end]
+    ending = KEPT_ENDINGS.match_at(tokens, indexes[-1] + 1) or KEPT_ENDINGS.match_at(tokens, indexes[-1])
+    return tokens[indexes[0] : ending.end if ending else indexes[-1] + 1]
 
 
 def describe_work(before: Tokens, after: Tokens, context: Tokens) -> str:
     """`context` is the sentence before the figure's own, which may name the work."""
+    before = remove_matter_name(before)
     clauses = [*split_clauses(before), *split_clauses(after)]
     if any(map(has_billable_word, clauses)):
         clauses = [clause for clause in clauses if has_billable_word(clause) or not is_statement(clause)]
@@ -93,8 +91,10 @@ def describe_work(before: Tokens, after: Tokens, context: Tokens) -> str:
         for clause in clauses
     ]
     context_text = render_tokens(extract_work_phrase(context))
-    if context_text and (not texts or texts[0].lower() == "brief fee"):
+    if context_text and texts[:1] in (["brief fee"], ["Brief fee"]):
         texts.append(context_text)
+    elif context_text and sum(map(len, clauses)) <= 1 and not any(map(has_billable_word, clauses)):
+        texts = [context_text, *(text for text in texts if text not in ("day", "lot"))]
     if (
         len(texts) > 1
         and get_key(after, 0) in ("for", "with", "on", "in")
@@ -106,8 +106,22 @@ def describe_work(before: Tokens, after: Tokens, context: Tokens) -> str:
     return capitalize_first(", ".join(dict.fromkeys(texts)))
 
 
+def remove_matter_name(tokens: Tokens) -> Tokens:
+    """Drop everything up to a party's name that comes before the first word for the work."""
+    work_index = next((index for index, token in enumerate(tokens) if token.key in BILLABLE_WORDS), 0)
+    name_ends = [
+        index + 1
+        for index, token in enumerate(tokens[:work_index])
+        if token.is_party and token.is_capitalized and not is_possessive(token)
+    ]
+    return tokens[max(name_ends, default=0) :]
+
+
 def is_statement(clause: Tokens) -> bool:
-    return any(token.key in SUBJECT_PRONOUNS or token.key in FINITE_VERBS for token in clause)
+    return any(
+        token.key in SUBJECT_PRONOUNS or (token.key in FINITE_VERBS and get_key(clause, index - 1) != "the")
+        for index, token in enumerate(clause)
+    )
 
 
 def extract_work_phrase(tokens: Tokens) -> Tokens:

@@ -90,6 +90,12 @@ def classify_token(tokens: Tokens, index: int, last_charge: Token | None) -> Tok
     token = tokens[index]
     if token.kind not in FIGURE_KINDS or token.kind is TokenKind.RATE:
         return token
+    # The second figure of "two hours, not one" is not charged.
+    if get_key(tokens, index - 1) == "not" or (get_key(tokens, index - 2), get_key(tokens, index - 1)) in (
+        ("instead", "of"),
+        ("rather", "than"),
+    ):
+        return replace(token, kind=TokenKind.PUNCTUATION, text="", key=",")
     if token.is_party or REFERENCE_CUES.match_before(tokens, index):
         return replace(token, kind=TokenKind.WORD)
     if token.kind is TokenKind.DURATION:
@@ -143,7 +149,8 @@ def classify_small_number(tokens: Tokens, index: int, last_charge: Token | None)
         and (token.key != "one" or previous.key in ("and", ","))
     )
     if token.number % 1 or follows_hours:
-        return replace(token, kind=TokenKind.DURATION, uncertainty=ASSUMED_HOURS)
+        is_certain = follows_hours and (token.number % 1 or previous.key == "another")
+        return replace(token, kind=TokenKind.DURATION, uncertainty=None if is_certain else ASSUMED_HOURS)
     return token
 
 
@@ -155,8 +162,7 @@ def classify_rate(tokens: Tokens, index: int, last_charge: Token | None) -> Toke
         or get_key(tokens, index + 1) in ("fixed", "flat")
     ):
         return None
-    rate_cue = RATE_CUES.match_before(tokens, index)
-    if rate_cue and get_key(tokens, rate_cue.start - 1) not in ("flat", "fixed", "daily", "day", "refresher"):
+    if follows_rate_cue(tokens, index):
         return replace(token, kind=TokenKind.RATE)
     if get_key(tokens, index - 1) not in RATE_LINKS:
         return None
@@ -181,3 +187,21 @@ def classify_rate(tokens: Tokens, index: int, last_charge: Token | None) -> Toke
         for earlier in between
     )
     return None if starts_new_item else replace(token, kind=TokenKind.RATE, uncertainty=ASSUMED_RATE)
+
+
+def follows_rate_cue(tokens: Tokens, index: int) -> bool:
+    """Match "at a rate of" and "my rate with this firm is", but not "a flat rate of"."""
+    keys = [token.key for token in tokens[max(0, index - MAX_RATE_DISTANCE // 2) : index]]
+    if "rate" not in keys and "hourly" not in keys:
+        return False
+    is_stated = (
+        keys[-1] in ("is", "was")
+        and "rate" in keys
+        and not {".", ",", "fee", "and"} & set(keys[keys.index("rate") :])
+    )
+    return bool(is_stated or RATE_CUES.match_before(tokens, index)) and not {
+        "flat",
+        "fixed",
+        "daily",
+        "refresher",
+    } & set(keys[-3:])

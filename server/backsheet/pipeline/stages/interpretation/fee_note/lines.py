@@ -12,7 +12,7 @@ from backsheet.pipeline.stages.interpretation.fee_note.modifiers import find_mod
 from backsheet.pipeline.stages.interpretation.fee_note.multiples import find_multiple
 from backsheet.pipeline.stages.interpretation.fee_note.vat import is_expense
 from backsheet.pipeline.stages.limits import MAX_BLOCK_TEXT_LENGTH, truncate_text
-from backsheet.pipeline.stages.normalization.numbers import SCALES
+from backsheet.pipeline.stages.normalization.numbers import CARDINALS, SCALES
 from backsheet.pipeline.stages.tokens import Token, get_key, get_span
 
 # The largest values that a FeeLine holds.
@@ -135,9 +135,4 @@ def list_amount_warnings(amount: Decimal | None, entry: FeeEntry, context: Draft
 def has_elided_hundred(charge: Token) -> bool:
     """Return whether the sum was said like "twelve fifty"."""
     words = charge.key.split()
-    return (
-        charge.number >= 100
-        and words[0][0].isalpha()
-        and words[0] not in ("the", "same", "eur", "gbp")
-        and not {"hundred", *SCALES} & set(words)
-    )
+    return charge.number >= 100 and words[0] in CARDINALS and not {"hundred", *SCALES} & set(words)

@@ -21,7 +21,12 @@ def assign_rates(introduction: list[Tokens], entries: list[FeeEntry]) -> list[To
         for remark in entry.item.remarks:
             general_rates += assign_remarked_rates(remark, entry, hourly_entries)
     unrated_entries = [entry for entry in hourly_entries if entry.rate is None]
-    has_special_rate = any(entry.rate not in (None, USUAL_RATE) for entry in hourly_entries)
+    # Travel and waiting usually have a rate of their own, which says nothing about the other lines.
+    has_special_rate = any(
+        entry.rate not in (None, USUAL_RATE)
+        and not entry.description.lower().startswith(("travel", "waiting"))
+        for entry in hourly_entries
+    )
     for entry in unrated_entries:
         entry.rate = general_rates[-1].number if general_rates else USUAL_RATE
         if has_special_rate and not general_rates:

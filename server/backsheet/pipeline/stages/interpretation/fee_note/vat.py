@@ -7,9 +7,12 @@ from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry
 from backsheet.pipeline.stages.interpretation.fee_note.figures import ALL_LINES
 from backsheet.pipeline.stages.interpretation.fee_note.modifiers import OUTLAY_WORDS, VAT_PHRASES
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases
-from backsheet.pipeline.stages.lexicon.word_classes import EXPENSE_WORDS
+from backsheet.pipeline.stages.lexicon.word_classes import EXPENSE_WORDS, WORK_WORDS
 from backsheet.pipeline.stages.tokens import Tokens, create_key, get_key
 
+VAT_REASONS = load_phrases("fees.vat_reasons")
+GENERAL_SCOPES = load_phrases("fees.all_lines", "fees.vat_reasons")
+OUTLAY_HEADINGS = load_phrases("fees.outlay_headings")
 PROBABLE_OUTLAY = load_phrases("fees.probable_outlay")
 # How many lines before and after a remark its words are looked for in.
 MAX_NAMED_ENTRY_COUNT = 40
@@ -26,13 +29,16 @@ def assign_vat_treatments(introduction: list[Tokens], entries: list[FeeEntry]) -
         tokens = entry.item.tokens
         for statement in find_statements(tokens):
             target = get_target(tokens, statement)
-            is_general = (
+            is_general = VAT_REASONS.find_first(tokens[statement.end :]) or (
                 ALL_LINES.find_first(
                     [*tokens[max(len(entry.item.before) + 1, statement.start - 3) : statement.start], *target]
                 )
                 and get_key(tokens, statement.start - 1) != "in"
             )
-            named_entries = [] if is_general else find_named_entries(target, entries)
+            is_own = get_key(target, 0) in ("that", "it", "this") or (
+                statement.value == "inclusive" and not is_general
+            )
+            named_entries = [entry] if is_own else [] if is_general else find_named_entries(target, entries)
             apply_statement(
                 statement,
                 [entry] if entry in named_entries else named_entries,
@@ -40,7 +46,8 @@ def assign_vat_treatments(introduction: list[Tokens], entries: list[FeeEntry]) -
                 entries,
                 tokens if is_general else [],
             )
-        for remark in entry.item.remarks:
+        # A bare "Outlays." is the heading of the lines after it.
+        for remark in (remark for remark in entry.item.remarks if not OUTLAY_HEADINGS.match_at(remark, 0)):
             for statement in find_statements(remark):
                 subject = (
                     get_target(remark, statement)
@@ -50,11 +57,30 @@ def assign_vat_treatments(introduction: list[Tokens], entries: list[FeeEntry]) -
                     remark[: statement.start], entries
                 )
                 apply_statement(
-                    statement, named_entries, entry, entries, remark if ALL_LINES.find_first(remark) else []
+                    statement,
+                    named_entries,
+                    entry,
+                    entries,
+                    remark if GENERAL_SCOPES.find_first(remark) else [],
                 )
+    extend_outlay_heading(entries)
     for entry in entries:
         if not entry.vat_treatment and PROBABLE_OUTLAY.find_first(entry.item.tokens):
             entry.warnings.append("VAT was added to this line. Turn it off if this is outlay.")
+
+
+def extend_outlay_heading(entries: list[FeeEntry]) -> None:
+    """In "Outlay: stamp duty €60, courier €20", the courier is outlay too."""
+    is_under_heading = False
+    for entry in entries:
+        has_heading = any(
+            token.key in OUTLAY_WORDS for token in (*entry.item.context[-2:], *entry.item.before[:4])
+        )
+        is_under_heading = not is_work(entry) and (
+            is_under_heading or (has_heading and len(entry.item.context) <= 4)
+        )
+        if is_under_heading and not entry.vat_treatment:
+            entry.vat_treatment = "exempt"
 
 
 def find_statements(tokens: Tokens) -> Iterator[PhraseMatch]:
@@ -119,10 +145,7 @@ def apply_statement(
     else:
         set_treatment([current], statement.value)
         may_cover_all = (
-            current is entries[-1]
-            and len(entries) > 1
-            and not is_expense(current)
-            and not entries[0].vat_treatment
+            current is entries[-1] and len(entries) > 1 and is_work(current) and not entries[0].vat_treatment
         )
         if may_cover_all and statement.value != "standard":
             current.warnings.append(
@@ -134,7 +157,7 @@ def apply_general_statement(
     statement: PhraseMatch, current: FeeEntry, entries: list[FeeEntry], keys: set[str]
 ) -> None:
     recent_entries = entries[: entries.index(current) + 1][-MAX_NAMED_ENTRY_COUNT:]
-    if keys & {"both", "either", "neither"}:
+    if keys & {"both", "either", "neither", "two"}:
         set_treatment(recent_entries[-2:], statement.value)
     elif keys & {"those", "these", "them"} and is_expense(current):
         set_treatment(list(filter(is_expense, recent_entries)), statement.value)
@@ -153,4 +176,10 @@ def is_expense(entry: FeeEntry) -> bool:
     tokens = entry.item.tokens
     return not entry.is_hourly and (
         any(token.key in EXPENSE_WORDS for token in tokens) or bool(PROBABLE_OUTLAY.find_first(tokens))
+    )
+
+
+def is_work(entry: FeeEntry) -> bool:
+    return entry.is_hourly or (
+        not is_expense(entry) and any(token.key in WORK_WORDS for token in entry.item.tokens)
     )

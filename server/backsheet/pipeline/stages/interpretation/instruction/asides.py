@@ -24,6 +24,9 @@ ORDINARY_LAST_WORDS = (
     "evening",
     "do",
     "please",
+    "etc",
+    "cetera",
+    "sorry",
 )
 
 
@@ -34,7 +37,7 @@ def is_aside(tokens: Tokens) -> bool:
 
 def find_trailing_aside_start(tokens: Tokens) -> int:
     """Return where a closing remark such as "that's it, thanks" starts, or the length of `tokens`."""
-    start = index = len(tokens)
+    start = index = find_bracketed_request_start(tokens)
     while True:
         while index and tokens[index - 1].is_boundary:
             index -= 1
@@ -50,3 +53,11 @@ def find_trailing_aside_start(tokens: Tokens) -> int:
         ):
             return start
         start = index = aside.start
+
+
+def find_bracketed_request_start(tokens: Tokens) -> int:
+    """Return where a final "(print two copies please)" starts, or the length of `tokens`."""
+    if [token.key for token in tokens[-2:]] not in (["please", ")"], ["please", "]"]):
+        return len(tokens)
+    start = next((index for index in reversed(range(len(tokens))) if tokens[index].key in ("(", "[")), 0)
+    return start if start and tokens[start - 1].key == "\n" else len(tokens)

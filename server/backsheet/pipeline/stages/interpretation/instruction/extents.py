@@ -5,6 +5,7 @@ from backsheet.pipeline.stages.interpretation.instruction.asides import ASIDES
 from backsheet.pipeline.stages.interpretation.instruction.header import (
     CORRESPONDENCE_TYPES,
     RECIPIENT_CUES,
+    REPORTED_SPEECH,
     Header,
     read_directive,
     read_header,
@@ -20,45 +21,108 @@ from backsheet.pipeline.stages.interpretation.instruction.salutations import (
 from backsheet.pipeline.stages.interpretation.instruction.selection import (
     MAX_PREAMBLE_TOKEN_COUNT,
     MAX_TRAILING_TOKEN_COUNT,
+    REMARK_OPENERS,
     has_charges,
 )
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
-from backsheet.pipeline.stages.lexicon.word_classes import VERSUS_WORDS, WORK_WORDS
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    SUBJECT_PRONOUNS,
+    VERSUS_WORDS,
+    WORK_WORDS,
+    is_finite_verb,
+)
 from backsheet.pipeline.stages.sentences import find_sentence_end, find_sentence_start
-from backsheet.pipeline.stages.tokens import TokenKind, Tokens, count_words, get_key, get_token
+from backsheet.pipeline.stages.tokens import (
+    TokenKind,
+    Tokens,
+    count_words,
+    get_key,
+    get_token,
+    strip_boundaries,
+)
 
 RECIPIENT_DIRECTIVES = load_phrases("correspondence.recipient_directives")
 SUBSTANTIVE_KINDS = (TokenKind.PERSON, TokenKind.MONEY, TokenKind.CITATION, TokenKind.PROVISION)
 MAX_VOCATIVE_DISTANCE = 30
+MIN_CONTENT_WORD_COUNT = 4
+# Up to this many words with no verb, beside a request, are part of it.
+MAX_LABEL_TOKEN_COUNT = 8
 
 
 def find_request_extent(
     tokens: Tokens, request: Request, document_type: DocumentType, header: Header
 ) -> range:
     """Extend `request` over the remarks that go with it."""
+    end = None
     if document_type in CORRESPONDENCE_TYPES and not find_salutation(
-        tokens[: request.start][-MAX_PREAMBLE_TOKEN_COUNT:]
+        tokens[: min(request.start, MAX_PREAMBLE_TOKEN_COUNT)]
     ):
-        message_start = find_message_start(tokens, request.end, header)
-        if message_start is not None:
-            read_scattered_directives(tokens[request.end : message_start], header)
-            return range(request.start, message_start)
+        end = find_message_start(tokens, request.end, header)
+    end = end or find_remark_end(tokens, request, document_type)
+    earlier = tokens[: request.start] if request.start <= MAX_LABEL_TOKEN_COUNT else []
+    is_labelled = (
+        document_type in CORRESPONDENCE_TYPES
+        and is_verbless(earlier)
+        and not find_salutation(earlier)
+        and end < len(tokens) - MIN_CONTENT_WORD_COUNT
+    )
+    read_scattered_directives(
+        [*(earlier if is_labelled else []), *request.lead_in, *tokens[request.end : end]], header
+    )
+    return range(request.start - len(earlier) * is_labelled, end)
+
+
+def is_verbless(tokens: Tokens) -> bool:
+    return len(tokens) <= MAX_LABEL_TOKEN_COUNT and not any(
+        is_finite_verb(token.key) or token.key in SUBJECT_PRONOUNS for token in tokens
+    )
+
+
+def find_remark_end(tokens: Tokens, request: Request, document_type: DocumentType) -> int:
+    """Return the end of "…, and it can go in Monday's post", or `request.end` if no remark follows."""
     sentence_end = find_sentence_end(tokens, request.end)
-    remainder = tokens[request.end : sentence_end]
+    remark = strip_boundaries(tokens[request.end : sentence_end])
     is_last = (
-        request.start > MAX_TRAILING_TOKEN_COUNT
-        and len(remainder) <= MAX_TRAILING_TOKEN_COUNT
-        and sentence_end >= len(tokens) - 1
+        count_words(tokens[sentence_end : sentence_end + MAX_TRAILING_TOKEN_COUNT]) < MIN_CONTENT_WORD_COUNT
     )
-    has_content = has_charges(remainder) or document_type in (
-        DocumentType.NOTE,
-        DocumentType.ATTENDANCE_NOTE,
-        DocumentType.FEE_NOTE,
+    if (
+        not remark
+        or len(remark) > MAX_TRAILING_TOKEN_COUNT
+        or has_charges(remark)
+        or request.is_retained
+        or (is_last and request.start <= MAX_TRAILING_TOKEN_COUNT)
+    ):
+        return request.end
+    if document_type in (*CORRESPONDENCE_TYPES, DocumentType.BRIEF):
+        is_label = (
+            is_verbless(remark)
+            and not tokens[request.end].is_boundary
+            and remark[0].key not in ("thanks", "thank", "please", "sorry")
+            and get_token(tokens, sentence_end).end - get_token(tokens, sentence_end).start == 1
+        )
+        is_remark = (
+            is_last
+            or is_label
+            or (request.is_self_referring and request.start > 0)
+            or remark[0].key in REMARK_OPENERS - {"and", "as", "no", "nothing"}
+        )
+        return (
+            sentence_end
+            if is_remark
+            and not REPORTED_SPEECH.find_first([token for token in remark if token.key != "that"])
+            else request.end
+        )
+    has_substance = any(
+        token.key in WORK_WORDS
+        or token.kind in (TokenKind.PERSON, TokenKind.DATE, TokenKind.RATE)
+        or token.key in ("vat", "rate")
+        for token in remark
     )
-    if is_last and not has_content:
-        read_scattered_directives(remainder, header)
-        return range(request.start, sentence_end)
-    return range(request.start, request.end)
+    return (
+        sentence_end
+        if remark[0].key in ("so", "not", "because", "since", "rather", "while") and not has_substance
+        else request.end
+    )
 
 
 def find_message_start(tokens: Tokens, start: int, header: Header) -> int | None:
@@ -159,7 +223,7 @@ def find_leading_matter_name(
     found = Header()
     end = read_matter_name(tokens, ASIDES.skip_forward(tokens, start), found)
     if end is None or (
-        found.unknown_matter_name
+        found.is_matter_unknown
         and (header.names_matter or VERSUS_WORDS.isdisjoint(token.key for token in tokens[start:end]))
     ):
         return []

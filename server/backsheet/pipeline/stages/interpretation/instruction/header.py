@@ -48,8 +48,13 @@ class Header:
     subject: str = ""
     # For a brief: the end of its title, such as "on Quantum".
     title_suffix: str = ""
-    unknown_matter_name: str = ""
-    names_matter: bool = False
+    matter_name: str = ""
+    # Whether `matter_name` has no word of any matter in the workspace.
+    is_matter_unknown: bool = False
+
+    @property
+    def names_matter(self) -> bool:
+        return bool(self.matter_name)
 
     def merge(self, later: "Header") -> None:
         self.recipients = self.recipients or later.recipients
@@ -57,8 +62,8 @@ class Header:
         self.markings += later.markings
         self.subject = self.subject or later.subject
         self.title_suffix = self.title_suffix or later.title_suffix
-        self.unknown_matter_name = self.unknown_matter_name or later.unknown_matter_name
-        self.names_matter |= later.names_matter
+        if not self.matter_name:
+            self.matter_name, self.is_matter_unknown = later.matter_name, later.is_matter_unknown
 
 
 def read_header(tokens: Tokens, start: int, document_type: DocumentType, header: Header) -> int:
@@ -127,9 +132,10 @@ def read_recipients(tokens: Tokens, index: int, document_type: DocumentType, hea
 
 
 def is_recipient_after_for(tokens: Tokens, index: int, document_type: DocumentType) -> bool:
-    """A letter "for" someone goes to them, but a fee note "for" someone is in their matter."""
+    """A letter "for" the client goes to them, but a fee note "for" the client is in their matter."""
+    token = get_token(tokens, index)
     return document_type in CORRESPONDENCE_TYPES or (
-        document_type is DocumentType.BRIEF and not get_token(tokens, index).is_party
+        not token.is_party and (token.is_contact or document_type is DocumentType.BRIEF)
     )
 
 
@@ -178,9 +184,10 @@ def read_matter_name(tokens: Tokens, index: int, header: Header) -> int | None:
         and tokens[end - 1].is_party
     ):
         return None
-    if not known_end:
-        header.unknown_matter_name = render_name(tokens[skip_key(tokens, start, "the") : end])
-    header.names_matter = True
+    # In "fee note for Murtagh and Co in Kinsella", the first name was the firm's.
+    if not header.names_matter or (header.is_matter_unknown and " v " not in header.matter_name):
+        header.matter_name = render_name(tokens[skip_key(tokens, start, "the") : end])
+        header.is_matter_unknown = not known_end
     return end
 
 
@@ -244,6 +251,7 @@ def find_topic_end(tokens: Tokens, start: int, *, is_subject_line: bool) -> int 
         if (
             token.is_boundary
             or starts_matter_name
+            or (token.key in PREPOSITIONS and COURTESIES.match_at(tokens, end))
             or (token.key != "that" and REPORTED_SPEECH.match_at(tokens, end))
         ):
             return end

@@ -1,6 +1,7 @@
 """Finds how far the name of a matter extends."""
 
 from backsheet.pipeline.stages.lexicon.word_classes import (
+    COMMON_WORDS,
     FUNCTION_WORDS,
     GIVEN_NAMES,
     MATTER_NOUNS,
@@ -22,11 +23,11 @@ MAX_PARTY_WORD_COUNT = 4
 
 def find_known_name_end(tokens: Tokens, start: int) -> int | None:
     """Return the end of a name such as "Gallagher and Derrymoyle Haulage" or "the scaffolding case"."""
-    index = end = skip_key(tokens, start, "the")
+    index = end = skip_key(tokens, skip_key(tokens, start, "the"), "an")
     parts: list[Token] = []
     while index < min(len(tokens), start + MAX_NAME_TOKEN_COUNT):
         token = tokens[index]
-        if parts and index == end and token.key in MATTER_NOUNS and token.key != "appeal":
+        if parts and index == end and is_matter_noun(tokens, index, has_article=tokens[start].key == "the"):
             return (
                 index + 1
                 if not get_token(tokens, index + 1).is_party
@@ -50,6 +51,17 @@ def find_known_name_end(tokens: Tokens, start: int) -> int | None:
     return skip_key(tokens, end, ")")
 
 
+def is_matter_noun(tokens: Tokens, index: int, *, has_article: bool) -> bool:
+    """Tell "the Soares case" from "Soares case management hearing" and "Soares file the reply"."""
+    key, following = tokens[index].key, get_token(tokens, index + 1)
+    if key not in MATTER_NOUNS or following.key in ("management", "progression", "summary", "form"):
+        return False
+    is_closed = (
+        following.is_boundary or following.key in ("dear", "please") or is_possessive(tokens[index - 1])
+    )
+    return is_closed or key in ("case", "matter", "estate") or (has_article and key != "appeal")
+
+
 def continues_known_name(tokens: Tokens, index: int, parts: list[Token], *, is_linked: bool) -> bool:
     token, following = tokens[index], get_token(tokens, index + 1)
     if not token.is_party or (
@@ -57,7 +69,7 @@ def continues_known_name(tokens: Tokens, index: int, parts: list[Token], *, is_l
         and not (following.is_party or following.key in MATTER_NOUNS or following.is_boundary)
     ):
         return False
-    if not parts or is_linked:
+    if not parts or is_linked or token.key in ORGANIZATION_WORDS:
         return True
     # With no link word, a person or a repeated word starts the first sentence.
     is_repeated = any(token.key in part.key.split() for part in parts)
@@ -80,10 +92,17 @@ def find_unknown_name_end(tokens: Tokens, start: int) -> int | None:
     start = skip_key(tokens, start, "the")
     first = get_token(tokens, start)
     is_prosecutor = first.key in ("r", "dpp") and get_key(tokens, start + 1) in VERSUS_WORDS | {"and"}
+    is_name = is_name_word(first) or (
+        first.text.istitle()
+        and first.key not in COMMON_WORDS
+        and first.kind is TokenKind.WORD
+        and get_key(tokens, start + 1) in VERSUS_WORDS | MATTER_NOUNS
+    )
     if (
-        not (is_name_word(first) or is_prosecutor)
+        not (is_name or is_prosecutor)
         or CASED_TERMS.match_at(tokens, start + is_prosecutor)
         or is_possessive(first)
+        or (first.is_contact and get_key(tokens, start + 1) not in VERSUS_WORDS)
     ):
         return None
     end = find_party_end(tokens, start) or start + 1

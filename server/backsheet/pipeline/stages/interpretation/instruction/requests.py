@@ -6,6 +6,7 @@ from backsheet.core.enums import DocumentType
 from backsheet.pipeline.stages.interpretation.actions.due_dates import starts_with_deadline
 from backsheet.pipeline.stages.interpretation.instruction.header import (
     CORRESPONDENCE_TYPES,
+    COURTESIES,
     MARKINGS,
     REPORTED_SPEECH,
     Header,
@@ -20,6 +21,7 @@ from backsheet.pipeline.stages.tokens import Tokens, get_key, get_token, skip_ke
 NOUNS = load_phrases("instructions.nouns")
 UNMISTAKABLE_NOUNS = load_phrases("instructions.unmistakable_nouns")
 RETAINED_NOUNS = load_phrases("instructions.retained_nouns")
+TASK_LIST_NOUNS = load_phrases("instructions.task_list_nouns")
 ATTENDANCE_EVENTS = load_phrases("instructions.attendance_events.phrases")
 LEAD_INS = load_phrases("instructions.lead_ins", "correspondence.markings")
 CLAUSE_OPENERS = load_phrases("instructions.clause_openers")
@@ -55,6 +57,10 @@ class Request:
         return RETAINED_NOUNS.get_value(self.noun) is not None
 
     @property
+    def is_task_list(self) -> bool:
+        return TASK_LIST_NOUNS.get_value(self.noun) is not None
+
+    @property
     def has_article(self) -> bool:
         return any(
             token.key in ("a", "an", "another", "new", "separate", "covering", "next")
@@ -64,10 +70,16 @@ class Request:
 
 def find_requests(tokens: Tokens) -> list[Request]:
     requests: list[Request] = []
+    earlier_end = 0
     for noun in NOUNS.find_all(tokens):
-        earlier_end = requests[-1].end if requests else 0
         if noun.start >= earlier_end and (request := parse_request(tokens, noun, earlier_end)):
             requests.append(request)
+            # A doubtful request, as in "the note on costs", must not hide one that follows it.
+            earlier_end = (
+                request.end
+                if request.starts_clause or request.lead_in or request.is_unmistakable
+                else noun.end
+            )
     return requests
 
 
@@ -93,7 +105,11 @@ def parse_request(tokens: Tokens, noun: PhraseMatch, min_start: int) -> Request 
         )
     if tokens[noun.end - 1].key in RECIPIENT_DEPENDENT_VERBS and not header.recipients:
         return None
-    is_self_referring = object_end > noun.end or bool(SELF_REFERENCES.find_first(lead_in))
+    is_self_referring = (
+        object_end > noun.end
+        or get_key(tokens, noun.end) in ("is", "will", "fine")
+        or bool(SELF_REFERENCES.find_first(lead_in))
+    )
     document_type = apply_named_channel(document_type, tokens[noun.end : end])
     return Request(document_type, start, end, lead_in, noun_tokens, header, starts_clause, is_self_referring)
 
@@ -114,12 +130,16 @@ def is_mention(tokens: Tokens, noun: PhraseMatch) -> bool:
     is_first_word = (
         get_token(tokens, noun.start - 1).ends_sentence or get_key(tokens, noun.start - 1) not in DETERMINERS
     )
-    if following_key in ("i", "we", "you", "he", "she", "they", "must", "should", "can", "will", "would"):
+    if following_key in ("i", "we", "you", "he", "she", "they", "must", "should", "can"):
         return not (
             is_first_word
             or noun.value == DocumentType.NOTE
             or UNMISTAKABLE_NOUNS.match_at(tokens, noun.start)
         )
+    if following_key in ("is", "will", "would", "sent") and COURTESIES.match_at(tokens, noun.end):
+        return False
+    if following_key == "is" and get_key(tokens, noun.end + 1) in ("for", "to", "in", "on", "going", "about"):
+        return get_key(tokens, noun.start - 1) not in ("this", "next", "first", "second")
     if following_key == "of":
         return noun.value in CORRESPONDENCE_TYPES or tokens[noun.start].key in ("bill", "fees", "charge")
     return following_key in MENTION_FOLLOWERS and not (

@@ -32,6 +32,11 @@ def parse_salutation(tokens: Tokens, start: int) -> Salutation | None:
         return Salutation(start, complete.end, [])
     if greeting is None or get_key(tokens, start - 1) in DETERMINERS | {"oh", "very", "too"}:
         return None
+    # "This morning Orla rang" is no greeting.
+    if tokens[start].key in ("morning", "afternoon", "evening") and not (
+        get_token(tokens, start - 1).is_boundary or tokens[start - 1].is_party
+    ):
+        return None
     is_unknown_name = (
         first.kind is TokenKind.WORD
         and first.key not in FUNCTION_WORDS

@@ -1,13 +1,14 @@
 """Decides which requests are the dictation's instruction, and so its document type."""
 
 from collections import Counter
+from dataclasses import replace
 
 from backsheet.core.enums import DocumentType
 from backsheet.pipeline.stages.interpretation.instruction.asides import is_aside
 from backsheet.pipeline.stages.interpretation.instruction.header import CORRESPONDENCE_TYPES
 from backsheet.pipeline.stages.interpretation.instruction.requests import Request, has_message, is_task
 from backsheet.pipeline.stages.interpretation.instruction.salutations import find_salutation, parse_vocative
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     AUXILIARY_VERBS,
     DETERMINERS,
@@ -15,11 +16,14 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     PREPOSITIONS,
     SUBJECT_PRONOUNS,
     WORK_WORDS,
+    is_finite_verb,
 )
 from backsheet.pipeline.stages.normalization.corrections import CUES as CORRECTION_CUES
+from backsheet.pipeline.stages.people import is_possessive
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, count_words, get_key, get_token
 
 TYPE_CUES = load_phrases("instructions.type_cues")
+REMARK_OPENERS = load_words("instructions.remark_openers")
 CHARGE_KINDS = (TokenKind.MONEY, TokenKind.DURATION)
 # A request directly after one of these is part of a longer sentence: "I will send a fee note".
 EMBEDDING_WORDS = (
@@ -44,11 +48,14 @@ def select_requests(tokens: Tokens, requests: list[Request]) -> list[Request]:
         deciding = max(
             later, key=lambda request: (request.is_unmistakable, request.is_self_referring), default=None
         )
+        deciding = deciding or next(
+            filter(None, (widen_to_opening(tokens, request) for request in requests[:3])), None
+        )
     else:
         deciding = next(
             (request for request in reversed(later) if overrides_opening(tokens, opening, request)), opening
         )
-    if deciding is None:
+    if deciding is None or is_fee_description(tokens, deciding):
         return []
     is_opening_kept = opening and opening is not deciding and deciding.type is not DocumentType.FEE_NOTE
     repeats = [
@@ -59,6 +66,21 @@ def select_requests(tokens: Tokens, requests: list[Request]) -> list[Request]:
         and (request.is_self_referring or request.is_unmistakable or request.type is DocumentType.FEE_NOTE)
     ]
     return [deciding, *([opening] if opening and is_opening_kept else []), *repeats]
+
+
+def is_fee_description(tokens: Tokens, request: Request) -> bool:
+    """Return whether `request` names work that is being billed, as in "Advice on proofs, two hours"."""
+    can_name_work = request.type is DocumentType.BRIEF or (
+        request.type in (DocumentType.ATTENDANCE_NOTE, DocumentType.LETTER)
+        and not request.is_unmistakable
+        and not find_salutation(tokens)
+    )
+    return (
+        can_name_work
+        and not request.is_self_referring
+        and has_charges(tokens[request.end : request.end + MAX_WORDS_PER_CHARGE])
+        and is_list_of_work(tokens)
+    )
 
 
 def find_opening(tokens: Tokens, requests: list[Request]) -> Request | None:
@@ -86,7 +108,8 @@ def is_opening(tokens: Tokens, request: Request) -> bool:
     if (
         (salutation and tokens[salutation.start].key == "dear")
         or is_embedded(tokens, request)
-        or (request.is_retained and request.type is DocumentType.NOTE)
+        or request.is_task_list
+        or (request.is_retained and request.noun[-1].key in ("me", "of"))
     ):
         return False
     if request.is_unmistakable:
@@ -101,6 +124,69 @@ def is_opening(tokens: Tokens, request: Request) -> bool:
             has_message(tokens, request) or (is_noun and request.noun[0].key != "write")
         )
     return request.header.names_matter and (request.starts_clause or bool(request.lead_in))
+
+
+def widen_to_opening(tokens: Tokens, request: Request) -> Request | None:
+    """Accept an early request whose lead-in is not in the lexicon, such as "whizz an email over to Rob"."""
+    noun_index = request.start + len(request.lead_in)
+    if (
+        noun_index > MAX_TRAILING_TOKEN_COUNT
+        or request.is_retained
+        or request.is_task_list
+        or is_task(tokens, request)
+        or find_salutation(tokens[:noun_index])
+    ):
+        return None
+    start = next(
+        (
+            index + 1
+            for index in reversed(range(noun_index))
+            if tokens[index].is_boundary or tokens[index].key in ("so", "just")
+        ),
+        0,
+    )
+    clause = tokens[start:noun_index]
+    is_narrative = any(
+        is_finite_verb(token.key) and token.key not in ("can", "could", "would", "goes") for token in clause
+    )
+    is_definite = any(
+        token.key in ("the", "his", "her", "their", "no", "not") or is_possessive(token)
+        for token in clause[-2:]
+    ) and get_key(clause, 0) not in ("add", "put", "for")
+    widened = replace(request, start=start, lead_in=clause)
+    return None if is_narrative or is_definite or not has_expected_content(tokens, widened) else widened
+
+
+def has_expected_content(tokens: Tokens, request: Request) -> bool:
+    if request.type is DocumentType.FEE_NOTE:
+        return (
+            has_charges(tokens)
+            and any(token.key in WORK_WORDS or token.kind is TokenKind.DURATION for token in tokens)
+            and request.noun[0].key not in ("fees", "charge")
+        )
+    if request.type in CORRESPONDENCE_TYPES:
+        addresses_reader = any(
+            token.key in ("you", "your") or (token.is_boundary and parse_vocative(tokens, index + 1))
+            for index, token in enumerate(tokens[request.end :], request.end)
+        )
+        return (
+            addresses_reader
+            or request.is_self_referring
+            or bool(find_salutation(tokens))
+            or (request.has_article and bool(request.header.recipients))
+        )
+    if request.type is DocumentType.BRIEF:
+        return (request.has_article or len(request.noun) > 1) and len(
+            tokens
+        ) - request.end > MAX_TRAILING_TOKEN_COUNT
+    is_complete = (
+        get_token(tokens, request.end).is_boundary
+        or get_key(tokens, request.end) == "that"
+        or request.header.names_matter
+    )
+    return len(request.noun) > 1 or (
+        is_complete and request.noun[0].key in ("note", "notes", "memo", "reminder", "attendance")
+    )
 
 
 def is_embedded(tokens: Tokens, request: Request) -> bool:
@@ -128,16 +214,16 @@ def is_restart(tokens: Tokens, first: Request, second: Request) -> bool:
 
 def is_standalone(tokens: Tokens, request: Request) -> bool:
     """Return whether a request in the middle or at the end is said to the typist."""
-    if request.is_retained or is_embedded(tokens, request) or is_task(tokens, request):
+    if (
+        request.is_retained
+        or request.is_task_list
+        or is_embedded(tokens, request)
+        or is_task(tokens, request)
+    ):
         return False
     is_trailing = len(tokens) - request.end <= MAX_TRAILING_TOKEN_COUNT
     has_header = request.end > request.start + len(request.lead_in) + len(request.noun)
-    is_complete = get_token(tokens, request.end).is_boundary or get_key(tokens, request.end) in (
-        "and",
-        "so",
-        "not",
-        "because",
-    )
+    is_complete = get_token(tokens, request.end).is_boundary or get_key(tokens, request.end) in REMARK_OPENERS
     if not (is_complete or has_header):
         return request.is_unmistakable and request.is_self_referring
     if (
@@ -222,19 +308,36 @@ def infer_type(tokens: Tokens) -> DocumentType:
         and not ends_informally(tokens)
     ):
         return DocumentType.LETTER
-    vocative = parse_vocative(tokens, 0)
-    is_addressed = (
-        vocative
-        and " " not in tokens[0].text
-        and (ends_informally(tokens) or any(token.key in ("you", "your") for token in tokens))
-    )
-    if salutation or cue_counts[DocumentType.EMAIL] or (is_addressed and not tokens[0].is_party):
+    if salutation or cue_counts[DocumentType.EMAIL] or is_addressed_by_name(tokens):
         return DocumentType.EMAIL
+    if sum(token.kind is TokenKind.DURATION for token in tokens) > 1 and any(
+        token.key in WORK_WORDS for token in tokens
+    ):
+        cue_counts[DocumentType.FEE_NOTE] += 1
     if is_list_of_work(tokens):
         cue_counts[DocumentType.FEE_NOTE] += 2
     if not has_charges(tokens):
         del cue_counts[DocumentType.FEE_NOTE]
     return max(cue_counts, key=cue_counts.__getitem__, default=DocumentType.NOTE)
+
+
+def is_addressed_by_name(tokens: Tokens) -> bool:
+    """Return whether an early sentence opens with a given name, and the text speaks to that person."""
+    starts = (
+        index
+        for index in range(min(len(tokens), MAX_TRAILING_TOKEN_COUNT))
+        if get_token(tokens, index - 1).ends_sentence
+        or (get_key(tokens, index - 1) in ("to", "for") and index == 1)
+    )
+    has_vocative = any(
+        parse_vocative(tokens, index)
+        and not tokens[index].is_party
+        and (index == 1 or " " not in tokens[index].text)
+        for index in starts
+    )
+    return has_vocative and (
+        ends_informally(tokens) or any(token.key in ("you", "your", "?") for token in tokens)
+    )
 
 
 def ends_informally(tokens: Tokens) -> bool:
@@ -244,7 +347,11 @@ def ends_informally(tokens: Tokens) -> bool:
 def is_list_of_work(tokens: Tokens) -> bool:
     charge_count = sum(has_charges([token]) for token in tokens)
     verb_count = sum(token.key in FINITE_VERBS or token.key == "advised" for token in tokens)
-    has_work = any(token.key in WORK_WORDS for token in tokens)
+    has_work = any(
+        token.key in WORK_WORDS
+        or (token.kind is TokenKind.DURATION and get_key(tokens, index + 1).endswith(("on", "ing")))
+        for index, token in enumerate(tokens)
+    )
     return (
         has_work and verb_count < charge_count and count_words(tokens) <= charge_count * MAX_WORDS_PER_CHARGE
     )

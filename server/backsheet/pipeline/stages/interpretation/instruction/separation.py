@@ -48,7 +48,7 @@ def separate_instruction(tokens: Tokens, hint_type: DocumentType | None) -> Sepa
         else range(0)
     )
     if document_type in CORRESPONDENCE_TYPES:
-        ranges += find_directives(tokens, collect_indexes([preamble, *ranges]), header)
+        ranges += find_directives(tokens, collect_indexes(ranges), header)
     ranges += find_leading_matter_name(tokens, collect_indexes([preamble, *ranges]), document_type, header)
 
     content = remove_asides(remove_indexes(tokens, collect_indexes([preamble, *ranges])), document_type)
@@ -99,7 +99,7 @@ def remove_asides(tokens: Tokens, document_type: DocumentType) -> list[Token]:
     for sentence in split_sentences(tokens[: find_trailing_aside_start(tokens)]):
         content += [sentence.layout] if sentence.layout else []
         is_courtesy = document_type in CORRESPONDENCE_TYPES and any(
-            token.key in ("thank", "thanks", "things", "good") for token in sentence.tokens
+            token.key in ("thank", "thanks", "things", "good", "sorry") for token in sentence.tokens
         )
         if is_courtesy or not (is_aside(sentence.tokens) or ASIDE_OPENERS.match_at(sentence.tokens, 0)):
             content += sentence.tokens
