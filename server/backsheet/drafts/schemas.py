@@ -11,6 +11,7 @@ from backsheet.core.schemas import ApiModel, TwoPlaceDecimal
 from backsheet.documents.blocks import DraftBody, Recipient
 from backsheet.documents.content import DraftContent, ReviewFlag
 from backsheet.documents.fees import FeeLine, FeeTotals
+from backsheet.documents.snapshot import DocumentFacts
 from backsheet.matters.schemas import MatterSummary
 from backsheet.models.drafts import VersionReason
 
@@ -93,6 +94,11 @@ class DraftResponse(DraftSummary):
     attendees: list[str]
     actions: list[ActionSummary]
     counsel_name: str
+    # What the document prints around its content. Frozen for an issued fee note.
+    printed_facts: DocumentFacts
+    printed_date: str
+    # As the caller would sign an email.
+    printed_sign_off: str
     can_regenerate: bool
     candidate_matters: list[MatterSummary]
     # The other drafts from the same captures, in dictated order.

@@ -1,6 +1,7 @@
 """Every change of a draft's status. The caller holds the row lock.
 
 processing -> ready | failed      ready -> sent      any -> archived -> the previous status
+failed -> ready (the user edits or restores the kept content)
 
 A drafting job writes only while `processing_attempt` equals the value that it was enqueued with,
 so incrementing it cancels the job.

@@ -7,6 +7,7 @@ import pytest
 from backsheet.documents.blocks import Block, DraftBody
 from tests.support.callers import read_json
 from tests.support.captures import build_capture_body, draft_capture, submit_capture
+from tests.support.dispatch_calls import post_dispatch
 from tests.support.draft_calls import (
     archive_and_delete_draft,
     archive_draft,
@@ -36,13 +37,14 @@ def find_marker(context, caplog, run_jobs):
 
 
 @pytest.fixture
-def dictated_draft_id(owner, find_marker, speech_recognizer, send_draft, run_jobs):
+def dictated_draft_id(owner, find_marker, speech_recognizer, run_jobs):
     """A recording that was drafted, edited, sent by every channel and exported."""
     speech_recognizer.text = TEXT
     [draft] = draft_capture(owner, "audio", [build_recording()])
     edit_block(owner, draft["id"], type="action", text=f"Ring {MARKER}")
     for channel in ("email", "pdf", "docx"):
-        send_draft(draft["id"], channel)
+        read_json(post_dispatch(owner, draft["id"], channel=channel))
+        run_jobs()
     read_json(owner.post("exports"))
     run_jobs()
     return draft["id"]
