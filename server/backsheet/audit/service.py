@@ -20,16 +20,16 @@ from backsheet.models.payments import Payment
 from backsheet.models.vocabulary import VocabularyTerm
 from backsheet.models.workspaces import Member
 
-# Each selects an entity's id and the text that identifies it to the user.
+# The text that identifies each kind of entity to the user.
 ENTITY_NAMES = union_all(
-    select(Action.id.label("id"), Action.text.label("name")),
-    select(Dispatch.id, Draft.title).join_from(Dispatch, Draft, Dispatch.draft_id == Draft.id),
-    select(Draft.id, Draft.title),
-    select(IssuedFeeNote.id, IssuedFeeNote.number),
-    select(Matter.id, Matter.title),
-    select(Member.id, Member.display_name),
-    select(Payment.id, IssuedFeeNote.number).join_from(Payment, IssuedFeeNote),
-    select(VocabularyTerm.id, VocabularyTerm.term),
+    select(Action.workspace_id, Action.id, Action.text.label("name")),
+    select(Dispatch.workspace_id, Dispatch.id, Draft.title).join(Draft, Dispatch.draft_id == Draft.id),
+    select(Draft.workspace_id, Draft.id, Draft.title),
+    select(IssuedFeeNote.workspace_id, IssuedFeeNote.id, IssuedFeeNote.number),
+    select(Matter.workspace_id, Matter.id, Matter.title),
+    select(Member.workspace_id, Member.id, Member.display_name),
+    select(Payment.workspace_id, Payment.id, IssuedFeeNote.number).join(IssuedFeeNote),
+    select(VocabularyTerm.workspace_id, VocabularyTerm.id, VocabularyTerm.term),
 ).subquery()
 
 
@@ -64,8 +64,11 @@ def list_audit_events(
 
 
 def load_entity_names(scope: WorkspaceScope, entity_ids: Collection[UUID]) -> dict[UUID, str]:
-    rows = scope.session.execute(select(ENTITY_NAMES).where(ENTITY_NAMES.c.id.in_(entity_ids)))
-    return {row.id: row.name for row in rows}
+    """Clients choose some ids, so an entity's id may also exist in another workspace."""
+    statement = select(ENTITY_NAMES).where(
+        ENTITY_NAMES.c.workspace_id == scope.workspace.id, ENTITY_NAMES.c.id.in_(entity_ids)
+    )
+    return {row.id: row.name for row in scope.session.execute(statement)}
 
 
 def list_audit_actors(scope: WorkspaceScope, page_request: PageRequest) -> RowPage[Member]:

@@ -30,6 +30,7 @@ from backsheet.workspaces.service import get_owner_member
 RowT = TypeVar("RowT", bound=WorkspaceRow)
 
 BATCH_SIZE = 50
+UPLOAD_PROGRESS_PCT = 99
 UNFILED_FOLDER_PATH = "Unfiled"
 
 
@@ -149,5 +150,5 @@ class WorkspaceArchiver:
 
     def _complete_step(self) -> None:
         self._completed_step_count += 1
-        # The last percent is the upload. Rows that were added since the count cannot push it past that.
-        self._report_progress(min(99, 100 * self._completed_step_count // self._step_count))
+        # Rows that were added after the count can take the fraction above 1.
+        self._report_progress(min(UPLOAD_PROGRESS_PCT, 100 * self._completed_step_count // self._step_count))

@@ -1,7 +1,9 @@
 import logging
 import time
+from collections.abc import Callable
 from contextlib import suppress
 from datetime import timedelta
+from io import BufferedRandom, BufferedReader
 from tempfile import TemporaryFile
 from uuid import UUID
 from zipfile import ZipFile
@@ -10,7 +12,7 @@ from sqlalchemy import delete, select, update
 
 from backsheet.core.clock import get_current_time
 from backsheet.core.unit_of_work import JobHandlers, ServerContext
-from backsheet.exports.archive import WorkspaceArchiver
+from backsheet.exports.archive import UPLOAD_PROGRESS_PCT, WorkspaceArchiver
 from backsheet.exports.jobs import BUILD_EXPORT, DELETE_EXPIRED_EXPORTS, RECOVER_EXPORTS
 from backsheet.exports.service import EXPORT_LIFETIME
 from backsheet.models.exports import DataExport, ExportStatus
@@ -20,12 +22,23 @@ logger = logging.getLogger(__name__)
 
 MAX_ATTEMPT_COUNT = 3
 PROGRESS_INTERVAL_SECONDS = 2
-# The upload of the finished zip reports no progress, and must fit in this time.
-PROGRESS_TIMEOUT = timedelta(minutes=20)
+PROGRESS_TIMEOUT = timedelta(minutes=3)
 
 
 class AttemptCancelledError(Exception):
     """The export was discarded or deleted, or another attempt has replaced this one."""
+
+
+class ObservedReader(BufferedReader):
+    """Calls `on_read` before each read, so that a long upload counts as progress and can be cancelled."""
+
+    def __init__(self, file: BufferedRandom, on_read: Callable[[], None]) -> None:
+        super().__init__(file)
+        self._on_read = on_read
+
+    def read(self, size: int | None = -1, /) -> bytes:
+        self._on_read()
+        return super().read(size)
 
 
 class ExportAttempt:
@@ -45,7 +58,8 @@ class ExportAttempt:
             byte_count = zip_file.tell()
             zip_file.seek(0)
             self._update_export(byte_count=byte_count)
-            self._context.adapters.storage.put_object(self._export.storage_key, zip_file, "application/zip")
+            content = ObservedReader(zip_file, lambda: self._report_progress(UPLOAD_PROGRESS_PCT))
+            self._context.adapters.storage.put_object(self._export.storage_key, content, "application/zip")
         self._update_export(
             status=ExportStatus.READY, progress_pct=100, expires_at=get_current_time() + EXPORT_LIFETIME
         )

@@ -2,10 +2,11 @@
 
 from collections.abc import Iterable
 
-from pathvalidate import sanitize_filename
+from pathvalidate import FileNameSanitizer
 
 MAX_SEGMENT_BYTES = 120
 FALLBACK_FOLDER_PATH = "Matter"
+SEGMENT_SANITIZER = FileNameSanitizer(max_len=MAX_SEGMENT_BYTES)
 
 
 def derive_folder_path(client_name: str, reference: str) -> str:
@@ -19,7 +20,5 @@ def sanitize_folder_path(folder_path: str) -> str:
 
 def join_path_segments(segments: Iterable[str]) -> str:
     """Drop illegal characters, and segments such as ".." that are empty without their dots."""
-    safe_segments = (
-        sanitize_filename(segment, max_len=MAX_SEGMENT_BYTES).strip(". ") for segment in segments
-    )
+    safe_segments = (SEGMENT_SANITIZER.sanitize(segment).strip(". ") for segment in segments)
     return "/".join(filter(None, safe_segments)) or FALLBACK_FOLDER_PATH

@@ -24,6 +24,7 @@ from backsheet.models.fee_notes import IssuedFeeNote
 from backsheet.models.payments import Payment, PaymentKind
 from backsheet.payments.listing import sum_write_offs
 from backsheet.payments.service import list_effective_payments, require_outstanding
+from backsheet.pipeline.stages.composition.addressing import get_default_closing, get_default_salutation
 from backsheet.subscriptions.service import require_entitlement
 from backsheet.templates.service import get_template
 
@@ -43,7 +44,7 @@ class FeeNoteRecords:
         return format_date(value, self.style_rules.date_format) if isinstance(value, date) else value
 
     @property
-    def citation(self) -> str:
+    def description(self) -> str:
         return f"fee note {self.fee_note.number} of {self.format_value(self.fee_note.issued_on)}"
 
 
@@ -65,13 +66,13 @@ def draft_reminder(scope: WorkspaceScope, fee_note_id: UUID) -> Draft:
     ]
     blocks = [
         build_paragraph(
-            f"I refer to my {records.citation}, on which {records.format_value(fee_note.balance)} "
+            f"I refer to my {records.description}, on which {records.format_value(fee_note.balance)} "
             "remains outstanding. I should be grateful if you would arrange payment."
         ),
         *build_detail_blocks(records, details),
         build_paragraph("If payment is already on its way, please disregard this letter."),
     ]
-    return create_letter(scope, records, blocks, instruction=f"Reminder for {records.citation}")
+    return create_letter(scope, records, blocks, instruction=f"Reminder for {records.description}")
 
 
 def draft_receipt(scope: WorkspaceScope, payment_id: UUID) -> Draft:
@@ -95,14 +96,16 @@ def draft_receipt(scope: WorkspaceScope, payment_id: UUID) -> Draft:
     ]
     blocks = [
         build_paragraph(
-            f"I acknowledge with thanks payment for the professional services in my {records.citation}."
+            f"I acknowledge with thanks payment for the professional services in my {records.description}."
         ),
         *build_detail_blocks(records, details),
     ]
     if is_reverse_charged:
         blocks.append(build_paragraph(CROSS_BORDER_LEGEND))
     title = "VAT Receipt" if is_vat_receipt else "Receipt"
-    return create_letter(scope, records, blocks, title=title, instruction=f"{title} for {records.citation}")
+    return create_letter(
+        scope, records, blocks, title=title, instruction=f"{title} for {records.description}"
+    )
 
 
 def load_records(scope: WorkspaceScope, fee_note_id: UUID) -> FeeNoteRecords:
@@ -168,9 +171,7 @@ def create_letter(
     scope: WorkspaceScope, records: FeeNoteRecords, blocks: list[Block], *, instruction: str, title: str = ""
 ) -> Draft:
     addressee, matter = records.fee_note.addressee, records.draft.matter
-    is_person = addressee.name not in ("", addressee.firm)
-    personal_salutation = f"Dear {addressee.name}" if is_person else "Dear Colleagues"
-    salutation = records.style_rules.salutation or personal_salutation
+    salutation = get_default_salutation([addressee], DocumentType.LETTER, records.style_rules)
     subject = f"Fee note {records.fee_note.number}"
     body = DraftBody(
         title=title,
@@ -178,7 +179,7 @@ def create_letter(
         recipients=[addressee],
         salutation=salutation,
         blocks=blocks,
-        closing="Yours sincerely",
+        closing=get_default_closing(salutation),
     )
     return create_precomposed_draft(
         scope, DocumentType.LETTER, DraftContent(body=body), instruction=instruction, matter=matter

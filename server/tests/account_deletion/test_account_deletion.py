@@ -1,6 +1,5 @@
 import logging
 from unittest.mock import Mock
-from uuid import uuid4
 
 import pytest
 from fastapi import WebSocketDisconnect
@@ -11,8 +10,8 @@ from backsheet.adapters.protocols import StorageError
 from backsheet.models.workspaces import Workspace
 from tests.support.callers import PASSWORD, read_json, sign_up_user
 from tests.support.captures import draft_capture, submit_capture
-from tests.support.draft_calls import post_draft_command
-from tests.support.factories import SOLICITOR, create_matter
+from tests.support.dispatch_calls import post_dispatch
+from tests.support.factories import create_matter
 from tests.support.fee_calls import issue_fee, post_payment
 from tests.support.marker_search import find_marker_locations
 from tests.support.media import build_photo, build_recording
@@ -38,8 +37,7 @@ def store_marker(owner, speech_recognizer, run_jobs, caplog):
     speech_recognizer.text = f"letter to orla keane the {MARKER} offer is rejected"
     matter = create_matter(owner, title=f"Byrne v {MARKER}")
     [draft] = draft_capture(owner, "audio", [build_recording()], matterId=matter["id"])
-    dispatch = {"id": str(uuid4()), "channel": "pdf", "recipients": [SOLICITOR["email"]], "subject": MARKER}
-    read_json(post_draft_command(owner, draft["id"], "dispatches", **dispatch, acknowledgeWarnings=True))
+    read_json(post_dispatch(owner, draft["id"], subject=MARKER))
     read_json(post_payment(owner, issue_fee(owner, matter=matter), "100", reference=MARKER))
     read_json(owner.post("exports"))
     run_jobs()

@@ -7,6 +7,7 @@ from sqlalchemy.exc import DBAPIError
 
 from backsheet.models.audit import AuditEvent
 from tests.support.callers import read_json
+from tests.support.captures import create_capture
 from tests.support.draft_calls import archive_and_delete_draft
 from tests.support.factories import create_matter, insert_draft
 
@@ -78,6 +79,12 @@ def test_events_of_a_deleted_draft_lose_its_name(owner):
         None,
         None,
     ]
+
+
+def test_entity_name_never_comes_from_another_workspace(owner, other_owner):
+    create_capture(owner, "text", text="A note.", id=create_matter(other_owner)["id"])
+
+    assert list_events(owner)[0]["entityName"] is None
 
 
 def test_actors_include_a_removed_member_and_exclude_one_who_never_acted(owner, clerk, viewer):

@@ -1,6 +1,5 @@
 import json
 from io import BytesIO
-from uuid import uuid4
 from zipfile import ZipFile
 
 import pytest
@@ -10,11 +9,13 @@ from backsheet.exports import archive
 from backsheet.models.base import Base
 from tests.support.callers import read_json
 from tests.support.captures import submit_capture
-from tests.support.draft_calls import archive_draft, post_draft_command
+from tests.support.dispatch_calls import post_dispatch
+from tests.support.draft_calls import archive_draft
 from tests.support.factories import SOLICITOR, create_matter, insert_draft
 from tests.support.fee_calls import issue_fee, post_payment
 from tests.support.marker_search import extract_text
 from tests.support.media import build_photo
+from tests.support.template_calls import upload_letterhead
 
 LETTER_PATH = "documents/Niamh Byrne/BYR-2026-014/2027-01-08_Niamh Byrne_Letter"
 
@@ -71,8 +72,7 @@ def test_archived_unfiled_draft_is_included(owner, export_zip):
 
 def test_sent_copy_is_included_byte_for_byte(owner, export_zip, mailer):
     draft_id = insert_draft(owner, DocumentType.LETTER, matter=create_matter(owner))
-    dispatch = {"id": str(uuid4()), "channel": "pdf", "recipients": [SOLICITOR["email"]], "subject": "Byrne"}
-    read_json(post_draft_command(owner, draft_id, "dispatches", **dispatch))
+    read_json(post_dispatch(owner, draft_id))
 
     sent_copy = export_zip().read("documents/Niamh Byrne/BYR-2026-014/Sent/2027-01-08_Niamh Byrne_Letter.pdf")
 
@@ -85,6 +85,12 @@ def test_capture_media_is_included_byte_for_byte(owner, export_zip):
     capture_id = submit_capture(owner, "photo", [photo])
 
     assert export_zip().read(f"media/{capture_id}/0.jpg") == photo
+
+
+def test_letterhead_is_included(owner, export_zip):
+    read_json(upload_letterhead(owner, "letter"))
+
+    assert list_paths(export_zip(), ".jpg") == ["letterheads/letter.jpg"]
 
 
 def test_every_table_of_the_workspace_has_a_json_file(export_zip):

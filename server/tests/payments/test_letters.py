@@ -2,10 +2,11 @@ import pytest
 
 from backsheet.core.enums import SubscriptionStatus
 from backsheet.models.workspaces import Workspace
+from tests.documents.samples import build_fixed_line
 from tests.support.callers import read_json
 from tests.support.draft_calls import get_draft
 from tests.support.factories import create_matter
-from tests.support.fee_calls import build_fixed_line, issue_fee, post_payment, post_reversal
+from tests.support.fee_calls import issue_fee, post_payment, post_reversal
 
 
 @pytest.fixture(autouse=True)

@@ -5,10 +5,10 @@ from uuid import uuid4
 import pytest
 
 from backsheet.documents.fees import FeeLine
+from tests.documents.samples import build_fixed_line
 from tests.support.callers import read_json
 from tests.support.draft_calls import archive_and_delete_draft, archive_draft, post_draft_command
 from tests.support.fee_calls import (
-    build_fixed_line,
     get_fee,
     issue_fee,
     post_payment,

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { previewMatterImport } from '../../api/matters';
@@ -23,7 +24,9 @@ export default function MatterImportScreen({ navigation }) {
     onSubmit: async ({ text }) =>
       setPreview({ text, report: await previewMatterImport(http, text) }),
   });
-  useDiscardConfirmation(form.isDirty && !isComplete);
+  useDiscardConfirmation(form.isDirty && !isComplete && !preview);
+  // Going back from the preview returns to the rows.
+  usePreventRemove(Boolean(preview), () => setPreview(null));
 
   useEffect(() => {
     if (isComplete) {

@@ -2,21 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/common/Card';
 import { ThemedText } from '../../components/common/ThemedText';
 import { Column } from '../../components/layout/Flex';
-
-const FIELD_NAMES = [
-  'clientName',
-  'reference',
-  'solicitorReference',
-  'court',
-  'recordNumber',
-  'folderPath',
-];
+import { TEXT_FIELDS } from './matterFormValues';
 
 export function MatterFacts({ matter }) {
   const { t } = useTranslation('matters');
   return (
     <Card>
-      {FIELD_NAMES.filter(name => matter[name]).map(name => (
+      {TEXT_FIELDS.filter(name => name !== 'title' && matter[name]).map(name => (
         <Column key={name} accessible gap="xxs">
           <ThemedText variant="caption" color="muted">
             {t(`fields.${name}`)}

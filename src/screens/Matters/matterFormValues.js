@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-const TEXT_FIELDS = [
+export const TEXT_FIELDS = [
   'title',
   'clientName',
   'reference',

@@ -43,6 +43,14 @@ test('the preview names the columns that are left out', async () => {
   expect(screen.getByText('Left out: Judge.')).toBeOnTheScreen();
 });
 
+test('going back from the preview returns to the rows', async () => {
+  await previewRows([NEW_ROW]);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(screen.getByLabelText('Rows')).toHaveDisplayValue(TEXT);
+});
+
 test('a complete import leaves the screen without a question', async () => {
   const { navigationRef } = await previewRows([NEW_ROW]);
 
