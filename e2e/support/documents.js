@@ -8,6 +8,7 @@ const readDocumentText = (content, format) =>
     cwd: path.join(__dirname, '../../server'),
     input: new Uint8Array(content),
     encoding: 'utf8',
+    stdio: 'pipe',
   });
 
 module.exports = { readDocumentText };

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from backsheet.documents.formatting import sanitize_text
 from backsheet.documents.layout.case_names import split_at_case_names
-from backsheet.documents.layout.styles import TextStyle
+from backsheet.documents.layout.styles import COLUMN_GAP, TextStyle
 from backsheet.documents.style import Font
 
 
@@ -49,6 +49,9 @@ class Table:
     # Repeats the first row on each page.
     has_header_row: bool = False
     is_kept_together: bool = False
+
+    def get_gap_after(self, column_index: int) -> float:
+        return COLUMN_GAP if column_index < len(self.column_fractions) - 1 else 0
 
 
 Element = Paragraph | Table

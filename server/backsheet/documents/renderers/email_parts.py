@@ -59,11 +59,11 @@ def render_paragraph_html(paragraph: Paragraph) -> str:
 
 def render_row_html(row: TableRow, table: Table) -> str:
     rule = row.rule_color and f"border-bottom:1px solid {row.rule_color}"
-    css = join_non_empty(";", f"vertical-align:top;padding:{table.row_padding}pt 0", rule)
-    cells = "".join(
-        f'<td width="{fraction:.0%}" style="{css}">{"".join(map(render_paragraph_html, cell))}</td>'
-        for cell, fraction in zip(row.cells, table.column_fractions, strict=True)
-    )
+    cells = ""
+    for column_index, (cell, fraction) in enumerate(zip(row.cells, table.column_fractions, strict=True)):
+        padding = f"{table.row_padding}pt {table.get_gap_after(column_index)}pt {table.row_padding}pt 0"
+        css = join_non_empty(";", f"vertical-align:top;padding:{padding}", rule)
+        cells += f'<td width="{fraction:.0%}" style="{css}">{"".join(map(render_paragraph_html, cell))}</td>'
     return f"<tr>{cells}</tr>"
 
 

@@ -55,7 +55,7 @@ def add_row(word_table: WordTable, table: Table, row: TableRow) -> None:
         cell_properties = word_cell._tc.get_or_add_tcPr()
         if row.rule_color:
             cell_properties.append(build_xml("tcBorders", build_border_xml("bottom", row.rule_color)))
-        column_gap = styles.COLUMN_GAP if column_index < len(row.cells) - 1 else 0
+        column_gap = table.get_gap_after(column_index)
         margins = {"top": table.row_padding, "left": 0, "bottom": table.row_padding, "right": column_gap}
         margins_xml = "".join(
             f'<w:{edge} w:w="{Pt(size).twips}" w:type="dxa"/>' for edge, size in margins.items()
