@@ -73,7 +73,10 @@ def test_the_last_paragraph_and_its_heading_stay_with_the_signature():
 
 @pytest.mark.parametrize(
     ("text", "expected"),
-    [("Serve by Friday.", "Serve by Friday (due 15 January 2027)"), ("Serve by 15 January 2027.",) * 2],
+    [
+        ("Serve by Friday.", "Serve by Friday (due 15 January 2027)"),
+        ("Serve by 15 January.", "Serve by 15 January."),
+    ],
 )
 def test_an_action_prints_its_due_date_once(text, expected):
     action = Block(type=BlockType.ACTION, text=text, due_date=date(2027, 1, 15))

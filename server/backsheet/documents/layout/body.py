@@ -108,7 +108,7 @@ def layout_block(block: Block, counter: ParagraphCounter, date_format: DateForma
 
 def describe_list_item(block: Block, date_format: DateFormat) -> str:
     if block.type is BlockType.ACTION and block.due_date:
-        is_date_stated = f" {format_date(block.due_date)}" in block.text
+        is_date_stated = f" {block.due_date.day} {block.due_date:%B}" in block.text
         due_note = f"(due {format_date(block.due_date, date_format)})"
         return block.text if is_date_stated else f"{block.text.removesuffix('.')} {due_note}"
     if block.type is BlockType.ATTENDEE and block.label:

@@ -94,7 +94,10 @@ def build_totals_table(snapshot: DocumentSnapshot) -> Table:
         taxable_lines = [line for line in snapshot.fee_lines if line.vat_applies]
         taxable_sum = compute_fee_totals(taxable_lines, vat_rate_pct).subtotal
         vat_label = f"VAT at {format_quantity(vat_rate_pct)}% on {format_money(taxable_sum, currency)}"
-        rows += [build_row("Subtotal", totals.subtotal), build_row(vat_label, totals.vat)]
+        rows += [
+            build_row("Subtotal", totals.subtotal),
+            build_row(vat_label if taxable_sum else "VAT", totals.vat),
+        ]
     rows.append(build_row("Total due", totals.total, is_total=True))
     return Table((0.76, 0.24), rows, row_padding=3, is_kept_together=True)
 

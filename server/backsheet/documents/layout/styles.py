@@ -59,10 +59,10 @@ class TextStyle:
 
 BODY = TextStyle("Body Text")
 TITLE = TextStyle("Title", font_size=18, is_bold=True, space_after=10, keeps_with_next=True)
-HEADING = TextStyle("Heading 1", 12, is_bold=True, space_before=13, space_after=5, keeps_with_next=True)
+HEADING = TextStyle("Heading 1", 12, is_bold=True, space_before=11, space_after=5, keeps_with_next=True)
 SUBJECT = TextStyle("Subject Line", is_bold=True, keeps_with_next=True)
 MARKING = replace(SUBJECT, name="Marking")
-CLOSING = TextStyle("Closing", space_before=12, space_after=0, keeps_with_next=True)
+CLOSING = TextStyle("Closing", space_before=6, space_after=0, keeps_with_next=True)
 SIGNATURE = TextStyle("Signature", space_before=28)
 LEGEND = TextStyle("Legend", font_size=9.5, color=MUTED_COLOR, space_after=5)
 

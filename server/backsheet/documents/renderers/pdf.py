@@ -76,6 +76,7 @@ def build_frame(bottom: float, top: float) -> platypus.Frame:
         bottomPadding=0,
         rightPadding=0,
         topPadding=0,
+        overlapAttachedSpace=0,
     )
 
 
