@@ -1,6 +1,6 @@
 """The unit that every stage works on. A token keeps its offsets in the untouched transcript."""
 
-from collections.abc import Sequence
+from collections.abc import Container, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
@@ -109,6 +109,23 @@ def get_token(tokens: Tokens, index: int) -> Token:
 
 def get_key(tokens: Tokens, index: int) -> str:
     return tokens[index].key if 0 <= index < len(tokens) else ""
+
+
+def has_key(tokens: Iterable[Token], keys: Container[str]) -> bool:
+    return any(token.key in keys for token in tokens)
+
+
+def has_kind(tokens: Tokens, *kinds: TokenKind) -> bool:
+    return any(token.kind in kinds for token in tokens)
+
+
+def list_keys(tokens: Tokens) -> list[str]:
+    return [token.key for token in tokens]
+
+
+def get_preceding(tokens: Tokens, index: int, count: int) -> Tokens:
+    """Return up to `count` tokens that come directly before `index`."""
+    return tokens[max(0, index - count) : max(0, index)]
 
 
 def skip_key(tokens: Tokens, index: int, *keys: str) -> int:

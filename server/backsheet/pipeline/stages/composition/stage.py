@@ -1,6 +1,8 @@
 """Completes the dictated content from the matter and the house style."""
 
-from backsheet.core.enums import DocumentType
+from backsheet.core.enums import ContactRole, DocumentType
+from backsheet.documents.blocks import Block, BlockType
+from backsheet.documents.contacts import Contact
 from backsheet.documents.content import DraftContent
 from backsheet.documents.formatting import join_non_empty
 from backsheet.documents.style import StyleRules
@@ -17,7 +19,10 @@ from backsheet.pipeline.stages.composition.addressing import (
 from backsheet.pipeline.stages.contracts import DraftingContext, MatterRecord
 from backsheet.pipeline.stages.interpretation.instruction.header import CORRESPONDENCE_TYPES
 from backsheet.pipeline.stages.interpretation.protocol import ParsedDraft
+from backsheet.pipeline.stages.lexicon.word_classes import GIVEN_NAMES
+from backsheet.pipeline.stages.matching.contacts import find_contact
 from backsheet.pipeline.stages.matching.stage import MatterMatch
+from backsheet.pipeline.stages.tokens import create_key
 
 
 def compose_body(parsed: ParsedDraft, match: MatterMatch, context: DraftingContext) -> DraftContent:
@@ -28,10 +33,15 @@ def compose_body(parsed: ParsedDraft, match: MatterMatch, context: DraftingConte
         SUBJECT_SEPARATOR, "" if match.matter else parsed.matter_name, content.body.subject
     )
     content.body.subject = build_subject(topic, parsed.type, match.matter)
+    if match.matter:
+        content.body.blocks = complete_attendees(content.body.blocks, match.matter)
     style_rules = context.style_rules.get(parsed.type, StyleRules())
     if parsed.type in CORRESPONDENCE_TYPES:
-        # A contact's name has no Mr or Ms, so a dictated one is taken before the name is replaced.
-        if any(recipient.name.startswith(("Mr", "Ms", "Miss ")) for recipient in content.body.recipients):
+        # "Ms Keane" and "Orla" show how counsel addresses her, which the contact's full name does not.
+        if any(
+            recipient.name.startswith(("Mr", "Ms", "Miss ")) or create_key(recipient.name) in GIVEN_NAMES
+            for recipient in content.body.recipients
+        ):
             content.body.salutation = content.body.salutation or get_default_salutation(
                 content.body.recipients, parsed.type, style_rules
             )
@@ -39,6 +49,38 @@ def compose_body(parsed: ParsedDraft, match: MatterMatch, context: DraftingConte
             borrow_addresses(content, match)
     address_content(content, parsed.type, match.matter, style_rules)
     return content
+
+
+def complete_attendees(blocks: list[Block], matter: MatterRecord) -> list[Block]:
+    """Give each attendee who was only "Orla" or "Client" their full name, and list nobody twice."""
+    people = list_people(matter)
+    completed: dict[object, Block] = {}
+    for block in blocks:
+        person = (
+            find_contact(block.text, people)
+            if block.type is BlockType.ATTENDEE and " " not in block.text
+            else None
+        )
+        if person:
+            block = block.model_copy(update={"text": person.name})
+        completed.setdefault(block.text if block.type is BlockType.ATTENDEE else block.id, block)
+    return list(completed.values())
+
+
+def list_people(matter: MatterRecord) -> list[Contact]:
+    """The client counts even if they are not one of the contacts."""
+    has_client = any(
+        contact.role is ContactRole.CLIENT or contact.name == matter.client_name
+        for contact in matter.contacts
+    )
+    return [
+        *matter.contacts,
+        *(
+            []
+            if has_client or not matter.client_name
+            else [Contact(name=matter.client_name, role=ContactRole.CLIENT)]
+        ),
+    ]
 
 
 def borrow_addresses(content: DraftContent, match: MatterMatch) -> None:
@@ -64,7 +106,7 @@ def address_content(
     if document_type is DocumentType.FEE_NOTE:
         body.recipients = choose_fee_note_addressee(body.recipients, matter)
         return
-    contacts = matter.contacts if matter else ()
+    contacts = list_people(matter) if matter else []
     body.recipients = resolve_recipients(body.recipients, contacts)
     body.copy_recipients = resolve_recipients(body.copy_recipients, contacts)
     if document_type not in CORRESPONDENCE_TYPES:

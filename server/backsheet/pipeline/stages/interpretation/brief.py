@@ -10,7 +10,12 @@ from backsheet.pipeline.stages.contracts import DraftingContext
 from backsheet.pipeline.stages.interpretation.instruction.separation import SeparatedDictation
 from backsheet.pipeline.stages.interpretation.paragraphs import MAX_SENTENCES_PER_PARAGRAPH, build_block
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
-from backsheet.pipeline.stages.lexicon.word_classes import DETERMINERS, SUBJECT_PRONOUNS, is_finite_verb
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    DETERMINERS,
+    SUBJECT_PRONOUNS,
+    has_finite_verb,
+    is_finite_verb,
+)
 from backsheet.pipeline.stages.limits import truncate_text
 from backsheet.pipeline.stages.normalization.headings import KNOWN_HEADINGS, MAX_HEADING_WORD_COUNT
 from backsheet.pipeline.stages.sentences import Sentence, split_sentences
@@ -88,7 +93,7 @@ def mark_headings(sentences: Sequence[Sentence]) -> Iterator[Sentence]:
             is_own_line
             and len(tokens) <= MAX_HEADING_WORD_COUNT
             and not tokens[-1].is_boundary
-            and not any(is_finite_verb(token.key) for token in tokens)
+            and not has_finite_verb(tokens)
         )
         if is_short_line or KNOWN_HEADINGS.get_value(strip_boundaries(tokens)) is not None:
             yield replace(sentence, layout=heading)

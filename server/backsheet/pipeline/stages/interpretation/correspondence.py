@@ -18,9 +18,17 @@ from backsheet.pipeline.stages.interpretation.reported_speech import convert_rep
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import DETERMINERS, PREPOSITIONS
 from backsheet.pipeline.stages.limits import MAX_LIST_LENGTH, truncate_text
-from backsheet.pipeline.stages.rendering import capitalize_first, render_name, render_phrase
-from backsheet.pipeline.stages.sentences import split_sentences
-from backsheet.pipeline.stages.tokens import Tokens, count_words, get_key, get_token, strip_boundaries
+from backsheet.pipeline.stages.rendering import QUESTION_OPENERS, capitalize_first, render_name, render_phrase
+from backsheet.pipeline.stages.sentences import find_sentence_end, split_sentences
+from backsheet.pipeline.stages.tokens import (
+    TokenKind,
+    Tokens,
+    count_words,
+    create_sentence_end,
+    get_key,
+    get_token,
+    strip_boundaries,
+)
 
 CLOSINGS = load_phrases("correspondence.closings")
 INFORMAL_CLOSINGS = load_phrases("correspondence.informal_closings")
@@ -38,12 +46,19 @@ def interpret_correspondence(dictation: SeparatedDictation, context: DraftingCon
     body = DraftBody()
     if salutation:
         body.salutation = truncate_text(render_salutation(tokens, salutation))
-        body.recipients = [
-            Recipient(name=truncate_text(capitalize_first(name.text))) for name in salutation.names
-        ]
+        if is_best_source_of_recipients(salutation, dictation):
+            body.recipients = [
+                Recipient(name=truncate_text(capitalize_first(name.text))) for name in salutation.names
+            ]
         tokens = tokens[salutation.end :]
     else:
         tokens = convert_reported_speech(tokens[first_word_index:], get_key(dictation.noun, 0))
+        if (
+            first_word_index == 0
+            and dictation.instruction_parts
+            and QUESTION_OPENERS.match_at(dictation.instruction_parts[0], 0)
+        ):
+            tokens = remove_first_question_mark(tokens)
 
     closing = find_closing(tokens)
     body.blocks = build_paragraphs(split_sentences(tokens[: closing.start] if closing else tokens))
@@ -53,17 +68,36 @@ def interpret_correspondence(dictation: SeparatedDictation, context: DraftingCon
     return DraftContent(body=body)
 
 
-def render_salutation(tokens: Tokens, salutation: Salutation) -> str:
-    text = render_name(tokens[salutation.start : salutation.end])
-    is_vocative = tokens[salutation.start] in salutation.names or salutation.end - salutation.start == 1
-    if is_vocative:
-        return f"Dear {text}"
-    greeting = GREETINGS.match_at(tokens, salutation.start)
+def remove_first_question_mark(tokens: Tokens) -> Tokens:
+    """In "Can you tell Orla that the trial is off?", the question is put to the typist."""
+    end = find_sentence_end(tokens, 1)
     return (
-        f"{render_phrase(tokens[greeting.start : greeting.end])} {render_name(tokens[greeting.end : salutation.end])}"
-        if greeting
-        else text
+        [*tokens[:end], create_sentence_end(tokens[end].start), *tokens[end + 1 :]]
+        if get_key(tokens, end) == "?"
+        else tokens
     )
+
+
+def is_best_source_of_recipients(salutation: Salutation, dictation: SeparatedDictation) -> bool:
+    """The instruction usually has the fuller name, but it may have only a role or a firm."""
+    named_people = {
+        token.text for part in dictation.instruction_parts for token in part if token.kind is TokenKind.PERSON
+    }
+    recipients = dictation.header.recipients
+    names_contacts = len(salutation.names) >= len(recipients) and all(
+        name.is_contact for name in salutation.names
+    )
+    return not recipients or (
+        names_contacts and not any(recipient.name in named_people for recipient in recipients)
+    )
+
+
+def render_salutation(tokens: Tokens, salutation: Salutation) -> str:
+    words = tokens[salutation.start : salutation.end]
+    if greeting := GREETINGS.match_at(words, 0):
+        return f"{render_phrase(words[: greeting.end])} {render_name(words[greeting.end :])}"
+    is_vocative = bool(salutation.names) or len(words) == 1
+    return f"Dear {render_name(words)}" if is_vocative else render_name(words)
 
 
 def find_closing(tokens: Tokens) -> PhraseMatch | None:

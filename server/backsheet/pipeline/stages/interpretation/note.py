@@ -14,7 +14,7 @@ from backsheet.pipeline.stages.interpretation.instruction.separation import Sepa
 from backsheet.pipeline.stages.interpretation.paragraphs import build_block, build_paragraphs
 from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, WORK_WORDS, is_finite_verb
 from backsheet.pipeline.stages.sentences import Sentence, split_sentences
-from backsheet.pipeline.stages.tokens import Token, TokenKind, get_key, get_token
+from backsheet.pipeline.stages.tokens import Token, TokenKind, get_key, get_token, has_kind
 
 POSSIBLE_FEE_NOTE = "“{quote}” was not billed. If this should be a fee note, regenerate it as one."
 # A note with no more sentences than this is its own summary.
@@ -31,7 +31,7 @@ def interpret_note(dictation: SeparatedDictation, context: DraftingContext) -> D
     # "Make a note that …" leaves "that" behind.
     is_reported = (
         bool(dictation.noun)
-        and get_token(dictation.content, 0).text == "that"
+        and get_token(dictation.content, 0).text in ("that", "of")
         and not is_finite_verb(get_key(dictation.content, 1))
     )
     setting = Setting(
@@ -70,5 +70,5 @@ def score_sentence(sentence: Sentence, index: int) -> float:
     """Prefer an early sentence that has facts and stands by itself."""
     keys = [token.key for token in sentence.tokens if not token.is_boundary]
     substance = min(1.0, sum(key not in FUNCTION_WORDS for key in keys) / 6)
-    has_fact = any(token.kind in FACT_KINDS for token in sentence.tokens)
+    has_fact = has_kind(sentence.tokens, *FACT_KINDS)
     return 2 * substance + has_fact + 2 / (index + 1) - 3 * (keys[0] in DEPENDENT_OPENERS)

@@ -17,6 +17,8 @@ class ParsedDraft:
     content: DraftContent
     # The runs of tokens that said what to produce.
     instruction_parts: Sequence[Tokens] = ()
+    # The runs within those that no rule parsed, and that were taken as said to the typist.
+    remarks: Sequence[Tokens] = ()
     # What was said before the instruction and left out of the content.
     preamble: Tokens = ()
     # The matter as the instruction names it, and whether that name is in no matter of the workspace.

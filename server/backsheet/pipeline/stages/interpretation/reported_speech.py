@@ -51,7 +51,23 @@ def convert_reported_speech(tokens: Tokens, instruction_verb: str) -> list[Token
         ):
             output.append(replace(tokens[index], text="you are"))
             index += 1
-    return [*output, *tokens[index:]]
+    return remove_repeated_that([*output, *tokens[index:]])
+
+
+def remove_repeated_that(tokens: Tokens) -> list[Token]:
+    """Drop the second "that" of "tell her that it is off and that I will write"."""
+    output: list[Token] = []
+    has_inner_that = False
+    for index, token in enumerate(tokens):
+        is_repeated = (
+            token.key == "that"
+            and get_key(tokens, index - 1) in ("and", "but")
+            and get_key(tokens, index + 1) not in FINITE_VERBS
+        )
+        if has_inner_that or not is_repeated:
+            output.append(token)
+            has_inner_that = (has_inner_that or token.key == "that") and not token.ends_sentence
+    return output
 
 
 def find_opener(tokens: Tokens, instruction_verb: str) -> PhraseMatch | None:
@@ -67,5 +83,5 @@ def find_opener(tokens: Tokens, instruction_verb: str) -> PhraseMatch | None:
 def is_later_opener(tokens: Tokens, match: PhraseMatch) -> bool:
     first_key = tokens[match.start].key
     if first_key == "and":
-        return match.end - match.start > 2
+        return match.end - match.start > 2 or tokens[match.start + 1].key.endswith("ing")
     return first_key != "that" and get_token(tokens, match.start - 1).ends_sentence

@@ -39,8 +39,7 @@ class RuleBasedInterpreter:
         content = CONTENT_INTERPRETERS[dictation.type](dictation, context)
 
         body, header = content.body, dictation.header
-        # The instruction names a recipient more fully than the salutation does.
-        body.recipients = (header.recipients or body.recipients)[:MAX_LIST_LENGTH]
+        body.recipients = (body.recipients or header.recipients)[:MAX_LIST_LENGTH]
         body.copy_recipients = header.copy_recipients[:MAX_LIST_LENGTH]
         body.markings = list(dict.fromkeys(header.markings))
         body.subject = truncate_text(header.subject)
@@ -48,6 +47,7 @@ class RuleBasedInterpreter:
             dictation.type,
             content,
             dictation.instruction_parts,
+            dictation.remarks,
             dictation.preamble,
             header.matter_name,
             header.is_matter_unknown,

@@ -5,6 +5,7 @@ from functools import lru_cache
 from lemminflect import getAllLemmas
 
 from backsheet.pipeline.stages.lexicon.phrases import load_words
+from backsheet.pipeline.stages.tokens import Tokens
 
 DETERMINERS = load_words("grammar.determiners")
 PREPOSITIONS = load_words("grammar.prepositions")
@@ -63,3 +64,7 @@ def is_finite_verb(key: str) -> bool:
         return True
     lemmas = get_lemmas(key) if key.endswith(("ed", "s")) else {}
     return "VERB" in lemmas and key not in lemmas["VERB"] and "NOUN" not in lemmas
+
+
+def has_finite_verb(tokens: Tokens) -> bool:
+    return any(is_finite_verb(token.key) for token in tokens)

@@ -135,7 +135,8 @@ def is_sufficient(evidence: Evidence, parsed: ParsedDraft, *, names_other_matter
     if evidence.prominence is Prominence.BODY:
         contacts = evidence.profile.matter.contacts
         is_to_outsider = any(
-            find_contact(recipient.name, contacts) is None for recipient in parsed.content.body.recipients
+            find_contact(recipient.name, contacts) is None and recipient.name.istitle()
+            for recipient in parsed.content.body.recipients
         )
         return evidence.is_exact and not is_to_outsider
     return evidence.is_exact or evidence.prominence is Prominence.INSTRUCTION

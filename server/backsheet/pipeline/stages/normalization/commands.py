@@ -5,7 +5,7 @@ from decimal import Decimal
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_entry, load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import AUXILIARY_VERBS, DETERMINERS
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, create_key, get_key, get_token
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, create_key, get_key, get_token, has_key
 
 MARKS = load_phrases("commands.marks")
 JOINERS = load_phrases("commands.joiners")
@@ -46,7 +46,7 @@ def apply_commands(tokens: Tokens) -> list[Token]:
 
 def find_commands(tokens: Tokens) -> list[PhraseMatch]:
     commands = [match for match in MARKS.find_all(tokens) if not is_literal(tokens, match)]
-    if any(match.value == "." for match in commands) or any(token.key == "." for token in tokens):
+    if any(match.value == "." for match in commands) or has_key(tokens, {"."}):
         return commands
     # Someone who never says "full stop" may say "stop".
     stops = [

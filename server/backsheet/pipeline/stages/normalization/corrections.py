@@ -11,6 +11,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     MATTER_NOUNS,
     SUBJECT_PRONOUNS,
     TASK_VERBS,
+    has_finite_verb,
     is_finite_verb,
 )
 from backsheet.pipeline.stages.normalization.repairs import VALUE_KINDS, find_restart, repair_value
@@ -23,6 +24,7 @@ from backsheet.pipeline.stages.tokens import (
     Uncertainty,
     get_key,
     get_token,
+    has_key,
     skip_key,
 )
 
@@ -69,7 +71,7 @@ def apply_corrections(tokens: Tokens) -> list[Token]:
 
 
 def read_cue(tokens: Tokens, start: int) -> Cue | None:
-    values = []
+    values: list[str] = []
     end = phrase_end = start
     while len(values) < NEAR_DISTANCE and (match := CUES.match_at(tokens, end)):
         if values and tokens[end].key == "no" and get_key(tokens, match.end) == "vat":
@@ -108,7 +110,7 @@ def skip_explanation(tokens: Tokens, start: int) -> int:
 def is_literal_cue(tokens: Tokens, start: int, end: int, values: list[str]) -> bool:
     previous_key, following_key = get_key(tokens, start - 1), get_key(tokens, end)
     if values == ["retraction"]:
-        is_idiom = any(token.key == "scratch" for token in tokens[start:end])
+        is_idiom = has_key(tokens[start:end], {"scratch"})
         return not is_idiom and (previous_key in VERB_INTRODUCERS or following_key in RETRACTION_OBJECTS)
     if tokens[start].key == "correction":
         return (
@@ -178,15 +180,14 @@ def apply_correction(output: list[Token], tokens: Tokens, cue: Cue) -> int | Non
         is_probable_correction(tokens, cue)
         and (restart := find_restart(before, tokens[cue.end : cue.end + 3], NEAR_DISTANCE)) is not None
     ):
-        del output[offset + restart :]
-        return cue.end
+        return remove_restated_words(output, offset + restart, tokens, cue.end)
     return None
 
 
 def is_comment_on_wording(tokens: Tokens) -> bool:
     """Return whether `tokens` is the first half of "That's a bit bald, scratch that"."""
     return len(tokens) < 2 * NEAR_DISTANCE and (
-        any(token.key == "thats" for token in tokens[:3]) or bool(RETRACTION_REMARKS.find_first(tokens))
+        has_key(tokens[:3], {"thats"}) or bool(RETRACTION_REMARKS.find_first(tokens))
     )
 
 
@@ -194,7 +195,11 @@ def is_probable_correction(tokens: Tokens, cue: Cue) -> bool:
     """Return whether a lone "sorry" or "I mean" in unpunctuated speech may be a correction."""
     key = tokens[cue.start].key
     if tokens[cue.start - 1].ends_sentence:
-        return key == "sorry" and cue.is_set_apart
+        return (
+            key == "sorry"
+            and cue.is_set_apart
+            and not has_finite_verb(tokens[cue.end : find_sentence_end(tokens, cue.end)])
+        )
     return key in ("i", "make") or (key == "sorry" and get_key(tokens, cue.end) not in APOLOGY_BEFORE)
 
 
@@ -208,9 +213,7 @@ def retract_sentence(output: list[Token], offset: int, before: Tokens, tokens: T
     if restart is not None:
         del output[offset + restart :]
         return resume_index
-    is_partial = any(token.key in ("bit", "part") for token in tokens[cue.start : cue.end]) and any(
-        token.key == "," for token in before
-    )
+    is_partial = has_key(tokens[cue.start : cue.end], ("bit", "part")) and has_key(before, {","})
     has_known_start = is_whole_sentence or (offset > 0 and output[offset - 1].ends_sentence)
     figure_indexes = [
         index
@@ -272,8 +275,7 @@ def find_last_clause_start(before: Tokens, after: Tokens) -> int:
 def restate_words(output: list[Token], offset: int, before: Tokens, tokens: Tokens, cue: Cue) -> int | None:
     for start in dict.fromkeys((cue.end, LEAD_INS.skip_forward(tokens, cue.end))):
         if (restart := find_restart(before, tokens[start : start + 3], FAR_DISTANCE)) is not None:
-            del output[offset + restart :]
-            return start
+            return remove_restated_words(output, offset + restart, tokens, start)
     restated = get_token(tokens, start)
     if restated.is_boundary or restated.key in FUNCTION_WORDS or before[-1].kind is not restated.kind:
         # Nothing is replaced, so the cue stays in the draft for the user to resolve.
@@ -286,6 +288,15 @@ def restate_words(output: list[Token], offset: int, before: Tokens, tokens: Toke
         for token in (*before[-2:], restated, get_token(tokens, start + 1))
     )
     return remove_with_flag(output, offset + max(0, len(before) - 1 - is_full_name), tokens, start)
+
+
+def remove_restated_words(output: list[Token], start: int, tokens: Tokens, resume_index: int) -> int:
+    """Remove `output[start:]`, with a flag if it holds a kind of value that the new words do not."""
+    restated_kinds = {token.kind for token in tokens[resume_index : resume_index + FAR_DISTANCE]}
+    if ({token.kind for token in output[start:]} & VALUE_KINDS) - restated_kinds:
+        return remove_with_flag(output, start, tokens, resume_index)
+    del output[start:]
+    return resume_index
 
 
 def remove_with_flag(output: list[Token], start: int, tokens: Tokens, resume_index: int) -> int:

@@ -2,10 +2,11 @@
 
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS
-from backsheet.pipeline.stages.tokens import FIGURE_KINDS, Token, TokenKind, Tokens, get_token
+from backsheet.pipeline.stages.tokens import FIGURE_KINDS, Token, TokenKind, Tokens, get_token, list_keys
 
 FILLERS = load_words("commands.fillers")
 HESITATIONS = load_phrases("commands.hesitations")
+MAX_FALSE_START_LENGTH = 4
 STUTTER_WORDS = load_words("commands.stutter_words")
 
 
@@ -56,14 +57,25 @@ def remove_ranges(tokens: Tokens, ranges: list[tuple[int, int]]) -> list[Token]:
             previous.ends_sentence and following.kind is TokenKind.PUNCTUATION
         )
         index = end + is_redundant
+        del output[find_false_start(output, tokens[index : index + MAX_FALSE_START_LENGTH]) :]
     return [*output, *tokens[index:]]
+
+
+def find_false_start(before: Tokens, after: Tokens) -> int:
+    """Return where the first "I think" of "I think, um, I think" starts, or the length of `before`."""
+    end = len(before) - (get_token(before, len(before) - 1).key == ",")
+    for length in range(min(end, len(after)), 0, -1):
+        repeated = before[end - length : end]
+        if list_keys(repeated) == list_keys(after[:length]) and repeated[0].key in FUNCTION_WORDS:
+            return end - length
+    return len(before)
 
 
 def remove_stutters(tokens: Tokens) -> list[Token]:
     output: list[Token] = []
     for token in tokens:
         if token.key in STUTTER_WORDS:
-            recent_keys = [recent.key for recent in output[-2:]]
+            recent_keys = list_keys(output[-2:])
             if recent_keys[-1:] == [token.key]:
                 continue
             if recent_keys == [token.key, ","] and token.key not in ("to", "for", "with", "of", "at"):

@@ -13,7 +13,7 @@ from backsheet.pipeline.stages.normalization.numbers import (
     parse_number,
 )
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
-from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, merge_tokens, skip_key
+from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, list_keys, merge_tokens, skip_key
 
 HOUR_UNITS = load_words("numbers.hour_units")
 MINUTE_UNITS = load_words("numbers.minute_units")
@@ -61,11 +61,7 @@ def parse_hours(tokens: Tokens, index: int) -> ParsedNumber | None:
     number = parse_number(tokens, index)
     if number is None:
         return None
-    if number.value < 1 and [token.key for token in tokens[number.end : number.end + 3]] == [
-        "of",
-        "an",
-        "hour",
-    ]:
+    if number.value < 1 and list_keys(tokens[number.end : number.end + 3]) == ["of", "an", "hour"]:
         return ParsedNumber(number.value, number.end + 3)
     unit_index = skip_key(tokens, number.end, "full", "more", "further", "solid", "billable", "extra")
     return ParsedNumber(number.value, unit_index + 1) if get_key(tokens, unit_index) in HOUR_UNITS else None

@@ -17,7 +17,16 @@ from backsheet.pipeline.stages.normalization.numbers import (
     parse_year,
 )
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
-from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, merge_tokens, skip_key
+from backsheet.pipeline.stages.tokens import (
+    TokenKind,
+    Tokens,
+    get_key,
+    get_preceding,
+    get_token,
+    has_key,
+    merge_tokens,
+    skip_key,
+)
 
 CURRENCY_UNITS = load_phrases("numbers.currency_units")
 CENT_UNITS = load_words("numbers.cent_units")
@@ -134,7 +143,7 @@ def is_implied_sum(tokens: Tokens, index: int, number: ParsedNumber) -> bool:
         return False
     if tokens[index].key.isdigit() and number.end == index + 1:
         return False
-    return any(token.key in MONEY_CUES for token in tokens[max(0, index - MONEY_CUE_DISTANCE) : index])
+    return has_key(get_preceding(tokens, index, MONEY_CUE_DISTANCE), MONEY_CUES)
 
 
 def complete_sum_range(tokens: Tokens, index: int) -> Rewrite | None:

@@ -1,5 +1,6 @@
 """Turns each number into a sum, a duration, a period, a time, a percentage or a plain number."""
 
+import re
 from dataclasses import replace
 from decimal import Decimal
 
@@ -17,10 +18,11 @@ from backsheet.pipeline.stages.normalization.numbers import (
     parse_year,
 )
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
-from backsheet.pipeline.stages.tokens import TokenKind, Tokens, Uncertainty, get_key, merge_tokens
+from backsheet.pipeline.stages.tokens import TokenKind, Tokens, Uncertainty, get_key, has_key, merge_tokens
 
 PERCENT_UNITS = load_phrases("numbers.percent_units")
 TIME_SUFFIXES = load_phrases("dates.time_suffixes")
+WRITTEN_TIME_PATTERN = re.compile(r"[0-9.:]{1,5}[ap]m")
 FIRST_WORDS = frozenset(
     {*CARDINALS, "a", "an", "another", "half", "quarter", "hour", "point", "eur", "gbp", "€", "£"}
 )
@@ -33,6 +35,8 @@ def read_quantity(tokens: Tokens, index: int, currency_symbol: str) -> Rewrite |
     token = tokens[index]
     if token.key not in FIRST_WORDS and (token.key.isalpha() or token.kind is not TokenKind.WORD):
         return None
+    if WRITTEN_TIME_PATTERN.fullmatch(token.key):
+        return Rewrite(index + 1, [replace(token, kind=TokenKind.TIME)])
     rewrite = (
         read_duration(tokens, index)
         or read_money(tokens, index, currency_symbol)
@@ -71,11 +75,7 @@ def classify_count(tokens: Tokens, index: int, number: ParsedNumber) -> tuple[To
         return TokenKind.TIME, number.end + 1, None
     if is_spoken and number.value != 2000 and parse_year(tokens, index) == number:
         return TokenKind.NUMBER, number.end, str(int(number.value))
-    if (
-        is_spoken
-        and number.value > 1000
-        and any(token.key in ("thousand", "million") for token in tokens[index : number.end])
-    ):
+    if is_spoken and number.value > 1000 and has_key(tokens[index : number.end], ("thousand", "million")):
         return TokenKind.NUMBER, number.end, f"{number.value.normalize():,f}"
     return TokenKind.NUMBER, number.end, None
 

@@ -22,6 +22,7 @@ from backsheet.pipeline.stages.tokens import (
     Uncertainty,
     get_key,
     get_token,
+    list_keys,
 )
 
 SUM_KINDS = frozenset({TokenKind.MONEY, TokenKind.RATE})
@@ -163,12 +164,9 @@ def find_restart(before: Tokens, after: Tokens, max_distance: int, min_overlap: 
     """Return the index in `before` from which `after` says the same thing again."""
     starts = range(len(before) - 1, max(-1, len(before) - 1 - max_distance), -1)
     overlap = max(2, min_overlap)
-    after_keys = [token.key for token in after]
+    after_keys = list_keys(after)
     for start in starts:
-        if (
-            len(after) >= overlap
-            and [token.key for token in before[start : start + overlap]] == after_keys[:overlap]
-        ):
+        if len(after) >= overlap and list_keys(before[start : start + overlap]) == after_keys[:overlap]:
             return start
     if min_overlap > 1 or not after:
         return None

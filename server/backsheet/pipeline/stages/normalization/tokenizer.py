@@ -4,6 +4,7 @@ import re
 import unicodedata
 from dataclasses import replace
 from decimal import Decimal
+from itertools import pairwise
 
 from backsheet.documents.formatting import ILLEGAL_CHARACTER_PATTERN
 from backsheet.pipeline.stages.lexicon.phrases import load_words
@@ -42,7 +43,7 @@ def tokenize_text(text: str) -> list[Token]:
     # One space for each character keeps the offsets.
     printable_text = ILLEGAL_CHARACTER_PATTERN.sub(" ", text)
     tokens = [create_token(match) for match in TOKEN_PATTERN.finditer(printable_text)]
-    return apply_rule(tokens, resolve_abbreviation_stop)
+    return apply_rule(mark_inline_list_items(tokens), resolve_abbreviation_stop)
 
 
 def create_token(match: re.Match[str]) -> Token:
@@ -64,6 +65,34 @@ def get_list_level(marker: str) -> int:
     return 2 if label[0] in "ivx" else 1
 
 
+def mark_inline_list_items(tokens: Tokens) -> list[Token]:
+    """Turn the numbers of "To do: 1) amend it 2) serve it" into list markers."""
+    lists: list[list[int]] = []
+    for index, (token, closer) in enumerate(pairwise(tokens)):
+        if (
+            closer.key not in (")", ".")
+            or not token.key.isdigit()
+            or get_token(tokens, index + 2).is_boundary
+        ):
+            continue
+        previous = get_token(tokens, index - 1 - (get_token(tokens, index - 1).key == "("))
+        if token.key == "1" and previous.key in (":", ".", "-"):
+            lists.append([index])
+        elif (
+            lists
+            and token.key == str(len(lists[-1]) + 1)
+            and closer.key == tokens[lists[-1][0] + 1].key
+            and previous.end < token.start - (tokens[index - 1].key == "(")
+        ):
+            lists[-1].append(index)
+    marker_indexes = {index for indexes in lists if len(indexes) > 1 for index in indexes}
+    return [
+        replace(token, key="\n", kind=TokenKind.LIST_ITEM) if index in marker_indexes else token
+        for index, token in enumerate(tokens)
+        if index - 1 not in marker_indexes and not (token.key == "(" and index + 1 in marker_indexes)
+    ]
+
+
 def resolve_abbreviation_stop(tokens: Tokens, index: int) -> Rewrite | None:
     """Drop the full stop of "Mr.", and restore the sentence end that "D.K." absorbs."""
     token, following = tokens[index], get_token(tokens, index + 1)
@@ -72,7 +101,18 @@ def resolve_abbreviation_stop(tokens: Tokens, index: int) -> Rewrite | None:
         is_abbreviation = token.key in ABBREVIATIONS or (
             token.key in FINAL_ABBREVIATIONS and not next_word.is_capitalized
         )
-        return Rewrite(index + 2, [token]) if is_abbreviation and not next_word.is_boundary else None
+        is_initial = (
+            len(token.text) == 1
+            and token.is_capitalized
+            and next_word.is_capitalized
+            and not is_common_word(next_word.key)
+            and (get_token(tokens, index - 1).is_boundary or tokens[index - 1].key in ("and", "with"))
+        )
+        return (
+            Rewrite(index + 2, [token])
+            if (is_abbreviation or is_initial) and not next_word.is_boundary
+            else None
+        )
     if token.kind is TokenKind.WORD and token.key.endswith("."):
         ends_sentence = (
             following.is_capitalized

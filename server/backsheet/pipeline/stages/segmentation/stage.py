@@ -13,33 +13,35 @@ from backsheet.pipeline.stages.interpretation.instruction.requests import (
 from backsheet.pipeline.stages.interpretation.instruction.salutations import find_salutation
 from backsheet.pipeline.stages.interpretation.instruction.selection import (
     find_opening,
-    has_charges,
     infer_type,
     is_embedded,
     is_restart,
 )
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.segmentation.boundaries import (
+    CONTENT_DISTANCE,
+    NOTE_TYPES,
+    Boundary,
+    has_own_content,
+)
 from backsheet.pipeline.stages.tokens import (
-    LAYOUT_KINDS,
     TokenKind,
     Tokens,
     count_words,
     get_key,
+    get_preceding,
     get_token,
+    list_keys,
     strip_boundaries,
 )
 
 CONNECTORS = load_phrases("segments.connectors")
 TYPIST_CUES = load_phrases("segments.typist_cues")
 TASK_CUES = load_phrases("segments.task_cues")
-NOTE_TYPES = (DocumentType.NOTE, DocumentType.ATTENDANCE_NOTE)
 MAX_SEGMENT_COUNT = 20
-MIN_CONTENT_WORD_COUNT = 3
-MIN_BRIEF_WORD_COUNT = 12
 # A first part with no instruction is a document, and not a preamble, from this length.
 MIN_UNLABELLED_WORD_COUNT = 20
-# How far after a request its content is looked for, in tokens.
-CONTENT_DISTANCE = 40
+# How far a letter's closing is looked for, in tokens.
 CLOSING_DISTANCE = 400
 
 
@@ -86,7 +88,7 @@ def infer_unlabelled_type(tokens: Tokens, request: Request) -> DocumentType | No
 
 
 def is_candidate(tokens: Tokens, request: Request) -> bool:
-    lead_keys = [token.key for token in request.lead_in]
+    lead_keys = list_keys(request.lead_in)
     names_existing_document = lead_keys[-1:] in (["the"], ["my"], ["that"], ["this"]) and not {
         "then",
         "now",
@@ -116,15 +118,18 @@ def starts_document(tokens: Tokens, request: Request, current: Request | None) -
         tokens, request.end, MAX_SALUTATION_DISTANCE // 2
     ):
         return True
+    # "And one in Byrne" asks for another document of the same type.
+    if request.noun[0].key == "one":
+        return is_announced and current_type in (DocumentType.FEE_NOTE, DocumentType.NOTE)
     if current_type in NOTE_TYPES and is_action_point(tokens, request):
         return False
     if not (is_announced or request.starts_clause):
         return False
-    return has_own_content(tokens, request, current_type, is_announced=is_announced)
+    return has_own_content(Boundary(tokens, request, current_type, is_announced, is_after_closing))
 
 
 def follows_closing(tokens: Tokens, request: Request) -> bool:
-    earlier = strip_boundaries(tokens[max(0, request.start - 8) : request.start])
+    earlier = strip_boundaries(get_preceding(tokens, request.start, 8))
     return any(closings.match_before(earlier, len(earlier)) for closings in (CLOSINGS, INFORMAL_CLOSINGS))
 
 
@@ -155,66 +160,3 @@ def is_action_point(tokens: Tokens, request: Request) -> bool:
         or bool(TASK_CUES.find_first(request.lead_in))
         or get_token(tokens, request.start - 1).kind is TokenKind.LIST_ITEM
     )
-
-
-def has_own_content(
-    tokens: Tokens, request: Request, current_type: DocumentType, *, is_announced: bool
-) -> bool:
-    content = tokens[request.end : request.end + CONTENT_DISTANCE]
-    word_count = count_words(content)
-    is_named = request.header.names_matter or any(
-        token.key in ("another", "separate", "second") for token in request.lead_in
-    )
-    is_introduced = is_announced and request.has_article
-    if request.type is DocumentType.FEE_NOTE:
-        starts_line = get_token(tokens, request.start - 1).kind in LAYOUT_KINDS
-        if request.is_retained or request.noun[0].key in ("fees", "charge"):
-            return (
-                has_charges(content)
-                and is_announced
-                and (current_type not in CORRESPONDENCE_TYPES or follows_closing(tokens, request))
-                and current_type is not request.type
-            )
-        return (
-            has_charges(content)
-            and (is_announced or starts_line or request.is_unmistakable)
-            and (is_named or current_type is not request.type)
-        )
-    if request.type in CORRESPONDENCE_TYPES:
-        is_fee_line = current_type is DocumentType.FEE_NOTE and has_charges(content[:3])
-        return (
-            bool(request.header.recipients)
-            and not is_fee_line
-            and word_count >= MIN_CONTENT_WORD_COUNT
-            and (
-                is_introduced
-                or (
-                    has_message(tokens, request)
-                    and (
-                        current_type not in CORRESPONDENCE_TYPES
-                        or (
-                            request.noun[0].key in ("email", "letter")
-                            and not any(token.key in ("you", "please") for token in request.lead_in)
-                        )
-                    )
-                )
-            )
-        )
-    if request.type is DocumentType.BRIEF:
-        is_fee_line = current_type is DocumentType.FEE_NOTE and has_charges(content[:MIN_BRIEF_WORD_COUNT])
-        return (
-            word_count >= MIN_BRIEF_WORD_COUNT
-            and not is_fee_line
-            and (is_introduced or (is_named and is_announced))
-        )
-    if (
-        request.is_retained
-        or word_count < MIN_CONTENT_WORD_COUNT
-        or (current_type is DocumentType.FEE_NOTE and has_charges(content[:4]))
-    ):
-        return False
-    if current_type in NOTE_TYPES:
-        return (request.is_unmistakable or is_introduced) and (
-            is_named or (is_introduced and current_type is not request.type)
-        )
-    return request.is_unmistakable or is_introduced

@@ -21,12 +21,3 @@ def list_header_texts(content: DraftContent) -> list[str]:
         for text in (recipient.name, recipient.firm)
     ]
     return [body.title, body.subject, body.salutation, body.closing, *body.markings, *body.enclosures, *names]
-
-
-def collect_draft_words(content: DraftContent) -> set[str]:
-    texts = [
-        *list_header_texts(content),
-        *(f"{block.label} {block.text}" for block in content.body.blocks),
-        *(f"{line.description} {line.payee} {line.reference}" for line in content.fee_lines),
-    ]
-    return set(list_words(" ".join(texts)))

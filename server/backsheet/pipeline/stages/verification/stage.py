@@ -8,9 +8,10 @@ from backsheet.documents.content import DraftContent, FlagCode, ReviewFlag
 from backsheet.pipeline.stages.contracts import DraftingContext
 from backsheet.pipeline.stages.flags import create_flag
 from backsheet.pipeline.stages.interpretation.protocol import ParsedDraft
+from backsheet.pipeline.stages.lexicon.word_classes import is_common_word
 from backsheet.pipeline.stages.matching.stage import MatterMatch
 from backsheet.pipeline.stages.spans import SpanIndex
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, Uncertainty
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, Uncertainty, get_token
 from backsheet.pipeline.stages.verification.facts import collect_source_words, find_unsourced_facts
 from backsheet.pipeline.stages.verification.omissions import find_omissions
 
@@ -21,6 +22,7 @@ UNCONFIRMED_CITATION = Uncertainty(
 PHOTOGRAPHED_SUM = Uncertainty(
     FlagCode.UNCERTAIN_AMOUNT, "“{quote}” was read from a photo. Check it against the page."
 )
+MAX_CASE_NAME_LENGTH = 14
 # These repeat words of a paragraph, so their spans lie inside or across its span.
 DERIVED_BLOCK_TYPES = (BlockType.DETAIL, BlockType.ATTENDEE)
 
@@ -46,14 +48,23 @@ def list_token_flags(
         [*(block for block in blocks if block.type is not BlockType.SUMMARY), *content.fee_lines]
     )
     flags_sums = capture_kind is CaptureKind.PHOTO and not content.fee_lines
-    for token in tokens:
+    for index, token in enumerate(tokens):
         for uncertainty in list_uncertainties(token, flags_sums=flags_sums):
-            yield create_flag(
-                uncertainty.code,
-                uncertainty.message,
-                [token],
-                targets.find_id(token) or summaries.find_id(token),
-            )
+            start = find_case_name_start(tokens, index) if token.kind is TokenKind.CITATION else index
+            target_id = targets.find_id(token) or summaries.find_id(token)
+            yield create_flag(uncertainty.code, uncertainty.message, tokens[start : index + 1], target_id)
+
+
+def find_case_name_start(tokens: Tokens, citation_index: int) -> int:
+    start = citation_index
+    for index in reversed(range(max(0, citation_index - MAX_CASE_NAME_LENGTH), citation_index)):
+        token = tokens[index]
+        is_sentence_opener = get_token(tokens, index - 1).ends_sentence and is_common_word(token.key)
+        if token.is_capitalized and not is_sentence_opener:
+            start = index
+        elif token.key not in ("v", "of", "&") and (token.key, index + 1) != (",", citation_index):
+            break
+    return start
 
 
 def list_uncertainties(token: Token, *, flags_sums: bool) -> Iterator[Uncertainty]:

@@ -10,7 +10,15 @@ from backsheet.documents.formatting import format_date
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS
 from backsheet.pipeline.stages.normalization.dates import MONTHS
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token
+from backsheet.pipeline.stages.tokens import (
+    Token,
+    TokenKind,
+    Tokens,
+    get_key,
+    get_preceding,
+    get_token,
+    list_keys,
+)
 
 DEADLINE_CUES = load_phrases("actions.due_dates.deadline_cues")
 PERIOD_CUES = load_phrases("actions.due_dates.period_cues")
@@ -73,7 +81,7 @@ def parse_implied_date(tokens: Tokens, index: int, today: date) -> DueDate | Non
     token = tokens[index]
     if token.dates is None or token.dates.future < today or get_key(tokens, index - 1) in DESCRIPTIVE_CUES:
         return None
-    earlier_keys = [earlier.key for earlier in tokens[max(0, index - 5) : index]]
+    earlier_keys = list_keys(get_preceding(tokens, index, 5))
     dates_event = not EVENT_NOUNS.isdisjoint(earlier_keys[-2:]) and earlier_keys[-1] in ("on", "for")
     if dates_event and not {"before", "by", "ahead"} & set(earlier_keys):
         return None
@@ -123,7 +131,7 @@ def add_period(origin: date, period: Token, direction: int) -> date | None:
     if {"working", "business"} & set(qualifiers):
         if count <= 0:
             return None
-        return rrule(DAILY, dtstart=origin + timedelta(days=1), byweekday=range(5), count=count)[-1].date()  # type: ignore[no-any-return]
+        return rrule(DAILY, dtstart=origin + timedelta(days=1), byweekday=range(5), count=count)[-1].date()
     if unit.startswith(("m", "y")):
         return origin + relativedelta(months=count * (12 if unit.startswith("y") else 1))
     return origin + timedelta(days=direction * int(period.number * {"w": 7, "f": 14}.get(unit[0], 1)))

@@ -67,7 +67,11 @@ def extract_actions(sentences: Sequence[Sentence], today: date, setting: Setting
         ]
         follows_action = bool(starts)
     for action in actions:
-        add_action(extracted, action, today)
+        block, flags = build_action(
+            join_sentences(action), [token for part in action for token in part.tokens], today
+        )
+        extracted.blocks.append(block)
+        extracted.flags += flags
     return extracted
 
 
@@ -183,15 +187,14 @@ def tidy_opening(tokens: Tokens) -> Tokens:
     return tokens[reminder.end if reminder else skip_key(tokens, 0, "to") :] or tokens
 
 
-def add_action(extracted: ExtractedActions, sentences: list[Sentence], today: date) -> None:
-    tokens = [token for sentence in sentences for token in sentence.tokens]
-    block = create_block(BlockType.ACTION, join_sentences(sentences), tokens)
-    extracted.blocks.append(block)
-    if due_date := find_due_date(tokens, today):
-        block.due_date = due_date.value
-        if due_date.warning:
-            extracted.flags.append(
-                create_flag(
-                    FlagCode.UNCERTAIN_DATE, due_date.warning, tokens[due_date.start : due_date.end], block.id
-                )
-            )
+def build_action(text: str, tokens: Tokens, today: date) -> tuple[Block, list[ReviewFlag]]:
+    block = create_block(BlockType.ACTION, text, tokens)
+    due_date = find_due_date(tokens, today)
+    block.due_date = due_date.value if due_date else None
+    if due_date is None or not due_date.warning:
+        return block, []
+    return block, [
+        create_flag(
+            FlagCode.UNCERTAIN_DATE, due_date.warning, tokens[due_date.start : due_date.end], block.id
+        )
+    ]

@@ -127,7 +127,7 @@ def is_assignment(
         or (verb.kind is TokenKind.WORD and verb.key not in FUNCTION_WORDS)
     ):
         return False
-    if setting.is_in_list:
+    if setting.is_in_list and tokens[link_index].key != ",":
         return True
     is_named = subject[-1].kind is TokenKind.PERSON or subject[-1].key in (
         "client",
@@ -136,7 +136,10 @@ def is_assignment(
         "me",
     )
     if tokens[link_index].is_boundary:
-        return is_named and is_task_verb and find_imperative_verb(tokens, verb_index, setting) is not None
+        return is_named and (
+            tokens[link_index].key == "→"
+            or (is_task_verb and find_imperative_verb(tokens, verb_index, setting) is not None)
+        )
     if PREDICTIONS.match_at(tokens, link_index):
         is_testimony = verb.key in (
             "give",
@@ -181,6 +184,8 @@ def find_imperative_verb(tokens: Tokens, index: int, setting: Setting) -> int | 
     verb, following = get_token(tokens, index), get_token(tokens, index + 1)
     if following.is_boundary or (following.key in SUBJECT_PRONOUNS - {"it"} and verb.key in AMBIGUOUS_VERBS):
         return None
+    if verb.key in ("see", "try") and following.key in ("if", "whether", "to", "and"):
+        return index
     has_object = following.key in DETERMINERS | PARTICLES or following.kind is TokenKind.PERSON
     if verb.key not in TASK_VERBS:
         is_unlisted_verb = (
@@ -191,7 +196,10 @@ def find_imperative_verb(tokens: Tokens, index: int, setting: Setting) -> int | 
         is_clear = has_object and not setting.is_record_of_event and "ADJ" not in get_lemmas(verb.key)
         return (
             index
-            if is_unlisted_verb and (is_clear or setting.is_in_list or has_nearby_deadline(tokens, index))
+            if is_unlisted_verb
+            and (
+                is_clear or (setting.is_in_list and not following.dates) or has_nearby_deadline(tokens, index)
+            )
             else None
         )
     if (
@@ -205,6 +213,12 @@ def find_imperative_verb(tokens: Tokens, index: int, setting: Setting) -> int | 
         return None
     if setting.is_in_list or has_nearby_deadline(tokens, index):
         return index
+    if following.key in ("call", "hearing", "meeting") and get_key(tokens, index + 2) in (
+        "with",
+        "from",
+        "before",
+    ):
+        return None
     if verb.key in AMBIGUOUS_VERBS:
         is_past = PAST_CUES.find_first(tokens[index : index + MAX_ACTION_TOKEN_COUNT])
         return (

@@ -11,6 +11,8 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     FUNCTION_WORDS,
     MATTER_NOUNS,
     VERSUS_WORDS,
+    WORK_WORDS,
+    has_finite_verb,
     is_finite_verb,
 )
 from backsheet.pipeline.stages.limits import truncate_text
@@ -25,6 +27,7 @@ PRESENCE_CUES = load_phrases("attendance.presence_cues")
 OPENING_PRESENCE_CUES = load_phrases("attendance.opening_presence_cues")
 ABSENCE_BEFORE = load_phrases("attendance.absence_before")
 ABSENCE_AFTER = load_phrases("attendance.absence_after")
+UNNAMED_CLIENT = load_phrases("attendance.unnamed_client")
 POST_NOMINALS = ("bl", "sc", "kc", "qc")
 LIST_WORDS = DETERMINERS | {"and", "me", "myself", "self", "i", "also", *POST_NOMINALS}
 OPENING_SENTENCE_COUNT = 4
@@ -34,26 +37,29 @@ MAX_ROLE_TOKEN_COUNT = 8
 def find_attendees(sentences: Sequence[Sentence]) -> tuple[list[Block], list[Sentence]]:
     """Return the attendees, and the sentences that say more than who was there."""
     attendees: dict[frozenset[str], Block] = {}
-    known_words: set[str] = set()
     remaining = []
     for position, sentence in enumerate(sentences):
         tokens = sentence.tokens
         indexes = list_present_people(tokens, is_opening=position < OPENING_SENTENCE_COUNT)
         for index in indexes:
-            words = frozenset(list_name_words(tokens[index].text))
-            # "Mr Dahl" after "Henrik Dahl" is the same person.
-            if words not in attendees and not (len(words) == 1 and words <= known_words):
-                attendees[words] = create_attendee(tokens, index)
-                known_words |= words
+            attendees.setdefault(
+                frozenset(list_name_words(tokens[index].text)), create_attendee(tokens, index)
+            )
+        if client := find_unnamed_client(tokens, indexes):
+            attendees.setdefault(frozenset({"client"}), client)
         if not (indexes and is_plain_list(tokens, indexes)):
             remaining.append(sentence)
-    return list(attendees.values()), remaining
+    # "Mr Dahl" and "Henrik Dahl" are the same person.
+    full_name_words = {word for words in attendees if len(words) > 1 for word in words}
+    return [
+        block for words, block in attendees.items() if len(words) > 1 or not words <= full_name_words
+    ], remaining
 
 
 def list_present_people(tokens: Tokens, *, is_opening: bool) -> list[int]:
     people = [token for token in tokens if token.kind is TokenKind.PERSON]
     full_name_count = sum(len(list_name_words(person.text)) > 1 for person in people)
-    is_verbless = not any(is_finite_verb(token.key) for token in tokens)
+    is_verbless = not has_finite_verb(tokens)
     is_list = full_name_count > 1 or (is_verbless and (len(people) > 1 or full_name_count > 0))
     if not (
         PRESENCE_CUES.find_first(tokens)
@@ -65,6 +71,24 @@ def list_present_people(tokens: Tokens, *, is_opening: bool) -> list[int]:
         for index, token in enumerate(tokens)
         if token.kind is TokenKind.PERSON and is_attendee(tokens, index)
     ]
+
+
+def find_unnamed_client(tokens: Tokens, person_indexes: list[int]) -> Block | None:
+    """compose_body replaces "Client" with the name from the matter."""
+    match = UNNAMED_CLIENT.find_first(tokens)
+    if match is None or any(
+        tokens[index].is_party or (0 <= index - match.end <= 1 and tokens[index - 1].key == "client")
+        for index in person_indexes
+    ):
+        return None
+    has_presence_cue = PRESENCE_CUES.find_first(tokens) or (
+        tokens[match.start].key == "with" and get_key(tokens, match.start - 1) in WORK_WORDS
+    )
+    return (
+        create_block(BlockType.ATTENDEE, "Client", tokens[match.start : match.end])
+        if has_presence_cue
+        else None
+    )
 
 
 def is_attendee(tokens: Tokens, index: int) -> bool:

@@ -24,13 +24,7 @@ from backsheet.pipeline.stages.limits import truncate_text
 from backsheet.pipeline.stages.normalization.rewriting import apply_rule
 from backsheet.pipeline.stages.sentences import split_sentences
 from backsheet.pipeline.stages.spans import SpanIndex
-from backsheet.pipeline.stages.tokens import (
-    Token,
-    TokenKind,
-    Tokens,
-    get_span,
-    strip_boundaries,
-)
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_span, has_key, strip_boundaries
 
 TOTAL_CUES = load_phrases("fees.total_cues")
 DEFAULT_DESCRIPTION = "Professional fee"
@@ -85,11 +79,11 @@ def create_entries(items: list[FeeItem]) -> tuple[list[FeeEntry], list[Token]]:
         elif (
             previous.is_hourly
             and item.charge.kind is TokenKind.MONEY
-            and any(token.key in ("fixed", "flat", "agreed") for token in item.tokens)
+            and has_key(item.tokens, ("fixed", "flat", "agreed"))
         ):
             # In "mediation, six hours, fixed fee €2,000" the hours only describe the work.
             entries[-1] = FeeEntry(item, f"{previous.description} ({previous.item.charge.text})")
-        elif any(token.key in OUTLAY_WORDS for token in item.tokens):
+        elif has_key(item.tokens, OUTLAY_WORDS):
             entries.append(FeeEntry(item, "Outlay"))
         elif TOTAL_CUES.find_first(item.tokens) or item.charge.kind is not previous.item.charge.kind:
             stated_totals.append(item.charge)
@@ -114,9 +108,7 @@ def create_entries(items: list[FeeItem]) -> tuple[list[FeeEntry], list[Token]]:
 
 def describe_item(item: FeeItem) -> str:
     description = describe_work(item.before, item.after, item.context) or describe_work(item.context, [], [])
-    return description or (
-        "Outlay" if any(token.key in OUTLAY_WORDS for token in item.tokens) else DEFAULT_DESCRIPTION
-    )
+    return description or ("Outlay" if has_key(item.tokens, OUTLAY_WORDS) else DEFAULT_DESCRIPTION)
 
 
 def add_unpriced_line(content: DraftContent, tokens: Tokens) -> None:

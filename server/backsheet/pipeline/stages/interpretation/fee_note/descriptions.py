@@ -1,6 +1,7 @@
 """Reduces the words around a figure to a description of the work."""
 
 from backsheet.pipeline.stages.interpretation.fee_note.modifiers import OUTLAY_WORDS, parse_modifier
+from backsheet.pipeline.stages.interpretation.instruction.matter_names import find_known_name_end
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     EXPENSE_WORDS,
@@ -13,7 +14,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
 )
 from backsheet.pipeline.stages.people import is_possessive
 from backsheet.pipeline.stages.rendering import capitalize_first, render_tokens
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token, has_key, list_keys
 
 EDGE_WORDS = load_words("fees.edge_words")
 KEPT_BEGINNINGS = load_phrases("fees.kept_beginnings")
@@ -56,14 +57,17 @@ def is_descriptive(clause: Tokens) -> bool:
         for token in clause
         if not (token.is_boundary or token.is_party or token.key in NON_DESCRIPTIVE_WORDS)
     ]
-    is_remark = (bool(clause) and clause[0].key in REMARK_OPENERS - {"i", "we"}) or any(
+    names_thing = (
+        list_keys(clause[:2]) in (["thats", "the"], ["its", "the"], ["so", "the"]) and len(content) > 1
+    )
+    is_remark = (get_key(clause, 0) in REMARK_OPENERS - {"i", "we"} and not names_thing) or any(
         token.key in FINITE_VERBS - EDGE_WORDS for token in clause
     )
     return any(token.kind is not TokenKind.PERSON for token in content) and not is_remark
 
 
 def has_billable_word(tokens: Tokens) -> bool:
-    return any(token.key in BILLABLE_WORDS for token in tokens)
+    return has_key(tokens, BILLABLE_WORDS)
 
 
 def trim_edges(tokens: Tokens) -> Tokens:
@@ -80,13 +84,15 @@ def trim_edges(tokens: Tokens) -> Tokens:
 
 def describe_work(before: Tokens, after: Tokens, context: Tokens) -> str:
     """`context` is the sentence before the figure's own, which may name the work."""
-    before = remove_matter_name(before)
+    before, after = remove_matter_phrase(remove_matter_name(before)), remove_matter_phrase(after)
     clauses = [*split_clauses(before), *split_clauses(after)]
     if any(map(has_billable_word, clauses)):
         clauses = [clause for clause in clauses if has_billable_word(clause) or not is_statement(clause)]
     texts = [
         render_tokens(
-            extract_work_phrase(clause) if is_statement(clause) and has_billable_word(clause) else clause
+            extract_work_from_statement(clause)
+            if is_statement(clause) and has_billable_word(clause)
+            else clause
         )
         for clause in clauses
     ]
@@ -117,11 +123,34 @@ def remove_matter_name(tokens: Tokens) -> Tokens:
     return tokens[max(name_ends, default=0) :]
 
 
+def remove_matter_phrase(tokens: Tokens) -> Tokens:
+    """Drop "in Kinsella", because the fee note's heading names the matter."""
+    for index, token in enumerate(tokens):
+        end = find_known_name_end(tokens, index + 1) if token.key in ("in", "on", "re") else None
+        if end and (get_token(tokens, end).is_boundary or tokens[end].key in FUNCTION_WORDS):
+            return [*tokens[:index], *tokens[end:]]
+    return tokens
+
+
 def is_statement(clause: Tokens) -> bool:
     return any(
         token.key in SUBJECT_PRONOUNS or (token.key in FINITE_VERBS and get_key(clause, index - 1) != "the")
         for index, token in enumerate(clause)
     )
+
+
+def extract_work_from_statement(clause: Tokens) -> Tokens:
+    """Return the words from the start of the work to the next subject or verb."""
+    work = clause[clause.index(extract_work_phrase(clause)[0]) :]
+    end = next(
+        (
+            end
+            for end in range(1, len(work))
+            if is_statement(work[end - 1 : end + 1]) and not is_statement(work[end - 1 : end])
+        ),
+        len(work),
+    )
+    return trim_edges(work[:end])
 
 
 def extract_work_phrase(tokens: Tokens) -> Tokens:

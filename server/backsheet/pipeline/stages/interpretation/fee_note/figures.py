@@ -7,6 +7,7 @@ from backsheet.documents.content import FlagCode
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import PREPOSITIONS, WORK_WORDS
 from backsheet.pipeline.stages.normalization.dates import MONTHS
+from backsheet.pipeline.stages.normalization.money import MAX_IMPLIED_RATE
 from backsheet.pipeline.stages.tokens import (
     FIGURE_KINDS,
     Token,
@@ -14,7 +15,9 @@ from backsheet.pipeline.stages.tokens import (
     Tokens,
     Uncertainty,
     get_key,
+    get_preceding,
     get_token,
+    list_keys,
     merge_tokens,
     skip_key,
 )
@@ -172,6 +175,19 @@ def classify_rate(tokens: Tokens, index: int, last_charge: Token | None) -> Toke
         return replace(token, kind=TokenKind.RATE)
     if last_charge is None or last_charge.kind is not TokenKind.DURATION:
         return None
+    if (
+        get_key(tokens, index - 2) in ("that", "thats", "it", "those", "them")
+        and token.number < MAX_IMPLIED_RATE
+    ):
+        is_adjacent = get_token(tokens, index - 4) is last_charge
+        return (
+            replace(token, kind=TokenKind.RATE, uncertainty=None if is_adjacent else ASSUMED_RATE)
+            if not any(
+                earlier.key in WORK_WORDS and earlier.start > last_charge.start
+                for earlier in get_preceding(tokens, index, MAX_RATE_DISTANCE)
+            )
+            else None
+        )
     between = [
         earlier
         for earlier in tokens[max(0, index - MAX_RATE_DISTANCE) : index - 1]
@@ -191,7 +207,7 @@ def classify_rate(tokens: Tokens, index: int, last_charge: Token | None) -> Toke
 
 def follows_rate_cue(tokens: Tokens, index: int) -> bool:
     """Match "at a rate of" and "my rate with this firm is", but not "a flat rate of"."""
-    keys = [token.key for token in tokens[max(0, index - MAX_RATE_DISTANCE // 2) : index]]
+    keys = list_keys(tokens[max(0, index - MAX_RATE_DISTANCE // 2) : index])
     if "rate" not in keys and "hourly" not in keys:
         return False
     is_stated = (

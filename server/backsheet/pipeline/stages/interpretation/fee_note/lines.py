@@ -4,7 +4,7 @@ from datetime import date
 from decimal import Decimal
 
 from backsheet.documents.fees import MAX_HOURS, MIN_HOURS, FeeLine, FeeLineKind, round_half_up
-from backsheet.documents.formatting import CURRENCY_SYMBOLS, format_money, format_quantity
+from backsheet.documents.formatting import CURRENCY_SYMBOLS, format_money
 from backsheet.pipeline.stages.contracts import DraftingContext
 from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry
 from backsheet.pipeline.stages.interpretation.fee_note.figures import USUAL_RATE
@@ -58,7 +58,7 @@ def set_hours_and_rate(line: FeeLine, entry: FeeEntry, context: DraftingContext)
     line.hours = hours if hours <= MAX_STORED_HOURS else None
     if not MIN_HOURS <= hours <= MAX_HOURS:
         entry.warnings.append(
-            f"A line can have {MIN_HOURS} to {MAX_HOURS} hours. Correct or split “{charge.text}” before sending."
+            f"A line can have {MIN_HOURS} to {MAX_HOURS} hours. Correct or split “{charge.text}”."
         )
     elif abs(hours - charge.number) > Decimal("0.0001"):
         entry.warnings.append(
@@ -88,7 +88,7 @@ def build_fixed_lines(line: FeeLine, entry: FeeEntry, context: DraftingContext) 
         return [line]
     if not multiple.is_explicit:
         entry.warnings.append(
-            f"“{charge.text}” was taken as the fee for each of {format_quantity(multiple.count)}, not as their total."
+            f"“{charge.text}” was taken as the fee for each of {multiple.count_token.text}, not their total."
         )
     if is_measured:
         line.description += f" at {charge.text}"
@@ -115,9 +115,7 @@ def list_amount_warnings(amount: Decimal | None, entry: FeeEntry, context: Draft
     warnings = []
     amount_text = format_money(amount, context.currency)
     if charge.text[0] in "€£$" and charge.text[0] != CURRENCY_SYMBOLS[context.currency]:
-        warnings.append(
-            f"“{charge.text}” is in another currency, and was entered as {amount_text} without conversion."
-        )
+        warnings.append(f"“{charge.text}” was entered as {amount_text}, with no currency conversion.")
     if is_expense(entry) and has_elided_hundred(charge):
         warnings.append(
             f"“{charge.key}” was taken as {amount_text}. It could be {format_money(amount / 100, context.currency)}."

@@ -12,7 +12,7 @@ from backsheet.pipeline.stages.interpretation.fee_note.figures import (
 from backsheet.pipeline.stages.interpretation.fee_note.items import FeeItem
 from backsheet.pipeline.stages.lexicon.phrases import load_words
 from backsheet.pipeline.stages.rendering import capitalize_first
-from backsheet.pipeline.stages.tokens import Token, TokenKind, get_key, get_token, skip_key
+from backsheet.pipeline.stages.tokens import Token, TokenKind, get_key, get_token, has_key, skip_key
 
 MEASURED_NOUNS = load_words("fees.measured_nouns")
 TIMES_SIGNS = ("x", "×", "times", "*")
@@ -56,7 +56,7 @@ def find_multiple(item: FeeItem) -> Multiple | None:
     is_explicit = (
         bool(PER_UNIT.match_at(after, skip_key(after, 0, ",")))
         or get_key(after, 0) == "a day"
-        or any(token.key in ("each", *TIMES_SIGNS) for token in before)
+        or has_key(before, ("each", *TIMES_SIGNS))
     )
     for tokens in (before, after if is_explicit else []):
         for index, token in enumerate(tokens):

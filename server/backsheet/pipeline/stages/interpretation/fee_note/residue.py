@@ -10,7 +10,15 @@ from backsheet.pipeline.stages.interpretation.fee_note.modifiers import find_mod
 from backsheet.pipeline.stages.interpretation.fee_note.multiples import find_multiple
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import DETERMINERS, FUNCTION_WORDS
-from backsheet.pipeline.stages.tokens import FIGURE_KINDS, TokenKind, Tokens, get_key, get_token
+from backsheet.pipeline.stages.tokens import (
+    FIGURE_KINDS,
+    TokenKind,
+    Tokens,
+    get_key,
+    get_token,
+    has_key,
+    has_kind,
+)
 
 ADJUSTMENT_CUES = load_phrases("fees.adjustment_cues")
 DOUBT_CUES = load_phrases("fees.doubt_cues")
@@ -27,9 +35,7 @@ def list_residue_warnings(entry: FeeEntry, following: FeeEntry | None) -> Iterat
         for tokens in (item.tokens, *item.remarks)
     ):
         yield "Something said here may change “{quote}”, and was not applied. Check this line."
-    is_plural = PER_UNIT.find_first(item.after[:2]) or any(
-        token.key in ("refreshers", "a day") for token in item.tokens
-    )
+    is_plural = PER_UNIT.find_first(item.after[:2]) or has_key(item.tokens, ("refreshers", "a day"))
     if is_plural and not find_multiple(item):
         yield "“{quote}” was charged once. Check whether that is right."
     if has_unpriced_work(entry, following):
@@ -87,7 +93,7 @@ def is_unused_number(tokens: Tokens, index: int) -> bool:
 
 
 def has_adjustment(tokens: Tokens, *, is_introduction: bool) -> bool:
-    if any(token.text.endswith("%") for token in tokens) and not any(token.key == "vat" for token in tokens):
+    if any(token.text.endswith("%") for token in tokens) and not has_key(tokens, {"vat"}):
         return True
     has_rate = any(token.kind is TokenKind.RATE and token.number > 0 for token in tokens)
     cue_keys = [
@@ -100,5 +106,5 @@ def has_adjustment(tokens: Tokens, *, is_introduction: bool) -> bool:
         return any(
             key.startswith(("discount", "reduc", "cap", "half", "double", "uplift")) for key in cue_keys
         )
-    has_subject = has_billable_word(tokens) or any(token.kind in FIGURE_KINDS for token in tokens)
+    has_subject = has_billable_word(tokens) or has_kind(tokens, *FIGURE_KINDS)
     return bool(cue_keys or (has_subject and DOUBT_CUES.find_first(tokens)))

@@ -6,6 +6,7 @@ from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry
 from backsheet.pipeline.stages.interpretation.fee_note.items import FeeItem
 from backsheet.pipeline.stages.interpretation.fee_note.vat import find_named_entries
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.tokens import has_key
 
 REVISION_CUES = load_phrases("fees.revision_cues")
 REMOVAL_CUES = load_phrases("fees.removal_cues")
@@ -15,7 +16,7 @@ ADDITION_WORDS = frozenset({"another", "second", "further", "also", "add", "forg
 
 def apply_revision(item: FeeItem, entries: list[FeeEntry]) -> bool:
     """Give an earlier entry the figure of `item`, if `item` corrects it. Return whether it does."""
-    if not REVISION_CUES.find_first(item.tokens) or any(token.key in ADDITION_WORDS for token in item.tokens):
+    if not REVISION_CUES.find_first(item.tokens) or has_key(item.tokens, ADDITION_WORDS):
         return False
     named_entries = find_named_entries(item.before, entries)
     if len(named_entries) != 1 or named_entries[0].item.charge.kind is not item.charge.kind:

@@ -8,7 +8,7 @@ from backsheet.pipeline.stages.interpretation.fee_note.figures import ALL_LINES
 from backsheet.pipeline.stages.interpretation.fee_note.modifiers import OUTLAY_WORDS, VAT_PHRASES
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import EXPENSE_WORDS, WORK_WORDS
-from backsheet.pipeline.stages.tokens import Tokens, create_key, get_key
+from backsheet.pipeline.stages.tokens import Tokens, create_key, get_key, has_key
 
 VAT_REASONS = load_phrases("fees.vat_reasons")
 GENERAL_SCOPES = load_phrases("fees.all_lines", "fees.vat_reasons")
@@ -175,11 +175,9 @@ def set_treatment(entries: list[FeeEntry], treatment: str) -> None:
 def is_expense(entry: FeeEntry) -> bool:
     tokens = entry.item.tokens
     return not entry.is_hourly and (
-        any(token.key in EXPENSE_WORDS for token in tokens) or bool(PROBABLE_OUTLAY.find_first(tokens))
+        has_key(tokens, EXPENSE_WORDS) or bool(PROBABLE_OUTLAY.find_first(tokens))
     )
 
 
 def is_work(entry: FeeEntry) -> bool:
-    return entry.is_hourly or (
-        not is_expense(entry) and any(token.key in WORK_WORDS for token in entry.item.tokens)
-    )
+    return entry.is_hourly or (not is_expense(entry) and has_key(entry.item.tokens, WORK_WORDS))

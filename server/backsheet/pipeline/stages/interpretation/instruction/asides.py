@@ -1,7 +1,7 @@
 """Words that are said to the typist and belong in no document."""
 
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
-from backsheet.pipeline.stages.tokens import Tokens, get_token
+from backsheet.pipeline.stages.tokens import Tokens, get_token, list_keys
 
 ASIDES = load_phrases("instructions.asides")
 ASIDE_OPENERS = load_phrases("instructions.aside_openers")
@@ -57,7 +57,7 @@ def find_trailing_aside_start(tokens: Tokens) -> int:
 
 def find_bracketed_request_start(tokens: Tokens) -> int:
     """Return where a final "(print two copies please)" starts, or the length of `tokens`."""
-    if [token.key for token in tokens[-2:]] not in (["please", ")"], ["please", "]"]):
+    if list_keys(tokens[-2:]) not in (["please", ")"], ["please", "]"]):
         return len(tokens)
     start = next((index for index in reversed(range(len(tokens))) if tokens[index].key in ("(", "[")), 0)
     return start if start and tokens[start - 1].key == "\n" else len(tokens)

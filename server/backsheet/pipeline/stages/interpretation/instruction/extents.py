@@ -33,6 +33,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
 )
 from backsheet.pipeline.stages.sentences import find_sentence_end, find_sentence_start
 from backsheet.pipeline.stages.tokens import (
+    Token,
     TokenKind,
     Tokens,
     count_words,
@@ -94,17 +95,27 @@ def find_remark_end(tokens: Tokens, request: Request, document_type: DocumentTyp
     ):
         return request.end
     if document_type in (*CORRESPONDENCE_TYPES, DocumentType.BRIEF):
+        is_set_apart = (
+            tokens[request.end].is_boundary
+            or len(remark) <= MAX_LABEL_TOKEN_COUNT
+            or is_punctuated(tokens, sentence_end)
+        )
         is_label = (
             is_verbless(remark)
             and not tokens[request.end].is_boundary
             and remark[0].key not in ("thanks", "thank", "please", "sorry")
-            and get_token(tokens, sentence_end).end - get_token(tokens, sentence_end).start == 1
+            and is_punctuated(tokens, sentence_end)
         )
         is_remark = (
             is_last
             or is_label
-            or (request.is_self_referring and request.start > 0)
-            or remark[0].key in REMARK_OPENERS - {"and", "as", "no", "nothing"}
+            or (
+                is_set_apart
+                and (
+                    (request.is_self_referring and request.start > 0)
+                    or remark[0].key in REMARK_OPENERS - {"and", "as", "no", "nothing"}
+                )
+            )
         )
         return (
             sentence_end
@@ -125,14 +136,20 @@ def find_remark_end(tokens: Tokens, request: Request, document_type: DocumentTyp
     )
 
 
+def is_punctuated(tokens: Tokens, sentence_end: int) -> bool:
+    """Return whether the sentence ends with a written mark. A spoken "full stop" may end several."""
+    mark = get_token(tokens, sentence_end)
+    return mark.end - mark.start == 1
+
+
 def find_message_start(tokens: Tokens, start: int, header: Header) -> int | None:
     """Return the index of the salutation, or of the sentence that opens with the recipient's name."""
     if salutation := find_salutation(tokens, start):
         return salutation.start
     for index in range(start, min(len(tokens), start + MAX_VOCATIVE_DISTANCE)):
-        is_recipient = tokens[index].kind is TokenKind.PERSON and any(
-            tokens[index].text.split()[-1] in recipient.name for recipient in header.recipients
-        )
+        is_recipient = is_possible_recipient(tokens[index], header)
+        if tokens[index].dates or tokens[index].kind is TokenKind.MONEY:
+            break
         if (
             is_recipient
             and tokens[index - 1].is_boundary
@@ -141,6 +158,17 @@ def find_message_start(tokens: Tokens, start: int, header: Header) -> int | None
         ):
             return index
     return None
+
+
+def is_possible_recipient(token: Token, header: Header) -> bool:
+    if token.kind is not TokenKind.PERSON:
+        return False
+    return any(token.text.split()[-1] in recipient.name for recipient in header.recipients) or (
+        token.is_contact
+        and not token.is_party
+        and " " not in token.text
+        and not any(recipient.name.istitle() for recipient in header.recipients)
+    )
 
 
 def read_scattered_directives(tokens: Tokens, header: Header) -> None:

@@ -10,7 +10,11 @@ from backsheet.pipeline.stages.interpretation.instruction.matter_names import (
     is_sentence_subject,
 )
 from backsheet.pipeline.stages.interpretation.instruction.recipients import parse_recipients
-from backsheet.pipeline.stages.interpretation.instruction.salutations import parse_salutation, parse_vocative
+from backsheet.pipeline.stages.interpretation.instruction.salutations import (
+    MESSAGE_OPENERS,
+    parse_salutation,
+    parse_vocative,
+)
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import (
     FINITE_VERBS,
@@ -77,7 +81,11 @@ def read_header(tokens: Tokens, start: int, document_type: DocumentType, header:
             read_directive(tokens, index, header)
             or read_recipients(tokens, index, document_type, header)
             or read_brief_topic(tokens, index, document_type, header)
-            or read_matter_name(tokens, index, header)
+            or (
+                None
+                if starts_message(tokens, index, document_type)
+                else read_matter_name(tokens, index, header)
+            )
             or read_courtesy(tokens, index, document_type)
             or read_topic(tokens, index, document_type, header)
         )
@@ -118,10 +126,10 @@ def read_subject(tokens: Tokens, start: int, header: Header) -> int | None:
 
 
 def read_recipients(tokens: Tokens, index: int, document_type: DocumentType, header: Header) -> int | None:
-    if header.recipients or document_type in (DocumentType.NOTE, DocumentType.ATTENDANCE_NOTE):
+    if header.recipients or document_type is DocumentType.ATTENDANCE_NOTE:
         return None
     if cue := RECIPIENT_CUES.match_at(tokens, index):
-        parsed = parse_recipients(tokens, cue.end)
+        parsed = parse_recipients(tokens, cue.end, allows_unknown=document_type is not DocumentType.NOTE)
     elif tokens[index].key == "for" and is_recipient_after_for(tokens, index + 1, document_type):
         parsed = parse_recipients(tokens, index + 1, allows_unknown=False)
     else:
@@ -154,6 +162,24 @@ def read_brief_topic(tokens: Tokens, index: int, document_type: DocumentType, he
     link = "on" if tokens[index].key == "re" else tokens[index].key
     header.title_suffix += f" {link} {render_name(tokens[index : topic.end]).partition(' ')[2]}"
     return topic.end
+
+
+def starts_message(tokens: Tokens, index: int, document_type: DocumentType) -> bool:
+    """Return whether a matter's name is the start of the message, as in "the Kinsella trial is off"."""
+    end = find_known_name_end(tokens, index) if document_type in CORRESPONDENCE_TYPES else None
+    if (
+        end is None
+        or parse_salutation(tokens, end)
+        or MARKINGS.match_at(tokens, end)
+        or MARKING_CUES.match_at(tokens, end)
+    ):
+        return False
+    following = get_token(tokens, end)
+    return (
+        following.kind is TokenKind.WORD
+        and following.key not in MESSAGE_OPENERS | PREPOSITIONS
+        and not REPORTED_SPEECH.match_at(tokens, end)
+    )
 
 
 def read_matter_name(tokens: Tokens, index: int, header: Header) -> int | None:
@@ -208,13 +234,13 @@ def read_courtesy(tokens: Tokens, index: int, document_type: DocumentType) -> in
     last_key = tokens[courtesy.end - 1].key
     if last_key in ("thanks", "you", "think", "only", "too", "this", "that", "it"):
         return courtesy.end if last_key in ("this", "that", "it") and following.key in PREPOSITIONS else None
-    starts_message = (
+    is_request = (
         document_type in CORRESPONDENCE_TYPES
         and last_key == "please"
         and following.key not in PREPOSITIONS
         and following.kind is not TokenKind.PERSON
     )
-    return None if starts_message else courtesy.end
+    return None if is_request else courtesy.end
 
 
 def read_topic(tokens: Tokens, index: int, document_type: DocumentType, header: Header) -> int | None:

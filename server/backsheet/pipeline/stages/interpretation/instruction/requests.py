@@ -1,6 +1,7 @@
 """Finds every phrase that may ask for a document, such as "can you do a quick letter to Orla"."""
 
 from dataclasses import dataclass
+from itertools import takewhile
 
 from backsheet.core.enums import DocumentType
 from backsheet.pipeline.stages.interpretation.actions.due_dates import starts_with_deadline
@@ -16,20 +17,20 @@ from backsheet.pipeline.stages.interpretation.instruction.recipients import pars
 from backsheet.pipeline.stages.interpretation.instruction.salutations import find_salutation, parse_vocative
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import DETERMINERS
-from backsheet.pipeline.stages.tokens import Tokens, get_key, get_token, skip_key
+from backsheet.pipeline.stages.tokens import Tokens, get_key, get_preceding, get_token, has_key, skip_key
 
 NOUNS = load_phrases("instructions.nouns")
 UNMISTAKABLE_NOUNS = load_phrases("instructions.unmistakable_nouns")
 RETAINED_NOUNS = load_phrases("instructions.retained_nouns")
 TASK_LIST_NOUNS = load_phrases("instructions.task_list_nouns")
-ATTENDANCE_EVENTS = load_phrases("instructions.attendance_events.phrases")
+ATTENDANCE_EVENTS = load_words("instructions.attendance_events")
 LEAD_INS = load_phrases("instructions.lead_ins", "correspondence.markings")
 CLAUSE_OPENERS = load_phrases("instructions.clause_openers")
 SELF_REFERENCES = load_phrases("instructions.self_references")
 MENTION_FOLLOWERS = load_words("instructions.mention_followers")
 VERBS_WITH_RECIPIENT = load_words("instructions.verbs_with_recipient")
 # These ask for a document only when a recipient follows.
-RECIPIENT_DEPENDENT_VERBS = ("tell", "ask", "ping", "write", "reply", "mail", "charge")
+RECIPIENT_DEPENDENT_VERBS = ("tell", "ask", "ping", "write", "reply", "mail", "post", "charge")
 INDIRECT_OBJECT_VERBS = ("send", "drop", "ping", "shoot", "write", "fire", "let")
 MAX_LEAD_IN_TOKEN_COUNT = 24
 # How far after a request its message's salutation may be, in tokens.
@@ -62,10 +63,7 @@ class Request:
 
     @property
     def has_article(self) -> bool:
-        return any(
-            token.key in ("a", "an", "another", "new", "separate", "covering", "next")
-            for token in self.lead_in
-        )
+        return has_key(self.lead_in, ("a", "an", "another", "new", "separate", "covering", "next"))
 
 
 def find_requests(tokens: Tokens) -> list[Request]:
@@ -91,11 +89,7 @@ def parse_request(tokens: Tokens, noun: PhraseMatch, min_start: int) -> Request 
     header = parse_lead_in(tokens, start, noun.end)
     document_type = DocumentType(noun.value)
     object_end = skip_pronoun_object(tokens, noun)
-    if (
-        document_type is DocumentType.NOTE
-        and tokens[noun.start].key in ("note", "notes")
-        and ATTENDANCE_EVENTS.match_at(tokens, noun.end)
-    ):
+    if is_note_of_event(tokens, noun):
         document_type, end = DocumentType.ATTENDANCE_NOTE, noun.end
     elif RETAINED_NOUNS.get_value(noun_tokens) is not None:
         end = noun.start
@@ -103,15 +97,39 @@ def parse_request(tokens: Tokens, noun: PhraseMatch, min_start: int) -> Request 
         end = read_header(
             tokens, read_direct_recipients(tokens, noun, object_end, header), document_type, header
         )
-    if tokens[noun.end - 1].key in RECIPIENT_DEPENDENT_VERBS and not header.recipients:
+    if len(noun_tokens) == 1 and noun_tokens[0].key in RECIPIENT_DEPENDENT_VERBS and not header.recipients:
+        return None
+    if noun_tokens[0].key == "one" and not header.names_matter:
         return None
     is_self_referring = (
         object_end > noun.end
         or get_key(tokens, noun.end) in ("is", "will", "fine")
-        or bool(SELF_REFERENCES.find_first(lead_in))
+        or refers_to_dictation(lead_in)
     )
+    # A "note to Orla" that speaks to her is an email.
+    if (
+        document_type is DocumentType.NOTE
+        and header.recipients
+        and has_key(tokens[end : end + 60], ("you", "your"))
+    ):
+        document_type = DocumentType.EMAIL
     document_type = apply_named_channel(document_type, tokens[noun.end : end])
     return Request(document_type, start, end, lead_in, noun_tokens, header, starts_clause, is_self_referring)
+
+
+def refers_to_dictation(lead_in: Tokens) -> bool:
+    """Tell "keep this as a letter" from "keep this letter", which is said to the reader."""
+    return bool(SELF_REFERENCES.find_first(lead_in)) and lead_in[-1].key not in ("this", "that")
+
+
+def is_note_of_event(tokens: Tokens, noun: PhraseMatch) -> bool:
+    if tokens[noun.start].key not in ("note", "notes") or get_key(tokens, noun.end) not in ("of", "from"):
+        return False
+    description = takewhile(
+        lambda token: not token.is_boundary and token.key not in ("for", "before"),
+        tokens[noun.end : noun.end + 6],
+    )
+    return has_key(description, ATTENDANCE_EVENTS)
 
 
 def is_mention(tokens: Tokens, noun: PhraseMatch) -> bool:
@@ -125,6 +143,14 @@ def is_mention(tokens: Tokens, noun: PhraseMatch) -> bool:
         "advice",
         "attendance",
         "file",
+    ):
+        return True
+    if (
+        tokens[noun.start].key in ("write", "ping", "post")
+        and has_key(
+            tokens[noun.end : noun.end + 4], ("email", "e-mail", "letter", "note", "opinion", "message")
+        )
+        and following_key != "to"
     ):
         return True
     is_first_word = (
@@ -191,7 +217,8 @@ def read_direct_recipients(tokens: Tokens, noun: PhraseMatch, index: int, header
     names_client = noun.value == DocumentType.FEE_NOTE and get_token(tokens, index).is_party
     parsed = (
         parse_recipients(tokens, index, allows_unknown=False)
-        if verb in VERBS_WITH_RECIPIENT and not names_client
+        if verb in VERBS_WITH_RECIPIENT
+        and not (names_client or header.recipients or get_key(tokens, noun.start - 1) in ("by", "via"))
         else None
     )
     if parsed is None:
@@ -204,7 +231,7 @@ def apply_named_channel(document_type: DocumentType, header_tokens: Tokens) -> D
     """Return the type for "write to Orla by email" and "tell Orla by letter"."""
     if document_type in CORRESPONDENCE_TYPES:
         for noun in NOUNS.find_all(header_tokens):
-            previous_keys = {token.key for token in header_tokens[max(0, noun.start - 2) : noun.start]}
+            previous_keys = {token.key for token in get_preceding(header_tokens, noun.start, 2)}
             is_channel = previous_keys & {"by", "via", "as", "proper", "formal"} or header_tokens[
                 noun.start
             ].key in ("by", "headed")

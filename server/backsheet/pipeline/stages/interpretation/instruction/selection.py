@@ -20,7 +20,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
 )
 from backsheet.pipeline.stages.normalization.corrections import CUES as CORRECTION_CUES
 from backsheet.pipeline.stages.people import is_possessive
-from backsheet.pipeline.stages.tokens import TokenKind, Tokens, count_words, get_key, get_token
+from backsheet.pipeline.stages.tokens import TokenKind, Tokens, count_words, get_key, get_token, has_key
 
 TYPE_CUES = load_phrases("instructions.type_cues")
 REMARK_OPENERS = load_words("instructions.remark_openers")
@@ -71,7 +71,7 @@ def select_requests(tokens: Tokens, requests: list[Request]) -> list[Request]:
 def is_fee_description(tokens: Tokens, request: Request) -> bool:
     """Return whether `request` names work that is being billed, as in "Advice on proofs, two hours"."""
     can_name_work = request.type is DocumentType.BRIEF or (
-        request.type in (DocumentType.ATTENDANCE_NOTE, DocumentType.LETTER)
+        (request.type in (DocumentType.ATTENDANCE_NOTE, DocumentType.LETTER) or request.noun[0].key == "one")
         and not request.is_unmistakable
         and not find_salutation(tokens)
     )
@@ -120,8 +120,14 @@ def is_opening(tokens: Tokens, request: Request) -> bool:
             or request.is_self_referring
             or get_key(tokens, request.start + len(request.lead_in) + len(request.noun)) == "to"
         )
-        return bool(request.header.recipients) and (
-            has_message(tokens, request) or (is_noun and request.noun[0].key != "write")
+        if not request.header.recipients:
+            return (
+                request.has_article
+                and get_token(tokens, request.end).is_boundary
+                and has_message(tokens, request)
+            )
+        return has_message(tokens, request) or (
+            is_noun and (request.has_article or request.noun[0].key not in ("write", "reply", "post"))
         )
     return request.header.names_matter and (request.starts_clause or bool(request.lead_in))
 
@@ -172,6 +178,7 @@ def has_expected_content(tokens: Tokens, request: Request) -> bool:
         return (
             addresses_reader
             or request.is_self_referring
+            or (get_key(request.lead_in, 0) in ("to", "for") and request.lead_in[-1].key == "by")
             or bool(find_salutation(tokens))
             or (request.has_article and bool(request.header.recipients))
         )
@@ -226,18 +233,14 @@ def is_standalone(tokens: Tokens, request: Request) -> bool:
     is_complete = get_token(tokens, request.end).is_boundary or get_key(tokens, request.end) in REMARK_OPENERS
     if not (is_complete or has_header):
         return request.is_unmistakable and request.is_self_referring
-    if (
-        request.type is DocumentType.BRIEF
-        and any(token.key in ("my", "the") for token in request.lead_in)
-        and not has_header
-    ):
+    if request.type is DocumentType.BRIEF and has_key(request.lead_in, ("my", "the")) and not has_header:
         return False
     if request.is_self_referring:
         has_verb = len(request.lead_in) > 2 or request.starts_clause or request.end >= len(tokens) - 1
         return has_verb and (
             is_trailing
             or request.type not in CORRESPONDENCE_TYPES
-            or any(token.key in ("this", "make") for token in request.lead_in)
+            or has_key(request.lead_in, ("this", "make"))
         )
     if request.is_unmistakable:
         return request.type is not DocumentType.BRIEF or (
@@ -252,17 +255,14 @@ def is_trailing_label(tokens: Tokens, request: Request, *, has_header: bool) -> 
     """Tell "Email to Orla, please" after a message from "Email Orla" at the end of a list of tasks."""
     if request.type in CORRESPONDENCE_TYPES:
         is_message = (
-            any(token.key in ("you", "your") for token in tokens[: request.start])
+            has_key(tokens[: request.start], ("you", "your"))
             or find_salutation(tokens)
             or parse_vocative(tokens, 0)
         )
         return bool(is_message or tokens[request.end - 1].key == "please") and (
             request.starts_clause or has_header
         )
-    has_task_verb = any(
-        token.key in ("draft", "prepare", "write", "send", "get", "file", "start")
-        for token in request.lead_in
-    )
+    has_task_verb = has_key(request.lead_in, ("draft", "prepare", "write", "send", "get", "file", "start"))
     return not has_task_verb and (
         request.starts_clause
         or (has_header and bool(request.lead_in))
@@ -283,13 +283,16 @@ def overrides_opening(tokens: Tokens, opening: Request, later: Request) -> bool:
     if later.type is DocumentType.FEE_NOTE:
         # In "Opinion on quantum, three hours. Bill it", the opening is a fee line's description.
         is_description = opening.type is DocumentType.BRIEF or not opening.is_unmistakable
+        is_message = find_salutation(tokens) or (
+            opening.type in CORRESPONDENCE_TYPES and not is_list_of_work(tokens)
+        )
         return (
             is_description
             and has_charges(tokens[opening.end : opening.end + MAX_WORDS_PER_CHARGE])
-            and not find_salutation(tokens)
+            and not is_message
         )
     is_same_family = opening.type in CORRESPONDENCE_TYPES and later.type in CORRESPONDENCE_TYPES
-    is_change = any(token.key in ("this", "make", "actually", "as") for token in later.lead_in)
+    is_change = has_key(later.lead_in, ("this", "make", "actually", "as"))
     return later.is_self_referring and (
         opening.type is DocumentType.NOTE
         or opening.noun[0].key in ("ask", "tell")
@@ -310,9 +313,7 @@ def infer_type(tokens: Tokens) -> DocumentType:
         return DocumentType.LETTER
     if salutation or cue_counts[DocumentType.EMAIL] or is_addressed_by_name(tokens):
         return DocumentType.EMAIL
-    if sum(token.kind is TokenKind.DURATION for token in tokens) > 1 and any(
-        token.key in WORK_WORDS for token in tokens
-    ):
+    if sum(token.kind is TokenKind.DURATION for token in tokens) > 1 and has_key(tokens, WORK_WORDS):
         cue_counts[DocumentType.FEE_NOTE] += 1
     if is_list_of_work(tokens):
         cue_counts[DocumentType.FEE_NOTE] += 2
@@ -335,13 +336,11 @@ def is_addressed_by_name(tokens: Tokens) -> bool:
         and (index == 1 or " " not in tokens[index].text)
         for index in starts
     )
-    return has_vocative and (
-        ends_informally(tokens) or any(token.key in ("you", "your", "?") for token in tokens)
-    )
+    return has_vocative and (ends_informally(tokens) or has_key(tokens, ("you", "your", "?")))
 
 
 def ends_informally(tokens: Tokens) -> bool:
-    return any(token.key in ("thanks", "regards", "cheers", "best") for token in tokens[-4:])
+    return has_key(tokens[-4:], ("thanks", "regards", "cheers", "best"))
 
 
 def is_list_of_work(tokens: Tokens) -> bool:

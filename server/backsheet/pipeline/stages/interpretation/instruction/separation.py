@@ -18,7 +18,7 @@ from backsheet.pipeline.stages.interpretation.instruction.header import CORRESPO
 from backsheet.pipeline.stages.interpretation.instruction.requests import Request, find_requests
 from backsheet.pipeline.stages.interpretation.instruction.selection import infer_type, select_requests
 from backsheet.pipeline.stages.sentences import split_sentences
-from backsheet.pipeline.stages.tokens import Token, Tokens, create_sentence_end
+from backsheet.pipeline.stages.tokens import Token, Tokens, create_sentence_end, has_key
 
 
 @dataclass(frozen=True)
@@ -28,6 +28,7 @@ class SeparatedDictation:
     noun: Tokens
     header: Header
     instruction_parts: list[Tokens]
+    remarks: list[Tokens]
     preamble: Tokens
     content: Tokens
 
@@ -42,6 +43,7 @@ def separate_instruction(tokens: Tokens, hint_type: DocumentType | None) -> Sepa
         header.merge(request.header)
 
     ranges = [find_request_extent(tokens, request, document_type, header) for request in requests]
+    remarks = [tokens[request.end : extent.stop] for request, extent in zip(requests, ranges, strict=True)]
     preamble = (
         find_preamble(tokens, min(ranges, key=lambda indexes: indexes.start), document_type)
         if ranges
@@ -54,7 +56,7 @@ def separate_instruction(tokens: Tokens, hint_type: DocumentType | None) -> Sepa
     content = remove_asides(remove_indexes(tokens, collect_indexes([preamble, *ranges])), document_type)
     parts = [tokens[indexes.start : indexes.stop] for indexes in merge_ranges(ranges)]
     noun = requests[0].noun if requests else []
-    return SeparatedDictation(document_type, noun, header, parts, tokens[: preamble.stop], content)
+    return SeparatedDictation(document_type, noun, header, parts, remarks, tokens[: preamble.stop], content)
 
 
 def fits_hint(request: Request, hint_type: DocumentType | None) -> bool:
@@ -98,8 +100,8 @@ def remove_asides(tokens: Tokens, document_type: DocumentType) -> list[Token]:
     content: list[Token] = []
     for sentence in split_sentences(tokens[: find_trailing_aside_start(tokens)]):
         content += [sentence.layout] if sentence.layout else []
-        is_courtesy = document_type in CORRESPONDENCE_TYPES and any(
-            token.key in ("thank", "thanks", "things", "good", "sorry") for token in sentence.tokens
+        is_courtesy = document_type in CORRESPONDENCE_TYPES and has_key(
+            sentence.tokens, ("thank", "thanks", "things", "good", "sorry")
         )
         if is_courtesy or not (is_aside(sentence.tokens) or ASIDE_OPENERS.match_at(sentence.tokens, 0)):
             content += sentence.tokens
