@@ -26,8 +26,11 @@ def build_skewed_box(x, y):
     return [(corner_x, corner_y - 0.2 * corner_x) for corner_x, corner_y in corners]
 
 
-def test_a_skewed_note_is_read_line_by_line():
-    lines = RapidOcrRecognizer().read_page(Image.open(FIXTURE_DIRECTORY / "note.jpg"))
+@pytest.mark.parametrize("angle", [0, 90, 180, 270])
+def test_a_note_is_read_line_by_line_in_any_orientation(angle):
+    page = Image.open(FIXTURE_DIRECTORY / "note.jpg").rotate(angle, expand=True)
+
+    lines = RapidOcrRecognizer().read_page(page)
 
     assert [line.text.rstrip(".") for line in lines] == [
         "Note in the Byrne matter",
@@ -54,6 +57,19 @@ def test_missing_spaces_are_restored(language_model):
     probabilities = build_probabilities("Costswerereserved", space_probability=0.01)
 
     assert decode_box(probabilities, language_model).text == "Costs were reserved"
+
+
+@pytest.mark.parametrize(
+    ("characters", "expected_text"),
+    [
+        ("Offer of45,000was refused.Costs,fee:750", "Offer of 45,000 was refused. Costs, fee: 750"),
+        ("see[2019]IESC 12", "see [2019] IESC 12"),
+        ("21st at 10:30am, s.5A, BYR/2026/014", "21st at 10:30am, s.5A, BYR/2026/014"),
+        ("Orla.Keane2@keane.example", "Orla.Keane2@keane.example"),
+    ],
+)
+def test_figures_and_punctuation_are_spaced_as_in_print(language_model, characters, expected_text):
+    assert decode_box(build_probabilities(characters), language_model).text == expected_text
 
 
 def test_clearly_written_names_and_figures_are_left_alone(language_model):

@@ -52,7 +52,7 @@ class OcrEngine:
         if min(page.size) * scale < CROP_HEIGHT_PIXELS:
             return np.empty((0, 4, 2), np.float32)
         boxes = self._detector(convert_to_bgr(ImageOps.scale(page, scale))).boxes
-        return np.asarray([] if boxes is None else boxes / scale, np.float32)
+        return np.asarray([] if boxes is None else boxes / scale, np.float32).reshape(-1, 4, 2)
 
     def read_box(self, page: Image.Image, corners: FloatArray) -> FloatArray:
         """Return the probability of each of SYMBOLS at each horizontal step through the box."""

@@ -8,6 +8,7 @@ from pathlib import Path
 
 from backsheet.core.text import fold_text
 
+PRONOUNCEABLE_PATTERN = re.compile(r"(?:[^\W\d_][.'’-]?)+")
 WORD_PATTERN = re.compile(r"\b\w\.|[\w']+")
 
 Phones = tuple[str, ...]
@@ -24,9 +25,9 @@ def load_table(file_name: str) -> dict[str, list[str]]:
 def list_pronunciations(phrase: str, lookup_word: WordLookup) -> list[Phones]:
     """Return the local and the dictionary's pronunciation, with abbreviations both said and spelled out.
 
-    A phrase with a digit gets none, because a number can be read aloud in too many ways.
+    A phrase with a digit or a symbol gets none, because those can be read aloud in too many ways.
     """
-    if re.search(r"\d", phrase):
+    if not all(PRONOUNCEABLE_PATTERN.fullmatch(word) for word in phrase.split()):
         return []
     local_phones = load_table("pronunciations.txt")
     pronunciations = []

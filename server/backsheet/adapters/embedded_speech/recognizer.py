@@ -10,15 +10,13 @@ from backsheet.pipeline.recognition.results import RecognizedText
 from backsheet.pipeline.stages.lexicon.speech_terms import list_speech_terms
 
 FRAMES_PER_SECOND = 100
-# Each decoder holds about 100 MB.
-MAX_CACHED_DECODER_COUNT = 2
 SEARCH_NAME = "with_phrases"
 # "<sil>" and "[NOISE]" are not words, and "(2)" marks a word's second pronunciation.
 MARKUP_PATTERN = re.compile(r"<.*>|\[.*\]|\(\d+\)")
 MIN_PHONE_COUNT = 3
 MAX_PHRASE_WEIGHT = 100
-# The default of 30,000 is slower and no more accurate.
-MAX_ACTIVE_STATE_COUNT = 8000
+# Limits the states and words kept in each frame. It saves a third of the time, and no accuracy is lost.
+PRUNING_OPTIONS = {"maxhmmpf": 4000, "maxwpf": 20}
 # The American language model prefers "per our" and "no fat".
 FEE_PHRASES = [
     *(f"{currency} {unit}" for currency in ("euro", "pounds") for unit in ("an hour", "per hour")),
@@ -31,7 +29,7 @@ class PhraseDecoder:
 
     def __init__(self, phrases: Iterable[str]) -> None:
         # Log lines below FATAL can quote words.
-        self._decoder = Decoder(lm=None, maxhmmpf=MAX_ACTIVE_STATE_COUNT, loglevel="FATAL")
+        self._decoder = Decoder(lm=None, loglevel="FATAL", **PRUNING_OPTIONS)
         self._phrases_by_token: dict[str, str] = {}
         self._lock = Lock()
         language_model = NGramModel(self._decoder.config, self._decoder.logmath, Config()["lm"])
@@ -71,7 +69,8 @@ def compute_phrase_weight(phone_count: int) -> float:
     return float(min(MAX_PHRASE_WEIGHT, 2 ** (phone_count - 2)))
 
 
-@lru_cache(maxsize=MAX_CACHED_DECODER_COUNT)
+# A decoder holds about 100 MB and takes half a second to build.
+@lru_cache(maxsize=1)
 def load_decoder(names: frozenset[str]) -> PhraseDecoder:
     """A decoder cannot forget a word, so each set of names has its own."""
     name_words = {word for name in names for word in name.split() if not word.islower()}

@@ -11,7 +11,7 @@ BYTES_PER_SAMPLE = 2
 
 NO_TEXT_MESSAGES = {
     CaptureKind.AUDIO: "No speech was heard in this recording. Check the microphone and dictate it again.",
-    CaptureKind.PHOTO: "No writing could be read. Photograph the page again, flat and in good light.",
+    CaptureKind.PHOTO: "No writing could be read. The photo may be blank, blurred or damaged.",
 }
 
 
