@@ -101,7 +101,8 @@
  * Images are resized and re-encoded as JPEG, which removes their location data. Cancelling gives [].
  *
  * @typedef {object} Photos
- * @property {(maxCount: number) => Promise<{ uri: string }[]>} pickPhotos
+ * @property {(maxCount: number, options?: { keepsPng: boolean }) => Promise<{ uri: string }[]>} pickPhotos
+ *   `keepsPng` re-encodes a PNG as PNG, because Android turns transparency black in a JPEG.
  * @property {() => Promise<{ uri: string }[]>} takePhoto
  */
 

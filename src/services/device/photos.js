@@ -28,33 +28,34 @@ async function deletePickerCopy(uri) {
   }
 }
 
-async function encodeJpeg(asset) {
+async function encodeImage(asset, keepsPng) {
+  const format = keepsPng && asset.type === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
   const context = ImageManipulator.manipulate(asset.uri);
   const image = await renderResizedImage(context);
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const { uri } = await image.saveAsync({ format, compress: JPEG_QUALITY });
   image.release();
   context.release();
   await deletePickerCopy(asset.uri);
   return { uri };
 }
 
-async function encodePickerResult({ errorCode, errorMessage, assets = [] }, maxCount) {
+async function encodePickerResult({ errorCode, errorMessage, assets = [] }, maxCount, keepsPng) {
   if (errorCode) {
     throw new Error(`image picker failed, errorCode=${errorCode}, errorMessage=${errorMessage}`);
   }
   const results = [];
   // Older Android pickers ignore `selectionLimit`. One bitmap at a time bounds the memory.
   for (const asset of assets.slice(0, maxCount)) {
-    results.push(await encodeJpeg(asset));
+    results.push(await encodeImage(asset, keepsPng));
   }
   return results;
 }
 
 /** @type {import('../contracts').Photos} */
 export const photos = {
-  async pickPhotos(maxCount) {
+  async pickPhotos(maxCount, { keepsPng } = {}) {
     const result = await launchImageLibrary({ ...PICKER_OPTIONS, selectionLimit: maxCount });
-    return encodePickerResult(result, maxCount);
+    return encodePickerResult(result, maxCount, keepsPng);
   },
   takePhoto: async () => encodePickerResult(await launchCamera(PICKER_OPTIONS), 1),
 };

@@ -25,7 +25,7 @@ function mockImageManipulator(originalSize, savedImages) {
   }
   jest.doMock('expo-image-manipulator', () => ({
     ImageManipulator: { manipulate },
-    SaveFormat: { JPEG: 'jpeg' },
+    SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   }));
 }
 
@@ -113,4 +113,16 @@ test('a picker error rejects', async () => {
   const { photos } = loadPhotos({ pickerResult: { errorCode: 'camera_unavailable' } });
 
   await expect(photos.takePhoto()).rejects.toThrow('camera_unavailable');
+});
+
+test.each([
+  ['image/png', 'png'],
+  ['image/jpg', 'jpeg'],
+])('with keepsPng, an image of type %s is saved as %s', async (type, format) => {
+  const pickerResult = { assets: [{ uri: 'file:///tmp/letterhead', type }] };
+  const { photos, savedImages } = loadPhotos({ pickerResult });
+
+  await photos.pickPhotos(1, { keepsPng: true });
+
+  expect(savedImages).toMatchObject([{ format }]);
 });

@@ -62,3 +62,15 @@ test("deleteUserItems keeps other users' items", async () => {
 
   expect((await launchOutbox({ files })).getItems()).toMatchObject([{ text: 'First user' }]);
 });
+
+test('the next launch finishes an interrupted deletion', async () => {
+  const { createEditor, files } = await launchOutbox();
+  const editor = createEditor('photo');
+  await editor.addPages([{ uri: 'page-1' }]);
+  jest.spyOn(files, 'deletePath').mockRejectedValueOnce(new Error('EIO'));
+  await expect(editor.discardItem()).rejects.toThrow('EIO');
+
+  await launchOutbox({ files });
+
+  expect(files.contents.size).toBe(0);
+});
