@@ -11,10 +11,12 @@ from sqlalchemy.orm import selectinload
 
 from backsheet.core.clock import LOCAL_TIME_ZONE, get_current_time
 from backsheet.core.enums import DispatchStatus
+from backsheet.core.errors import PayloadTooLargeError
 from backsheet.core.pagination import PageRequest, fetch_page
 from backsheet.core.unit_of_work import ServerContext
 from backsheet.dispatches.files import FileFormat, render_file
 from backsheet.dispatches.snapshots import build_snapshot
+from backsheet.documents.snapshot import DocumentSnapshot
 from backsheet.exports.entry_paths import EntryPathAllocator
 from backsheet.exports.records import list_exported_tables, write_records
 from backsheet.models.base import WorkspaceRow
@@ -32,6 +34,7 @@ RowT = TypeVar("RowT", bound=WorkspaceRow)
 BATCH_SIZE = 50
 UPLOAD_PROGRESS_PCT = 99
 UNFILED_FOLDER_PATH = "Unfiled"
+OVERSIZED_DOCUMENT_NOTICE = b"This draft is too large for this format. Its text is in records/drafts.json.\n"
 
 
 class WorkspaceArchiver:
@@ -101,14 +104,23 @@ class WorkspaceArchiver:
         directory = f"documents/{draft.matter.folder_path if draft.matter else UNFILED_FOLDER_PATH}"
         snapshot = build_snapshot(draft, self._workspace, self._counsel, self._templates[draft.type])
         for file_format in FileFormat:
-            path = self._path_allocator.allocate_path(directory, draft.file_name, file_format)
-            with self._open_entry(path) as entry:
-                entry.write(render_file(self._context.adapters.storage, snapshot, file_format))
+            extension, content = self._render_document(snapshot, file_format)
+            with self._open_entry(
+                self._path_allocator.allocate_path(directory, draft.file_name, extension)
+            ) as entry:
+                entry.write(content)
         for dispatch in dispatches:
-            if dispatch.copy_key and dispatch.status in (DispatchStatus.SENT, DispatchStatus.UNCONFIRMED):
+            if dispatch.copy_key and (dispatch.sent_at or dispatch.status is DispatchStatus.UNCONFIRMED):
                 stem, _, extension = dispatch.file_name.rpartition(".")
                 path = self._path_allocator.allocate_path(f"{directory}/Sent", stem, extension)
                 self._copy_object(dispatch.copy_key, path)
+
+    def _render_document(self, snapshot: DocumentSnapshot, file_format: FileFormat) -> tuple[str, bytes]:
+        """Return an extension and the content. A draft past the renderer's limits gives a text notice."""
+        try:
+            return file_format, render_file(self._context.adapters.storage, snapshot, file_format)
+        except PayloadTooLargeError:
+            return f"{file_format}.txt", OVERSIZED_DOCUMENT_NOTICE
 
     def _write_capture_media(self) -> None:
         statement = self._select_rows(Capture).options(selectinload(Capture.media))

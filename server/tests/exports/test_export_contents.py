@@ -5,6 +5,7 @@ from zipfile import ZipFile
 import pytest
 
 from backsheet.core.enums import DocumentType
+from backsheet.documents.blocks import Block, BlockType, DraftBody
 from backsheet.exports import archive
 from backsheet.models.base import Base
 from tests.support.callers import read_json
@@ -68,6 +69,13 @@ def test_archived_unfiled_draft_is_included(owner, export_zip):
     archive_draft(owner, insert_draft(owner))
 
     assert list_paths(export_zip(), ".pdf") == ["documents/Unfiled/2027-01-08_Unfiled_Note.pdf"]
+
+
+def test_draft_past_the_rendering_limit_leaves_a_notice(owner, export_zip):
+    blocks = [Block(type=BlockType.PARAGRAPH, text="Adjourned. " * 5000) for _ in range(10)]
+    insert_draft(owner, DocumentType.LETTER, matter=create_matter(owner), body=DraftBody(blocks=blocks))
+
+    assert b"records/drafts.json" in export_zip().read(f"{LETTER_PATH}.pdf.txt")
 
 
 def test_sent_copy_is_included_byte_for_byte(owner, export_zip, mailer):
