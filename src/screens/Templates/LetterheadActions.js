@@ -14,7 +14,7 @@ export function LetterheadActions({ template }) {
   const requestConfirmation = useConfirmation();
   const removal = useWorkspaceMutation(removeLetterhead);
   const upload = useWorkspaceMutation(async http => {
-    const [photo] = await photos.pickPhotos(1);
+    const [photo] = await photos.pickPhotos(1, { keepsPng: true });
     return photo && uploadLetterhead(http, { id: template.id, uri: photo.uri });
   });
 
