@@ -1,5 +1,5 @@
 import { createBlock, createFeeLine } from '../../src/screens/DraftReview/editor/contentEdits';
-import { WORKSPACE_PATH } from './accountFixtures';
+import { buildWorkspace, WORKSPACE_PATH } from './accountFixtures';
 
 export const DRAFT_PATH = `${WORKSPACE_PATH}/drafts/draft-1`;
 
@@ -37,7 +37,15 @@ export const buildFullDraft = ({ blocks, body, ...overrides } = {}) => ({
   documentDate: '2027-01-08',
   captureKind: 'audio',
   instruction: 'Letter to Orla Keane.',
-  counselName: 'Aoife Brennan',
+  printedFacts: {
+    counselName: 'Aoife Brennan BL',
+    practice: buildWorkspace(),
+    matter: { title: '' },
+    styleRules: { font: 'times_new_roman' },
+    footerText: 'Payment within 30 days',
+  },
+  printedDate: '8 January 2027',
+  printedSignOff: 'Kind regards\nDeclan Moore',
   matterId: null,
   matter: null,
   candidateMatters: [],

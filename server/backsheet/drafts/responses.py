@@ -33,7 +33,6 @@ def build_draft_response(scope: WorkspaceScope, draft: Draft) -> DraftResponse:
         recipients=content.body.recipients,
         attendees=[block.text for block in content.body.blocks if block.type is BlockType.ATTENDEE],
         actions=list_draft_actions(scope.session, draft.id),
-        counsel_name=facts.counsel_name,
         printed_facts=facts,
         printed_date=facts.date_text,
         printed_sign_off=format_sign_off(snapshot.sender),

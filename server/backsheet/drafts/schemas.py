@@ -93,7 +93,6 @@ class DraftResponse(DraftSummary):
     recipients: list[Recipient]
     attendees: list[str]
     actions: list[ActionSummary]
-    counsel_name: str
     # What the document prints around its content. Frozen for an issued fee note.
     printed_facts: DocumentFacts
     printed_date: str

@@ -110,7 +110,7 @@ def test_transcript_keeps_its_whitespace(owner):
 
 
 def test_draft_is_in_the_name_of_counsel_when_a_clerk_reads_it(owner, clerk):
-    assert get_draft(clerk, insert_draft(clerk))["counselName"] == "Aoife Brennan"
+    assert get_draft(clerk, insert_draft(clerk))["printedFacts"]["counselName"] == "Aoife Brennan"
 
 
 def test_draft_links_to_the_other_drafts_of_its_capture(owner):

@@ -33,24 +33,17 @@ function ArchivedNotice({ commands }) {
   );
 }
 
-function ConflictNotice({ onResolved }) {
+function ConflictNotice({ commands }) {
   const { t } = useTranslation('review');
-  const { editor } = useDocument();
-
-  function keepEdits() {
-    editor.keepEdits();
-    onResolved();
-  }
-
-  function discardEdits() {
-    editor.discardEdits();
-    onResolved();
-  }
-
   return (
     <Banner tone="warning" title={t('conflict.title')} message={t('conflict.message')}>
-      <Button label={t('conflict.keep')} isCompact onPress={keepEdits} />
-      <Button label={t('conflict.discard')} variant="neutral" isCompact onPress={discardEdits} />
+      <Button label={t('conflict.keep')} isCompact onPress={commands.keepEdits} />
+      <Button
+        label={t('conflict.discard')}
+        variant="neutral"
+        isCompact
+        onPress={commands.discardEdits}
+      />
     </Banner>
   );
 }
@@ -58,7 +51,7 @@ function ConflictNotice({ onResolved }) {
 /** The most urgent notice, kept in view however far the page is scrolled. `offer` comes last. */
 export function DockedNotice({ commands, offer }) {
   const { t } = useTranslation('review');
-  const { draft, editor } = useDocument();
+  const { draft } = useDocument();
 
   const hasConflict = useEditorState(state => state.conflict !== null);
   const hasStorageFailed = useEditorState(state => state.hasStorageFailed);
@@ -82,13 +75,13 @@ export function DockedNotice({ commands, offer }) {
             label={t('menu.discard')}
             variant="neutral"
             isCompact
-            onPress={() => editor.discardEdits()}
+            onPress={commands.discardEdits}
           />
         </Banner>
       );
     }
     if (hasConflict) {
-      return <ConflictNotice onResolved={commands.clearError} />;
+      return <ConflictNotice commands={commands} />;
     }
     return (
       errorNotice ??

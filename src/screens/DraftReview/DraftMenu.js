@@ -20,7 +20,7 @@ function useMenuItems({ capabilities, commands, onRegenerate }) {
   const { t } = useTranslation('review');
   const requestConfirmation = useConfirmation();
   const runIfEntitled = useEntitlementGuard();
-  const { draft, editor } = useDocument();
+  const { draft } = useDocument();
   const isDirty = useEditorState(state => state.isDirty);
 
   const requireConfirmation = (key, runCommand) => async () => {
@@ -54,7 +54,7 @@ function useMenuItems({ capabilities, commands, onRegenerate }) {
     isDirty && {
       name: 'discard',
       icon: Undo2,
-      onPress: requireConfirmation('discard', () => editor.discardEdits()),
+      onPress: requireConfirmation('discard', commands.discardEdits),
     },
     capabilities.canArchive && { name: 'archive', icon: Archive, onPress: commands.archiveDraft },
   ].filter(Boolean);

@@ -41,7 +41,7 @@ function FailureNotice({ draft, commands }) {
   );
 }
 
-function IssuedNotice({ feeNote: { id, number, issuedOn, cancelledAt } }) {
+function IssuedNotice({ feeNote: { id, number, issuedOn, cancelledAt, replacementDraftId } }) {
   const { t } = useTranslation('review');
   const navigation = useNavigation();
   const key = cancelledAt ? 'cancelled' : 'issued';
@@ -58,6 +58,16 @@ function IssuedNotice({ feeNote: { id, number, issuedOn, cancelledAt } }) {
         isCompact
         onPress={() => navigation.navigate(ROUTE_NAMES.feeNote, { feeNoteId: id })}
       />
+      {replacementDraftId && (
+        <Button
+          label={t('cancelled.openReplacement')}
+          variant="neutral"
+          isCompact
+          onPress={() =>
+            navigation.replace(ROUTE_NAMES.draftReview, { draftId: replacementDraftId })
+          }
+        />
+      )}
     </Banner>
   );
 }

@@ -69,9 +69,16 @@ export function useDraftCommands(draft, editor, onCorrections) {
     isArchiveExpected,
     isPending: mutation.isPending,
     error: mutation.error,
-    clearError: mutation.reset,
     retryCommand: () => mutation.mutate(mutation.variables),
 
+    keepEdits: () => {
+      mutation.reset();
+      editor.keepEdits();
+    },
+    discardEdits: () => {
+      mutation.reset();
+      editor.discardEdits();
+    },
     saveDraft: () => runAfterSave({}),
     openSend: () => openScreen(ROUTE_NAMES.send, { draftId: id }),
     openVersions: () => openScreen(ROUTE_NAMES.draftVersions, { draftId: id }),

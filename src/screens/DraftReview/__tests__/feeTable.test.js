@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildWorkspace } from '../../../../dev/testing/accountFixtures';
-import { buildFeeLine } from '../../../../dev/testing/reviewFixtures';
+import { buildFeeLine, buildFullDraft } from '../../../../dev/testing/reviewFixtures';
 import { pressButton, renderDraft, saveDraft } from './renderDraft';
 
 const FEE_NOTE = { type: 'fee_note', blocks: [], feeLines: [buildFeeLine('1')] };
@@ -45,7 +45,10 @@ test('cross-border work removes the VAT', async () => {
 });
 
 test('counsel who is not registered sees no mention of VAT', async () => {
-  await renderDraft(FEE_NOTE, { workspace: buildWorkspace({ isVatRegistered: false }) });
+  const workspace = buildWorkspace({ isVatRegistered: false });
+  const printedFacts = { ...buildFullDraft().printedFacts, practice: workspace };
+
+  await renderDraft({ ...FEE_NOTE, printedFacts }, { workspace });
 
   expect(screen.queryByText(/VAT/)).toBeNull();
 });

@@ -20,7 +20,10 @@ export async function renderDraft(draftFields, { sources, routes, ...options } =
 
 export async function pressButton(name) {
   const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
+  // The handler's promise is not awaited, because it may wait for the answer to a dialog.
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 /** Press Save and return the body of the request. */

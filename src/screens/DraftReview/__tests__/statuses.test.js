@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildWorkspace } from '../../../../dev/testing/accountFixtures';
+import { buildWorkspace, WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
 import { buildFlag, buildFullDraft, DRAFT_PATH } from '../../../../dev/testing/reviewFixtures';
 import { createErrorResponse } from '../../../../dev/testing/stubServer';
 import { DOCUMENT_TYPES } from '../../../constants/drafts';
@@ -24,10 +24,17 @@ test.each(DOCUMENT_TYPES)(
   },
 );
 
-test('an email ends with the sign-off of the signed-in member', async () => {
-  await renderDraft({ type: 'email', counselName: 'Tom Whitaker' });
+test('an email ends with the sign-off of the member who would send it', async () => {
+  await renderDraft({ type: 'email' });
 
-  expect(screen.getByText('Kind regards Aoife Brennan')).toBeOnTheScreen();
+  expect(screen.getByText('Kind regards Declan Moore')).toBeOnTheScreen();
+});
+
+test('the footer of the template is shown but cannot be edited', async () => {
+  await renderDraft();
+
+  expect(screen.getByText('Payment within 30 days')).toBeOnTheScreen();
+  expect(screen.queryByDisplayValue('Payment within 30 days')).toBeNull();
 });
 
 test('a processing draft shows its progress', async () => {
@@ -62,6 +69,24 @@ test('a draft is regenerated as another type', async () => {
   await waitFor(() =>
     expect(server.getRequests(REGENERATE_ROUTE)[0].body).toEqual({ version: 1, type: 'email' }),
   );
+});
+
+test('Choose matter offers the candidate first', async () => {
+  const matters = ['Ahern v Mills', 'Byrne v Mills', 'Walsh v Mills'].map(title => ({
+    id: title,
+    title,
+    clientName: 'Client',
+    reference: '',
+    status: 'open',
+  }));
+  const routes = {
+    [`GET ${WORKSPACE_PATH}/matters/changes`]: { items: matters, cursor: 'end', hasMore: false },
+  };
+  await renderDraft({ candidateMatters: [matters[1]] }, { routes });
+
+  await pressButton(/Choose matter/);
+
+  expect((await screen.findAllByText(/v Mills/))[0]).toHaveTextContent('Byrne v Mills');
 });
 
 test('a sent draft says that it has changed since', async () => {

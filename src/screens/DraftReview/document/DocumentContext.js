@@ -3,8 +3,11 @@ import { useObservableValue } from '../../../hooks/useObservableValue';
 
 export const DocumentContext = createContext(null);
 
-/** Return `{ draft, editor, isEditable, matter, template, showSource }`. Typing does not change it. */
+/** Return `{ draft, editor, isEditable, showSource }`. Typing does not change it. */
 export const useDocument = () => useContext(DocumentContext);
+
+/** What the page takes from the matter, the settings and the template. Issuing freezes it. */
+export const usePrintedFacts = () => useDocument().draft.printedFacts;
 
 /** Render again only when the part of the editor's state that `selectPart` returns has changed. */
 export const useEditorState = selectPart => useObservableValue(useDocument().editor, selectPart);

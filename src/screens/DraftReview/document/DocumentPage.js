@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { Column } from '../../../components/layout/Flex';
-import { useDocument, useEditorState } from './DocumentContext';
+import { useEditorState, usePrintedFacts } from './DocumentContext';
 import { DocumentText } from './DocumentText';
 import { FlagNotes } from './FlagNotes';
 import { BriefLayout } from './layouts/BriefLayout';
@@ -29,7 +29,7 @@ function GeneralFlags() {
 
 /** The draft, set like its printed page. It must be inside a DocumentProvider. */
 export function DocumentPage() {
-  const footerText = useDocument().template?.footerText;
+  const { footerText } = usePrintedFacts();
   const Layout = LAYOUTS[useEditorState(state => state.base.type)];
   return (
     <Card style={styles.page}>

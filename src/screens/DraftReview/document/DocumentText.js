@@ -1,10 +1,10 @@
 import { ThemedText } from '../../../components/common/ThemedText';
 import { DOCUMENT_FONTS, DOCUMENT_TEXT_VARIANTS } from '../../../theme/documentText';
-import { useDocument } from './DocumentContext';
+import { usePrintedFacts } from './DocumentContext';
 
 /** `variant` is a key of DOCUMENT_TEXT_VARIANTS. */
 export function useDocumentTextStyle(variant = 'body') {
-  const font = useDocument().template?.styleRules.font ?? 'times_new_roman';
+  const { font } = usePrintedFacts().styleRules;
   return { ...DOCUMENT_TEXT_VARIANTS[variant], fontFamily: DOCUMENT_FONTS[font] };
 }
 

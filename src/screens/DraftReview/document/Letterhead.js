@@ -1,24 +1,25 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../../components/layout/Flex';
-import { useWorkspace } from '../../../context/WorkspaceContext';
 import { createStyleHook } from '../../../hooks/createStyleHook';
+import { useTemplates } from '../../../hooks/useTemplates';
 import { SPACING } from '../../../theme/tokens';
-import { useDocument } from './DocumentContext';
+import { useEditorState, usePrintedFacts } from './DocumentContext';
 import { DocumentText } from './DocumentText';
-import { formatCounselName } from './printedFacts';
 import { Rule } from './Rule';
 
 export function Letterhead() {
   const { t } = useTranslation('review');
   const styles = useStyles();
-  const { workspace } = useWorkspace();
-  const { draft, template } = useDocument();
+  const { counselName, practice } = usePrintedFacts();
+  const type = useEditorState(state => state.base.type);
+  const imageUrl = useTemplates().data?.find(({ docType }) => docType === type)?.letterheadUrl;
+
   return (
     <Column style={styles.letterhead}>
-      {template?.letterheadUrl ? (
+      {imageUrl ? (
         <Image
-          source={template.letterheadUrl}
+          source={imageUrl}
           alt={t('letterhead')}
           cachePolicy="memory"
           contentFit="contain"
@@ -26,9 +27,9 @@ export function Letterhead() {
         />
       ) : (
         <Column gap="xxs">
-          <DocumentText variant="letterhead">{formatCounselName(draft, workspace)}</DocumentText>
+          <DocumentText variant="letterhead">{counselName}</DocumentText>
           <DocumentText variant="small" color="muted" align="center">
-            {workspace.address.replaceAll('\n', ', ') || workspace.chambersName}
+            {practice.address.replaceAll('\n', ', ') || practice.chambersName}
           </DocumentText>
         </Column>
       )}

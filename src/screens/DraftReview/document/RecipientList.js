@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { Touchable } from '../../../components/common/Touchable';
 import { TextField } from '../../../components/forms/TextField';
-import { Row } from '../../../components/layout/Flex';
 import { EMPTY_RECIPIENT, updateBody } from '../editor/contentEdits';
 import { useBodyValue, useDocument, useEditorState, useIsActiveItem } from './DocumentContext';
 import { DocumentText } from './DocumentText';
@@ -25,9 +24,12 @@ function formatRecipient({ name, firm, address, email }, isEmail) {
 
 function RecipientForm({ recipient, isEmail, onChange, onRemove }) {
   const { t } = useTranslation('review');
-  const { editor } = useDocument();
   return (
-    <InlineForm>
+    <InlineForm
+      actions={
+        <Button label={t('item.remove')} variant="dangerLink" isCompact onPress={onRemove} />
+      }
+    >
       {(isEmail ? ['name', 'email'] : Object.keys(INPUT_PROPS)).map(name => (
         <TextField
           key={name}
@@ -38,15 +40,6 @@ function RecipientForm({ recipient, isEmail, onChange, onRemove }) {
           {...INPUT_PROPS[name]}
         />
       ))}
-      <Row justify="space-between">
-        <Button label={t('item.remove')} variant="dangerLink" isCompact onPress={onRemove} />
-        <Button
-          label={t('item.done')}
-          variant="outline"
-          isCompact
-          onPress={() => editor.activateItem(null)}
-        />
-      </Row>
     </InlineForm>
   );
 }
@@ -87,9 +80,12 @@ function Recipient({ itemId, prefix, recipient, ...formProps }) {
 
 /** Edits the body's list `name`. With `isRequired`, an empty list invites a first entry. */
 export function RecipientList({ name, prefix, isRequired }) {
-  const { editor } = useDocument();
+  const { draft, editor } = useDocument();
   const value = useBodyValue(name);
-  const recipients = value.length === 0 && isRequired ? [EMPTY_RECIPIENT] : value;
+  // A fee note that is saved with no recipient is addressed to the instructing solicitor.
+  const defaultRecipient =
+    draft.body.recipients.length === 0 ? draft.printedFacts.addressee : EMPTY_RECIPIENT;
+  const recipients = value.length === 0 && isRequired ? [defaultRecipient] : value;
 
   function replaceRecipient(index, replacements) {
     editor.applyEdit(updateBody, {

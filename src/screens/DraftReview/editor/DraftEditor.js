@@ -111,6 +111,7 @@ export class DraftEditor extends ObservableValue {
           ? saved.content
           : mergeContent(content, latestContent, saved.content),
       );
+      this.activateItem(null);
       return true;
     } finally {
       this.#finishSaving();
@@ -118,11 +119,11 @@ export class DraftEditor extends ObservableValue {
   }
 
   #validateFeeLines() {
-    const { base, content } = this.getValue();
+    const { base, content, activeItemId } = this.getValue();
     const invalidLine = findInvalidLine(content.feeLines, base.content.feeLines);
     this.#setState({
       hasInvalidFigures: Boolean(invalidLine),
-      activeItemId: invalidLine?.id ?? null,
+      activeItemId: invalidLine?.id ?? activeItemId,
     });
     return !invalidLine;
   }

@@ -38,6 +38,12 @@ function isNameOrTerm(oldWords, newWords) {
   );
 }
 
+/** A common word, or one of a pair such as "council" and "counsel", is right in other dictations. */
+function isSafeReplacement(oldWords, newWords) {
+  const isWordPair = oldWords.length === 1 && !newWords.some(isCapitalized);
+  return !isWordPair && !oldWords.every(isCommonWord);
+}
+
 /** Return `{ term, misheardAs }` for each name or term that `newText` corrects in `oldText`. */
 export function findCorrections(oldText, newText) {
   const changes =
@@ -49,8 +55,9 @@ export function findCorrections(oldText, newText) {
     if (!change.added || !previous?.removed || !isNameOrTerm(previous.value, change.value)) {
       return [];
     }
-    // Replacing a common word in every later dictation would corrupt them.
-    const misheardAs = previous.value.every(isCommonWord) ? '' : previous.value.join(' ');
+    const misheardAs = isSafeReplacement(previous.value, change.value)
+      ? previous.value.join(' ')
+      : '';
     return [{ term: change.value.join(' '), misheardAs }];
   });
 }

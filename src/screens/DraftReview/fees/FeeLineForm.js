@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/common/Button';
 import { DateField } from '../../../components/forms/DateField';
 import { SegmentedControl } from '../../../components/forms/SegmentedControl';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
@@ -48,7 +47,16 @@ export function FeeLineForm({ line, index }) {
   });
 
   return (
-    <InlineForm>
+    <InlineForm
+      actions={
+        <ItemToolbar
+          listName="feeLines"
+          index={index}
+          itemId={line.id}
+          itemText={line.description}
+        />
+      }
+    >
       <TextField {...getFieldProps('description')} />
       <SegmentedControl
         options={Object.keys(FIGURE_NAMES).map(kind => ({
@@ -91,20 +99,6 @@ export function FeeLineForm({ line, index }) {
             {...getFieldProps('reference')}
           />
         </Column>
-      </Row>
-      <Row justify="space-between" wrap>
-        <ItemToolbar
-          listName="feeLines"
-          index={index}
-          itemId={line.id}
-          itemText={line.description}
-        />
-        <Button
-          label={t('item.done')}
-          variant="outline"
-          isCompact
-          onPress={() => editor.activateItem(null)}
-        />
       </Row>
     </InlineForm>
   );

@@ -55,7 +55,7 @@ export function FeeTable() {
   const { t } = useTranslation('review');
   const { generateUuid } = useServices();
   const { workspace } = useWorkspace();
-  const { editor, isEditable } = useDocument();
+  const { draft, editor, isEditable } = useDocument();
   const feeLines = useEditorState(state => state.content.feeLines);
   const addLine = () =>
     editor.addItem('feeLines', createFeeLine(generateUuid(), workspace.defaultHourlyRate));
@@ -70,7 +70,7 @@ export function FeeTable() {
       <SourcedRow>
         <FeeTotals />
       </SourcedRow>
-      {workspace.isVatRegistered && <VatTreatment />}
+      {draft.printedFacts.practice.isVatRegistered && <VatTreatment />}
     </View>
   );
 }

@@ -50,6 +50,7 @@ export function ClipPlayer({ playback, clips, subject, autoPlay }) {
           aria-label={t('source.position')}
           value={positionSeconds}
           maximumValue={durationSeconds}
+          disabled={durationSeconds === 0}
           tapToSeek
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.inputBorder}
@@ -59,7 +60,8 @@ export function ClipPlayer({ playback, clips, subject, autoPlay }) {
           onSlidingComplete={playFrom}
         />
         <ThemedText variant="caption" color="muted" style={styles.time}>
-          {formatDuration(positionSeconds)} / {formatDuration(Math.ceil(durationSeconds))}
+          {formatDuration(positionSeconds)}
+          {durationSeconds > 0 && ` / ${formatDuration(Math.ceil(durationSeconds))}`}
         </ThemedText>
       </Row>
       {hasFailed && (

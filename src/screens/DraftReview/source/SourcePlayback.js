@@ -12,9 +12,18 @@ const getClipDuration = clip => (clip.endSeconds ?? clip.startSeconds) - clip.st
 export const sumClipDurations = clips =>
   clips.reduce((sum, clip) => sum + getClipDuration(clip), 0);
 
+function findClipIndex(clips, positionSeconds) {
+  let elapsedSeconds = 0;
+  const index = clips.findIndex(clip => {
+    elapsedSeconds += getClipDuration(clip);
+    return clip.endSeconds === null || elapsedSeconds > positionSeconds;
+  });
+  return index === -1 ? clips.length : index;
+}
+
 /**
  * Plays a list of clips (`{ url, startSeconds, endSeconds }`) as one recording. The device has one
- * player, so `ownerId` names the control that is using it.
+ * player, so `ownerId` names the control that is using it. `endSeconds` is null if unknown.
  */
 export class SourcePlayback extends ObservableValue {
   #player;
@@ -28,14 +37,7 @@ export class SourcePlayback extends ObservableValue {
 
   /** `positionSeconds` counts from the start of the first clip. */
   playClips(ownerId, clips, positionSeconds = 0) {
-    let index = 0;
-    while (
-      positionSeconds > 0 &&
-      index < clips.length &&
-      sumClipDurations(clips.slice(0, index + 1)) <= positionSeconds
-    ) {
-      index += 1;
-    }
+    const index = findClipIndex(clips, positionSeconds);
     this.setValue({ ...IDLE_PLAYBACK, ownerId, isPlaying: true, positionSeconds });
     return this.#playClip(clips, index, positionSeconds - sumClipDurations(clips.slice(0, index)));
   }

@@ -42,6 +42,12 @@ export const buildSpanClips = (source, span) =>
     endSeconds: Math.min(durationSeconds, entries.at(-1).endSeconds + CLIP_PADDING_SECONDS),
   }));
 
-/** A part that the server could not measure has no duration, and plays until it ends. */
-export const buildRecordingClips = ({ media }) =>
-  media.map(({ url, durationSeconds }) => ({ url, startSeconds: 0, endSeconds: durationSeconds }));
+/** A part has no duration if it is undecodable. Before the server has decoded any, all are played. */
+export function buildRecordingClips({ media }) {
+  const decodedParts = media.filter(part => part.durationSeconds);
+  return (decodedParts.length > 0 ? decodedParts : media).map(({ url, durationSeconds }) => ({
+    url,
+    startSeconds: 0,
+    endSeconds: durationSeconds,
+  }));
+}

@@ -5,7 +5,7 @@ import { SPACING } from '../../../../theme/tokens';
 import { BlockList } from '../BlockList';
 import { BodyField } from '../BodyField';
 import { DetailTable } from '../DetailTable';
-import { useDocument } from '../DocumentContext';
+import { usePrintedFacts } from '../DocumentContext';
 import { DocumentText } from '../DocumentText';
 import { Letterhead } from '../Letterhead';
 import { RecipientList } from '../RecipientList';
@@ -29,12 +29,12 @@ function TitleOfProceedings({ matter }) {
 
 export function BriefLayout() {
   const { t } = useTranslation('review');
-  const { matter } = useDocument();
+  const { matter } = usePrintedFacts();
   return (
     <>
       <Letterhead />
       <BodyField name="markings" variant="strong" />
-      {matter && <TitleOfProceedings matter={matter} />}
+      {matter.title ? <TitleOfProceedings matter={matter} /> : null}
       <BodyField name="title" variant="centered" defaultText={t('printedTitles.brief')} />
       <Rule />
       <DistinctSubject />

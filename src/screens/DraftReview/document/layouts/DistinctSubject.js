@@ -1,8 +1,8 @@
 import { BodyField } from '../BodyField';
-import { useDocument } from '../DocumentContext';
+import { usePrintedFacts } from '../DocumentContext';
 
 /** The subject, which is not printed where it only repeats the matter's title. */
 export function DistinctSubject() {
-  const { draft } = useDocument();
-  return <BodyField name="subject" variant="strong" hiddenValues={['', draft.matter?.title]} />;
+  const { matter } = usePrintedFacts();
+  return <BodyField name="subject" variant="strong" hiddenValues={['', matter.title]} />;
 }

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useWorkspace } from '../../../../context/WorkspaceContext';
 import { SPACING } from '../../../../theme/tokens';
 import { BlockList } from '../BlockList';
 import { BodyField } from '../BodyField';
+import { useDocument } from '../DocumentContext';
 import { DocumentText } from '../DocumentText';
-import { formatSignOff } from '../printedFacts';
 import { RecipientList } from '../RecipientList';
 import { Rule } from '../Rule';
 
 export function EmailLayout() {
   const { t } = useTranslation('review');
-  const { workspace, canEdit } = useWorkspace();
+  const { draft } = useDocument();
   return (
     <>
       <RecipientList name="recipients" prefix={t('prefixes.to')} isRequired />
@@ -22,9 +21,7 @@ export function EmailLayout() {
       <BodyField name="markings" variant="strong" />
       <BodyField name="salutation" />
       <BlockList />
-      <DocumentText color={canEdit ? 'text' : 'muted'} style={styles.signOff}>
-        {canEdit ? formatSignOff(workspace.membership) : t('senderSignOff')}
-      </DocumentText>
+      <DocumentText style={styles.signOff}>{draft.printedSignOff}</DocumentText>
     </>
   );
 }

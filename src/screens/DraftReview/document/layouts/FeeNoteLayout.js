@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useWorkspace } from '../../../../context/WorkspaceContext';
 import { FeeTable } from '../../fees/FeeTable';
 import { BlockList } from '../BlockList';
 import { BodyField } from '../BodyField';
 import { DetailTable } from '../DetailTable';
+import { usePrintedFacts } from '../DocumentContext';
 import { DocumentText } from '../DocumentText';
 import { Letterhead } from '../Letterhead';
 import { RecipientList } from '../RecipientList';
@@ -13,7 +13,7 @@ import { useDetails } from './useDetails';
 
 export function FeeNoteLayout() {
   const { t } = useTranslation('review');
-  const { workspace } = useWorkspace();
+  const { practice } = usePrintedFacts();
   return (
     <>
       <Letterhead />
@@ -23,6 +23,7 @@ export function FeeNoteLayout() {
       <DetailTable
         details={useDetails([
           'number',
+          'replaces',
           'date',
           'matter',
           'ourReference',
@@ -33,9 +34,9 @@ export function FeeNoteLayout() {
       <DistinctSubject />
       <FeeTable />
       <BlockList />
-      <DetailTable details={{ [t('details.payment')]: workspace.bankDetails }} />
+      <DetailTable details={useDetails(['payment'])} />
       <DocumentText variant="small" color="muted">
-        {workspace.isVatRegistered && workspace.feeNoteLegend}
+        {practice.isVatRegistered && practice.feeNoteLegend}
       </DocumentText>
       <Signature />
     </>

@@ -7,7 +7,7 @@ test.each([
   ['Sean attended', 'Seán attended', 'Seán', 'Sean'],
   ['Dear Neve,', 'Dear Niamh,', 'Niamh', 'Neve'],
   ['it is race you the carter', 'it is res judicata', 'res judicata', 'race you the carter'],
-  ['amend the plating', 'amend the pleading', 'pleading', 'plating'],
+  ['advice of council', 'advice of counsel', 'counsel', ''],
   ['ask may about it', 'ask Méabh about it', 'Méabh', ''],
 ])('changing "%s" to "%s" offers %s', (oldText, newText, term, misheardAs) => {
   expect(findCorrections(oldText, newText)).toEqual([{ term, misheardAs }]);

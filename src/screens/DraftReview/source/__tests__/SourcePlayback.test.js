@@ -37,6 +37,17 @@ test('a position past the first part seeks inside the second', async () => {
   );
 });
 
+test('a recording of unknown duration resumes where it was paused', async () => {
+  const { player, playback } = createPlayback();
+
+  await playback.playClips('panel', [{ url: 'part-0', startSeconds: 0, endSeconds: null }], 4);
+
+  expect(player.startPlayback).toHaveBeenCalledWith(
+    'part-0',
+    expect.objectContaining({ startSeconds: 4 }),
+  );
+});
+
 test('playback stops at the end of the last clip', async () => {
   const { player, playback, getCallbacks } = createPlayback();
   await playback.playClips('panel', CLIPS, 11);

@@ -1,5 +1,11 @@
 import { buildSource } from '../../../../../dev/testing/reviewFixtures';
-import { buildSpanClips, extractExcerpt, getDraftedText, splitAtSpan } from '../sourceSpans';
+import {
+  buildRecordingClips,
+  buildSpanClips,
+  extractExcerpt,
+  getDraftedText,
+  splitAtSpan,
+} from '../sourceSpans';
 
 test('a span counts code points, not UTF-16 code units', () => {
   expect(splitAtSpan('👍 𝒜 fee agreed', { start: 4, end: 7 })).toEqual(['👍 𝒜 ', 'fee', ' agreed']);
@@ -15,6 +21,15 @@ test('a draft is regenerated from its own part of the transcript', () => {
   expect(getDraftedText(buildSource({ segmentSpan: { start: 15, end: 33 } }))).toBe(
     'I met mister Kehoe',
   );
+});
+
+test('an undecodable part is left out of the recording', () => {
+  const media = [
+    { url: 'part-0', durationSeconds: null },
+    { url: 'part-1', durationSeconds: 5 },
+  ];
+
+  expect(buildRecordingClips({ media })).toMatchObject([{ url: 'part-1' }]);
 });
 
 test('a span across two recording parts gives a clip inside each', () => {
