@@ -59,7 +59,7 @@ class DraftFeeLine(Base):
 class Draft(WorkspaceRow):
     __tablename__ = "drafts"
     __table_args__ = (
-        Index(None, "workspace_id", "updated_at", "id", postgresql_where="deleted_at IS NULL"),
+        Index(None, "workspace_id", "updated_at", "id"),
         Index(None, "workspace_id", "type", "updated_at", "id", postgresql_where="deleted_at IS NULL"),
         Index(None, "workspace_id", "status", "updated_at", "id"),
         Index(None, "workspace_id", "status", "type", "updated_at", "id"),

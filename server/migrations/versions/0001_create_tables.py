@@ -606,7 +606,6 @@ def upgrade() -> None:
         "drafts",
         ["workspace_id", "updated_at", "id"],
         unique=False,
-        postgresql_where="deleted_at IS NULL",
     )
     op.create_table(
         "recognition_chunks",
@@ -961,11 +960,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_actions_draft_id"), table_name="actions")
     op.drop_table("actions")
     op.drop_table("recognition_chunks")
-    op.drop_index(
-        op.f("ix_drafts_workspace_id_updated_at_id"),
-        table_name="drafts",
-        postgresql_where="deleted_at IS NULL",
-    )
+    op.drop_index(op.f("ix_drafts_workspace_id_updated_at_id"), table_name="drafts")
     op.drop_index(
         op.f("ix_drafts_workspace_id_type_updated_at_id"),
         table_name="drafts",

@@ -108,7 +108,9 @@ def test_drafts_of_another_workspace_are_not_found(owner, other_owner):
     assert search_ids(owner, "tadhg") == []
 
 
-def test_results_are_paged_newest_first(owner):
+@pytest.mark.parametrize("recent_draft_count", [1, 3])
+def test_results_are_paged_newest_first(owner, monkeypatch, recent_draft_count):
+    monkeypatch.setattr("backsheet.drafts.search.RECENT_DRAFT_COUNT", recent_draft_count)
     draft_ids = [insert_draft(owner) for _ in range(3)]
 
     first_page = search_drafts(owner, "motion", limit=2)
