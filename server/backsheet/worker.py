@@ -2,6 +2,7 @@
 
 import logging
 from collections.abc import Callable
+from datetime import timedelta
 
 from celery import Celery
 
@@ -10,7 +11,7 @@ from backsheet.adapters.celery_queue import create_celery_client
 from backsheet.adapters.protocols import Adapters
 from backsheet.auth import tasks as auth_tasks
 from backsheet.captures import tasks as captures_tasks
-from backsheet.core.jobs import Job, JobArgument
+from backsheet.core.jobs import Job, JobArgument, Queue
 from backsheet.core.settings import Settings
 from backsheet.core.unit_of_work import JobHandlers, ServerContext
 from backsheet.dispatches import tasks as dispatches_tasks
@@ -30,6 +31,15 @@ JOB_HANDLERS: JobHandlers = {
     **storage_cleanup_tasks.JOB_HANDLERS,
 }
 
+# The prefork pool kills and replaces a process that exceeds its limit, so a hung job cannot hold a slot.
+TIME_LIMITS = {
+    Queue.DRAFTING: timedelta(minutes=3),
+    Queue.RECOGNITION: timedelta(minutes=3),
+    Queue.MAIL: timedelta(minutes=5),
+    Queue.MAINTENANCE: timedelta(minutes=5),
+    Queue.EXPORTS: timedelta(hours=6),
+}
+
 
 def create_celery_app(settings: Settings, adapters: Adapters) -> Celery:
     celery_app = create_celery_client(settings)
@@ -37,7 +47,8 @@ def create_celery_app(settings: Settings, adapters: Adapters) -> Celery:
     # therefore acknowledged when a job starts, which is Celery's default, and Redis may lose them.
     celery_app.conf.update(
         broker_connection_max_retries=None,
-        worker_prefetch_multiplier=1,
+        # Even with a multiplier of 1, a busy worker reserves jobs that an idle worker could run.
+        worker_disable_prefetch=True,
         worker_enable_remote_control=False,
         beat_schedule={
             job.name: {
@@ -56,7 +67,7 @@ def create_celery_app(settings: Settings, adapters: Adapters) -> Celery:
 
 
 def register_task(celery_app: Celery, context: ServerContext, job: Job, handler: Callable[..., None]) -> None:
-    @celery_app.task(name=job.name, shared=False)
+    @celery_app.task(name=job.name, shared=False, time_limit=int(TIME_LIMITS[job.queue].total_seconds()))
     def run_job(**arguments: JobArgument) -> None:
         try:
             handler(context, **arguments)

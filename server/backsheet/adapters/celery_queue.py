@@ -1,5 +1,6 @@
 """Background jobs on Celery, with Redis as the broker."""
 
+import ssl
 from collections.abc import Mapping
 
 from celery import Celery
@@ -17,11 +18,16 @@ def create_celery_client(settings: Settings) -> Celery:
         broker_transport_options={
             "global_keyprefix": settings.redis_prefix,
             "socket_connect_timeout": 2,
+            # Kombu's default is to wait forever for a reply.
+            "socket_timeout": 2,
             "max_retries": 0,
         },
         task_ignore_result=True,
         task_publish_retry_policy={"max_retries": 1, "interval_start": 0},
     )
+    if settings.redis_url.startswith("rediss://"):
+        # Kombu's default is to accept any certificate.
+        celery_app.conf.broker_use_ssl = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
     return celery_app
 
 

@@ -3,15 +3,18 @@
 import json
 from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
+from typing import Any
 from uuid import UUID
 
 import redis
 import redis.asyncio
+from redis.asyncio.client import PubSub
 
 from backsheet.adapters.protocols import BrokerError
 from backsheet.core.settings import Settings
 
-HEALTH_CHECK_INTERVAL_SECONDS = 5
+PING_INTERVAL_SECONDS = 5
+REPLY_TIMEOUT_SECONDS = 5
 
 
 class RedisEventBus:
@@ -29,19 +32,28 @@ class RedisEventBus:
     @asynccontextmanager
     async def subscribe_to_events(self) -> AsyncIterator[AsyncIterator[tuple[UUID, str]]]:
         # A client built by from_url does not retry, so a lost connection raises instead of hiding a gap.
-        client = redis.asyncio.Redis.from_url(
-            self._redis_url, decode_responses=True, health_check_interval=HEALTH_CHECK_INTERVAL_SECONDS
-        )
+        client = redis.asyncio.Redis.from_url(self._redis_url, decode_responses=True)
         try:
-            async with client, client.pubsub(ignore_subscribe_messages=True) as subscription:
+            async with client, client.pubsub() as subscription:
                 await subscription.psubscribe(f"{self._channel_prefix}*")
+                await receive_reply(subscription)
                 yield self._read_events(subscription)
         except redis.RedisError as error:
             raise BrokerError("the Redis subscription was lost") from error
 
-    async def _read_events(
-        self, subscription: redis.asyncio.client.PubSub
-    ) -> AsyncIterator[tuple[UUID, str]]:
+    async def _read_events(self, subscription: PubSub) -> AsyncIterator[tuple[UUID, str]]:
         while True:
-            if message := await subscription.get_message(timeout=HEALTH_CHECK_INTERVAL_SECONDS):
+            message = await subscription.get_message(timeout=PING_INTERVAL_SECONDS)
+            if message is None:
+                # redis-py's own health check sends PING but never notices a missing reply.
+                await subscription.ping()
+                message = await receive_reply(subscription)
+            if message["type"] == "pmessage":
                 yield UUID(message["channel"].removeprefix(self._channel_prefix)), message["data"]
+
+
+async def receive_reply(subscription: PubSub) -> dict[str, Any]:
+    message: dict[str, Any] | None = await subscription.get_message(timeout=REPLY_TIMEOUT_SECONDS)
+    if message is None:
+        raise BrokerError(f"Redis did not reply within timeout_seconds={REPLY_TIMEOUT_SECONDS}")
+    return message

@@ -10,6 +10,7 @@ from boto3.exceptions import Boto3Error
 from boto3.s3.transfer import TransferConfig
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
+from urllib3.exceptions import SSLError
 
 from backsheet.adapters.protocols import StorageError
 
@@ -24,6 +25,8 @@ CLIENT_CONFIG = Config(
     read_timeout=15,
     retries={"mode": "standard", "total_max_attempts": 2},
     max_pool_connections=40,
+    # An environment proxy would send client data to a host that is not configured.
+    proxies={},
     # Many S3-compatible servers reject the trailing checksums that boto3 sends by default.
     request_checksum_calculation="when_required",
     response_checksum_validation="when_required",
@@ -36,7 +39,8 @@ TRANSFER_CONFIG = TransferConfig(use_threads=False)
 def convert_errors(operation: str) -> Iterator[None]:
     try:
         yield
-    except (Boto3Error, BotoCoreError, ClientError) as error:
+    # botocore does not wrap a TLS error that occurs while a response body is read.
+    except (Boto3Error, BotoCoreError, ClientError, SSLError) as error:
         raise StorageError(f"{operation} failed: {error}") from error
 
 
@@ -74,8 +78,10 @@ class S3Storage:
                 Bucket=self._bucket, Prefix=prefix
             ):
                 yield from (item["Key"] for item in page.get("Contents", []))
+        yield from (key for key, _ in self._list_unfinished_uploads(prefix))
 
     def delete_objects(self, keys: Sequence[str]) -> None:
+        self._abort_unfinished_uploads(set(keys))
         for start in range(0, len(keys), MAX_KEYS_PER_DELETION):
             batch = keys[start : start + MAX_KEYS_PER_DELETION]
             with convert_errors("DeleteObjects"):
@@ -90,3 +96,16 @@ class S3Storage:
         return self._client.generate_presigned_url(
             "get_object", {"Bucket": self._bucket, "Key": key}, ExpiresIn=lifetime_seconds
         )
+
+    def _list_unfinished_uploads(self, prefix: str) -> Iterator[tuple[str, str]]:
+        """Yield `(key, upload_id)`. A killed upload leaves parts that no object call lists or deletes."""
+        with convert_errors("ListMultipartUploads"):
+            paginator = self._client.get_paginator("list_multipart_uploads")
+            for page in paginator.paginate(Bucket=self._bucket, Prefix=prefix):
+                yield from ((upload["Key"], upload["UploadId"]) for upload in page.get("Uploads", []))
+
+    def _abort_unfinished_uploads(self, keys: set[str]) -> None:
+        for key, upload_id in self._list_unfinished_uploads(prefix=""):
+            if key in keys:
+                with convert_errors("AbortMultipartUpload"):
+                    self._client.abort_multipart_upload(Bucket=self._bucket, Key=key, UploadId=upload_id)

@@ -11,6 +11,7 @@ from backsheet.auth.schemas import TokenPair
 from backsheet.core.clock import get_current_time
 from backsheet.core.enums import MemberStatus
 from backsheet.core.errors import UnauthorizedError
+from backsheet.core.settings import Settings
 from backsheet.core.signing import SIGNING_ALGORITHM, load_signing_key
 from backsheet.core.unit_of_work import UnitOfWork
 from backsheet.models.users import AuthSession, User
@@ -31,7 +32,7 @@ def start_auth_session(unit: UnitOfWork, user: User) -> TokenPair:
 
 
 def authenticate_access_token(unit: UnitOfWork, access_token: str) -> AuthSession:
-    claims = decode_token(unit, access_token, "access")
+    claims = decode_token(unit.settings, access_token, "access")
     auth_session = unit.session.get(AuthSession, UUID(claims["sid"]))
     if auth_session is None:
         raise UnauthorizedError(SIGNED_OUT_MESSAGE)
@@ -43,7 +44,7 @@ def rotate_refresh_token(unit: UnitOfWork, refresh_token: str) -> TokenPair:
 
     Any older token can only be a stolen copy, and presenting it revokes the session.
     """
-    claims = decode_token(unit, refresh_token, "refresh")
+    claims = decode_token(unit.settings, refresh_token, "refresh")
     auth_session = unit.session.get(AuthSession, UUID(claims["sid"]), with_for_update={"of": AuthSession})
     if auth_session is None:
         raise UnauthorizedError(SIGNED_OUT_MESSAGE)
@@ -93,8 +94,8 @@ def encode_token(unit: UnitOfWork, auth_session: AuthSession, kind: TokenKind) -
     return jwt.encode(claims, load_signing_key(unit.settings), SIGNING_ALGORITHM)
 
 
-def decode_token(unit: UnitOfWork, token: str, kind: TokenKind) -> dict[str, Any]:
+def decode_token(settings: Settings, token: str, kind: TokenKind) -> dict[str, Any]:
     try:
-        return jwt.decode(token, load_signing_key(unit.settings), [SIGNING_ALGORITHM], audience=kind)
+        return jwt.decode(token, load_signing_key(settings), [SIGNING_ALGORITHM], audience=kind)
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError(SIGNED_OUT_MESSAGE) from error

@@ -14,7 +14,9 @@ class Queue(StrEnum):
     DRAFTING = auto()
     RECOGNITION = auto()
     MAIL = auto()
+    # Exports and other bulk work on stored objects.
     EXPORTS = auto()
+    # These jobs call only PostgreSQL and Redis, so that no other outage can delay recovery.
     MAINTENANCE = auto()
 
 

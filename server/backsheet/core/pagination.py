@@ -3,9 +3,9 @@
 import base64
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar
 
-from pydantic import TypeAdapter
+from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
 from sqlalchemy import Select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
@@ -15,6 +15,7 @@ from backsheet.core.schemas import remove_null_characters
 
 RowT = TypeVar("RowT")
 SortColumns = Sequence[InstrumentedAttribute[Any]]
+Int32 = Annotated[int, Field(ge=-(2**31), lt=2**31)]
 
 
 @dataclass(frozen=True)
@@ -55,11 +56,13 @@ def encode_cursor(row: object, sort_columns: SortColumns) -> str:
 def decode_cursor(cursor: str, sort_columns: SortColumns) -> tuple[object, ...]:
     try:
         values = from_json(base64.urlsafe_b64decode(cursor))
-        return tuple(
-            TypeAdapter(column.type.python_type).validate_python(remove_null_characters(value))
-            for column, value in zip(sort_columns, values, strict=True)
-        )
+        return tuple(parse_sort_value(*pair) for pair in zip(sort_columns, values, strict=True))
     except (TypeError, ValueError) as error:
         raise InvalidInputError(
             "cursor is not a nextCursor value of this list.", code="invalid_cursor"
         ) from error
+
+
+def parse_sort_value(column: InstrumentedAttribute[Any], value: object) -> object:
+    value_type = Int32 if column.type.python_type is int else column.type.python_type
+    return TypeAdapter(value_type).validate_python(remove_null_characters(value))

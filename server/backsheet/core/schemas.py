@@ -34,6 +34,11 @@ def normalize_email_address(address: str) -> str:
     return address.lower().replace("’", "'")
 
 
+def normalize_decimal(value: Decimal) -> Decimal:
+    """A valid `value` may still be "-0", or "0E-99999", whose exponent PostgreSQL refuses."""
+    return abs(value.quantize(Decimal("0.01")))
+
+
 class ApiModel(BaseModel):
     """snake_case in Python, camelCase in JSON."""
 
@@ -63,7 +68,11 @@ class ErrorResponse(ApiModel):
 TwoPlaceDecimal = Annotated[
     Decimal, PlainSerializer(lambda value: f"{value:.2f}", return_type=str, when_used="json")
 ]
-Money = Annotated[TwoPlaceDecimal, Field(ge=0, le=Decimal("99999999.99"), decimal_places=2)]
+Money = Annotated[
+    TwoPlaceDecimal,
+    Field(ge=0, le=Decimal("99999999.99"), decimal_places=2),
+    AfterValidator(normalize_decimal),
+]
 EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email_address)]
 RequiredText = Annotated[str, StringConstraints(min_length=1, max_length=300)]
 ShortText = Annotated[str, StringConstraints(max_length=300)]

@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from backsheet.adapters.protocols import Adapters, BrokerError
-from backsheet.core.database import create_database_engine
+from backsheet.core.database import create_database_engine, unwrap_database_errors
 from backsheet.core.jobs import Job, JobArgument
 from backsheet.core.settings import Settings
 
@@ -41,12 +41,13 @@ class UnitOfWork:
         """
         self.session.commit()
         callbacks, self._after_commit_callbacks = self._after_commit_callbacks, []
-        for callback in callbacks:
-            try:
+        try:
+            for callback in callbacks:
                 callback()
-            except BrokerError:
-                # The change is saved. Recovery jobs requeue lost work, and clients refetch on reconnect.
-                logger.warning("Redis is unreachable; a job or event was dropped after commit")
+        except BrokerError:
+            # Each remaining call would wait for the same timeout. The change is saved: recovery jobs
+            # requeue lost work, and clients refetch when they reconnect.
+            logger.warning("Redis is unreachable; jobs and events were dropped after a commit")
 
 
 class ServerContext:
@@ -61,7 +62,7 @@ class ServerContext:
     def begin(self) -> Iterator[UnitOfWork]:
         """Commit when the block ends, or roll back if it raises."""
         unit = UnitOfWork(self)
-        with unit.session:
+        with unit.session, unwrap_database_errors():
             yield unit
             unit.commit()
 

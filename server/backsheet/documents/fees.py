@@ -7,16 +7,18 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from pydantic import Field, computed_field
+from pydantic import AfterValidator, Field, computed_field
 
-from backsheet.core.schemas import ApiModel, Money, ShortText, TwoPlaceDecimal
+from backsheet.core.schemas import ApiModel, Money, ShortText, TwoPlaceDecimal, normalize_decimal
 from backsheet.documents.blocks import BlockText, SourceSpan
 
 MIN_HOURS = Decimal("0.1")
 MAX_HOURS = Decimal(24)
 
 # Wider than MIN_HOURS to MAX_HOURS, because a dictated duration is kept and flagged, never clamped.
-Hours = Annotated[TwoPlaceDecimal, Field(ge=0, le=Decimal("9999.99"), decimal_places=2)]
+Hours = Annotated[
+    TwoPlaceDecimal, Field(ge=0, le=Decimal("9999.99"), decimal_places=2), AfterValidator(normalize_decimal)
+]
 
 
 def round_half_up(value: Decimal) -> Decimal:

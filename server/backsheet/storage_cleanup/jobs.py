@@ -1,3 +1,3 @@
 from backsheet.core.jobs import Job, Queue
 
-DELETE_STORED_OBJECTS = Job("delete_stored_objects", Queue.MAINTENANCE, interval_seconds=60)
+DELETE_STORED_OBJECTS = Job("delete_stored_objects", Queue.EXPORTS, interval_seconds=60)

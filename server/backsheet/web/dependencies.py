@@ -13,6 +13,7 @@ from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from backsheet.auth.sessions import authenticate_access_token
+from backsheet.core.database import unwrap_database_errors
 from backsheet.core.enums import Role
 from backsheet.core.errors import UnauthorizedError
 from backsheet.core.pagination import PageRequest
@@ -30,7 +31,8 @@ async def begin_unit(connection: HTTPConnection) -> AsyncIterator[UnitOfWork]:
     async with connection.app.state.transaction_semaphore:
         unit = UnitOfWork(connection.app.state.context)
         try:
-            yield unit
+            with unwrap_database_errors():
+                yield unit
             await run_in_threadpool(unit.commit)
         finally:
             if unit.session.in_transaction():

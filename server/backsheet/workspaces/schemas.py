@@ -5,7 +5,15 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints
 
 from backsheet.core.enums import Currency, Jurisdiction, SubscriptionStatus
-from backsheet.core.schemas import ApiModel, Money, MultilineText, RequiredText, ShortText, TwoPlaceDecimal
+from backsheet.core.schemas import (
+    ApiModel,
+    Money,
+    MultilineText,
+    RequiredText,
+    ShortText,
+    TwoPlaceDecimal,
+    normalize_decimal,
+)
 from backsheet.members.schemas import MemberResponse
 from backsheet.workspaces.vat_numbers import normalize_vat_number
 
@@ -19,7 +27,9 @@ def validate_fee_note_prefix(prefix: str) -> str:
 
 FeeNotePrefix = Annotated[str, StringConstraints(max_length=20), AfterValidator(validate_fee_note_prefix)]
 FeeNoteNumber = Annotated[int, Field(ge=1, le=99_999_999)]
-Percentage = Annotated[TwoPlaceDecimal, Field(ge=0, le=100, decimal_places=2)]
+Percentage = Annotated[
+    TwoPlaceDecimal, Field(ge=0, le=100, decimal_places=2), AfterValidator(normalize_decimal)
+]
 VatNumber = Annotated[ShortText, AfterValidator(normalize_vat_number)]
 
 

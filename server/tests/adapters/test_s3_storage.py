@@ -1,11 +1,14 @@
 from io import BytesIO
+from unittest.mock import Mock
 from uuid import uuid4
 
 import boto3
 import httpx2
 import pytest
+from botocore.response import StreamingBody
 from botocore.stub import Stubber
 from moto.server import ThreadedMotoServer
+from urllib3.exceptions import SSLError
 
 from backsheet.adapters.protocols import StorageError
 from backsheet.adapters.s3_storage import MAX_KEYS_PER_DELETION, S3Storage
@@ -79,7 +82,30 @@ def test_deletion_reaches_keys_past_the_first_batch(storage):
 
 def test_key_that_the_server_refuses_to_delete_raises_storage_error(storage):
     with Stubber(storage._client) as stubber:
+        stubber.add_response("list_multipart_uploads", {})
         stubber.add_response("delete_objects", {"Errors": [{"Key": "w/1", "Code": "AccessDenied"}]})
 
         with pytest.raises(StorageError, match="AccessDenied"):
             storage.delete_objects(["w/1"])
+
+
+def start_multipart_upload(storage, key):
+    storage._client.create_multipart_upload(Bucket=storage._bucket, Key=key)
+
+
+def test_deletion_removes_the_unfinished_uploads_of_its_keys_only(storage):
+    start_multipart_upload(storage, "w/deleted")
+    start_multipart_upload(storage, "w/kept")
+
+    storage.delete_objects(["w/deleted"])
+
+    assert list(storage.list_keys("w/")) == ["w/kept"]
+
+
+def test_tls_error_during_a_download_raises_storage_error(storage):
+    body = StreamingBody(Mock(read=Mock(side_effect=SSLError)), content_length=5)
+    with Stubber(storage._client) as stubber:
+        stubber.add_response("get_object", {"Body": body})
+
+        with pytest.raises(StorageError):
+            storage.download_object("w/1", BytesIO())

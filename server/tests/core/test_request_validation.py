@@ -1,4 +1,9 @@
+from uuid import uuid4
+
+import pytest
+
 from backsheet.web.body_limit import MAX_JSON_BYTES
+from tests.support.captures import create_capture, upload_media
 from tests.support.factories import create_matter
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -52,3 +57,20 @@ def test_encoded_word_in_an_email_address_is_refused(owner):
     body = {"email": "=?utf-8?q?a=0Ab?=@example.com", "role": "clerk"}
 
     assert owner.post("members", json=body).status_code == 422
+
+
+def test_multipart_content_type_does_not_raise_the_limit_of_a_json_route(owner):
+    assert owner.post("matters", files={"file": bytes(MAX_JSON_BYTES)}).status_code == 413
+
+
+def test_upload_may_exceed_the_json_limit(owner):
+    assert upload_media(owner, create_capture(owner, "audio"), bytes(MAX_JSON_BYTES + 1)).status_code == 201
+
+
+@pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer invalid"}])
+def test_anonymous_upload_is_refused_before_it_is_parsed(client, headers):
+    multipart_headers = {"Content-Type": "multipart/form-data; boundary=a", **headers}
+
+    response = client.post(f"/captures/{uuid4()}/media", content=b"not multipart", headers=multipart_headers)
+
+    assert response.json()["code"] == "unauthorized"

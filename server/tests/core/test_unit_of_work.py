@@ -1,10 +1,15 @@
+from unittest.mock import Mock
+
 import pytest
+from sqlalchemy import func, select
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
-from backsheet.adapters.celery_queue import CeleryJobQueue
 from backsheet.adapters.protocols import BrokerError
+from backsheet.captures.schemas import CaptureResponse
+from backsheet.models.captures import Capture
 from backsheet.storage_cleanup.jobs import DELETE_STORED_OBJECTS
+from tests.support.captures import build_capture_body, create_capture
 
 MATTER = {"title": "Byrne v Harbour Freight Ltd", "clientName": "Niamh Byrne"}
 
@@ -34,6 +39,24 @@ def test_failed_commit_is_reported_to_the_client(owner, monkeypatch):
     assert owner.post("matters", json=MATTER).status_code == 503
 
 
+def fail_lazy_load(row):
+    raise OperationalError("SELECT", None, ConnectionError())
+
+
+def test_connection_lost_in_a_lazy_load_is_reported_as_an_outage(owner, monkeypatch):
+    monkeypatch.setattr(Capture, "media_keys", property(fail_lazy_load))
+
+    assert owner.post("captures", json=build_capture_body("audio")).status_code == 503
+
+
+def test_connection_lost_in_a_lazy_load_reaches_a_job_as_an_outage(owner, context, monkeypatch):
+    capture_id = create_capture(owner, "audio")
+    monkeypatch.setattr(Capture, "media_keys", property(fail_lazy_load))
+
+    with pytest.raises(OperationalError), context.begin() as unit:
+        CaptureResponse.model_validate(unit.session.get(Capture, capture_id))
+
+
 def test_write_succeeds_while_redis_is_down(owner, adapters, monkeypatch):
     def fail_to_publish(workspace_id, published_event):
         raise BrokerError
@@ -43,8 +66,17 @@ def test_write_succeeds_while_redis_is_down(owner, adapters, monkeypatch):
     assert owner.post("matters", json=MATTER).status_code == 201
 
 
-def test_unreachable_broker_raises_broker_error(settings, tmp_path):
-    job_queue = CeleryJobQueue(settings.model_copy(update={"redis_url": f"redis+socket://{tmp_path}/none"}))
+def test_commit_waits_for_an_unreachable_redis_only_once(context, job_queue):
+    job_queue.enqueue_job = Mock(side_effect=BrokerError)
 
-    with pytest.raises(BrokerError):
-        job_queue.enqueue_job(DELETE_STORED_OBJECTS, {})
+    with context.begin() as unit:
+        unit.enqueue_job(DELETE_STORED_OBJECTS)
+        unit.enqueue_job(DELETE_STORED_OBJECTS)
+
+    assert job_queue.enqueue_job.call_count == 1
+
+
+@pytest.mark.parametrize("parameter", ["idle_in_transaction_session_timeout", "lock_timeout"])
+def test_database_session_has_a_timeout(context, parameter):
+    with context.begin() as unit:
+        assert unit.session.scalar(select(func.current_setting(parameter))) != "0"
