@@ -23,7 +23,7 @@ MEMBERS_PATH = "/workspaces/{workspace_id}/members"
 
 @router.get(MEMBERS_PATH)
 def list_members(
-    scope: ViewerScope,
+    scope: OwnerScope,
     page_request: PageQuery,
     include_removed: Annotated[bool, Query(alias="includeRemoved")] = False,
 ) -> Page[MemberResponse]:
