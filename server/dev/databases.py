@@ -1,12 +1,17 @@
 """Creates, migrates and drops the databases that development, tests and benchmarks use."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
+from uuid import uuid4
 
 import psycopg
 from alembic import command
 from alembic.config import Config
 from psycopg import sql
 from sqlalchemy import make_url
+
+from dev.settings import DevSettings
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
 
@@ -41,3 +46,15 @@ def create_alembic_config(database_url: str) -> Config:
 
 def migrate_database(database_url: str) -> None:
     command.upgrade(create_alembic_config(database_url), "head")
+
+
+@contextmanager
+def create_temporary_database(name_prefix: str) -> Iterator[str]:
+    """Yield the URL of a new, migrated database on the server of DATABASE_URL, and drop it afterwards."""
+    database_url = replace_database_name(DevSettings().database_url, f"{name_prefix}_{uuid4().hex}")
+    create_missing_database(database_url)
+    try:
+        migrate_database(database_url)
+        yield database_url
+    finally:
+        drop_database(database_url)
