@@ -13,6 +13,8 @@ from backsheet.documents.content import FlagCode
 
 # Without its apostrophe, each of these would equal another word.
 AMBIGUOUS_CONTRACTIONS = frozenset({"we'll", "we're", "we'd", "he'll", "she'll", "she'd"})
+# A bare number below this is more likely a count or a label than a fee.
+MIN_LIKELY_FEE = 50
 SENTENCE_END_KEYS = frozenset(".?!")
 
 
@@ -42,6 +44,7 @@ LAYOUT_KINDS = frozenset(
     {TokenKind.LINE_BREAK, TokenKind.PARAGRAPH_BREAK, TokenKind.HEADING, TokenKind.LIST_ITEM}
 )
 BOUNDARY_KINDS = LAYOUT_KINDS | {TokenKind.PUNCTUATION, TokenKind.OUT_OF_RANGE}
+CHARGE_KINDS = frozenset({TokenKind.MONEY, TokenKind.DURATION})
 FIGURE_KINDS = frozenset({TokenKind.NUMBER, TokenKind.MONEY, TokenKind.RATE, TokenKind.DURATION})
 
 
@@ -88,6 +91,10 @@ class Token:
         return self.key in SENTENCE_END_KEYS if self.kind is TokenKind.PUNCTUATION else self.is_boundary
 
     @property
+    def may_be_charge(self) -> bool:
+        return self.kind in CHARGE_KINDS or (self.kind is TokenKind.NUMBER and self.number >= MIN_LIKELY_FEE)
+
+    @property
     def is_capitalized(self) -> bool:
         return self.text[:1].isupper()
 
@@ -117,6 +124,10 @@ def has_key(tokens: Iterable[Token], keys: Container[str]) -> bool:
 
 def has_kind(tokens: Tokens, *kinds: TokenKind) -> bool:
     return any(token.kind in kinds for token in tokens)
+
+
+def has_charges(tokens: Tokens) -> bool:
+    return any(token.may_be_charge for token in tokens)
 
 
 def list_keys(tokens: Tokens) -> list[str]:

@@ -11,7 +11,7 @@ from backsheet.documents.content import FlagCode, ReviewFlag
 from backsheet.documents.formatting import join_non_empty
 from backsheet.documents.style import StyleRules
 from backsheet.pipeline.stages.contracts import MatterRecord
-from backsheet.pipeline.stages.interpretation.instruction.header import CORRESPONDENCE_TYPES
+from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
 from backsheet.pipeline.stages.lexicon.phrases import load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     FUNCTION_WORDS,

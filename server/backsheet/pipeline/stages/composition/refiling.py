@@ -16,7 +16,7 @@ from backsheet.pipeline.stages.composition.addressing import (
 )
 from backsheet.pipeline.stages.composition.stage import address_content
 from backsheet.pipeline.stages.contracts import MatterRecord
-from backsheet.pipeline.stages.interpretation.instruction.header import CORRESPONDENCE_TYPES
+from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
 from backsheet.pipeline.stages.matching.contacts import list_name_words
 
 

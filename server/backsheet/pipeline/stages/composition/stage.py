@@ -17,7 +17,7 @@ from backsheet.pipeline.stages.composition.addressing import (
     resolve_recipients,
 )
 from backsheet.pipeline.stages.contracts import DraftingContext, MatterRecord
-from backsheet.pipeline.stages.interpretation.instruction.header import CORRESPONDENCE_TYPES
+from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
 from backsheet.pipeline.stages.interpretation.protocol import ParsedDraft
 from backsheet.pipeline.stages.lexicon.word_classes import GIVEN_NAMES
 from backsheet.pipeline.stages.matching.contacts import find_contact

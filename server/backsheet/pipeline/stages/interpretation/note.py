@@ -6,10 +6,9 @@ from backsheet.documents.blocks import Block, BlockType, DraftBody
 from backsheet.documents.content import DraftContent, FlagCode
 from backsheet.pipeline.stages.contracts import DraftingContext
 from backsheet.pipeline.stages.flags import create_flag
+from backsheet.pipeline.stages.interpretation.actions.definitions import SectionKind
 from backsheet.pipeline.stages.interpretation.actions.extraction import extract_actions
-from backsheet.pipeline.stages.interpretation.actions.openings import Setting
 from backsheet.pipeline.stages.interpretation.instruction.requests import TASK_LIST_NOUNS
-from backsheet.pipeline.stages.interpretation.instruction.selection import has_charges
 from backsheet.pipeline.stages.interpretation.instruction.separation import SeparatedDictation
 from backsheet.pipeline.stages.interpretation.paragraphs import build_block, build_paragraphs
 from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, WORK_WORDS, is_finite_verb
@@ -34,11 +33,11 @@ def interpret_note(dictation: SeparatedDictation, context: DraftingContext) -> D
         and get_token(dictation.content, 0).text in ("that", "of")
         and not is_finite_verb(get_key(dictation.content, 1))
     )
-    setting = Setting(
+    section = SectionKind(
         is_in_list=TASK_LIST_NOUNS.get_value(dictation.noun) is not None, is_record_of_event=False
     )
     extracted = extract_actions(
-        split_sentences(dictation.content[is_reported:]), context.captured_on, setting
+        split_sentences(dictation.content[is_reported:]), context.captured_on, section
     )
     blocks = build_paragraphs(extracted.narrative)
     if len(blocks) == 1 and len(extracted.narrative) <= MAX_SHORT_NOTE_SENTENCE_COUNT:
@@ -55,7 +54,7 @@ def find_possible_charge(sentences: Sequence[Sentence]) -> Token | None:
     for sentence in sentences:
         mentions_work = any(token.key in WORK_WORDS or token.key == "fee" for token in sentence.tokens)
         for token in sentence.tokens:
-            if token.kind is TokenKind.DURATION or (mentions_work and has_charges([token])):
+            if token.kind is TokenKind.DURATION or (mentions_work and token.may_be_charge):
                 return token
     return None
 

@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from backsheet.pipeline.stages.interpretation.instruction.header import REPORTED_SPEECH
+from backsheet.pipeline.stages.interpretation.instruction.topics import REPORTED_SPEECH
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_entry
 from backsheet.pipeline.stages.lexicon.word_classes import FINITE_VERBS, get_lemmas
 from backsheet.pipeline.stages.tokens import (

@@ -10,6 +10,7 @@ from backsheet.pipeline.stages.tokens import Tokens
 DETERMINERS = load_words("grammar.determiners")
 PREPOSITIONS = load_words("grammar.prepositions")
 SUBJECT_PRONOUNS = load_words("grammar.subject_pronouns")
+SECOND_PERSON_WORDS = frozenset({"you", "your"})
 AUXILIARY_VERBS = load_words("grammar.auxiliary_verbs")
 FINITE_VERBS = AUXILIARY_VERBS | load_words("grammar.finite_verbs")
 SUBORDINATORS = load_words("grammar.subordinators")

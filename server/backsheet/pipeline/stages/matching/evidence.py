@@ -1,6 +1,6 @@
 """Weighs the mentions of one matter. A mention that may mean something else counts for nothing."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from enum import IntEnum
 
@@ -46,41 +46,44 @@ def collect_evidence(
 ) -> Evidence | None:
     """Return None unless a key word of the matter is used as its name."""
     profile_words = profile.words
-    own = [
+    own_mentions = [
         mention
         for mention in mentions
         if mention.word in profile_words and not is_passing_mention(tokens, mention.start)
     ]
-    key_mentions = [
-        mention
-        for mention in own
-        if mention.word in profile.key_words and is_used_as_name(tokens, mention, prominences)
-    ]
-    own_indexes = {index for mention in own for index in range(mention.start, mention.end)}
-    conflicts = [has_conflict(profile, tokens, mention, own_indexes) for mention in key_mentions]
-    # Once the name is introduced as someone else's, its later uses mean that person too.
-    if not key_mentions or conflicts[0]:
+    key_mentions = list_key_mentions(profile, tokens, own_mentions, prominences)
+    if not key_mentions:
         return None
-    key_mentions = [
-        mention for mention, is_conflict in zip(key_mentions, conflicts, strict=True) if not is_conflict
-    ]
-    positions = [
-        (mention.word, mention.start)
-        for mention in own
-        if mention in key_mentions or tokens[mention.start].kind is TokenKind.PERSON
-    ]
-    positions += [
-        (word, index)
-        for index, token in enumerate(tokens)
-        if token.is_party and is_descriptive_use(tokens, index)
-        for word in split_name(token.text)
-        if word in profile.party_words - profile.key_words
+    personal_mentions = [
+        mention for mention in own_mentions if tokens[mention.start].kind is TokenKind.PERSON
     ]
     words: dict[str, Prominence] = {}
-    for word, index in positions:
-        words[word] = min(prominences[index], words.get(word, Prominence.BODY))
+    for mention in (*key_mentions, *personal_mentions, *list_descriptive_mentions(profile, tokens)):
+        words[mention.word] = min(prominences[mention.start], words.get(mention.word, Prominence.BODY))
     prominence = min(prominences[mention.start] for mention in key_mentions)
     return Evidence(profile, prominence, words, is_exact=any(mention.is_exact for mention in key_mentions))
+
+
+def list_key_mentions(
+    profile: MatterProfile, tokens: Tokens, mentions: Sequence[Mention], prominences: Sequence[Prominence]
+) -> list[Mention]:
+    own_indexes = {index for mention in mentions for index in range(mention.start, mention.end)}
+    named = [
+        mention
+        for mention in mentions
+        if mention.word in profile.key_words and is_used_as_name(tokens, mention, prominences)
+    ]
+    consistent = [mention for mention in named if not has_conflict(profile, tokens, mention, own_indexes)]
+    # Once the name is introduced as someone else's, its later uses mean that person too.
+    return consistent if consistent[:1] == named[:1] else []
+
+
+def list_descriptive_mentions(profile: MatterProfile, tokens: Tokens) -> Iterator[Mention]:
+    descriptive_words = profile.party_words - profile.key_words
+    for index, token in enumerate(tokens):
+        words = descriptive_words.intersection(split_name(token.text)) if token.is_party else ()
+        if words and is_descriptive_use(tokens, index):
+            yield from (Mention(index, index + 1, word) for word in words)
 
 
 def is_passing_mention(tokens: Tokens, index: int) -> bool:

@@ -3,12 +3,12 @@
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import (
     DETERMINERS,
-    FINITE_VERBS,
     FUNCTION_WORDS,
     SUBJECT_PRONOUNS,
+    is_finite_verb,
 )
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_token, skip_key
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token, skip_key
 
 KNOWN_HEADINGS = load_phrases("briefs.headings")
 SENTENCE_OPENERS = DETERMINERS | SUBJECT_PRONOUNS | {"in", "if", "on", "as", "under"}
@@ -31,7 +31,9 @@ def find_heading_end(tokens: Tokens, start: int) -> int:
     known = KNOWN_HEADINGS.match_at(tokens, start)
     if boundary is not None:
         remainder = tokens[known.end if known else start : boundary]
-        if not any(token.key in FINITE_VERBS or token.key in SUBJECT_PRONOUNS for token in remainder):
+        if not any(
+            is_finite_verb(token.key) or token.key in SUBJECT_PRONOUNS for token in remainder
+        ) and not (known and get_key(remainder, 0) in DETERMINERS):
             return boundary
     if known:
         second = (

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass, field, replace
+from itertools import pairwise
 from uuid import UUID
 
 from backsheet.pipeline.stages.lexicon.phrases import load_words
@@ -171,31 +172,30 @@ def is_in_person_position(tokens: Tokens, index: int) -> bool:
 def create_name_token(tokens: Tokens, group: list[Mention], names: KnownNames) -> Token:
     source = tokens[group[0].start : group[-1].end]
     words = [mention.word for mention in group]
-    spelled_text = "".join(
-        names.separators.get((previous, word), " ") + names.spellings.get(word, "")
-        for previous, word in zip(["", *words], words, strict=False)
-    ).strip()
-    spoken_letters = [create_key(remove_possessive(token)) for token in source]
-    # Accents, capitals and spacing are always restored. Other letters change only in a full name.
-    is_same_name = keep_letters(create_key(spelled_text)) == keep_letters("".join(spoken_letters))
-    is_full_name = len(words) > 1 and len(words) >= len(split_name(" ".join(token.text for token in source)))
-    if spelled_text and (
-        is_same_name
-        or is_full_name
-        or (words[0] in GIVEN_NAMES and spoken_letters[0] not in GIVEN_NAMES and "-" not in spoken_letters[0])
-    ):
-        text = spelled_text + (source[-1].text[-2:] if is_possessive(source[-1]) else "")
-    else:
-        text = " ".join(token.text[:1].upper() + token.text[1:] for token in source)
-    kind = TokenKind.PERSON if names.person_words.issuperset(words) else TokenKind.WORD
-    token = merge_tokens(source, kind, text)
-    # With a capital in its key, "Will" or "Bill" no longer matches the ordinary word in any phrase.
-    return replace(
-        token,
-        key=token.key.title() if token.key in COMMON_WORDS else token.key,
-        is_contact=kind is TokenKind.PERSON,
-        is_party=names.party_words.issuperset(words),
+    is_person = names.person_words.issuperset(words)
+    token = merge_tokens(
+        source, TokenKind.PERSON if is_person else TokenKind.WORD, choose_spelling(source, words, names)
     )
+    # With a capital in its key, "Will" or "Bill" no longer matches the ordinary word in any phrase.
+    key = token.key.title() if token.key in COMMON_WORDS else token.key
+    return replace(token, key=key, is_contact=is_person, is_party=names.party_words.issuperset(words))
+
+
+def choose_spelling(source: Tokens, words: list[str], names: KnownNames) -> str:
+    """Accents, capitals and spacing are always restored. Letters change only where the name is certain."""
+    known_text = "".join(
+        names.separators.get(pair, " ") + names.spellings.get(pair[1], "") for pair in pairwise(["", *words])
+    ).strip()
+    spoken_text = " ".join(map(remove_possessive, source))
+    spoken_key = create_key(spoken_text)
+    has_same_letters = keep_letters(create_key(known_text)) == keep_letters(spoken_key)
+    is_full_name = len(words) > 1 and len(words) >= len(split_name(spoken_text))
+    is_misheard_given_name = (
+        words[0] in GIVEN_NAMES and spoken_key not in GIVEN_NAMES and spoken_key.isalpha()
+    )
+    if known_text and (has_same_letters or is_full_name or is_misheard_given_name):
+        return known_text + (source[-1].text[-2:] if is_possessive(source[-1]) else "")
+    return " ".join(token.text[:1].upper() + token.text[1:] for token in source)
 
 
 def keep_letters(text: str) -> str:

@@ -11,7 +11,9 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     is_common_word,
     is_finite_verb,
 )
+from backsheet.pipeline.stages.matching.mentions import NAME_KINDS
 from backsheet.pipeline.stages.matching.name_words import SURNAME_PREFIXES
+from backsheet.pipeline.stages.matching.profiles import NON_IDENTIFYING_WORDS
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
 from backsheet.pipeline.stages.normalization.spelling import capitalize_name
 from backsheet.pipeline.stages.people import is_possessive
@@ -65,43 +67,54 @@ def starts_untitled_name(tokens: Tokens, index: int) -> bool:
     token, previous, following = tokens[index], get_token(tokens, index - 1), get_token(tokens, index + 1)
     if token.kind is TokenKind.PERSON or (token.kind is TokenKind.WORD and token.key in GIVEN_NAMES):
         return previous.key not in ("st", "saint")
-    if token.kind is not TokenKind.WORD or token.is_party or following.is_boundary or " " in following.key:
+    if token.is_party or following.kind not in NAME_KINDS or " " in following.key:
         return False
     if token.key in AMBIGUOUS_GIVEN_NAMES:
-        is_introduced = previous.key in PERSON_INTRODUCERS - {"to", "and"} or (
-            token.is_capitalized and not previous.ends_sentence
-        )
-        return (
-            (is_introduced or not is_base_verb(token.key))
-            and following.kind is TokenKind.WORD
-            and (
-                is_name_word(following)
-                or (
-                    token.is_capitalized
-                    and following.text.istitle()
-                    and following.key not in ORGANIZATION_WORDS | FUNCTION_WORDS
-                )
-            )
-        )
-    if not is_name_word(token) or previous.key in DETERMINERS or FIXED_TERMS.match_at(tokens, index):
-        return False
-    if following.key in ORGANIZATION_WORDS or (
-        get_key(tokens, index + 2) in ORGANIZATION_WORDS and tokens[index + 2].is_capitalized
+        return is_used_as_given_name(previous, token, following)
+    return is_name_word(token) and not is_other_proper_noun(tokens, index) and precedes_surname(tokens, index)
+
+
+def is_used_as_given_name(previous: Token, token: Token, following: Token) -> bool:
+    """Tell "with Mark Toal" from "mark Toal's copy"."""
+    is_introduced = previous.key in PERSON_INTRODUCERS - {"to", "and"} or (
+        token.is_capitalized and not previous.ends_sentence
+    )
+    has_surname = is_unknown_name(following) or (token.is_capitalized and is_capitalized_noun(following))
+    return has_surname and (is_introduced or not is_base_verb(token.key))
+
+
+def is_other_proper_noun(tokens: Tokens, index: int) -> bool:
+    """Match "the Calderbank letter" and "Tullow Marts Ltd"."""
+    third = get_token(tokens, index + 2)
+    is_organization = tokens[index + 1].key in ORGANIZATION_WORDS or (
+        third.key in ORGANIZATION_WORDS and third.is_capitalized
+    )
+    return (
+        is_organization
+        or get_key(tokens, index - 1) in DETERMINERS
+        or bool(FIXED_TERMS.match_at(tokens, index))
+    )
+
+
+def precedes_surname(tokens: Tokens, index: int) -> bool:
+    following = tokens[index + 1]
+    if not tokens[index].is_capitalized:
+        return is_unknown_name(following) and is_person_context(tokens, index)
+    # A sentence's first word is capitalised anyway, so it is not the given name of a known person.
+    if get_token(tokens, index - 1).ends_sentence and (
+        following.kind is TokenKind.PERSON or following.key in GIVEN_NAMES
     ):
         return False
-    if not token.is_capitalized:
-        return (
-            is_name_word(following) and following.kind is TokenKind.WORD and is_person_context(tokens, index)
-        )
-    # A sentence's first word is capitalised anyway, so it is not the given name of a known person.
-    is_before_known_name = following.kind is TokenKind.PERSON or following.key in GIVEN_NAMES
-    is_surname = (
-        following.is_capitalized
-        and not following.text.isupper()
-        and following.kind in (TokenKind.WORD, TokenKind.PERSON)
-        and following.key not in FUNCTION_WORDS
-    )
-    return is_surname and not (is_before_known_name and previous.ends_sentence)
+    return following.is_capitalized and not following.text.isupper() and following.key not in FUNCTION_WORDS
+
+
+def is_unknown_name(token: Token) -> bool:
+    return token.kind is TokenKind.WORD and not token.is_party and is_name_word(token)
+
+
+def is_capitalized_noun(token: Token) -> bool:
+    """Match a surname that is also an ordinary word, such as "Baker"."""
+    return token.kind is TokenKind.WORD and token.text.istitle() and token.key not in NON_IDENTIFYING_WORDS
 
 
 def is_person_context(tokens: Tokens, index: int) -> bool:
@@ -123,40 +136,36 @@ def find_name_end(tokens: Tokens, start: int, *, is_cased: bool) -> int:
 
 def continues_name(tokens: Tokens, start: int, index: int, *, is_cased: bool) -> bool:
     previous, token = tokens[index - 1], get_token(tokens, index)
-    if is_possessive(previous) or " " in previous.key or " " in token.key or token.key == previous.key:
+    if is_possessive(previous) or " " in previous.key + token.key or token.key == previous.key:
         return False
     if previous.key in SURNAME_PREFIXES:
         return is_name_word(token)
-    follows_surname = index > start + 1 or (previous.is_party and previous.key not in GIVEN_NAMES)
-    if is_cased and token.is_capitalized:
-        is_common_surname = (
-            token.kind is TokenKind.WORD
-            and token.text.istitle()
-            and token.key not in FUNCTION_WORDS | ORGANIZATION_WORDS
-        )
-        return (
-            index == start + 1 and token.kind is TokenKind.WORD and not token.is_party and is_name_word(token)
-        ) or (not follows_surname and (is_common_surname or is_name_word(token)))
-    if follows_surname or token.kind not in (TokenKind.WORD, TokenKind.PERSON) or token.key in COMMON_WORDS:
+    if index > start + 1:
         return False
-    following = get_token(tokens, index + 1)
-    if previous.kind is TokenKind.PERSON:
-        # In lower-case speech, the word after a contact's given name is rarely another surname.
-        return (
-            token.kind is TokenKind.WORD
-            and not token.is_party
-            and following.key in PERSON_FOLLOWERS
-            and (is_name_word(token) or following.key not in ("and", "at", "re", "dear"))
-        )
-    is_common_surname = (
-        previous.key in GIVEN_NAMES
-        and following.key in PERSON_FOLLOWERS
-        and get_key(tokens, start - 1) in PERSON_INTRODUCERS
-        and not is_finite_verb(token.key)
-        and not token.key.endswith("ing")
-        and token.key not in PERSON_FOLLOWERS
+    is_capitalized = is_cased and token.is_capitalized
+    if previous.is_party and previous.key not in GIVEN_NAMES:
+        return is_capitalized and is_unknown_name(token)
+    return (
+        (is_capitalized_noun(token) or is_name_word(token))
+        if is_capitalized
+        else is_spoken_surname(tokens, index)
     )
-    return is_name_word(token) or is_common_surname
+
+
+def is_spoken_surname(tokens: Tokens, index: int) -> bool:
+    """Return whether a word after a given name is its surname, where letter case says nothing."""
+    given_name, token, following_key = tokens[index - 1], get_token(tokens, index), get_key(tokens, index + 1)
+    if token.kind not in NAME_KINDS or token.key in COMMON_WORDS or token.key in PERSON_FOLLOWERS:
+        return False
+    # The word after a contact's given name is rarely another surname.
+    if given_name.kind is TokenKind.PERSON:
+        is_introduced = (
+            following_key in PERSON_FOLLOWERS and token.kind is TokenKind.WORD and not token.is_party
+        )
+        return is_introduced and (is_name_word(token) or following_key not in ("and", "at", "re", "dear"))
+    is_verb = is_finite_verb(token.key) or token.key.endswith("ing")
+    is_framed = get_key(tokens, index - 2) in PERSON_INTRODUCERS and following_key in PERSON_FOLLOWERS
+    return is_name_word(token) or (given_name.key in GIVEN_NAMES and is_framed and not is_verb)
 
 
 def read_case_name(tokens: Tokens, index: int) -> Rewrite | None:

@@ -61,7 +61,8 @@ def read_weekday(tokens: Tokens, index: int, today: date) -> Rewrite | None:
         and get_key(tokens, day_index - 1) not in ("by", "on", "next", "before", "until")
     ):
         return None
-    name = replace(tokens[day_index], text=WEEKDAY_NAMES[WEEKDAYS[key]])
+    full_name = WEEKDAY_NAMES[WEEKDAYS[key]]
+    name = replace(tokens[day_index], text=full_name, key=full_name.lower())
     if dated := read_dated_weekday(tokens, day_index, name, today):
         return Rewrite(dated.end, [*tokens[index:day_index], *dated.replacement])
     suffix = WEEKDAY_SUFFIXES.match_at(tokens, day_index + 1)

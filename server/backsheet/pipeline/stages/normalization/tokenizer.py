@@ -97,31 +97,29 @@ def resolve_abbreviation_stop(tokens: Tokens, index: int) -> Rewrite | None:
     """Drop the full stop of "Mr.", and restore the sentence end that "D.K." absorbs."""
     token, following = tokens[index], get_token(tokens, index + 1)
     if following.key == "." and following.start == token.end:
-        next_word = get_token(tokens, index + 2)
-        is_abbreviation = token.key in ABBREVIATIONS or (
-            token.key in FINAL_ABBREVIATIONS and not next_word.is_capitalized
-        )
-        is_initial = (
-            len(token.text) == 1
-            and token.is_capitalized
-            and next_word.is_capitalized
-            and not is_common_word(next_word.key)
-            and (get_token(tokens, index - 1).is_boundary or tokens[index - 1].key in ("and", "with"))
-        )
-        return (
-            Rewrite(index + 2, [token])
-            if (is_abbreviation or is_initial) and not next_word.is_boundary
-            else None
-        )
-    if token.kind is TokenKind.WORD and token.key.endswith("."):
-        ends_sentence = (
-            following.is_capitalized
-            and is_common_word(following.key)
-            and token.key not in ("e.g.", "i.e.", "p.s.")
-        )
-        initials = replace(token, key=token.key.replace(".", ""))
-        return Rewrite(index + 1, [initials, create_sentence_end(token.end)] if ends_sentence else [initials])
-    return None
+        return Rewrite(index + 2, [token]) if is_abbreviated(tokens, index) else None
+    if token.kind is not TokenKind.WORD or not token.key.endswith("."):
+        return None
+    initials = replace(token, key=token.key.replace(".", ""))
+    ends_sentence = (
+        following.is_capitalized and is_common_word(following.key) and initials.key not in ("eg", "ie", "ps")
+    )
+    return Rewrite(index + 1, [initials, create_sentence_end(token.end)] if ends_sentence else [initials])
+
+
+def is_abbreviated(tokens: Tokens, index: int) -> bool:
+    """Return whether the full stop after the word at `index` is a part of that word."""
+    previous, token, next_word = get_token(tokens, index - 1), tokens[index], get_token(tokens, index + 2)
+    if next_word.is_boundary:
+        return False
+    if token.key in ABBREVIATIONS or (token.key in FINAL_ABBREVIATIONS and not next_word.is_capitalized):
+        return True
+    is_initial = (
+        len(token.text) == 1
+        and token.is_capitalized
+        and (previous.is_boundary or previous.key in ("and", "with"))
+    )
+    return is_initial and next_word.is_capitalized and not is_common_word(next_word.key)
 
 
 def join_wrapped_line(tokens: Tokens, index: int) -> Rewrite | None:

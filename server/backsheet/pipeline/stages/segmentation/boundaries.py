@@ -3,12 +3,18 @@
 from dataclasses import dataclass
 
 from backsheet.core.enums import DocumentType
-from backsheet.pipeline.stages.interpretation.instruction.header import CORRESPONDENCE_TYPES
+from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES, NOTE_TYPES
 from backsheet.pipeline.stages.interpretation.instruction.requests import Request, has_message
-from backsheet.pipeline.stages.interpretation.instruction.selection import has_charges
-from backsheet.pipeline.stages.tokens import LAYOUT_KINDS, TokenKind, Tokens, count_words, get_token, has_key
+from backsheet.pipeline.stages.tokens import (
+    LAYOUT_KINDS,
+    TokenKind,
+    Tokens,
+    count_words,
+    get_token,
+    has_charges,
+    has_key,
+)
 
-NOTE_TYPES = (DocumentType.NOTE, DocumentType.ATTENDANCE_NOTE)
 MIN_CONTENT_WORD_COUNT = 3
 MIN_BRIEF_WORD_COUNT = 12
 MAX_FEE_STATEMENT_WORD_COUNT = 10

@@ -1,29 +1,21 @@
 """A request starts a new document only if that document's content follows it."""
 
 from backsheet.core.enums import DocumentType
+from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES, NOTE_TYPES
 from backsheet.pipeline.stages.interpretation.correspondence import CLOSINGS, INFORMAL_CLOSINGS
-from backsheet.pipeline.stages.interpretation.instruction.header import CORRESPONDENCE_TYPES
+from backsheet.pipeline.stages.interpretation.instruction.opening_requests import find_opening, is_restart
+from backsheet.pipeline.stages.interpretation.instruction.request_parsing import find_requests
 from backsheet.pipeline.stages.interpretation.instruction.requests import (
     MAX_SALUTATION_DISTANCE,
     Request,
-    find_requests,
     has_message,
+    is_embedded,
     is_task,
 )
 from backsheet.pipeline.stages.interpretation.instruction.salutations import find_salutation
-from backsheet.pipeline.stages.interpretation.instruction.selection import (
-    find_opening,
-    infer_type,
-    is_embedded,
-    is_restart,
-)
+from backsheet.pipeline.stages.interpretation.instruction.type_inference import infer_type
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
-from backsheet.pipeline.stages.segmentation.boundaries import (
-    CONTENT_DISTANCE,
-    NOTE_TYPES,
-    Boundary,
-    has_own_content,
-)
+from backsheet.pipeline.stages.segmentation.boundaries import CONTENT_DISTANCE, Boundary, has_own_content
 from backsheet.pipeline.stages.tokens import (
     TokenKind,
     Tokens,
@@ -35,7 +27,7 @@ from backsheet.pipeline.stages.tokens import (
     strip_boundaries,
 )
 
-CONNECTORS = load_phrases("segments.connectors")
+SEQUENCE_WORDS = load_phrases("segments.connectors")
 TYPIST_CUES = load_phrases("segments.typist_cues")
 TASK_CUES = load_phrases("segments.task_cues")
 MAX_SEGMENT_COUNT = 20
@@ -72,7 +64,7 @@ def infer_unlabelled_type(tokens: Tokens, request: Request) -> DocumentType | No
     ):
         return (
             DocumentType.LETTER
-            if follows_closing(tokens, request) or CONNECTORS.find_first(request.lead_in)
+            if follows_closing(tokens, request) or SEQUENCE_WORDS.find_first(request.lead_in)
             else None
         )
     if count_words(earlier) < MIN_UNLABELLED_WORD_COUNT or get_key(request.lead_in, 0) not in (
@@ -113,7 +105,7 @@ def starts_document(tokens: Tokens, request: Request, current: Request | None) -
     is_after_closing = follows_closing(tokens, request)
     if current_type in CORRESPONDENCE_TYPES and not is_after_closing and is_before_closing(tokens, request):
         return False
-    is_announced = is_after_closing or bool(CONNECTORS.find_first(request.lead_in))
+    is_announced = is_after_closing or bool(SEQUENCE_WORDS.find_first(request.lead_in))
     if request.type in CORRESPONDENCE_TYPES and find_salutation(
         tokens, request.end, MAX_SALUTATION_DISTANCE // 2
     ):

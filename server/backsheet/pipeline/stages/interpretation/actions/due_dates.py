@@ -1,6 +1,7 @@
 """Works out when an action is due."""
 
 from datetime import date, timedelta
+from itertools import takewhile
 from typing import NamedTuple
 
 from dateutil.relativedelta import FR, relativedelta
@@ -25,6 +26,8 @@ PERIOD_CUES = load_phrases("actions.due_dates.period_cues")
 PERIOD_ENDS = load_phrases("actions.due_dates.period_ends")
 DESCRIPTIVE_CUES = load_words("actions.due_dates.descriptive_cues")
 EVENT_NOUNS = load_words("actions.due_dates.event_nouns")
+# How far after its first word an action's deadline may be, in tokens.
+MAX_ACTION_TOKEN_COUNT = 30
 MAX_PERIOD_COUNT = 400
 # How far after "14 days from" the date of the event may be, in tokens.
 MAX_EVENT_DISTANCE = 8
@@ -56,6 +59,17 @@ def starts_with_deadline(tokens: Tokens, index: int) -> bool:
 
 def has_deadline(tokens: Tokens) -> bool:
     return any(starts_with_deadline(tokens, index) for index in range(len(tokens)))
+
+
+def has_nearby_deadline(tokens: Tokens, index: int) -> bool:
+    window = tokens[index : index + MAX_ACTION_TOKEN_COUNT]
+    return has_deadline(list(takewhile(lambda token: token.key not in ("so", ";", "but"), window)))
+
+
+def ends_with_deadline(tokens: Tokens, end: int) -> bool:
+    return get_token(tokens, end - 1).kind in (TokenKind.DATE, TokenKind.PERIOD) or bool(
+        PERIOD_ENDS.match_before(tokens, end)
+    )
 
 
 def parse_deadline(tokens: Tokens, index: int, today: date) -> DueDate | None:

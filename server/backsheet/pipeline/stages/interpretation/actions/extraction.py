@@ -1,6 +1,6 @@
 """Separates the action points of a note from its narrative."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass, field, replace
 from datetime import date
 from itertools import pairwise
@@ -8,27 +8,22 @@ from itertools import pairwise
 from backsheet.documents.blocks import Block, BlockType
 from backsheet.documents.content import FlagCode, ReviewFlag
 from backsheet.pipeline.stages.flags import create_flag
-from backsheet.pipeline.stages.interpretation.actions.clauses import (
-    CONNECTORS,
-    ActionStart,
-    find_action_starts,
-    find_first_action,
+from backsheet.pipeline.stages.interpretation.actions.clauses import find_action_starts, find_first_action
+from backsheet.pipeline.stages.interpretation.actions.definitions import CONNECTORS, ActionStart, SectionKind
+from backsheet.pipeline.stages.interpretation.actions.due_dates import (
+    find_due_date,
+    has_deadline,
+    has_nearby_deadline,
 )
-from backsheet.pipeline.stages.interpretation.actions.due_dates import find_due_date, has_deadline
-from backsheet.pipeline.stages.interpretation.actions.openings import Setting, has_nearby_deadline
+from backsheet.pipeline.stages.interpretation.actions.lists import NO_ACTION_CUES, mark_list_sentences
 from backsheet.pipeline.stages.interpretation.paragraphs import create_block, join_sentences
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
-from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, SUBJECT_PRONOUNS, is_finite_verb
+from backsheet.pipeline.stages.lexicon.word_classes import SUBJECT_PRONOUNS, is_finite_verb
 from backsheet.pipeline.stages.sentences import Sentence
-from backsheet.pipeline.stages.tokens import TokenKind, Tokens, count_words, get_key, get_token, skip_key
+from backsheet.pipeline.stages.tokens import TokenKind, Tokens, count_words, skip_key
 
-HEADINGS = load_phrases("actions.headings")
-UNPUNCTUATED_HEADINGS = load_phrases("actions.unpunctuated_headings")
-NO_ACTION_CUES = load_phrases("actions.no_action_cues")
 CONTINUATIONS = load_phrases("actions.continuations")
 REMINDERS = load_phrases("actions.reminders")
-LIST_SETTING = Setting(is_in_list=True, is_record_of_event=False)
-NARRATIVE_SETTING = Setting(is_in_list=False, is_record_of_event=False)
 MAX_CONTINUATION_WORD_COUNT = 12
 
 
@@ -39,10 +34,10 @@ class ExtractedActions:
     flags: list[ReviewFlag] = field(default_factory=list)
 
 
-def extract_actions(sentences: Sequence[Sentence], today: date, setting: Setting) -> ExtractedActions:
-    """`setting` describes the start of the text."""
-    is_record_of_event = setting.is_record_of_event
-    marked_sentences = list(mark_list_sentences(sentences, is_in_list=setting.is_in_list))
+def extract_actions(sentences: Sequence[Sentence], today: date, section: SectionKind) -> ExtractedActions:
+    """`section` describes the start of the text."""
+    is_record_of_event = section.is_record_of_event
+    marked_sentences = list(mark_list_sentences(sentences, is_in_list=section.is_in_list))
     has_list = any(is_in_list for _, is_in_list in marked_sentences)
     extracted = ExtractedActions()
     actions: list[list[Sentence]] = []
@@ -53,7 +48,9 @@ def extract_actions(sentences: Sequence[Sentence], today: date, setting: Setting
             continue
         # When counsel lists the actions of a meeting, the rest of the record has none.
         is_searched = is_in_list or not (has_list and is_record_of_event)
-        starts = list_action_starts(sentence, Setting(is_in_list, is_record_of_event)) if is_searched else []
+        starts = (
+            list_action_starts(sentence, SectionKind(is_in_list, is_record_of_event)) if is_searched else []
+        )
         narrative = sentence.tokens[: starts[0].previous_end] if starts else sentence.tokens
         if count_words(narrative):
             extracted.narrative.append(replace(sentence, tokens=narrative))
@@ -75,85 +72,13 @@ def extract_actions(sentences: Sequence[Sentence], today: date, setting: Setting
     return extracted
 
 
-def mark_list_sentences(
-    sentences: Sequence[Sentence], *, is_in_list: bool
-) -> Iterator[tuple[Sentence, bool]]:
-    """Remove each heading such as "Action points", and say which sentences come under one."""
-    has_items = False
-    for sentence in map(replace_enumerators, sentences):
-        if (
-            has_items
-            and sentence.layout_kind in (TokenKind.PARAGRAPH_BREAK, TokenKind.HEADING)
-            and not find_first_action(sentence.tokens, NARRATIVE_SETTING)
-        ):
-            is_in_list = False
-        if heading := find_heading(sentence.tokens):
-            if count_words(sentence.tokens[: heading.start]):
-                yield replace(sentence, tokens=sentence.tokens[: heading.start]), is_in_list
-            sentence = Sentence(sentence.tokens[heading.stop :])
-            is_in_list, has_items = True, False
-        if count_words(sentence.tokens):
-            has_items = is_in_list
-            yield sentence, is_in_list
-
-
-def replace_enumerators(sentence: Sentence) -> Sentence:
-    """Turn the numbers of "action points one Grace to draft it two I will settle it" into semicolons."""
-    tokens = list(sentence.tokens)
-    for index, token in enumerate(tokens):
-        previous = get_token(tokens, index - 1)
-        is_at_break = (
-            previous.is_boundary
-            or previous.kind in (TokenKind.DATE, TokenKind.PERIOD)
-            or previous.key in ("points", "actions", "steps", "do", "things", "jobs", "and")
-        )
-        if (
-            token.kind is TokenKind.NUMBER
-            and token.number < 10
-            and is_at_break
-            and (action := find_first_action(tokens[index + 1 :], NARRATIVE_SETTING))
-            and (
-                tokens[index + 1].kind is TokenKind.PERSON
-                or tokens[index + 1].key in SUBJECT_PRONOUNS
-                or action.verb_index == 0
-            )
-        ):
-            tokens[index] = replace(token, text=";", key=";", kind=TokenKind.PUNCTUATION)
-    return replace(sentence, tokens=tokens)
-
-
-def find_heading(tokens: Tokens) -> range | None:
-    for match in HEADINGS.find_all(tokens):
-        start = CONNECTORS.skip_backward(tokens, match.start)
-        following = get_token(tokens, match.end)
-        if NO_ACTION_CUES.match_at(tokens, CONNECTORS.skip_forward(tokens, match.end)):
-            continue
-        if start == 0 and (
-            following.is_boundary
-            or tokens[match.end - 1].is_boundary
-            or find_first_action(tokens[match.end :], LIST_SETTING)
-        ):
-            return range(match.end)
-        is_in_phrase = get_key(tokens, start - 1) in FUNCTION_WORDS - {"it", "them"} and start == match.start
-        is_announced = following.key == ":" or (
-            following.is_boundary and tokens[match.start].kind is TokenKind.NUMBER and start < match.start
-        )
-        is_unpunctuated = (
-            UNPUNCTUATED_HEADINGS.find_first(tokens[match.start : match.end])
-            or tokens[match.start].kind is TokenKind.NUMBER
-        ) and find_first_action(tokens[match.end :], LIST_SETTING)
-        if not is_in_phrase and (is_announced or is_unpunctuated):
-            return range(start, match.end)
-    return None
-
-
-def list_action_starts(sentence: Sentence, setting: Setting) -> list[ActionStart]:
+def list_action_starts(sentence: Sentence, section: SectionKind) -> list[ActionStart]:
     tokens = sentence.tokens
     start = CONNECTORS.skip_forward(tokens, 0)
-    if start >= len(tokens) or (tokens[-1].key == "?" and not setting.is_in_list):
+    if start >= len(tokens) or (tokens[-1].key == "?" and not section.is_in_list):
         return []
-    first = find_first_action(tokens, setting)
-    if first is None and setting.is_in_list and not NO_ACTION_CUES.match_at(tokens, start):
+    first = find_first_action(tokens, section)
+    if first is None and section.is_in_list and not NO_ACTION_CUES.match_at(tokens, start):
         # Under a heading, an item needs no verb: "Schedule of loss, 24 November".
         is_fragment = not any(
             is_finite_verb(token.key) or token.key in SUBJECT_PRONOUNS or token.kind is TokenKind.DURATION
@@ -162,10 +87,10 @@ def list_action_starts(sentence: Sentence, setting: Setting) -> list[ActionStart
         if (
             sentence.layout_kind is TokenKind.LIST_ITEM
             or has_nearby_deadline(tokens, start)
-            or (is_fragment and not setting.is_record_of_event)
+            or (is_fragment and not section.is_record_of_event)
         ):
             first = ActionStart(0, start, start - 1)
-    return find_action_starts(tokens, first, setting)
+    return find_action_starts(tokens, first, section)
 
 
 def is_continuation(sentence: Sentence, action: list[Sentence]) -> bool:

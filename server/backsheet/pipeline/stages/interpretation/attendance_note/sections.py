@@ -7,8 +7,8 @@ from backsheet.documents.blocks import Block, BlockType, DraftBody
 from backsheet.documents.content import DraftContent
 from backsheet.documents.formatting import format_date
 from backsheet.pipeline.stages.contracts import DraftingContext
+from backsheet.pipeline.stages.interpretation.actions.definitions import SectionKind
 from backsheet.pipeline.stages.interpretation.actions.extraction import extract_actions
-from backsheet.pipeline.stages.interpretation.actions.openings import Setting
 from backsheet.pipeline.stages.interpretation.attendance_note.attendees import find_attendees
 from backsheet.pipeline.stages.interpretation.instruction.separation import SeparatedDictation
 from backsheet.pipeline.stages.interpretation.paragraphs import build_paragraphs, create_block
@@ -31,7 +31,7 @@ def interpret_attendance_note(dictation: SeparatedDictation, context: DraftingCo
         skip_key(dictation.content, 0, "of", "for", "from", "on") if dictation.noun else 0 :
     ]
     extracted = extract_actions(
-        split_sentences(tokens), context.captured_on, Setting(is_in_list=False, is_record_of_event=True)
+        split_sentences(tokens), context.captured_on, SectionKind(is_in_list=False, is_record_of_event=True)
     )
     attendees, narrative = find_attendees(extracted.narrative)
     blocks = [

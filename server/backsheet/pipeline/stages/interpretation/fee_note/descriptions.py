@@ -1,5 +1,6 @@
 """Reduces the words around a figure to a description of the work."""
 
+from backsheet.documents.formatting import join_non_empty
 from backsheet.pipeline.stages.interpretation.fee_note.modifiers import OUTLAY_WORDS, parse_modifier
 from backsheet.pipeline.stages.interpretation.instruction.matter_names import find_known_name_end
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
@@ -20,7 +21,7 @@ EDGE_WORDS = load_words("fees.edge_words")
 KEPT_BEGINNINGS = load_phrases("fees.kept_beginnings")
 KEPT_ENDINGS = load_phrases("fees.kept_endings")
 GENERIC_DESCRIPTIONS = load_words("fees.generic_descriptions")
-REMARK_OPENERS = load_words("fees.remark_openers")
+COMMENT_OPENERS = load_words("fees.comment_openers")
 BILLABLE_WORDS = WORK_WORDS | EXPENSE_WORDS
 NON_DESCRIPTIVE_WORDS = (
     EDGE_WORDS | FUNCTION_WORDS | GENERIC_DESCRIPTIONS | MATTER_NOUNS - WORK_WORDS | OUTLAY_WORDS
@@ -34,7 +35,7 @@ def split_clauses(tokens: Tokens) -> list[Tokens]:
     index = 0
     while index < len(tokens):
         token, modifier = tokens[index], parse_modifier(tokens, index)
-        if modifier or token.key in CLAUSE_SEPARATORS or token.key in REMARK_OPENERS:
+        if modifier or token.key in CLAUSE_SEPARATORS or token.key in COMMENT_OPENERS:
             clauses.append([])
         if not modifier and token.key not in CLAUSE_SEPARATORS and not is_work_date(token):
             clauses[-1].append(token)
@@ -60,7 +61,7 @@ def is_descriptive(clause: Tokens) -> bool:
     names_thing = (
         list_keys(clause[:2]) in (["thats", "the"], ["its", "the"], ["so", "the"]) and len(content) > 1
     )
-    is_remark = (get_key(clause, 0) in REMARK_OPENERS - {"i", "we"} and not names_thing) or any(
+    is_remark = (get_key(clause, 0) in COMMENT_OPENERS - {"i", "we"} and not names_thing) or any(
         token.key in FINITE_VERBS - EDGE_WORDS for token in clause
     )
     return any(token.kind is not TokenKind.PERSON for token in content) and not is_remark
@@ -84,32 +85,28 @@ def trim_edges(tokens: Tokens) -> Tokens:
 
 def describe_work(before: Tokens, after: Tokens, context: Tokens) -> str:
     """`context` is the sentence before the figure's own, which may name the work."""
-    before, after = remove_matter_phrase(remove_matter_name(before)), remove_matter_phrase(after)
-    clauses = [*split_clauses(before), *split_clauses(after)]
-    if any(map(has_billable_word, clauses)):
-        clauses = [clause for clause in clauses if has_billable_word(clause) or not is_statement(clause)]
-    texts = [
-        render_tokens(
-            extract_work_from_statement(clause)
-            if is_statement(clause) and has_billable_word(clause)
-            else clause
-        )
-        for clause in clauses
-    ]
+    clauses = join_clauses(remove_matter_phrase(remove_matter_name(before)), remove_matter_phrase(after))
+    names_work = any(map(has_billable_word, clauses))
+    if names_work:
+        clauses = [
+            extract_work_from_statement(clause) if is_statement(clause) else clause for clause in clauses
+        ]
+    texts = [render_tokens(clause) for clause in clauses]
     context_text = render_tokens(extract_work_phrase(context))
-    if context_text and texts[:1] in (["brief fee"], ["Brief fee"]):
+    if texts[:1] in (["brief fee"], ["Brief fee"]):
         texts.append(context_text)
-    elif context_text and sum(map(len, clauses)) <= 1 and not any(map(has_billable_word, clauses)):
+    elif context_text and not names_work and sum(map(len, clauses)) <= 1:
         texts = [context_text, *(text for text in texts if text not in ("day", "lot"))]
-    if (
-        len(texts) > 1
-        and get_key(after, 0) in ("for", "with", "on", "in")
-        and split_clauses(before)
-        and split_clauses(after)
-    ):
-        link = render_tokens(after[: after.index(split_clauses(after)[0][0])][:2])
-        texts[-2:] = [f"{texts[-2]} {link} {texts[-1]}"]
-    return capitalize_first(", ".join(dict.fromkeys(texts)))
+    return capitalize_first(join_non_empty(", ", *dict.fromkeys(texts)))
+
+
+def join_clauses(before: Tokens, after: Tokens) -> list[Tokens]:
+    """Return the clauses on both sides of a figure. "Refresher €900 for day two" has one."""
+    earlier, later = split_clauses(before), split_clauses(after)
+    if not (earlier and later and after[0].key in ("for", "with", "on", "in")):
+        return [*earlier, *later]
+    link = after[: after.index(later[0][0])][:2]
+    return [*earlier[:-1], [*earlier[-1], *link, *later[0]], *later[1:]]
 
 
 def remove_matter_name(tokens: Tokens) -> Tokens:
@@ -133,23 +130,20 @@ def remove_matter_phrase(tokens: Tokens) -> Tokens:
 
 
 def is_statement(clause: Tokens) -> bool:
-    return any(
-        token.key in SUBJECT_PRONOUNS or (token.key in FINITE_VERBS and get_key(clause, index - 1) != "the")
-        for index, token in enumerate(clause)
-    )
+    return any(is_subject_or_verb(clause, index) for index in range(len(clause)))
+
+
+def is_subject_or_verb(tokens: Tokens, index: int) -> bool:
+    key = tokens[index].key
+    is_noun = key in BILLABLE_WORDS or get_key(tokens, index - 1) == "the"
+    return key in SUBJECT_PRONOUNS or (key in FINITE_VERBS and not is_noun)
 
 
 def extract_work_from_statement(clause: Tokens) -> Tokens:
     """Return the words from the start of the work to the next subject or verb."""
-    work = clause[clause.index(extract_work_phrase(clause)[0]) :]
-    end = next(
-        (
-            end
-            for end in range(1, len(work))
-            if is_statement(work[end - 1 : end + 1]) and not is_statement(work[end - 1 : end])
-        ),
-        len(work),
-    )
+    phrase = extract_work_phrase(clause)
+    work = clause[clause.index(phrase[0]) :] if phrase else []
+    end = next((index for index in range(1, len(work)) if is_subject_or_verb(work, index)), len(work))
     return trim_edges(work[:end])
 
 

@@ -9,14 +9,17 @@ from backsheet.pipeline.stages.lexicon.word_classes import PREPOSITIONS, WORK_WO
 from backsheet.pipeline.stages.normalization.dates import MONTHS
 from backsheet.pipeline.stages.normalization.money import MAX_IMPLIED_RATE
 from backsheet.pipeline.stages.tokens import (
+    CHARGE_KINDS,
     FIGURE_KINDS,
     Token,
     TokenKind,
     Tokens,
     Uncertainty,
+    count_words,
     get_key,
     get_preceding,
     get_token,
+    has_key,
     list_keys,
     merge_tokens,
     skip_key,
@@ -32,7 +35,8 @@ ALL_LINES = load_phrases("fees.all_lines")
 PER_UNIT = load_phrases("fees.per_unit")
 COUNT_NOUNS = load_words("fees.count_nouns")
 LABEL_WORDS = load_words("fees.label_words")
-CHARGE_KINDS = (TokenKind.MONEY, TokenKind.DURATION)
+RATE_FILLERS = load_words("fees.rate_fillers")
+NEW_ITEM_WORDS = load_words("fees.new_item_words")
 RATE_LINKS = ("at", "@", "x", "×", "times", "*")
 # The `number` of a RATE token for "my usual rate".
 USUAL_RATE = Decimal(-1)
@@ -158,51 +162,35 @@ def classify_small_number(tokens: Tokens, index: int, last_charge: Token | None)
 
 
 def classify_rate(tokens: Tokens, index: int, last_charge: Token | None) -> Token | None:
-    token = tokens[index]
-    if (
-        token.number > MAX_RATE
-        or PER_UNIT.match_at(tokens, index + 1)
-        or get_key(tokens, index + 1) in ("fixed", "flat")
-    ):
+    """Return the token at `index` as a RATE, or None if it is a fee."""
+    rate = replace(tokens[index], kind=TokenKind.RATE)
+    is_fee = PER_UNIT.match_at(tokens, index + 1) or get_key(tokens, index + 1) in ("fixed", "flat")
+    if is_fee or rate.number > MAX_RATE:
         return None
     if follows_rate_cue(tokens, index):
-        return replace(token, kind=TokenKind.RATE)
-    if get_key(tokens, index - 1) not in RATE_LINKS:
+        return rate
+    if get_key(tokens, index - 1) not in RATE_LINKS or (last_charge and last_charge.kind is TokenKind.MONEY):
         return None
-    if ALL_LINES.match_before(tokens, index - 1) and (
-        last_charge is None or last_charge.kind is TokenKind.DURATION
-    ):
-        return replace(token, kind=TokenKind.RATE)
-    if last_charge is None or last_charge.kind is not TokenKind.DURATION:
-        return None
-    if (
-        get_key(tokens, index - 2) in ("that", "thats", "it", "those", "them")
-        and token.number < MAX_IMPLIED_RATE
-    ):
-        is_adjacent = get_token(tokens, index - 4) is last_charge
-        return (
-            replace(token, kind=TokenKind.RATE, uncertainty=None if is_adjacent else ASSUMED_RATE)
-            if not any(
-                earlier.key in WORK_WORDS and earlier.start > last_charge.start
-                for earlier in get_preceding(tokens, index, MAX_RATE_DISTANCE)
-            )
-            else None
-        )
-    between = [
-        earlier
-        for earlier in tokens[max(0, index - MAX_RATE_DISTANCE) : index - 1]
-        if earlier.start >= last_charge.end
-    ]
-    if all(
-        earlier.key in (",", "(", "but", "also", "that", "thats", "one", "is", "charged", "billed", "again")
-        for earlier in between
-    ):
-        return replace(token, kind=TokenKind.RATE)
-    starts_new_item = any(
-        earlier.is_boundary or earlier.key in ("and", "plus", "fee", "fixed", "refresher", "agreed")
-        for earlier in between
+    if ALL_LINES.match_before(tokens, index - 1):
+        return rate
+    earlier = get_preceding(tokens, index - 1, MAX_RATE_DISTANCE - 1)
+    return (
+        link_rate_to_hours(rate, [token for token in earlier if token.start >= last_charge.end])
+        if last_charge
+        else None
     )
-    return None if starts_new_item else replace(token, kind=TokenKind.RATE, uncertainty=ASSUMED_RATE)
+
+
+def link_rate_to_hours(rate: Token, between: Tokens) -> Token | None:
+    """`between` holds the words from the hours to the "at" before `rate`."""
+    if RATE_FILLERS.issuperset(list_keys(between)):
+        return rate
+    # As in "nine hours. I'll charge that at two hundred".
+    if between[-1].key in ("that", "thats", "it", "those", "them") and rate.number < MAX_IMPLIED_RATE:
+        starts_new_item = has_key(between, WORK_WORDS)
+    else:
+        starts_new_item = count_words(between) < len(between) or has_key(between, NEW_ITEM_WORDS)
+    return None if starts_new_item else replace(rate, uncertainty=ASSUMED_RATE)
 
 
 def follows_rate_cue(tokens: Tokens, index: int) -> bool:

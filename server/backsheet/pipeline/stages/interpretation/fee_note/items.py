@@ -10,7 +10,6 @@ from backsheet.pipeline.stages.interpretation.fee_note.descriptions import (
     is_phrase_word,
     split_clauses,
 )
-from backsheet.pipeline.stages.interpretation.fee_note.figures import CHARGE_KINDS
 from backsheet.pipeline.stages.interpretation.fee_note.modifiers import OUTLAY_WORDS, parse_modifier
 from backsheet.pipeline.stages.lexicon.word_classes import (
     EXPENSE_WORDS,
@@ -19,9 +18,18 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     WORK_WORDS,
 )
 from backsheet.pipeline.stages.sentences import Sentence
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token, skip_key
+from backsheet.pipeline.stages.tokens import (
+    CHARGE_KINDS,
+    Token,
+    TokenKind,
+    Tokens,
+    get_key,
+    get_token,
+    skip_key,
+)
 
 STRONG_SEPARATORS = (";", "+", "plus", "then", "also")
+CONTINUATION_WORDS = PREPOSITIONS | {"(", "which", "that", "thats", "so", "but"}
 SEPARATORS = (*STRONG_SEPARATORS, ",", "and", "&")
 
 
@@ -88,30 +96,40 @@ def find_item_end(before: Tokens, charge: Token, gap: Tokens, next_gap: Tokens) 
         for index in range(start, len(gap))
         if gap[index].key in SEPARATORS and not parse_modifier(gap, index)
     ]
-    strong = [index for index in separators if gap[index].key in STRONG_SEPARATORS]
-    if strong:
-        return strong[0]
-    # The next item starts at the last separator that leaves it a description, preferring a comma.
-    leaving_description = [index for index in separators if split_clauses(gap[index:])]
+    if strong_separators := [index for index in separators if gap[index].key in STRONG_SEPARATORS]:
+        return strong_separators[0]
     if split_clauses(before):
-        continues = (
-            get_key(gap, skip_key(gap, start, ","))
-            in PREPOSITIONS | {"(", "which", "that", "thats", "so", "but"}
-            or get_token(gap, start).kind is TokenKind.DATE
-        )
-        later = [index for index in leaving_description or separators if index > start]
-        end = later[0] if continues and later else start
+        end = find_continuation_end(gap, start, separators)
         return end + skip_modifiers(before, charge, gap[end:])
-    if separators and not split_clauses(gap[separators[-1] :]) and split_clauses(next_gap[:4]):
+    end = find_description_end(
+        gap, start, separators, is_next_described_after=bool(split_clauses(next_gap[:4]))
+    )
+    return end + skip_modifiers(gap[:end], charge, gap[end:])
+
+
+def find_continuation_end(gap: Tokens, start: int, separators: list[int]) -> int:
+    """The description came before the figure, but may go on after it: "… for the second day"."""
+    key = get_key(gap, skip_key(gap, start, ","))
+    if key not in CONTINUATION_WORDS and not get_token(gap, start).dates:
+        return start
+    # The next item needs words of its own.
+    candidates = [index for index in separators if split_clauses(gap[index:])] or separators
+    return next((index for index in candidates if index > start), start)
+
+
+def find_description_end(
+    gap: Tokens, start: int, separators: list[int], *, is_next_described_after: bool
+) -> int:
+    """The description comes after the figure, and the next item's may follow it in `gap`."""
+    if separators and is_next_described_after and not split_clauses(gap[separators[-1] :]):
         return separators[-1]
-    candidates = [index for index in leaving_description if split_clauses(gap[:index])]
-    if candidates:
-        commas = [index for index in candidates if gap[index].key == ","]
-        end = (commas or candidates)[0]
-        return end + skip_modifiers(gap[:end], charge, gap[end:])
+    if candidates := [
+        index for index in separators if split_clauses(gap[:index]) and split_clauses(gap[index:])
+    ]:
+        return next((index for index in candidates if gap[index].key == ","), candidates[0])
     if separators and not split_clauses(gap[: separators[0]]):
         return separators[0]
-    return len(gap) if split_clauses(next_gap[:4]) else find_last_phrase_start(gap, start)
+    return len(gap) if is_next_described_after else find_last_phrase_start(gap, start)
 
 
 def skip_modifiers(before: Tokens, charge: Token, gap: Tokens) -> int:

@@ -118,7 +118,7 @@ def list_amount_warnings(amount: Decimal | None, entry: FeeEntry, context: Draft
         warnings.append(f"“{charge.text}” was entered as {amount_text}, with no currency conversion.")
     if is_expense(entry) and has_elided_hundred(charge):
         warnings.append(
-            f"“{charge.key}” was taken as {amount_text}. It could be {format_money(amount / 100, context.currency)}."
+            f"“{charge.key}” was taken as {amount_text}, not {format_money(amount / 100, context.currency)}."
         )
     if (
         entry.vat_treatment == "inclusive"

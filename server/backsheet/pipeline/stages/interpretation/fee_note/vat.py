@@ -8,7 +8,7 @@ from backsheet.pipeline.stages.interpretation.fee_note.figures import ALL_LINES
 from backsheet.pipeline.stages.interpretation.fee_note.modifiers import OUTLAY_WORDS, VAT_PHRASES
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import EXPENSE_WORDS, WORK_WORDS
-from backsheet.pipeline.stages.tokens import Tokens, create_key, get_key, has_key
+from backsheet.pipeline.stages.tokens import Tokens, create_key, get_key, has_key, list_keys
 
 VAT_REASONS = load_phrases("fees.vat_reasons")
 GENERAL_SCOPES = load_phrases("fees.all_lines", "fees.vat_reasons")
@@ -22,51 +22,56 @@ MAX_TARGET_TOKEN_COUNT = 7
 def assign_vat_treatments(introduction: list[Tokens], entries: list[FeeEntry]) -> None:
     for sentence in introduction:
         for statement in VAT_PHRASES.find_all(sentence):
-            set_treatment(
-                find_named_entries(get_target(sentence, statement), entries) or entries, statement.value
-            )
+            named_entries = find_named_entries(get_target(sentence, statement), entries)
+            set_treatment(named_entries or entries, statement.value)
     for entry in entries:
-        tokens = entry.item.tokens
-        for statement in find_statements(tokens):
-            target = get_target(tokens, statement)
-            is_general = VAT_REASONS.find_first(tokens[statement.end :]) or (
-                ALL_LINES.find_first(
-                    [*tokens[max(len(entry.item.before) + 1, statement.start - 3) : statement.start], *target]
-                )
-                and get_key(tokens, statement.start - 1) != "in"
-            )
-            is_own = get_key(target, 0) in ("that", "it", "this") or (
-                statement.value == "inclusive" and not is_general
-            )
-            named_entries = [entry] if is_own else [] if is_general else find_named_entries(target, entries)
-            apply_statement(
-                statement,
-                [entry] if entry in named_entries else named_entries,
-                entry,
-                entries,
-                tokens if is_general else [],
-            )
-        # A bare "Outlays." is the heading of the lines after it.
-        for remark in (remark for remark in entry.item.remarks if not OUTLAY_HEADINGS.match_at(remark, 0)):
-            for statement in find_statements(remark):
-                subject = (
-                    get_target(remark, statement)
-                    or remark[max(0, statement.start - 2 * MAX_TARGET_TOKEN_COUNT) : statement.start]
-                )
-                named_entries = find_named_entries(subject, entries) or find_named_entries(
-                    remark[: statement.start], entries
-                )
-                apply_statement(
-                    statement,
-                    named_entries,
-                    entry,
-                    entries,
-                    remark if GENERAL_SCOPES.find_first(remark) else [],
-                )
+        apply_own_statements(entry, entries)
+        for remark in entry.item.remarks:
+            apply_remarked_statements(remark, entry, entries)
     extend_outlay_heading(entries)
     for entry in entries:
         if not entry.vat_treatment and PROBABLE_OUTLAY.find_first(entry.item.tokens):
             entry.warnings.append("VAT was added to this line. Turn it off if this is outlay.")
+
+
+def apply_own_statements(entry: FeeEntry, entries: list[FeeEntry]) -> None:
+    tokens = entry.item.tokens
+    for statement in find_statements(tokens):
+        target = get_target(tokens, statement)
+        named_entries = find_named_entries(target, entries)
+        if get_key(target, 0) in ("that", "it", "this"):
+            entry.vat_treatment = statement.value
+        elif is_about_several_lines(entry, statement):
+            apply_general_statement(statement, entry, entries, set(list_keys(tokens)))
+        elif statement.value == "inclusive" or entry in named_entries:
+            entry.vat_treatment = statement.value
+        else:
+            apply_statement(statement, named_entries, entry, entries)
+
+
+def is_about_several_lines(entry: FeeEntry, statement: PhraseMatch) -> bool:
+    """Match "all plus VAT" and "no VAT on either", but not "all in plus VAT"."""
+    tokens = entry.item.tokens
+    start = max(len(entry.item.before) + 1, statement.start - 3)
+    scope = ALL_LINES.find_first([*tokens[start : statement.start], *get_target(tokens, statement)])
+    return bool(
+        VAT_REASONS.find_first(tokens[statement.end :])
+        or (scope and get_key(tokens, statement.start - 1) != "in")
+    )
+
+
+def apply_remarked_statements(remark: Tokens, previous: FeeEntry, entries: list[FeeEntry]) -> None:
+    # A bare "Outlays." is the heading of the lines after it.
+    if OUTLAY_HEADINGS.match_at(remark, 0):
+        return
+    for statement in find_statements(remark):
+        named_entries = find_named_entries(get_target(remark, statement), entries) or find_named_entries(
+            remark[: statement.start], entries
+        )
+        if not named_entries and GENERAL_SCOPES.find_first(remark):
+            apply_general_statement(statement, previous, entries, set(list_keys(remark)))
+        else:
+            apply_statement(statement, named_entries, previous, entries)
 
 
 def extend_outlay_heading(entries: list[FeeEntry]) -> None:
@@ -131,26 +136,12 @@ def find_named_entries(tokens: Tokens, entries: list[FeeEntry]) -> list[FeeEntry
 
 
 def apply_statement(
-    statement: PhraseMatch,
-    named_entries: list[FeeEntry],
-    current: FeeEntry,
-    entries: list[FeeEntry],
-    general_words: Tokens,
+    statement: PhraseMatch, named_entries: list[FeeEntry], current: FeeEntry, entries: list[FeeEntry]
 ) -> None:
-    """`general_words` holds the statement's sentence if that says "all", "both" or the like."""
-    if named_entries:
-        set_treatment(named_entries, statement.value)
-    elif general_words:
-        apply_general_statement(statement, current, entries, {token.key for token in general_words})
-    else:
-        set_treatment([current], statement.value)
-        may_cover_all = (
-            current is entries[-1] and len(entries) > 1 and is_work(current) and not entries[0].vat_treatment
-        )
-        if may_cover_all and statement.value != "standard":
-            current.warnings.append(
-                "What you said about VAT was applied to this line only. Check the other lines."
-            )
+    set_treatment(named_entries or [current], statement.value)
+    may_cover_all = current is entries[-1] and is_work(current) and not entries[0].vat_treatment
+    if may_cover_all and not named_entries and statement.value != "standard":
+        current.warnings.append("What you said about VAT was applied to this line only. Check the others.")
 
 
 def apply_general_statement(

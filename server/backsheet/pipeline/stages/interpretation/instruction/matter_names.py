@@ -11,39 +11,22 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     WORK_WORDS,
     is_finite_verb,
 )
-from backsheet.pipeline.stages.normalization.persons import is_name_word
+from backsheet.pipeline.stages.normalization.persons import is_capitalized_noun, is_name_word
 from backsheet.pipeline.stages.normalization.terms import CASED_TERMS
 from backsheet.pipeline.stages.people import is_possessive
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token, skip_key
 
 PARTY_LINKS = VERSUS_WORDS | {"and", "&", "/", "of", "for", "("}
+CLEAR_MATTER_NOUNS = MATTER_NOUNS - {"one", "thing", "claim", "appeal"}
 MAX_NAME_TOKEN_COUNT = 16
 MAX_PARTY_WORD_COUNT = 4
 
 
 def find_known_name_end(tokens: Tokens, start: int) -> int | None:
     """Return the end of a name such as "Gallagher and Derrymoyle Haulage" or "the scaffolding case"."""
-    index = end = skip_key(tokens, skip_key(tokens, start, "the"), "an")
-    parts: list[Token] = []
-    while index < min(len(tokens), start + MAX_NAME_TOKEN_COUNT):
-        token = tokens[index]
-        if parts and index == end and is_matter_noun(tokens, index, has_article=tokens[start].key == "the"):
-            return (
-                index + 1
-                if not get_token(tokens, index + 1).is_party
-                else find_known_name_end(tokens, index + 1) or index + 1
-            )
-        if continues_known_name(tokens, index, parts, is_linked=index > end):
-            parts.append(token)
-            index = end = index + 1
-        elif parts and (
-            token.key in PARTY_LINKS
-            or (token.key == "the" and index > end)
-            or (token.key == "a" and get_key(tokens, index + 1) in ("child", "minor"))
-        ):
-            index += 1
-        else:
-            break
+    parts, end = collect_party_words(tokens, skip_key(tokens, skip_key(tokens, start, "the"), "an"))
+    if parts and is_matter_noun(tokens, end, has_article=tokens[start].key == "the"):
+        return end + 1
     if not any(part.is_capitalized or not part.key.isalpha() for part in parts):
         return None
     if get_key(tokens, end) in VERSUS_WORDS:
@@ -51,9 +34,30 @@ def find_known_name_end(tokens: Tokens, start: int) -> int | None:
     return skip_key(tokens, end, ")")
 
 
+def collect_party_words(tokens: Tokens, start: int) -> tuple[list[Token], int]:
+    """Return the matter's words from `start` on, and the index after the last."""
+    parts: list[Token] = []
+    end = start
+    for index in range(start, min(len(tokens), start + MAX_NAME_TOKEN_COUNT)):
+        if continues_known_name(tokens, index, parts, is_linked=index > end):
+            parts.append(tokens[index])
+            end = index + 1
+        elif not (parts and is_party_link(tokens, index)):
+            break
+    return parts, end
+
+
+def is_party_link(tokens: Tokens, index: int) -> bool:
+    """Match "and", "against the" and the "a" of "a child"."""
+    key = tokens[index].key
+    if key == "the":
+        return tokens[index - 1].key in PARTY_LINKS
+    return key in PARTY_LINKS or (key == "a" and get_key(tokens, index + 1) in ("child", "minor"))
+
+
 def is_matter_noun(tokens: Tokens, index: int, *, has_article: bool) -> bool:
     """Tell "the Soares case" from "Soares case management hearing" and "Soares file the reply"."""
-    key, following = tokens[index].key, get_token(tokens, index + 1)
+    key, following = get_key(tokens, index), get_token(tokens, index + 1)
     if key not in MATTER_NOUNS or following.key in ("management", "progression", "summary", "form"):
         return False
     is_closed = (
@@ -91,29 +95,32 @@ def find_unknown_name_end(tokens: Tokens, start: int) -> int | None:
     """Return the end of the name of a matter that the workspace does not have."""
     start = skip_key(tokens, start, "the")
     first = get_token(tokens, start)
-    is_prosecutor = first.key in ("r", "dpp") and get_key(tokens, start + 1) in VERSUS_WORDS | {"and"}
-    is_name = is_name_word(first) or (
-        first.text.istitle()
-        and first.key not in COMMON_WORDS
-        and first.kind is TokenKind.WORD
-        and get_key(tokens, start + 1) in VERSUS_WORDS | MATTER_NOUNS
-    )
-    if (
-        not (is_name or is_prosecutor)
-        or CASED_TERMS.match_at(tokens, start + is_prosecutor)
-        or is_possessive(first)
-        or (first.is_contact and get_key(tokens, start + 1) not in VERSUS_WORDS)
-    ):
+    is_prosecutor = first.key in ("r", "dpp") and get_key(tokens, start + 1) in PARTY_LINKS
+    if not (is_prosecutor or may_be_unknown_party(tokens, start)):
         return None
     end = find_party_end(tokens, start) or start + 1
     link_key = get_key(tokens, end)
-    if link_key in VERSUS_WORDS or (link_key == "and" and (first.is_capitalized or is_prosecutor)):
-        opponent_end = find_party_end(tokens, skip_key(tokens, end + 1, "the"))
-        if opponent_end:
-            return skip_key(tokens, opponent_end, *MATTER_NOUNS - {"one"})
-    if link_key in MATTER_NOUNS - {"one", "thing", "claim", "appeal"}:
+    has_opponent = link_key in VERSUS_WORDS or (link_key == "and" and (first.is_capitalized or is_prosecutor))
+    if has_opponent and (opponent_end := find_party_end(tokens, skip_key(tokens, end + 1, "the"))):
+        return skip_key(tokens, opponent_end, *CLEAR_MATTER_NOUNS)
+    if link_key in CLEAR_MATTER_NOUNS:
         return end + 1
     return end if first.is_capitalized and not get_token(tokens, start - 1).ends_sentence else None
+
+
+def may_be_unknown_party(tokens: Tokens, index: int) -> bool:
+    token, following_key = get_token(tokens, index), get_key(tokens, index + 1)
+    if (
+        CASED_TERMS.match_at(tokens, index)
+        or is_possessive(token)
+        or (token.is_contact and following_key not in VERSUS_WORDS)
+    ):
+        return False
+    # An ordinary word is a party only in "Frost v Walsh" or "the Frost case".
+    is_labelled = following_key in VERSUS_WORDS or following_key in MATTER_NOUNS
+    return is_name_word(token) or (
+        is_labelled and is_capitalized_noun(token) and token.key not in COMMON_WORDS
+    )
 
 
 def find_party_end(tokens: Tokens, start: int) -> int | None:

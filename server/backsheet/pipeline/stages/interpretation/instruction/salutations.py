@@ -82,3 +82,8 @@ def find_salutation(
 ) -> Salutation | None:
     indexes = range(start, min(len(tokens), start + max_distance))
     return next(filter(None, (parse_salutation(tokens, index) for index in indexes)), None)
+
+
+def has_formal_salutation(tokens: Tokens) -> bool:
+    salutation = find_salutation(tokens)
+    return salutation is not None and tokens[salutation.start].key == "dear"

@@ -3,20 +3,23 @@
 from dataclasses import dataclass
 
 from backsheet.core.enums import DocumentType
+from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
 from backsheet.pipeline.stages.interpretation.instruction.asides import (
     ASIDE_OPENERS,
     find_trailing_aside_start,
     is_aside,
 )
-from backsheet.pipeline.stages.interpretation.instruction.extents import (
+from backsheet.pipeline.stages.interpretation.instruction.directives import Header
+from backsheet.pipeline.stages.interpretation.instruction.extents import find_request_extent
+from backsheet.pipeline.stages.interpretation.instruction.labels import (
     find_directives,
     find_leading_matter_name,
     find_preamble,
-    find_request_extent,
 )
-from backsheet.pipeline.stages.interpretation.instruction.header import CORRESPONDENCE_TYPES, Header
-from backsheet.pipeline.stages.interpretation.instruction.requests import Request, find_requests
-from backsheet.pipeline.stages.interpretation.instruction.selection import infer_type, select_requests
+from backsheet.pipeline.stages.interpretation.instruction.request_parsing import find_requests
+from backsheet.pipeline.stages.interpretation.instruction.requests import Request
+from backsheet.pipeline.stages.interpretation.instruction.selection import select_requests
+from backsheet.pipeline.stages.interpretation.instruction.type_inference import infer_type
 from backsheet.pipeline.stages.sentences import split_sentences
 from backsheet.pipeline.stages.tokens import Token, Tokens, create_sentence_end, has_key
 

@@ -1,0 +1,41 @@
+"""The types and word lists that the rules for actions share."""
+
+from typing import NamedTuple
+
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, TASK_VERBS, is_base_verb
+
+CONNECTORS = load_phrases("actions.connectors")
+STRONG_CONNECTORS = load_phrases("actions.strong_connectors")
+CONTACT_VERBS = load_words("actions.contact_verbs")
+STATIVE_VERBS = load_words("actions.stative_verbs")
+AMBIGUOUS_VERBS = load_words("actions.ambiguous_verbs")
+ADVERBS = ("also", "now", "then", "just", "really", "urgently", "probably", "definitely", "first", "still")
+DYNAMIC_TASK_VERBS = TASK_VERBS - STATIVE_VERBS
+# A phrase cannot end with one of these.
+PHRASE_CONTINUERS = FUNCTION_WORDS - {"it", "them", "him", "out", "up", "off", "all", "again", "before"}
+MIN_ACTION_WORD_COUNT = 2
+
+
+class SectionKind(NamedTuple):
+    """What the surrounding text says about how readily words count as an action."""
+
+    # Under a heading such as "Action points".
+    is_in_list: bool
+    # In an attendance note, most sentences report what happened.
+    is_record_of_event: bool
+
+
+LIST_SECTION = SectionKind(is_in_list=True, is_record_of_event=False)
+NARRATIVE_SECTION = SectionKind(is_in_list=False, is_record_of_event=False)
+
+
+class ActionStart(NamedTuple):
+    # Where the text before the action ends: connecting words lie between this and `start`.
+    previous_end: int
+    start: int
+    verb_index: int
+
+
+def is_action_verb(key: str) -> bool:
+    return is_base_verb(key) and key not in STATIVE_VERBS

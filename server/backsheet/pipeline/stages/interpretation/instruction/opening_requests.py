@@ -1,0 +1,158 @@
+"""Recognises an instruction at the start of a dictation, or after some small talk."""
+
+from dataclasses import replace
+
+from backsheet.core.enums import DocumentType
+from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
+from backsheet.pipeline.stages.interpretation.instruction.asides import is_aside
+from backsheet.pipeline.stages.interpretation.instruction.requests import (
+    MAX_EDGE_DISTANCE,
+    Request,
+    has_message,
+    is_embedded,
+    is_task,
+)
+from backsheet.pipeline.stages.interpretation.instruction.salutations import (
+    find_salutation,
+    has_formal_salutation,
+    parse_vocative,
+)
+from backsheet.pipeline.stages.lexicon.word_classes import SECOND_PERSON_WORDS, WORK_WORDS, has_finite_verb
+from backsheet.pipeline.stages.normalization.correction_cues import CORRECTION_CUES
+from backsheet.pipeline.stages.people import is_possessive
+from backsheet.pipeline.stages.tokens import (
+    TokenKind,
+    Tokens,
+    count_words,
+    get_key,
+    get_token,
+    has_charges,
+    has_key,
+    has_kind,
+    list_keys,
+)
+
+MAX_PREAMBLE_TOKEN_COUNT = 55
+MAX_RESTART_DISTANCE = 14
+
+
+def find_opening(tokens: Tokens, requests: list[Request]) -> Request | None:
+    candidates = [
+        request
+        for request in requests
+        if request.start <= MAX_PREAMBLE_TOKEN_COUNT and is_opening(tokens, request)
+    ]
+    if len(candidates) > 1 and is_restart(tokens, candidates[0], candidates[1]):
+        return candidates[1]
+    return candidates[0] if candidates else None
+
+
+def is_opening(tokens: Tokens, request: Request) -> bool:
+    preamble = tokens[: request.start]
+    if is_task(tokens, request):
+        return False
+    if is_aside([token for token in preamble if not (token.is_party or token.key == "v")]):
+        return request.is_unmistakable or list_keys(request.lead_in) != ["the"]
+    # After other words, "to do" and "remind me" are part of a note that has already begun.
+    continues_note = request.is_task_list or (request.is_retained and request.noun[-1].key in ("me", "of"))
+    if continues_note or has_formal_salutation(preamble) or is_embedded(tokens, request):
+        return False
+    return is_clear_request(tokens, request)
+
+
+def is_clear_request(tokens: Tokens, request: Request) -> bool:
+    if request.is_unmistakable:
+        return request.type is not DocumentType.BRIEF or request.starts_clause or request.header.names_matter
+    if request.type in CORRESPONDENCE_TYPES:
+        return is_clear_correspondence_request(tokens, request)
+    return request.header.names_matter and (request.starts_clause or bool(request.lead_in))
+
+
+def is_clear_correspondence_request(tokens: Tokens, request: Request) -> bool:
+    """Tell "so, an email to Orla" from the task "email Orla"."""
+    if not request.header.recipients:
+        return (
+            request.has_article
+            and get_token(tokens, request.end).is_boundary
+            and has_message(tokens, request)
+        )
+    is_addressed_noun = get_key(tokens, request.noun_end) == "to" and request.noun[0].key not in (
+        "write",
+        "reply",
+        "post",
+    )
+    return (
+        request.has_article or request.is_self_referring or is_addressed_noun or has_message(tokens, request)
+    )
+
+
+def is_restart(tokens: Tokens, first: Request, second: Request) -> bool:
+    """Return whether `second` replaces `first`: "Email to Giles, no, sorry. Email to Imogen"."""
+    if second.start - first.end > MAX_RESTART_DISTANCE:
+        return False
+    between = tokens[first.end : second.noun_start]
+    if find_salutation(between) or has_charges(between):
+        return False
+    shares_recipient = bool(collect_recipient_words(first) & collect_recipient_words(second))
+    is_repeated = first.type is second.type and (shares_recipient or not count_words(between))
+    return is_repeated or any(
+        cue.value != "weak" or get_token(between, cue.end).is_boundary or between[cue.start].key == "make"
+        for cue in CORRECTION_CUES.find_all(between)
+    )
+
+
+def collect_recipient_words(request: Request) -> set[str]:
+    return {word for recipient in request.header.recipients for word in recipient.name.split()}
+
+
+def widen_to_opening(tokens: Tokens, request: Request) -> Request | None:
+    """Accept an early request whose lead-in is not in the lexicon, such as "whizz an email over to Rob"."""
+    if request.noun_start > MAX_EDGE_DISTANCE or request.is_retained or request.is_task_list:
+        return None
+    start = request.noun_start
+    while start and not (tokens[start - 1].is_boundary or tokens[start - 1].key in ("so", "just")):
+        start -= 1
+    widened = replace(request, start=start, lead_in=tokens[start : request.noun_start])
+    is_content = (
+        is_task(tokens, request)
+        or find_salutation(tokens[: request.noun_start])
+        or refers_to_other_document(widened.lead_in)
+    )
+    return widened if not is_content and has_expected_content(tokens, widened) else None
+
+
+def refers_to_other_document(lead_in: Tokens) -> bool:
+    """Match "they sent an" and "check the", but not "add this to the"."""
+    if has_finite_verb([token for token in lead_in if token.key not in ("can", "could", "would", "goes")]):
+        return True
+    is_definite = has_key(lead_in[-2:], ("the", "his", "her", "their", "no", "not")) or any(
+        map(is_possessive, lead_in[-2:])
+    )
+    return is_definite and lead_in[0].key not in ("add", "put", "for")
+
+
+def has_expected_content(tokens: Tokens, request: Request) -> bool:
+    noun_key, is_phrase = request.noun[0].key, len(request.noun) > 1
+    if request.type in CORRESPONDENCE_TYPES:
+        return is_for_a_reader(tokens, request)
+    if request.type is DocumentType.FEE_NOTE:
+        names_work = has_key(tokens, WORK_WORDS) or has_kind(tokens, TokenKind.DURATION)
+        return names_work and has_charges(tokens) and noun_key not in ("fees", "charge")
+    if request.type is DocumentType.BRIEF:
+        has_body = len(tokens) - request.end > MAX_EDGE_DISTANCE
+        return has_body and (request.has_article or is_phrase)
+    following = get_token(tokens, request.end)
+    is_complete = following.is_boundary or following.key == "that" or request.header.names_matter
+    return is_phrase or (is_complete and noun_key in ("note", "notes", "memo", "reminder", "attendance"))
+
+
+def is_for_a_reader(tokens: Tokens, request: Request) -> bool:
+    # As in "to Fergal by email".
+    names_channel = get_key(request.lead_in, 0) in ("to", "for") and request.lead_in[-1].key == "by"
+    if names_channel or request.is_self_referring or (request.has_article and request.header.recipients):
+        return True
+    message = tokens[request.end :]
+    has_vocative = any(
+        token.is_boundary and parse_vocative(message, index + 1) for index, token in enumerate(message)
+    )
+    return has_vocative or has_key(message, SECOND_PERSON_WORDS) or find_salutation(tokens) is not None
