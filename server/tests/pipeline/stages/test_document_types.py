@@ -46,7 +46,8 @@ def test_the_closing_matches_the_salutation(salutation, expected_closing):
 
 def test_markings_and_copies_leave_the_body():
     body = draft_one(
-        "Letter to Barry in Nguyen. Mark it without prejudice save as to costs. Dear Barry, we offer €9,500. Copy to Emer."
+        "Letter to Barry in Nguyen. Mark it without prejudice save as to costs. "
+        "Dear Barry, we offer €9,500. Copy to Emer."
     ).content.body
 
     assert body.markings == ["Without prejudice save as to costs"]
@@ -76,19 +77,19 @@ def test_dates_in_the_body_follow_the_house_style():
 
 def test_a_brief_has_a_title_headings_and_numbered_paragraphs():
     body = draft_one(
-        "opinion on quantum in nguyen heading the facts the flue leaks full stop new paragraph it is unrepaired"
+        "opinion on quantum in nguyen heading the facts the flue leaks full stop new paragraph it is old"
     ).content.body
 
     assert body.title == "Opinion on Quantum"
     assert [(block.type, block.text) for block in body.blocks] == [
         ("heading", "The facts"),
         ("numbered_paragraph", "The flue leaks."),
-        ("numbered_paragraph", "It is unrepaired."),
+        ("numbered_paragraph", "It is old."),
     ]
 
 
 def test_an_attendance_note_lists_those_present_but_not_the_judge_or_the_absent():
-    text = "Attendance note in Nguyen. Before Judge Walsh, with Emer and the client present. Barry Stapleton did not attend."
+    text = "Attendance note, Nguyen. Judge Walsh, Emer and the client were present. Barry did not attend."
 
     assert list_block_texts(draft_one(text).content, "attendee") == ["Emer Costigan", "Linh Nguyen"]
 

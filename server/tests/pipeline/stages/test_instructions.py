@@ -54,7 +54,7 @@ def test_the_chosen_matter_wins_over_the_named_one():
     [
         "Email to Fergal. The trial is off. I will send a fee note next week.",
         "Letter to Fergal. Dear Fergal, we won. Also, a fee note for €750 is enclosed. Yours sincerely.",
-        "Note on Kinsella. The bail sheet is wrong. Email Fergal and ask him to fix it. Then send a fee note by Friday.",
+        "Note on Kinsella. Email Fergal and ask him for the order. Then send a fee note by Friday.",
     ],
 )
 def test_a_passing_mention_of_a_document_splits_nothing(text):

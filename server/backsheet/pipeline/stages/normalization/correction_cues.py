@@ -57,7 +57,8 @@ def read_cue(tokens: Tokens, start: int) -> Cue | None:
         start,
         end,
         is_retraction="retraction" in values,
-        is_strong=len(values) > 1 or values[0] != "weak",
+        is_strong=set(values) != {"weak"}
+        or (len(values) > 1 and has_key(tokens[start:end], ("no", "sorry", "make"))),
         is_set_apart=tokens[start - 1].is_boundary and end > phrase_end,
         follows_sentence_end=tokens[start - 1].ends_sentence,
         first_key=tokens[start].key,

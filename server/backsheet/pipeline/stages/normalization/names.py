@@ -12,6 +12,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     GIVEN_NAMES,
     PERSONAL_TITLES,
     VERSUS_WORDS,
+    get_lemmas,
     is_common_word,
     is_finite_verb,
 )
@@ -20,6 +21,7 @@ from backsheet.pipeline.stages.matching.mentions import Mention, find_mentions, 
 from backsheet.pipeline.stages.matching.name_words import SURNAME_PREFIXES, split_name
 from backsheet.pipeline.stages.matching.profiles import MatterProfile, is_personal_name
 from backsheet.pipeline.stages.normalization.persons import AMBIGUOUS_GIVEN_NAMES
+from backsheet.pipeline.stages.normalization.retractions import DOCUMENT_NAMES
 from backsheet.pipeline.stages.people import is_possessive, remove_possessive
 from backsheet.pipeline.stages.tokens import (
     Token,
@@ -144,13 +146,16 @@ def is_name_use(tokens: Tokens, group: list[Mention], names: KnownNames) -> bool
 
 
 def is_in_matter_position(tokens: Tokens, index: int) -> bool:
-    following_key = get_key(tokens, index + 1)
-    is_first_party = following_key in VERSUS_WORDS | {"and"} and get_token(tokens, index + 2).is_party
-    is_second_party = (
-        get_key(tokens, index - 1) in VERSUS_WORDS | {"and"} and get_token(tokens, index - 2).is_party
-    )
-    is_introduced = get_key(tokens, index - 1) in MATTER_INTRODUCERS and index < MAX_INSTRUCTION_INDEX
-    return is_first_party or is_second_party or is_introduced or following_key in ("case", "matter", "file")
+    previous_key, following_key = get_key(tokens, index - 1), get_key(tokens, index + 1)
+    if following_key in ("case", "matter", "file", "estate") or (
+        previous_key in MATTER_INTRODUCERS and index < MAX_INSTRUCTION_INDEX
+    ):
+        return True
+    # "Price fee note" names a matter, but "long letter" does not.
+    if index == 0 and DOCUMENT_NAMES.match_at(tokens, 1):
+        return "ADJ" not in get_lemmas(tokens[0].key) and tokens[0].key not in COMMON_WORDS
+    neighbours = ((previous_key, get_token(tokens, index - 2)), (following_key, get_token(tokens, index + 2)))
+    return any(link in VERSUS_WORDS | {"and"} and other.is_party for link, other in neighbours)
 
 
 def is_in_person_position(tokens: Tokens, index: int) -> bool:

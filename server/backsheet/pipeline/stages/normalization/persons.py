@@ -52,14 +52,14 @@ def read_person(tokens: Tokens, index: int, *, is_cased: bool) -> Rewrite | None
 
 
 def is_name_word(token: Token) -> bool:
-    if token.kind is TokenKind.PERSON:
-        return True
+    if token.kind is not TokenKind.WORD:
+        return token.kind is TokenKind.PERSON
     is_acronym = token.text.isupper() and len(token.text) > 1
+    has_name_prefix = token.text.lower().startswith(("o'", "o’")) and token.key != "oclock"
     return (
-        token.kind is TokenKind.WORD
-        and token.key.replace("-", "").isalpha()
+        token.key.replace("-", "").isalpha()
         and not is_acronym
-        and not is_common_word(token.key)
+        and (has_name_prefix or not is_common_word(token.key))
     )
 
 
@@ -154,18 +154,22 @@ def continues_name(tokens: Tokens, start: int, index: int, *, is_cased: bool) ->
 
 def is_spoken_surname(tokens: Tokens, index: int) -> bool:
     """Return whether a word after a given name is its surname, where letter case says nothing."""
-    given_name, token, following_key = tokens[index - 1], get_token(tokens, index), get_key(tokens, index + 1)
+    given_name, token, following = tokens[index - 1], get_token(tokens, index), get_token(tokens, index + 1)
     if token.kind not in NAME_KINDS or token.key in COMMON_WORDS or token.key in PERSON_FOLLOWERS:
         return False
+    is_introduced, is_followed = (
+        get_key(tokens, index - 2) in PERSON_INTRODUCERS,
+        following.key in PERSON_FOLLOWERS,
+    )
     # The word after a contact's given name is rarely another surname.
     if given_name.kind is TokenKind.PERSON:
-        is_introduced = (
-            following_key in PERSON_FOLLOWERS and token.kind is TokenKind.WORD and not token.is_party
-        )
-        return is_introduced and (is_name_word(token) or following_key not in ("and", "at", "re", "dear"))
+        if is_unknown_name(token):
+            return is_followed or (is_introduced and following.is_boundary)
+        return is_followed and following.key not in FUNCTION_WORDS | {"dear"} and not token.is_capitalized
     is_verb = is_finite_verb(token.key) or token.key.endswith("ing")
-    is_framed = get_key(tokens, index - 2) in PERSON_INTRODUCERS and following_key in PERSON_FOLLOWERS
-    return is_name_word(token) or (given_name.key in GIVEN_NAMES and is_framed and not is_verb)
+    return is_name_word(token) or (
+        given_name.key in GIVEN_NAMES and is_introduced and is_followed and not is_verb
+    )
 
 
 def read_case_name(tokens: Tokens, index: int) -> Rewrite | None:

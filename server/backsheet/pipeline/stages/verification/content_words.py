@@ -10,7 +10,7 @@ WORD_PATTERN = re.compile(r"[0-9]+(?:[.,][0-9]+)*|[a-z]+")
 
 
 def list_words(text: str) -> list[str]:
-    return WORD_PATTERN.findall(" ".join(map(create_key, text.split())))
+    return WORD_PATTERN.findall(" ".join(map(create_key, text.split())).replace("'", ""))
 
 
 def list_header_texts(content: DraftContent) -> list[str]:

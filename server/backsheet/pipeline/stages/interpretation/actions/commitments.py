@@ -21,6 +21,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     DETERMINERS,
     FUNCTION_WORDS,
     TASK_VERBS,
+    is_base_verb,
     is_finite_verb,
 )
 from backsheet.pipeline.stages.people import is_judge
@@ -87,6 +88,9 @@ def find_assigned_verb(tokens: Tokens, index: int, section: SectionKind) -> int 
 def can_be_in_subject(token: Token, *, is_first: bool) -> bool:
     if token.kind is TokenKind.PERSON:
         return not is_judge(token)
+    # Initials, as in "GO to chase it".
+    if token.text.isupper() and len(token.text) > 1:
+        return True
     if (
         token.kind is not TokenKind.WORD
         or is_finite_verb(token.key)
@@ -109,7 +113,7 @@ def is_assignment(
     if not (may_be_verb(verb) or verb.key == "be"):
         return False
     if section.is_in_list and link.key != ",":
-        return True
+        return is_named(subject) or link.key != "to" or verb.key == "be" or is_base_verb(verb.key)
     if link.is_boundary:
         has_task = (
             verb.key in DYNAMIC_TASK_VERBS and find_imperative_verb(tokens, verb_index, section) is not None

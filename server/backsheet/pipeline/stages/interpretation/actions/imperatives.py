@@ -93,7 +93,9 @@ def is_unlisted_imperative(tokens: Tokens, index: int, section: SectionKind) -> 
         return True
     if not is_action_verb(verb) or verb in FINITE_VERBS or has_own_verb(tokens, index + 1):
         return False
-    if has_nearby_deadline(tokens, index) or (section.is_in_list and not following.dates):
+    if has_nearby_deadline(tokens, index) or (
+        section.is_in_list and following.kind is TokenKind.WORD and following.key not in PREPOSITIONS
+    ):
         return True
     return has_object(tokens, index) and not section.is_record_of_event and "ADJ" not in get_lemmas(verb)
 

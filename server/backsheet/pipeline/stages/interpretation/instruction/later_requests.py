@@ -54,7 +54,7 @@ def is_self_instruction(tokens: Tokens, request: Request) -> bool:
     """In the middle of a letter, "make this an email" is for the typist but "send it by email" is not."""
     is_clause = len(request.lead_in) > 2 or request.starts_clause or request.end >= len(tokens) - 1
     may_be_for_reader = request.type in CORRESPONDENCE_TYPES and not has_key(
-        request.lead_in, ("this", "make")
+        request.lead_in, ("this", "make", "be")
     )
     return is_clause and (is_trailing(tokens, request) or not may_be_for_reader)
 

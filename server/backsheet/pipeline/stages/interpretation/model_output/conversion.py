@@ -85,7 +85,7 @@ def build_content(
             block, flags = build_action(item.text, excerpt, context.captured_on)
             body.blocks.append(block)
             content.review_flags += flags
-        elif item.kind in list(BlockType):
+        elif item.kind.name in BlockType.__members__:
             body.blocks.append(create_block(BlockType(item.kind), item.text, excerpt))
     return content
 
