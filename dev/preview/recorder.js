@@ -63,6 +63,7 @@ export const recorder = {
       stopMetering: startMetering(stream, onMetering),
     };
   },
+  checkIsRecording: async () => recording.stream.active,
   async stopRecording() {
     recording.stopMetering();
     await recording.stopWriting();

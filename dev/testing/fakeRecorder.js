@@ -9,6 +9,8 @@ export function createFakeRecorder(files) {
       files.contents.set(path, '');
       recording = { path, onMetering, positionMs: 0 };
     }),
+    // The app asks only when a test has emitted no audio for two seconds, which simulates a call.
+    checkIsRecording: jest.fn(async () => false),
     stopRecording: jest.fn(async () => {
       recording = null;
     }),

@@ -134,9 +134,19 @@ export class DictationRecorder {
    * time, means that a stall of the JavaScript thread is not mistaken for one.
    */
   #detectInterruption() {
-    this.#segment.missedCheckCount += 1;
-    if (this.#segment.missedCheckCount === MAX_MISSED_CHECK_COUNT) {
-      this.pauseRecording('interrupted');
+    const segment = this.#segment;
+    segment.missedCheckCount += 1;
+    if (segment.missedCheckCount === MAX_MISSED_CHECK_COUNT) {
+      this.#enqueueTask(() => segment === this.#segment && this.#pauseIfInterrupted());
+    }
+  }
+
+  /** On iOS scrolling also stops the metering, whose timer runs only in the default run loop mode. */
+  async #pauseIfInterrupted() {
+    if (await this.#services.recorder.checkIsRecording()) {
+      this.#segment.missedCheckCount = 0;
+    } else {
+      await this.#closeSegment('paused', 'interrupted');
     }
   }
 

@@ -22,7 +22,8 @@
  * @property {Photos} photos
  * @property {Notifications} notifications
  * @property {(http: import('../api/createHttp').Http, workspaceId: string) => SubscriptionService} createSubscriptionService
- * @property {React.ComponentType<{ value: Date, isDark: boolean, accentColor: string, onSelect: (date: Date) => void, onDismiss: () => void }>} DatePicker
+ * @property {React.ComponentType<{ value: Date, isDark: boolean, accentColor: string, onChange: (date: Date) => void, onSelect: (date: Date) => void, onDismiss: () => void }>} DatePicker
+ *   `onChange` reports a date while the picker stays open, and `onSelect` reports the final one.
  * @property {React.ComponentType<{ uri: string, style: object, onError: (error: Error) => void }>} PdfView
  */
 
@@ -37,7 +38,7 @@
 
 /**
  * Both calls resolve for any HTTP status, with the parsed JSON of an error as `data`. They reject
- * only when no response arrives.
+ * only when no response arrives, with the code "ETIMEDOUT" if the transfer stalled.
  *
  * @typedef {object} FileTransfer
  * @property {(request: { url: string, headers: object, uri: string, fileName: string, contentType: string, fields?: object, onProgress?: (fraction: number) => void }) => Promise<{ status: number, data: object }>} uploadFile
@@ -81,12 +82,14 @@
 
 /**
  * `onMetering` runs ten times a second, with `decibels` from -160 (no signal) to 0. When the system
- * interrupts the recording, the calls either stop or report no signal.
+ * interrupts the recording, the calls either stop or report no signal. On iOS they also stop while
+ * the user scrolls.
  *
  * @typedef {object} Recorder
  * @property {{ extension: string, contentType: string }} format
  * @property {(path: string, onMetering: (metering: { positionMs: number, decibels: number }) => void) => Promise<void>} startRecording
  *   Records to `path` in Files. The file stays playable if the app is killed.
+ * @property {() => Promise<boolean>} checkIsRecording May drop an instant of audio, so call it rarely.
  * @property {() => Promise<void>} stopRecording
  */
 

@@ -1,9 +1,13 @@
 /** Mock the hybrid object of react-native-nitro-sound. All its positions are in milliseconds. */
 class MockSound {
+  isRecording = false;
   isPlaying = false;
   setSubscriptionDuration = jest.fn();
   seekToPlayer = jest.fn(async () => 'Seek completed');
   stopRecorder = jest.fn(async () => 'recorder already stopped');
+  resumeRecorder = jest.fn(async () => {
+    this.isRecording = true;
+  });
 
   constructor(platform, fileSystem) {
     this.platform = platform;
@@ -13,8 +17,15 @@ class MockSound {
   /** Needs a bare path in an existing directory. */
   async startRecorder(path, audioSettings, isMeteringEnabled) {
     this.fileSystem.writeEntry(path, 'audio');
-    Object.assign(this, { audioSettings, isMeteringEnabled });
+    Object.assign(this, { audioSettings, isMeteringEnabled, isRecording: true });
     return `file://${path}`;
+  }
+
+  async pauseRecorder() {
+    if (!this.isRecording) {
+      throw new Error('Recorder is not recording');
+    }
+    this.isRecording = false;
   }
 
   emitMetering(currentPosition, decibels) {

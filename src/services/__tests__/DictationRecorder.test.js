@@ -51,6 +51,24 @@ test.each([
   },
 );
 
+test('scrolling on iOS stops the metering, but does not pause the recording', async () => {
+  const { getState, services } = await createStartedRecorder();
+  services.recorder.checkIsRecording.mockResolvedValue(true);
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(getState()).toEqual({ status: 'recording', notice: null });
+});
+
+test('a call that arrives during scrolling still pauses the recording', async () => {
+  const { getState, services } = await createStartedRecorder();
+  services.recorder.checkIsRecording.mockResolvedValueOnce(true).mockResolvedValueOnce(false);
+
+  await jest.advanceTimersByTimeAsync(4000);
+
+  expect(getState()).toEqual({ status: 'paused', notice: 'interrupted' });
+});
+
 test.each([
   [NO_SIGNAL, 'noSignal'],
   [-75, null],

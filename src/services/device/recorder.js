@@ -26,6 +26,17 @@ async function startRecording(path, onMetering) {
   );
 }
 
+/** The library has no status call, but `pauseRecorder` rejects unless it is recording. */
+async function checkIsRecording() {
+  try {
+    await Sound.pauseRecorder();
+    await Sound.resumeRecorder();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 async function stopRecording() {
   Sound.removeRecordBackListener();
   try {
@@ -39,5 +50,6 @@ async function stopRecording() {
 export const recorder = {
   format: { extension: 'aac', contentType: 'audio/aac' },
   startRecording,
+  checkIsRecording,
   stopRecording,
 };

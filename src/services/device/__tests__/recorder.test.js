@@ -40,6 +40,23 @@ describe.each(PLATFORMS)('on %s', platform => {
   });
 });
 
+test('on ios checking a live recorder leaves it recording', async () => {
+  const { recorder, sounds } = loadRecorder('ios');
+  await recorder.startRecording('segment.aac', jest.fn());
+
+  expect(await recorder.checkIsRecording()).toBe(true);
+  expect(sounds[0].isRecording).toBe(true);
+});
+
+test('on ios checking an interrupted recorder does not restart it', async () => {
+  const { recorder, sounds } = loadRecorder('ios');
+  await recorder.startRecording('segment.aac', jest.fn());
+  sounds[0].isRecording = false;
+
+  expect(await recorder.checkIsRecording()).toBe(false);
+  expect(sounds[0].resumeRecorder).not.toHaveBeenCalled();
+});
+
 test('on ios no notification is shown', async () => {
   const { notifee, recorder } = loadRecorder('ios');
 
