@@ -14,6 +14,37 @@ async function parseBody(response) {
   }
 }
 
+/**
+ * Resolve with the response to `request`, or cancel it once no data has moved for IDLE_TIMEOUT_MS.
+ * On Android the library's own timeout covers neither sending a body nor downloading to a file.
+ */
+function waitForResponse(request, onUploadProgress) {
+  let timer;
+  return new Promise((resolve, reject) => {
+    function cancelRequest() {
+      const error = new Error(`transfer stalled, IDLE_TIMEOUT_MS=${IDLE_TIMEOUT_MS}`);
+      reject(Object.assign(error, { code: 'ETIMEDOUT' }));
+      request.cancel();
+    }
+
+    function restartTimer() {
+      clearTimeout(timer);
+      timer = setTimeout(cancelRequest, IDLE_TIMEOUT_MS);
+    }
+
+    restartTimer();
+    request
+      .progress(restartTimer)
+      .uploadProgress((sentBytes, totalBytes) => {
+        restartTimer();
+        if (totalBytes > 0) {
+          onUploadProgress?.(sentBytes / totalBytes);
+        }
+      })
+      .then(resolve, reject);
+  }).finally(() => clearTimeout(timer));
+}
+
 async function uploadFile({ url, headers, uri, fileName, contentType, fields = {}, onProgress }) {
   const parts = [
     ...Object.entries(fields).map(([name, value]) => ({ name, data: String(value) })),
@@ -25,21 +56,15 @@ async function uploadFile({ url, headers, uri, fileName, contentType, fields = {
       data: BlobUtil.wrap(convertUriToPath(uri)),
     },
   ];
-  const response = await BlobUtil.config({ timeout: IDLE_TIMEOUT_MS })
-    .fetch('POST', url, { ...headers, 'Content-Type': 'multipart/form-data' }, parts)
-    .uploadProgress(
-      (sentBytes, totalBytes) => totalBytes > 0 && onProgress?.(sentBytes / totalBytes),
-    );
+  const multipartHeaders = { ...headers, 'Content-Type': 'multipart/form-data' };
+  const request = BlobUtil.config({}).fetch('POST', url, multipartHeaders, parts);
+  const response = await waitForResponse(request, onProgress);
   return { status: response.info().status, data: await parseBody(response) };
 }
 
 async function downloadFile({ url, headers, fileName }) {
   const path = await createDownloadPath(fileName);
-  const response = await BlobUtil.config({ path, timeout: IDLE_TIMEOUT_MS }).fetch(
-    'GET',
-    url,
-    headers,
-  );
+  const response = await waitForResponse(BlobUtil.config({ path }).fetch('GET', url, headers));
   const { status } = response.info();
   return {
     status,

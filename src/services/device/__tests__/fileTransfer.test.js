@@ -28,16 +28,20 @@ function loadFileTransfer(platform, { status = 200, body = '{}', errorMessage = 
     }
     callback(errorMessage, path ? 'path' : 'utf8', path ?? body, { status });
   });
+  const cancelRequest = jest.fn();
   resetPlatform(platform, {
     RNFSManager: fileSystem.nativeModule,
     ReactNativeBlobUtil: {
       fetchBlob: sendRequest,
       fetchBlobForm: sendRequest,
+      cancelRequest,
+      enableProgressReport() {},
       enableUploadProgressReport() {},
       readFile: async path => fileSystem.entries.get(path),
     },
   });
-  return { ...fileSystem, sendRequest, fileTransfer: require('../fileTransfer').fileTransfer };
+  const { fileTransfer } = require('../fileTransfer');
+  return { ...fileSystem, sendRequest, cancelRequest, fileTransfer };
 }
 
 test('an upload sends text fields, and a named file part with a bare path', async () => {
@@ -84,6 +88,43 @@ describe.each([
     const { fileTransfer } = loadFileTransfer('ios', { errorMessage: 'The request timed out.' });
 
     await expect(fileTransfer[methodName](request)).rejects.toThrow('timed out');
+  });
+});
+
+describe.each([
+  ['uploadFile', UPLOAD, 'ReactNativeBlobUtilProgress-upload'],
+  ['downloadFile', DOWNLOAD, 'ReactNativeBlobUtilProgress'],
+])('on android an unfinished %s', (methodName, request, progressEventName) => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  async function startTransfer() {
+    const { cancelRequest, fileTransfer, sendRequest } = loadFileTransfer('android');
+    sendRequest.mockImplementation(() => {});
+    const result = Promise.allSettled([fileTransfer[methodName](request)]);
+    await jest.advanceTimersByTimeAsync(0);
+    const [, taskId] = sendRequest.mock.lastCall;
+    return { cancelRequest, result, taskId };
+  }
+
+  test('is cancelled and times out after 20 seconds without data', async () => {
+    const { cancelRequest, result, taskId } = await startTransfer();
+
+    await jest.advanceTimersByTimeAsync(20_000);
+
+    expect(await result).toMatchObject([{ reason: { code: 'ETIMEDOUT' } }]);
+    expect(cancelRequest).toHaveBeenCalledWith(taskId, expect.any(Function));
+  });
+
+  test('continues past 20 seconds while data moves', async () => {
+    const { cancelRequest, taskId } = await startTransfer();
+    const { DeviceEventEmitter } = require('react-native');
+
+    await jest.advanceTimersByTimeAsync(15_000);
+    DeviceEventEmitter.emit(progressEventName, { taskId, written: 25, total: 100 });
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(cancelRequest).not.toHaveBeenCalled();
   });
 });
 
