@@ -1,8 +1,10 @@
+import { I18nextProvider } from 'react-i18next';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { I18nextProvider } from 'react-i18next';
 import { CrashBoundary } from '../components/layout/CrashBoundary';
+import { createStyleHook } from '../hooks/createStyleHook';
 import { i18n } from '../locales/i18n';
 import { AppearanceProvider } from './AppearanceContext';
 import { DialogProvider } from './DialogContext';
@@ -10,6 +12,11 @@ import { OutboxProvider } from './OutboxContext';
 import { ServicesProvider } from './ServicesContext';
 import { SessionProvider } from './SessionContext';
 import { ToastProvider } from './ToastContext';
+
+/** Continues the splash screen's colour while the session and the outbox load. */
+function RootBackground({ children }) {
+  return <View style={useStyles().background}>{children}</View>;
+}
 
 function InterfaceProviders({ children }) {
   return (
@@ -19,7 +26,9 @@ function InterfaceProviders({ children }) {
           <I18nextProvider i18n={i18n}>
             <AppearanceProvider>
               <ToastProvider>
-                <DialogProvider>{children}</DialogProvider>
+                <DialogProvider>
+                  <RootBackground>{children}</RootBackground>
+                </DialogProvider>
               </ToastProvider>
             </AppearanceProvider>
           </I18nextProvider>
@@ -42,3 +51,7 @@ export function AppProviders({ services, children }) {
     </ServicesProvider>
   );
 }
+
+const useStyles = createStyleHook(colors => ({
+  background: { flex: 1, backgroundColor: colors.page },
+}));

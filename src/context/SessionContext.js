@@ -7,6 +7,7 @@ import { deleteCachedValues, readCachedValue, writeCachedValue } from '../servic
 import { useServices } from './ServicesContext';
 
 const ACCOUNT_KEY = 'account';
+const LOGOUT_TIMEOUT_MS = 2000;
 const SessionContext = createContext(null);
 
 const deleteStoredCopies = ({ fileTransfer, keyValueStore }) =>
@@ -33,6 +34,17 @@ async function fetchAccount(services) {
   return account;
 }
 
+/** Signing out must work without a connection. The server's session then expires by itself. */
+function revokeSession(http) {
+  return new Promise(resolve => {
+    const timer = setTimeout(resolve, LOGOUT_TIMEOUT_MS);
+    Promise.allSettled([logOutUser(http)]).then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
+
 function createSessionActions(services, queryClient) {
   const { http, keyValueStore, tokenStore } = services;
   const setAccount = (account, options) =>
@@ -57,8 +69,7 @@ function createSessionActions(services, queryClient) {
       }
     },
     async endSession() {
-      // Signing out must work offline. The server's record of the session then expires by itself.
-      await Promise.allSettled([logOutUser(http)]);
+      await revokeSession(http);
       await tokenStore.endSession();
     },
     async deleteSessionData() {

@@ -1,8 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ROUTE_NAMES } from '../constants/routeNames';
 import { renderScreenLayout } from '../context/ScreenFocusContext';
 import { useWorkspace } from '../context/WorkspaceContext';
+import { useIsOnline } from '../hooks/deviceStatus';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useMatterDirectory } from '../hooks/useMatterDirectory';
 import { useRealtimeUpdates } from '../hooks/useRealtimeUpdates';
 import { useUnsavedEditCleanup } from '../hooks/useUnsavedEditCleanup';
@@ -29,10 +32,12 @@ const Stack = createNativeStackNavigator();
 
 /** A component of its own, so that these subscriptions do not re-render the navigator. */
 function WorkspaceEffects() {
+  const { t } = useTranslation();
   const { jurisdiction } = useWorkspace().workspace;
   useEffect(() => {
     selectLanguage(jurisdiction);
   }, [jurisdiction]);
+  useAnnouncement(!useIsOnline() && t('offline.notice'));
   useRealtimeUpdates();
   useUnsavedEditCleanup();
   useUsageReporting();

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ICON_SIZES, RADII, SPACING } from '../../theme/tokens';
 import { Column, Row } from '../layout/Flex';
 import { ThemedText } from './ThemedText';
@@ -24,6 +25,7 @@ export function Banner({
   children,
 }) {
   const { colors } = useAppearance();
+  useAnnouncement(tone === 'danger' && message);
   const toneStyle = {
     backgroundColor: colors[`${tone}Fill`],
     borderColor: colors[TONES[tone].borderColor],
@@ -31,7 +33,7 @@ export function Banner({
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+
       align="flex-start"
       style={[styles.banner, toneStyle]}
     >

@@ -1,8 +1,11 @@
-import { Modal, View } from 'react-native';
+import { Modal, Platform, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { RADII, SPACING } from '../../theme/tokens';
+
+// iOS refuses to present a share sheet or another modal while this one fades out.
+const ANIMATION_TYPE = Platform.select({ ios: 'none', default: 'fade' });
 
 /** The backdrop and card that every modal shares. A tap outside does not close it, so no typing is lost. */
 export function ModalFrame({ onClose, isFullHeight, children }) {
@@ -13,7 +16,7 @@ export function ModalFrame({ onClose, isFullHeight, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ANIMATION_TYPE}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>

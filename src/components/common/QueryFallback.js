@@ -18,7 +18,8 @@ export function QueryFallback({ query }) {
   }
   return (
     <ActivityIndicator
-      aria-label={t('loading')}
+      accessible
+      accessibilityLabel={t('loading')}
       size="large"
       color={colors.accent}
       style={styles.spinner}

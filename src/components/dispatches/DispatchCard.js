@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatTimestamp } from '../../utils/dates';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
@@ -14,16 +16,16 @@ export function DispatchCard({ dispatch }) {
   const { t } = useTranslation('send');
   const { colors } = useAppearance();
   const outcome = getDispatchOutcome(dispatch);
+  const [initialOutcome] = useState(outcome);
   const timestamp = formatTimestamp(dispatch.sentAt ?? dispatch.createdAt);
 
+  useAnnouncement(outcome !== initialOutcome && t(`outcomes.${outcome}`));
   return (
     <Card>
       <Row gap="md">
         <IconTile {...OUTCOME_APPEARANCES[outcome]} />
         <Column fill gap="xxs">
-          <ThemedText aria-live="polite" variant="section">
-            {t(`outcomes.${outcome}`)}
-          </ThemedText>
+          <ThemedText variant="section">{t(`outcomes.${outcome}`)}</ThemedText>
           <ThemedText variant="caption" color="muted">
             {t('copies.byline', { name: dispatch.senderName, timestamp })}
           </ThemedText>

@@ -2,6 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useServices } from '../../context/ServicesContext';
 import { formatIsoDate, formatShortDate } from '../../utils/dates';
@@ -15,9 +16,16 @@ export function DateField({ value, onChange, isOptional, ...props }) {
   const { colors, isDark } = useAppearance();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
+  const changeDate = date => onChange(formatIsoDate(date));
+
+  function togglePicker() {
+    Keyboard.dismiss();
+    setIsPickerOpen(!isPickerOpen);
+  }
+
   function selectDate(date) {
     setIsPickerOpen(false);
-    onChange(formatIsoDate(date));
+    changeDate(date);
   }
 
   return (
@@ -26,7 +34,7 @@ export function DateField({ value, onChange, isOptional, ...props }) {
         icon={Calendar}
         valueText={value && formatShortDate(value)}
         placeholder={t('chooseDate')}
-        onPress={() => setIsPickerOpen(!isPickerOpen)}
+        onPress={togglePicker}
         onClear={isOptional ? () => onChange(null) : undefined}
         {...props}
       />
@@ -35,6 +43,7 @@ export function DateField({ value, onChange, isOptional, ...props }) {
           value={value ? parseISO(value) : new Date()}
           isDark={isDark}
           accentColor={colors.accent}
+          onChange={changeDate}
           onSelect={selectDate}
           onDismiss={() => setIsPickerOpen(false)}
         />

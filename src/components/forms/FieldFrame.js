@@ -1,10 +1,12 @@
 import { createStyleHook } from '../../hooks/createStyleHook';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADII, SPACING } from '../../theme/tokens';
 import { ThemedText } from '../common/ThemedText';
 import { Column } from '../layout/Flex';
 
 /** The label above a field, and its `errorMessage` or `hint` below. */
 export function FieldFrame({ label, hint, errorMessage, children }) {
+  useAnnouncement(errorMessage);
   return (
     <Column gap="xs">
       {label ? (
@@ -14,7 +16,7 @@ export function FieldFrame({ label, hint, errorMessage, children }) {
       ) : null}
       {children}
       {errorMessage ? (
-        <ThemedText role="alert" aria-live="polite" variant="small" color="danger">
+        <ThemedText role="alert" variant="small" color="danger">
           {errorMessage}
         </ThemedText>
       ) : null}

@@ -9,7 +9,7 @@ export function SwitchRow({ title, value, onChange, disabled, ...props }) {
       title={title}
       trailing={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

@@ -22,13 +22,7 @@ export function Screen({ title, subtitle, actions, footer, children }) {
     <View style={[styles.screen, !footer && { paddingBottom: insets.bottom }]}>
       <TitleBar title={title} subtitle={subtitle} actions={actions} />
       {!isOnline && (
-        <ThemedText
-          aria-live="polite"
-          variant="badge"
-          color="warning"
-          align="center"
-          style={styles.offlineNotice}
-        >
+        <ThemedText variant="badge" color="warning" align="center" style={styles.offlineNotice}>
           {t('offline.notice')}
         </ThemedText>
       )}

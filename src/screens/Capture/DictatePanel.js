@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useObservableValue } from '../../hooks/useObservableValue';
 import { getDurationMs, hasContent } from '../../services/outbox/itemContent';
 import { ListenBackBar } from './ListenBackBar';
@@ -17,6 +18,8 @@ function RecorderCard({ item, recorder, onStart, onDiscard }) {
   const state = useObservableValue(recorder.state);
   const isMicrophoneOpen = state.status === 'starting' || state.status === 'recording';
   const status = isMicrophoneOpen || hasContent(item) ? state.status : 'idle';
+  const notice = state.notice && t(`recorder.notices.${state.notice}`);
+  useAnnouncement(notice);
 
   return (
     <PanelCard
@@ -36,7 +39,7 @@ function RecorderCard({ item, recorder, onStart, onDiscard }) {
         onPause={() => recorder.pauseRecording()}
         onStop={() => recorder.stopRecording()}
       />
-      {state.notice && <Banner tone="warning" message={t(`recorder.notices.${state.notice}`)} />}
+      {notice && <Banner tone="warning" message={notice} />}
       {!isMicrophoneOpen && hasContent(item) && <ListenBackBar item={item} onDiscard={onDiscard} />}
     </PanelCard>
   );

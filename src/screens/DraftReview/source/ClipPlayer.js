@@ -47,7 +47,7 @@ export function ClipPlayer({ playback, clips, subject, autoPlay }) {
           onPress={isPlaying ? pausePlayback : () => playFrom(positionSeconds)}
         />
         <Slider
-          aria-label={t('source.position')}
+          accessibilityLabel={t('source.position')}
           value={positionSeconds}
           maximumValue={durationSeconds}
           disabled={durationSeconds === 0}
