@@ -70,3 +70,9 @@ def test_the_segments_of_several_documents_cover_the_whole_transcript():
     text = "".join(parts)
 
     assert [text[draft.segment_span.start : draft.segment_span.end] for draft in draft_all(text)] == parts
+
+
+def test_talk_to_the_typist_is_left_out_at_both_ends():
+    text = "Pop this on the Kinsella file, Maureen. He will not go. That's the end of that one, Maureen."
+
+    assert list_block_texts(draft_one(text).content) == ["He will not go."]

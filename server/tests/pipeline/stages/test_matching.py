@@ -36,6 +36,7 @@ def test_a_draft_is_filed_by_reference_client_or_title(text, expected_reference)
         "Note. See Nolan v Wirenski [2016] IECA 56 on damages.",
         "Note. Judge Kinsella prefers short submissions.",
         "Email to Tom Nolan at the Bar Council. I can give the lecture.",
+        "Note. The dinner is at Nolan Park.",
         "Email Fergal Dunphy. Can we move lunch?",
         "Note. The new practice direction affects both Nguyen and Fennelly.",
     ],
@@ -63,3 +64,16 @@ def test_a_client_is_found_among_hundreds_with_the_same_surname():
     )
 
     assert draft.matter_id == expected.id
+
+
+@pytest.mark.parametrize(
+    ("surname", "text"),
+    [("Church", "R v Church. Papers lodged."), ("Swift", "the guards say swift's phone was off")],
+)
+def test_a_surname_that_is_an_ordinary_word_still_names_its_matter(surname, text):
+    matter = MatterRecord(uuid4(), f"R v {surname}", f"Jordan {surname}", "")
+
+    assert (
+        draft_single_document(text, CONTEXT, MatterIndex([matter]), RuleBasedInterpreter()).matter_id
+        == matter.id
+    )

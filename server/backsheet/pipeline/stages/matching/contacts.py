@@ -32,7 +32,7 @@ def list_name_words(name: str) -> tuple[str, ...]:
 
 
 def find_by_name(words: tuple[str, ...], contacts: Sequence[Contact]) -> list[Contact]:
-    if not words:
+    if sum(map(len, words)) < 2:
         return []
     exact_matches = [contact for contact in contacts if set(words) <= set(list_name_words(contact.name))]
     return exact_matches or [
@@ -43,5 +43,5 @@ def find_by_name(words: tuple[str, ...], contacts: Sequence[Contact]) -> list[Co
 
 
 def is_variant(word: str, known: str) -> bool:
-    is_short_form = len(word) > 2 and known.startswith(word)
+    is_short_form = len(word) != 2 and known.startswith(word)
     return is_short_form or word.removesuffix("s") == known or are_similar_names(word, known)

@@ -97,22 +97,19 @@ def is_passing_mention(tokens: Tokens, index: int) -> bool:
 
 
 def is_used_as_name(tokens: Tokens, mention: Mention, prominences: Sequence[Prominence]) -> bool:
-    token = tokens[mention.start]
-    if (
-        is_judge(token)
-        or get_token(tokens, mention.end).text in ("J", "LJ", "CJ")
-        or is_cited_authority(tokens, mention.end)
-    ):
+    token, following = tokens[mention.start], get_token(tokens, mention.end)
+    if is_judge(token) or following.text in ("J", "LJ", "CJ") or is_cited_authority(tokens, mention.end):
         return False
-    return (
-        token.is_capitalized
-        or mention.end - mention.start > 1
-        or (
-            prominences[mention.start] is Prominence.INSTRUCTION
-            and token.is_party
-            and get_key(tokens, mention.start - 1) in ("re", "in", "for", "on", "v")
+    is_written_as_name = token.is_capitalized or mention.end - mention.start > 1
+    if prominences[mention.start] is Prominence.INSTRUCTION:
+        return is_written_as_name or (
+            token.is_party and get_key(tokens, mention.start - 1) in ("re", "in", "for", "on", "v")
         )
+    # As in "King's Inns" and "Nolan Park".
+    starts_longer_name = (
+        following.kind is TokenKind.WORD and following.text.istitle() and not following.is_party
     )
+    return is_written_as_name and not (starts_longer_name and following.key not in COMMON_WORDS)
 
 
 def is_cited_authority(tokens: Tokens, index: int) -> bool:

@@ -37,7 +37,7 @@ class MatterIndex:
             self._key_words_by_sound[get_sound_key(word)[:2]].append(word)
 
     def _add_profile(self, profile: MatterProfile) -> None:
-        for word in profile.words - NON_IDENTIFYING_WORDS:
+        for word in profile.key_words | (profile.words - NON_IDENTIFYING_WORDS):
             self._profiles_by_word[word].append(profile)
         matter = profile.matter
         for reference in (matter.reference, matter.solicitor_reference, matter.record_number):

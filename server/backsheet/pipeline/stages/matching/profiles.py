@@ -35,6 +35,12 @@ def build_profile(matter: MatterRecord) -> MatterProfile:
     key_words = {
         word for party in PARTY_SEPARATOR_PATTERN.split(matter.title) for word in list_key_words(party)
     }
+    # A client's surname identifies the matter even if it is "Church" or "King".
+    if (
+        client_words[-1:] in map(split_name, PARTY_SEPARATOR_PATTERN.split(matter.title))
+        and len("".join(client_words[-1:])) > 2
+    ):
+        key_words.add(client_words[-1])
     if not key_words:
         # An anonymised title such as "Re J" is recognised by its first two words together.
         key_words = {"".join(title_words[:2])} - NON_IDENTIFYING_WORDS
@@ -50,7 +56,9 @@ def build_profile(matter: MatterRecord) -> MatterProfile:
 
 
 def is_personal_name(words: tuple[str, ...]) -> bool:
-    return len(words) > 1 and ORGANIZATION_WORDS.isdisjoint(words)
+    return len(words) > 1 and (
+        ORGANIZATION_WORDS.isdisjoint(words) or (len(words) == 2 and words[0] in GIVEN_NAMES)
+    )
 
 
 def list_key_words(party: str, *, is_client: bool = False) -> list[str]:

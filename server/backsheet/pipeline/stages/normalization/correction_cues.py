@@ -82,7 +82,7 @@ def skip_explanation(tokens: Tokens, start: int) -> int:
 def is_literal_cue(tokens: Tokens, start: int, end: int, values: list[str]) -> bool:
     previous_key, following_key = get_key(tokens, start - 1), get_key(tokens, end)
     if values == ["retraction"]:
-        is_idiom = has_key(tokens[start:end], {"scratch"})
+        is_idiom = has_key(tokens[start:end], {"scratch"}) or tokens[start - 1].may_be_charge
         return not is_idiom and (previous_key in VERB_INTRODUCERS or following_key in RETRACTION_OBJECTS)
     if tokens[start].key == "correction":
         return (

@@ -11,13 +11,18 @@ STUTTER_WORDS = load_words("commands.stutter_words")
 
 
 def remove_fillers(tokens: Tokens) -> list[Token]:
-    # "ER" in capitals is part of a citation.
     ranges = [
         (index, index + 1)
         for index, token in enumerate(tokens)
-        if token.key in FILLERS and not token.text.isupper()
+        if token.key in FILLERS and is_filler(tokens, index)
     ]
     return remove_stutters(remove_ranges(tokens, ranges))
+
+
+def is_filler(tokens: Tokens, index: int) -> bool:
+    """Exclude the "ER" of a citation, and a typed "em Orla" that is short for email."""
+    is_abbreviation = index == 0 and tokens[0].text == "em" and get_token(tokens, 1).is_capitalized
+    return not (is_abbreviation or tokens[index].text.isupper())
 
 
 def remove_hesitations(tokens: Tokens) -> list[Token]:

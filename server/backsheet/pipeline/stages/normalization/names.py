@@ -10,6 +10,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     COMMON_WORDS,
     DETERMINERS,
     GIVEN_NAMES,
+    ORGANIZATION_WORDS,
     PERSONAL_TITLES,
     VERSUS_WORDS,
     get_lemmas,
@@ -149,6 +150,11 @@ def is_in_matter_position(tokens: Tokens, index: int) -> bool:
     previous_key, following_key = get_key(tokens, index - 1), get_key(tokens, index + 1)
     if following_key in ("case", "matter", "file", "estate") or (
         previous_key in MATTER_INTRODUCERS and index < MAX_INSTRUCTION_INDEX
+    ):
+        return True
+    # As in "swift's phone" and "the environmental agency".
+    if (is_possessive(tokens[index]) and previous_key not in DETERMINERS) or (
+        following_key in ORGANIZATION_WORDS and tokens[index + 1].is_party
     ):
         return True
     # "Price fee note" names a matter, but "long letter" does not.

@@ -124,6 +124,8 @@ def list_content_indexes(tokens: Tokens, document_type: DocumentType) -> list[in
 
 
 def is_prose_content(token: Token) -> bool:
+    if token.kind is TokenKind.PROVISION:
+        return not token.key.startswith("paragraph")
     return token.key in NEGATIONS or not (
         token.is_boundary
         or token.key in FUNCTION_WORDS

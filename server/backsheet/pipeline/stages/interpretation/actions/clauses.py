@@ -16,6 +16,7 @@ from backsheet.pipeline.stages.interpretation.actions.definitions import (
     STRONG_CONNECTORS,
     ActionStart,
     SectionKind,
+    is_action_verb,
 )
 from backsheet.pipeline.stages.interpretation.actions.due_dates import ends_with_deadline, has_nearby_deadline
 from backsheet.pipeline.stages.interpretation.actions.imperatives import (
@@ -156,7 +157,7 @@ def find_verb_after_break(
     # After one action, "and she'll …" is another, but "and the letter to go" may be an object.
     may_be_object = follows_and and token.kind is not TokenKind.PERSON and token.key not in SUBJECT_PRONOUNS
     is_listed = (section.is_in_list and not may_be_object) or (
-        current is not None and token.key in ("he'll", "she'll")
+        current is not None and (token.key in ("he'll", "she'll") or is_named_promise(tokens, index))
     )
     if verb_index := find_assigned_verb(tokens, index, section._replace(is_in_list=is_listed)):
         return verb_index
@@ -165,6 +166,14 @@ def find_verb_after_break(
     ):
         return find_imperative_verb(tokens, index, section._replace(is_in_list=False))
     return None
+
+
+def is_named_promise(tokens: Tokens, index: int) -> bool:
+    return (
+        tokens[index].is_contact
+        and get_key(tokens, index + 1) == "will"
+        and is_action_verb(get_key(tokens, index + 2))
+    )
 
 
 def is_unpunctuated_subject(tokens: Tokens, index: int) -> bool:

@@ -88,7 +88,8 @@ def is_personal_subject(tokens: Tokens, index: int) -> bool:
     token = tokens[index]
     if token.kind is TokenKind.PERSON:
         return not is_judge(token) and get_key(tokens, index - 1) not in OBJECT_INTRODUCERS
-    return token.key in PERSONAL_SUBJECTS
+    # In "Basis of plea - me, by Friday" the action starts before its owner.
+    return token.key in PERSONAL_SUBJECTS and not (token.key == "me" and index > 0)
 
 
 def starts_dated_item(tokens: Tokens, index: int) -> bool:

@@ -102,11 +102,25 @@ def describe_work(before: Tokens, after: Tokens, context: Tokens) -> str:
 
 def join_clauses(before: Tokens, after: Tokens) -> list[Tokens]:
     """Return the clauses on both sides of a figure. "Refresher €900 for day two" has one."""
-    earlier, later = split_clauses(before), split_clauses(after)
+    earlier = split_clauses(before)
+    later = split_clauses(remove_comment(after) if has_billable_word(before) else after)
     if not (earlier and later and after[0].key in ("for", "with", "on", "in")):
         return [*earlier, *later]
     link = after[: after.index(later[0][0])][:2]
     return [*earlier[:-1], [*earlier[-1], *link, *later[0]], *later[1:]]
+
+
+def remove_comment(after: Tokens) -> Tokens:
+    """Drop the end of "€238, and that carries VAT, whatever the clerks say"."""
+    start = next(
+        (
+            index + 1
+            for index, token in enumerate(after)
+            if token.key in COMMENT_OPENERS or token.key == "vat"
+        ),
+        len(after),
+    )
+    return after if has_billable_word(after[start:]) else after[:start]
 
 
 def remove_matter_name(tokens: Tokens) -> Tokens:

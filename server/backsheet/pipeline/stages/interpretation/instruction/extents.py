@@ -1,7 +1,9 @@
 """Extends a request over the remarks to the typist that go with it."""
 
 from backsheet.core.enums import DocumentType
+from backsheet.documents.blocks import Recipient
 from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
+from backsheet.pipeline.stages.interpretation.instruction.asides import TYPIST_WORDS
 from backsheet.pipeline.stages.interpretation.instruction.directives import Header, read_directive
 from backsheet.pipeline.stages.interpretation.instruction.header import RECIPIENT_CUES
 from backsheet.pipeline.stages.interpretation.instruction.opening_requests import MAX_PREAMBLE_TOKEN_COUNT
@@ -13,7 +15,13 @@ from backsheet.pipeline.stages.interpretation.instruction.requests import (
 )
 from backsheet.pipeline.stages.interpretation.instruction.salutations import find_salutation, parse_vocative
 from backsheet.pipeline.stages.interpretation.instruction.topics import REPORTED_SPEECH
-from backsheet.pipeline.stages.lexicon.word_classes import SUBJECT_PRONOUNS, WORK_WORDS, is_finite_verb
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    FUNCTION_WORDS,
+    SUBJECT_PRONOUNS,
+    WORK_WORDS,
+    is_finite_verb,
+)
+from backsheet.pipeline.stages.limits import truncate_text
 from backsheet.pipeline.stages.sentences import find_sentence_end
 from backsheet.pipeline.stages.tokens import (
     Token,
@@ -49,6 +57,16 @@ def find_request_extent(
         ):
             start = 0
     read_scattered_directives([*tokens[start : request.noun_start], *tokens[request.end : end]], header)
+    if document_type in CORRESPONDENCE_TYPES and not header.recipients:
+        # As in "Nuala Bonner, by letter".
+        contacts = [
+            token
+            for token in tokens[start:end]
+            if token.is_contact and not token.is_party and " " in token.text
+        ]
+        header.recipients = [
+            Recipient(name=truncate_text(contact.text)) for contact in contacts if not header.copy_recipients
+        ]
     return range(start, end)
 
 
@@ -71,6 +89,11 @@ def find_remark_end(tokens: Tokens, request: Request, document_type: DocumentTyp
         is_remark = not is_message and (is_last or is_about_document(tokens, request, end))
     else:
         is_remark = is_reason_for_asking(remark)
+    # As in "…, no more than that" and "…, the pair of them".
+    is_empty_phrase = is_verbless(remark) and all(
+        token.key in FUNCTION_WORDS or token.key in TYPIST_WORDS for token in remark
+    )
+    is_remark = is_remark or (is_empty_phrase and len(remark) > 2)
     return end if is_remark and not is_only_content else request.end
 
 

@@ -51,6 +51,16 @@ def read_header(tokens: Tokens, start: int, document_type: DocumentType, header:
 def read_header_part(tokens: Tokens, index: int, document_type: DocumentType, header: Header) -> int | None:
     if document_type in CORRESPONDENCE_TYPES and starts_message(tokens, index):
         return None
+    # In "con note, Lewis Thackeray by video link" the client is an attendee, not only the matter's name.
+    is_attendee = tokens[index].kind is TokenKind.PERSON and get_key(tokens, index + 1) in (
+        "by",
+        "via",
+        "present",
+        "attending",
+        "+",
+    )
+    if document_type is DocumentType.ATTENDANCE_NOTE and is_attendee and " " in tokens[index].text:
+        return None
     return (
         read_directive(tokens, index, header)
         or read_recipients(tokens, index, document_type, header)
@@ -144,6 +154,7 @@ def is_complete_courtesy(tokens: Tokens, end: int, document_type: DocumentType) 
     if (
         following.is_boundary
         or following.is_party
+        or following.is_contact
         or COURTESIES.match_at(tokens, end)
         or parse_salutation(tokens, end)
     ):
@@ -152,7 +163,7 @@ def is_complete_courtesy(tokens: Tokens, end: int, document_type: DocumentType) 
         return following.key in PREPOSITIONS
     if last_key == "please" and document_type in CORRESPONDENCE_TYPES:
         return following.key in PREPOSITIONS or following.kind is TokenKind.PERSON
-    return last_key not in ("thanks", "you", "think", "only", "too")
+    return last_key not in ("thanks", "you", "think", "only", "too", "there")
 
 
 def read_topic(tokens: Tokens, index: int, document_type: DocumentType, header: Header) -> int | None:

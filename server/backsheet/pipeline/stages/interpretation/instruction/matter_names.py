@@ -61,7 +61,9 @@ def is_matter_noun(tokens: Tokens, index: int, *, has_article: bool) -> bool:
     if key not in MATTER_NOUNS or following.key in ("management", "progression", "summary", "form"):
         return False
     is_closed = (
-        following.is_boundary or following.key in ("dear", "please") or is_possessive(tokens[index - 1])
+        following.is_boundary
+        or following.key in ("dear", "please", "not")
+        or is_possessive(tokens[index - 1])
     )
     return is_closed or key in ("case", "matter", "estate") or (has_article and key != "appeal")
 

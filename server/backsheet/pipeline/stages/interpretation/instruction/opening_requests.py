@@ -17,6 +17,7 @@ from backsheet.pipeline.stages.interpretation.instruction.salutations import (
     has_formal_salutation,
     parse_vocative,
 )
+from backsheet.pipeline.stages.interpretation.instruction.type_inference import is_list_of_work
 from backsheet.pipeline.stages.lexicon.word_classes import SECOND_PERSON_WORDS, WORK_WORDS, has_finite_verb
 from backsheet.pipeline.stages.normalization.correction_cues import CORRECTION_CUES
 from backsheet.pipeline.stages.people import is_possessive
@@ -30,6 +31,7 @@ from backsheet.pipeline.stages.tokens import (
     has_key,
     has_kind,
     list_keys,
+    skip_key,
 )
 
 MAX_PREAMBLE_TOKEN_COUNT = 55
@@ -55,7 +57,15 @@ def is_opening(tokens: Tokens, request: Request) -> bool:
         return request.is_unmistakable or list_keys(request.lead_in) != ["the"]
     # After other words, "to do" and "remind me" are part of a note that has already begun.
     continues_note = request.is_task_list or (request.is_retained and request.noun[-1].key in ("me", "of"))
-    if continues_note or has_formal_salutation(preamble) or is_embedded(tokens, request):
+    # "… an email to Niall. Niall, sorry …" is an instruction, whatever leads into it.
+    is_addressed = request.header.recipients and parse_vocative(
+        tokens, skip_key(tokens, request.end, ".", ",")
+    )
+    if (
+        continues_note
+        or has_formal_salutation(preamble)
+        or (is_embedded(tokens, request) and not is_addressed)
+    ):
         return False
     return is_clear_request(tokens, request)
 
@@ -65,7 +75,13 @@ def is_clear_request(tokens: Tokens, request: Request) -> bool:
         return request.type is not DocumentType.BRIEF or request.starts_clause or request.header.names_matter
     if request.type in CORRESPONDENCE_TYPES:
         return is_clear_correspondence_request(tokens, request)
-    return request.header.names_matter and (request.starts_clause or bool(request.lead_in))
+    is_introduced = request.starts_clause or bool(request.lead_in)
+    is_attendance = (
+        request.type is DocumentType.ATTENDANCE_NOTE
+        and not request.is_retained
+        and not is_list_of_work(tokens)
+    )
+    return is_introduced and (request.header.names_matter or is_attendance)
 
 
 def is_clear_correspondence_request(tokens: Tokens, request: Request) -> bool:

@@ -4,10 +4,12 @@ from dataclasses import dataclass
 
 from backsheet.core.enums import DocumentType
 from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
+from backsheet.pipeline.stages.interpretation.actions.lists import find_heading
 from backsheet.pipeline.stages.interpretation.instruction.asides import (
     ASIDE_OPENERS,
     find_trailing_aside_start,
     is_aside,
+    is_typist_talk,
 )
 from backsheet.pipeline.stages.interpretation.instruction.directives import Header
 from backsheet.pipeline.stages.interpretation.instruction.extents import find_request_extent
@@ -20,7 +22,7 @@ from backsheet.pipeline.stages.interpretation.instruction.request_parsing import
 from backsheet.pipeline.stages.interpretation.instruction.requests import Request
 from backsheet.pipeline.stages.interpretation.instruction.selection import select_requests
 from backsheet.pipeline.stages.interpretation.instruction.type_inference import infer_type
-from backsheet.pipeline.stages.sentences import split_sentences
+from backsheet.pipeline.stages.sentences import Sentence, split_sentences
 from backsheet.pipeline.stages.tokens import Token, Tokens, create_sentence_end, has_key
 
 
@@ -99,13 +101,30 @@ def remove_indexes(tokens: Tokens, indexes: set[int]) -> list[Token]:
 
 
 def remove_asides(tokens: Tokens, document_type: DocumentType) -> list[Token]:
-    """In a letter or email, "Thank you." is part of the message."""
+    sentences = split_sentences(tokens[: find_trailing_aside_start(tokens)])
+    if document_type not in CORRESPONDENCE_TYPES:
+        sentences = strip_typist_talk(sentences)
     content: list[Token] = []
-    for sentence in split_sentences(tokens[: find_trailing_aside_start(tokens)]):
+    for sentence in sentences:
         content += [sentence.layout] if sentence.layout else []
+        # In a letter or email, "Thank you." is part of the message.
         is_courtesy = document_type in CORRESPONDENCE_TYPES and has_key(
             sentence.tokens, ("thank", "thanks", "things", "good", "sorry")
         )
         if is_courtesy or not (is_aside(sentence.tokens) or ASIDE_OPENERS.match_at(sentence.tokens, 0)):
             content += sentence.tokens
     return content
+
+
+def strip_typist_talk(sentences: list[Sentence]) -> list[Sentence]:
+    """At least one sentence is kept. A heading such as "Things to do" is content."""
+    start, end = 0, len(sentences)
+    while (
+        start < end - 1
+        and is_typist_talk(sentences[start].tokens, may_name_matter=True)
+        and not find_heading(sentences[start].tokens)
+    ):
+        start += 1
+    while start < end - 1 and is_typist_talk(sentences[end - 1].tokens, may_name_matter=False):
+        end -= 1
+    return sentences[start:end]
