@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { render } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DatePicker } from '../DatePicker';
 
@@ -13,15 +13,33 @@ const SELECTED_DATE = new Date('2027-02-01');
 
 afterEach(() => jest.clearAllMocks());
 
-test.each([
-  ['ios', DateTimePicker],
-  ['android', DateTimePickerAndroid.open],
-])('on %s choosing a date calls onSelect', (platform, showPicker) => {
-  jest.replaceProperty(Platform, 'OS', platform);
+test('on ios turning the month wheel changes the date without ending the selection', () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const [onChange, onSelect] = [jest.fn(), jest.fn()];
+  render(<DatePicker value={new Date()} onChange={onChange} onSelect={onSelect} />);
+
+  DateTimePicker.mock.lastCall[0].onValueChange({ nativeEvent: {} }, SELECTED_DATE);
+
+  expect(onChange).toHaveBeenCalledWith(SELECTED_DATE);
+  expect(onSelect).not.toHaveBeenCalled();
+});
+
+test('on ios Done selects the day that the calendar opened on', () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const onSelect = jest.fn();
+  render(<DatePicker value={SELECTED_DATE} onSelect={onSelect} />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+  expect(onSelect).toHaveBeenCalledWith(SELECTED_DATE);
+});
+
+test('on android choosing a date calls onSelect', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   const onSelect = jest.fn();
   render(<DatePicker value={new Date()} onSelect={onSelect} />);
 
-  showPicker.mock.lastCall[0].onValueChange({ nativeEvent: {} }, SELECTED_DATE);
+  DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({ nativeEvent: {} }, SELECTED_DATE);
 
   expect(onSelect).toHaveBeenCalledWith(SELECTED_DATE);
 });
