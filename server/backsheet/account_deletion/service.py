@@ -12,6 +12,11 @@ from backsheet.models.workspaces import Member, Workspace
 
 def delete_account(unit: UnitOfWork, user: User, device_name: str | None) -> None:
     """Delete the user and their sessions, and mark each workspace that they own for the purge job."""
+    # Links are locked before the user, as when a link is opened.
+    if not user.is_email_released:
+        unit.session.execute(
+            delete(EmailLink).where(EmailLink.email == user.email, EmailLink.member_id.is_(None))
+        )
     # The lock waits for any membership that is being created, so that the query below finds it.
     unit.session.execute(select(User.id).where(User.id == user.id).with_for_update())
     memberships = unit.session.execute(
@@ -22,10 +27,6 @@ def delete_account(unit: UnitOfWork, user: User, device_name: str | None) -> Non
     for workspace, member in memberships:
         end_membership(WorkspaceScope(unit, workspace, member, device_name))
 
-    if not user.is_email_released:
-        unit.session.execute(
-            delete(EmailLink).where(EmailLink.email == user.email, EmailLink.member_id.is_(None))
-        )
     unit.session.execute(delete(User).where(User.id == user.id))
 
 

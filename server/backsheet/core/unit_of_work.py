@@ -17,10 +17,12 @@ logger = logging.getLogger(__name__)
 
 
 class UnitOfWork:
-    def __init__(self, context: "ServerContext") -> None:
+    def __init__(self, context: "ServerContext", *, uses_snapshot: bool = False) -> None:
+        """With `uses_snapshot`, no row changes or vanishes between the queries of one transaction."""
         self.settings = context.settings
         self.adapters = context.adapters
-        self.session = Session(context.engine, expire_on_commit=False)
+        engine = context.snapshot_engine if uses_snapshot else context.engine
+        self.session = Session(engine, expire_on_commit=False)
         self._after_commit_callbacks: list[Callable[[], None]] = []
 
     def enqueue_job(self, job: Job, **arguments: JobArgument) -> None:
@@ -57,11 +59,12 @@ class ServerContext:
         self.settings = settings
         self.adapters = adapters
         self.engine = create_database_engine(settings.database_url)
+        self.snapshot_engine = self.engine.execution_options(isolation_level="REPEATABLE READ")
 
     @contextmanager
-    def begin(self) -> Iterator[UnitOfWork]:
+    def begin(self, *, uses_snapshot: bool = False) -> Iterator[UnitOfWork]:
         """Commit when the block ends, or roll back if it raises."""
-        unit = UnitOfWork(self)
+        unit = UnitOfWork(self, uses_snapshot=uses_snapshot)
         with unit.session, unwrap_database_errors():
             yield unit
             unit.commit()

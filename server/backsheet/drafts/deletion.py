@@ -39,10 +39,7 @@ def delete_draft(scope: WorkspaceScope, draft_id: UUID, *, includes_siblings: bo
     """Foreign keys cascade to versions, fee lines, actions, dispatches, the issued fee note and payments."""
     # This also serialises deletions. Two concurrent ones of siblings would each keep the shared capture.
     discard_exports(scope.unit, scope.workspace.id)
-    draft = lock_draft(scope, draft_id)
-    require_archived(draft)
-    siblings = list_sibling_drafts(scope, draft) if includes_siblings else []
-    drafts = [draft, *(lock_draft(scope, sibling.id) for sibling in siblings)]
+    drafts = lock_deletable_drafts(scope, draft_id, includes_siblings=includes_siblings)
     draft_ids = [draft.id for draft in drafts]
     captures = {source.capture for draft in drafts for source in draft.sources}
 
@@ -54,6 +51,16 @@ def delete_draft(scope: WorkspaceScope, draft_id: UUID, *, includes_siblings: bo
     scope.session.execute(delete(Draft).where(Draft.id.in_(draft_ids)))
     for capture in captures:
         delete_capture_if_unused(scope, capture)
+
+
+def lock_deletable_drafts(scope: WorkspaceScope, draft_id: UUID, *, includes_siblings: bool) -> list[Draft]:
+    """Lock in id order, as refresh_matter_drafts does, so that the two cannot deadlock."""
+    draft = scope.find_row(Draft, draft_id)
+    siblings = list_sibling_drafts(scope, draft) if draft and includes_siblings else []
+    row_ids = sorted([draft_id, *(sibling.id for sibling in siblings)])
+    drafts_by_id = {row_id: lock_draft(scope, row_id) for row_id in row_ids}
+    require_archived(drafts_by_id[draft_id])
+    return list(drafts_by_id.values())
 
 
 def delete_sent_copies(scope: WorkspaceScope, draft_ids: list[UUID]) -> None:

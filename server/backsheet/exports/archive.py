@@ -71,9 +71,8 @@ class WorkspaceArchiver:
         self._write_letterheads()
 
     def _write_tables(self) -> None:
-        with self._context.begin() as unit:
-            # One snapshot, so that every id in one file resolves in the others.
-            unit.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        # One snapshot, so that every id in one file resolves in the others.
+        with self._context.begin(uses_snapshot=True) as unit:
             for table in list_exported_tables():
                 with self._open_entry(f"records/{table.name}.json", ZIP_DEFLATED) as entry:
                     write_records(unit.session, table, self._workspace_id, entry)

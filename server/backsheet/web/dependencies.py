@@ -29,7 +29,7 @@ async def begin_unit(connection: HTTPConnection) -> AsyncIterator[UnitOfWork]:
     # Requests wait here, not in the connection pool. Waiting there occupies the threads that
     # the requests holding connections need in order to finish.
     async with connection.app.state.transaction_semaphore:
-        unit = UnitOfWork(connection.app.state.context)
+        unit = UnitOfWork(connection.app.state.context, uses_snapshot=connection.scope.get("method") == "GET")
         try:
             with unwrap_database_errors():
                 yield unit

@@ -62,7 +62,10 @@ def isolate_changes(shared_client):
     @contextmanager
     def open_outer_transaction():
         context.adapters.job_queue.pending_jobs.clear()
-        with context.engine.connect() as connection, patch.object(context, "engine", connection):
+        with (
+            context.engine.connect() as connection,
+            patch.multiple(context, engine=connection, snapshot_engine=connection),
+        ):
             connection.begin_nested()
             yield connection
 
