@@ -1,8 +1,8 @@
 from datetime import date
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
 from backsheet.core.schemas import ApiModel
 from backsheet.documents.blocks import BlockText
@@ -12,6 +12,8 @@ ActionText = Annotated[BlockText, StringConstraints(min_length=1)]
 
 
 class ActionCreate(ApiModel):
+    # Made by the client, so that a repeated request creates nothing.
+    id: UUID = Field(default_factory=uuid4)
     text: ActionText
     due_date: date | None = None
     matter_id: UUID | None = None

@@ -1,6 +1,7 @@
 from datetime import date
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import selectinload
 
 from backsheet.actions.schemas import ActionCreate, ActionUpdate
@@ -34,14 +35,13 @@ def list_actions(
 
 
 def create_action(scope: WorkspaceScope, request: ActionCreate) -> Action:
-    action = Action(
-        workspace_id=scope.workspace.id,
-        matter=scope.get_row(Matter, request.matter_id) if request.matter_id else None,
-        text=request.text,
-        due_date=request.due_date,
-    )
-    scope.session.add(action)
-    scope.session.flush()
+    """A repeated `request.id` updates the first action, because the form may have changed before Retry."""
+    if request.matter_id:
+        scope.get_row(Matter, request.matter_id)
+    statement = insert(Action).values(workspace_id=scope.workspace.id, **dict(request))
+    action = scope.session.scalar(statement.on_conflict_do_nothing().returning(Action))
+    if action is None:
+        return update_action(scope, request.id, ActionUpdate.model_validate(request))
     record_audit_event(scope, "action.created", action.id)
     scope.publish_event("action.updated", action.id)
     return action

@@ -105,3 +105,12 @@ def test_action_of_a_draft_cannot_be_deleted_directly(owner):
     [action] = insert_draft_with_action(owner)["actions"]
 
     assert owner.delete(f"actions/{action['id']}").json()["code"] == "action_in_draft"
+
+
+@pytest.mark.parametrize("repeated_text", ["Draft replies", "Draft replies to particulars"])
+def test_repeated_id_leaves_one_action_with_the_latest_text(owner, repeated_text):
+    action = create_action(owner, "Draft replies")
+
+    create_action(owner, repeated_text, id=action["id"])
+
+    assert list_texts(owner) == [repeated_text]

@@ -32,6 +32,7 @@ QUERY_ID_FIELDS = [
 ]
 # The operation, the body's field, the other practice's value and the expected status.
 BODY_ID_CASES = [
+    ("create_action", "id", "action_id", 404),
     ("create_action", "matterId", "matter_id", 404),
     ("create_capture", "appendToDraftId", "draft_id", 404),
     ("create_capture", "id", "capture_id", 404),
