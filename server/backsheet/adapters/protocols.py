@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator, Iterator, Mapping, Sequence
 from contextlib import AbstractAsyncContextManager
 from dataclasses import dataclass
 from email.message import EmailMessage
+from io import BytesIO
 from typing import IO, Protocol
 from uuid import UUID
 
@@ -48,6 +49,12 @@ class Storage(Protocol):
         """A missing key is not an error."""
 
     def create_signed_url(self, key: str, lifetime_seconds: int) -> str: ...
+
+
+def read_object(storage: Storage, key: str) -> bytes:
+    content = BytesIO()
+    storage.download_object(key, content)
+    return content.getvalue()
 
 
 class Mailer(Protocol):

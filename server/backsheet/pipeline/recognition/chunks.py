@@ -2,11 +2,12 @@
 
 from collections.abc import Callable
 from functools import partial
+from io import BytesIO
 from uuid import UUID
 
 from sqlalchemy import func, select
 
-from backsheet.adapters.protocols import Adapters
+from backsheet.adapters.protocols import Adapters, read_object
 from backsheet.core.unit_of_work import ServerContext, UnitOfWork
 from backsheet.models.captures import Capture, CaptureMedia
 from backsheet.models.drafts import Draft
@@ -24,7 +25,6 @@ from backsheet.pipeline.recognition.images import decode_page
 from backsheet.pipeline.recognition.names import list_workspace_names
 from backsheet.pipeline.recognition.results import NO_TEXT_MESSAGES, RecognizedText, UnusableMediaError
 from backsheet.pipeline.recognition.scheduling import PARALLEL_CHUNK_COUNT, list_unfinished_indexes
-from backsheet.pipeline.recognition.splitting import download_media
 from backsheet.pipeline.recognition.transcripts import write_transcript
 
 
@@ -72,7 +72,7 @@ def prepare_recognizer_call(
 
 def recognize_page(adapters: Adapters, storage_key: str) -> list[RecognizedText]:
     try:
-        page = decode_page(download_media(adapters.storage, storage_key))
+        page = decode_page(BytesIO(read_object(adapters.storage, storage_key)))
     except UnusableMediaError:
         # A page with no lines is flagged, and the other pages are kept.
         return []

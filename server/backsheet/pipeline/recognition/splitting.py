@@ -3,7 +3,7 @@
 from io import BytesIO
 from uuid import UUID
 
-from backsheet.adapters.protocols import Storage
+from backsheet.adapters.protocols import read_object
 from backsheet.core.enums import CaptureKind
 from backsheet.core.unit_of_work import ServerContext, UnitOfWork
 from backsheet.documents.content import FlagCode, ReviewFlag
@@ -25,7 +25,7 @@ def split_media(context: ServerContext, attempt: Attempt, capture_id: UUID) -> N
             return
         audio_keys = capture.media_keys if capture.kind is CaptureKind.AUDIO else []
 
-    parts = decode_recording(download_media(context.adapters.storage, key) for key in audio_keys)
+    parts = decode_recording(BytesIO(read_object(context.adapters.storage, key)) for key in audio_keys)
     speech_chunks = [
         RecognitionChunk(media_index=media_index, start_seconds=start_seconds, pcm=pcm)
         for media_index, part in enumerate(parts)
@@ -51,13 +51,6 @@ def find_unsplit_capture(unit: UnitOfWork, capture_id: UUID) -> Capture | None:
     if capture is None or capture.transcript is not None or list_unfinished_indexes(unit, capture_id):
         return None
     return capture
-
-
-def download_media(storage: Storage, storage_key: str) -> BytesIO:
-    file = BytesIO()
-    storage.download_object(storage_key, file)
-    file.seek(0)
-    return file
 
 
 def describe_recording(capture: Capture, parts: list[DecodedPart]) -> None:
