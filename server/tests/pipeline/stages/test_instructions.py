@@ -52,6 +52,7 @@ def test_the_chosen_matter_wins_over_the_named_one():
 @pytest.mark.parametrize(
     "text",
     [
+        "Note on Kinsella. Ring Fergal by Friday. Then a letter to the client. Then close the file.",
         "Email to Fergal. The trial is off. I will send a fee note next week.",
         "Letter to Fergal. Dear Fergal, we won. Also, a fee note for €750 is enclosed. Yours sincerely.",
         "Note on Kinsella. Email Fergal and ask him for the order. Then send a fee note by Friday.",
@@ -64,7 +65,7 @@ def test_a_passing_mention_of_a_document_splits_nothing(text):
 def test_the_segments_of_several_documents_cover_the_whole_transcript():
     parts = [
         "Attendance note in Kinsella. Bail was granted. ",
-        "Then a letter to Fergal. Dear Fergal, we got bail. Yours sincerely. ",
+        "Then a letter to Fergal. Bail was granted this morning. ",
         "And mark my fee, fifteen hundred.",
     ]
     text = "".join(parts)

@@ -4,7 +4,10 @@ from dataclasses import dataclass
 
 from backsheet.core.enums import DocumentType
 from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES, NOTE_TYPES
+from backsheet.pipeline.stages.interpretation.actions.clauses import find_first_action
+from backsheet.pipeline.stages.interpretation.actions.definitions import NARRATIVE_SECTION
 from backsheet.pipeline.stages.interpretation.instruction.requests import Request, has_message
+from backsheet.pipeline.stages.sentences import find_sentence_end, split_sentences
 from backsheet.pipeline.stages.tokens import (
     LAYOUT_KINDS,
     TokenKind,
@@ -92,9 +95,8 @@ def starts_correspondence(boundary: Boundary) -> bool:
     request = boundary.request
     if not request.header.recipients:
         return False
-    if boundary.is_introduced and (
-        boundary.current_type not in NOTE_TYPES
-        or has_key(boundary.content, ("you", "your", "please", "i", "we"))
+    if boundary.is_introduced and not (
+        boundary.current_type in NOTE_TYPES and continues_task_list(boundary.content)
     ):
         return True
     # Inside a message, "please email Tom and ask him" is said to the reader.
@@ -105,6 +107,14 @@ def starts_correspondence(boundary: Boundary) -> bool:
     return has_message(boundary.tokens, request) and not (
         boundary.current_type in CORRESPONDENCE_TYPES and is_said_to_reader
     )
+
+
+def continues_task_list(content: Tokens) -> bool:
+    """Match what follows the request in "Then a letter to the client. Then close the file"."""
+    if has_key(content, ("you", "your", "please", "i", "we")):
+        return False
+    sentences = split_sentences(content[find_sentence_end(content, 0) :])
+    return not sentences or find_first_action(sentences[0].tokens, NARRATIVE_SECTION) is not None
 
 
 def starts_brief(boundary: Boundary) -> bool:
