@@ -8,8 +8,8 @@ from backsheet.core.pagination import PageRequest, RowPage, fetch_page
 from backsheet.core.scope import WorkspaceScope
 from backsheet.drafts.queries import select_draft_summaries
 from backsheet.drafts.schemas import DraftSearchResult, DraftSummary
-from backsheet.drafts.search_terms import build_workspace_term, list_query_terms, list_searchable_texts
-from backsheet.drafts.snippets import build_snippet
+from backsheet.drafts.search_terms import build_ts_query, list_query_terms, list_searchable_texts
+from backsheet.drafts.snippets import SnippetBuilder
 from backsheet.models.drafts import Draft
 
 RECENT_DRAFT_COUNT = 500
@@ -27,10 +27,11 @@ def search_drafts(scope: WorkspaceScope, page_request: PageRequest, query: str) 
         .where(Draft.id.in_([draft.id for draft in page.items]))
         .order_by(Draft.updated_at.desc(), Draft.id.desc())
     )
+    snippet_builder = SnippetBuilder(terms)
     results = [
         DraftSearchResult(
             **dict(DraftSummary.model_validate(draft)),
-            snippet=build_snippet(list_searchable_texts(draft), terms),
+            snippet=snippet_builder.build_snippet(list_searchable_texts(draft)),
         )
         for draft in drafts
     ]
@@ -39,7 +40,7 @@ def search_drafts(scope: WorkspaceScope, page_request: PageRequest, query: str) 
 
 def fetch_matching_page(scope: WorkspaceScope, page_request: PageRequest, terms: list[str]) -> RowPage[Draft]:
     """Return drafts with only their sort columns loaded, most recently changed first."""
-    ts_query = " & ".join([build_workspace_term(scope.workspace.id), *terms]) + ":*"
+    ts_query = build_ts_query(scope.workspace.id, terms)
     is_match = Draft.search_vector.bool_op("@@")(cast(ts_query, TSQUERY))
 
     # A common word fills the page from the newest drafts, whereas the index would return nearly every row.

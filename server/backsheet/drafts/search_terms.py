@@ -8,6 +8,8 @@ import re
 import unicodedata
 from uuid import UUID
 
+from Stemmer import Stemmer
+
 from backsheet.core.text import fold_text
 from backsheet.documents.content import DraftContent
 from backsheet.drafts.content_text import get_content_text
@@ -27,15 +29,22 @@ def convert_to_term(word: str) -> str:
     return NON_TERM_PATTERN.sub("", fold_text(word))[:MAX_TERM_LENGTH]
 
 
+def stem_term(term: str) -> str:
+    """Return "adjourn" for "adjourned" and "adjournments"."""
+    # A Stemmer is not thread-safe, and creating one takes about a microsecond.
+    return str(Stemmer("english", maxCacheSize=0).stemWord(term))
+
+
 def list_word_terms(word: str) -> set[str]:
-    """Return the terms that find `word`: "obrien", "o" and "brien" for "O’Brien"."""
-    # Nearly every word takes this branch, which matters when snippets scan long drafts.
-    if word.isascii() and word.isalnum():
-        return {word.lower()[:MAX_TERM_LENGTH]}
-    return {
-        convert_to_term(part)
-        for part in {word, POSSESSIVE_PATTERN.sub("", word), *APOSTROPHE_PATTERN.split(word)}
-    }
+    """Return the terms that find `word`: "obrien", "o" and "brien" for "O’Brien", and the stem of each."""
+    parts = (
+        {word}
+        if word.isalnum()
+        else {word, POSSESSIVE_PATTERN.sub("", word), *APOSTROPHE_PATTERN.split(word)}
+    )
+    # An unfinished word, such as "negligen", can be longer than the stem, so the whole term is kept too.
+    terms = {convert_to_term(part) for part in parts}
+    return terms | {stem_term(term) for term in terms}
 
 
 def list_query_terms(query: str) -> list[str]:
@@ -46,6 +55,12 @@ def list_query_terms(query: str) -> list[str]:
 def build_workspace_term(workspace_id: UUID) -> str:
     """Lets the index exclude other workspaces' drafts before any row is read. No query term equals it."""
     return f"@{workspace_id.hex}"
+
+
+def build_ts_query(workspace_id: UUID, terms: list[str]) -> str:
+    """Return a tsquery literal that needs some form of each term. The last term may also be a prefix."""
+    *leading_stems, last_stem = map(stem_term, terms)
+    return " & ".join([build_workspace_term(workspace_id), *leading_stems, f"({last_stem} | {terms[-1]}:*)"])
 
 
 def get_source_text(source: DraftSource) -> str:

@@ -58,6 +58,22 @@ def test_query_needs_every_word_and_has_no_operators(owner, query):
     assert search_ids(owner, query) == []
 
 
+@pytest.mark.parametrize(
+    ("query", "expected_snippet"),
+    [
+        ("motions", "The parties’ [motion] on negligence was adjourned."),
+        ("party motion", "The [parties]’ [motion] on negligence was adjourned."),
+        ("adjournment motions", "The parties’ [motion] on negligence was [adjourned]."),
+        ("negligent", "The parties’ motion on [negligence] was adjourned."),
+        ("negligen", "The parties’ motion on [negligence] was adjourned."),
+    ],
+)
+def test_query_matches_other_forms_of_its_words(owner, query, expected_snippet):
+    insert_draft(owner, text="The parties’ motion on negligence was adjourned.")
+
+    assert get_marked_snippet(owner, query) == expected_snippet
+
+
 @pytest.mark.parametrize("query", ["adjourned", "struck"])
 def test_edited_draft_is_found_by_its_transcript_and_its_new_text(owner, query):
     draft_id = insert_draft(owner, text="It was adjourned.")
