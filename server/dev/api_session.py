@@ -1,6 +1,7 @@
 """Calls a running server as one user. The seed and the benchmarks use it."""
 
 import json
+import secrets
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager, suppress
 from hashlib import sha256
@@ -11,6 +12,7 @@ import httpx2
 from websockets.sync.client import ClientConnection, connect
 
 from backsheet.core.clock import get_current_time
+from dev.mailbox import Mailbox
 from dev.polling import wait_until
 
 JsonObject = dict[str, Any]
@@ -103,3 +105,12 @@ class ApiSession:
             socket.send(json.dumps({"accessToken": access_token}))
             socket.recv(timeout=30)
             yield socket
+
+
+def sign_up_verified_owner(base_url: str, mailbox: Mailbox) -> ApiSession:
+    """Return the owner of a new workspace."""
+    owner = ApiSession(base_url, f"{secrets.token_hex(8)}@example.com")
+    workspace = {"name": "Aoife Brennan BL", "jurisdiction": "ireland"}
+    owner.sign_up_user(secrets.token_hex(), "Aoife Brennan", workspace)
+    owner.obtain_tokens("/auth/link/verify", {"token": mailbox.wait_for_link_token(owner.email)})
+    return owner

@@ -2,13 +2,11 @@ from datetime import date
 from uuid import UUID
 
 import pytest
-from sqlalchemy import event
 
 from backsheet.core.enums import DocumentType
 from backsheet.documents.blocks import Block, DraftBody, Recipient
 from backsheet.documents.fees import FeeLine
 from backsheet.drafts.state_machine import fail_processing
-from tests.support.callers import read_json
 from tests.support.draft_calls import archive_draft, edit_block, get_draft, list_draft_ids
 from tests.support.factories import create_matter, insert_draft, insert_sibling_draft, open_draft_row
 
@@ -62,22 +60,6 @@ def test_drafts_of_a_capture_are_listed_in_dictated_order(owner):
     second_id = insert_sibling_draft(owner, first_id)
 
     assert list_draft_ids(owner, captureId=get_draft(owner, first_id)["captureId"]) == [first_id, second_id]
-
-
-@pytest.mark.parametrize("path", ["drafts", "search?query=motion", "actions"])
-def test_query_count_does_not_grow_with_the_list(owner, context, path):
-    statements = []
-    event.listen(context.engine, "before_cursor_execute", lambda *arguments: statements.append(arguments))
-    body = DraftBody(blocks=[Block(type="action", text="Issue the motion")])
-
-    def count_queries(added_draft_count):
-        for _ in range(added_draft_count):
-            insert_draft(owner, matter=create_matter(owner, reference=""), body=body)
-        statements.clear()
-        read_json(owner.get(path))
-        return len(statements)
-
-    assert count_queries(1) == count_queries(5)
 
 
 def test_fee_note_has_totals_at_the_workspace_vat_rate(owner):

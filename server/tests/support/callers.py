@@ -75,19 +75,23 @@ def sign_up_owner(client, display_name="Aoife Brennan", *, jurisdiction="ireland
     return owner
 
 
+def join_workspace(caller, workspace_id, role, display_name):
+    """Return the id of the new member."""
+    member = Member(
+        workspace_id=workspace_id,
+        user_id=caller.user_id,
+        role=role,
+        status=MemberStatus.ACTIVE,
+        email=caller.email,
+        display_name=display_name,
+    )
+    with caller.client.app.state.context.begin() as unit:
+        unit.session.add(member)
+    return member.id
+
+
 def add_member(owner, role, display_name):
     caller = sign_up_user(owner.client, display_name)
-    caller.workspace_id, caller.member_id = owner.workspace_id, uuid4()
-    with owner.client.app.state.context.begin() as unit:
-        unit.session.add(
-            Member(
-                id=caller.member_id,
-                workspace_id=owner.workspace_id,
-                user_id=caller.user_id,
-                role=role,
-                status=MemberStatus.ACTIVE,
-                email=caller.email,
-                display_name=display_name,
-            )
-        )
+    caller.workspace_id = owner.workspace_id
+    caller.member_id = join_workspace(caller, owner.workspace_id, role, display_name)
     return caller
