@@ -31,7 +31,7 @@ async function clearNote(page) {
   await getButton(page, 'Clear note').click();
 }
 
-test('check 7: a cleared note leaves the other device’s Notes for its Archive', async ({
+test('acceptance check 7: a cleared note leaves the other device’s Notes for its Archive', async ({
   page,
   clerkPage,
 }) => {
@@ -44,7 +44,7 @@ test('check 7: a cleared note leaves the other device’s Notes for its Archive'
   await expect(getNote(clerkPage)).toContainText('Archived');
 });
 
-test('check 8: a permanently deleted note leaves the Archive on every device', async ({
+test('acceptance check 8: a permanently deleted note leaves the Archive on every device', async ({
   page,
   clerkPage,
 }) => {

@@ -34,7 +34,9 @@ async function renderPhoto(browser, text) {
   return { name: 'page.png', mimeType: 'image/png', buffer };
 }
 
-test('a refused microphone is explained, and Type still works', async ({ page }) => {
+test('acceptance check 3: a refused microphone is explained, and Type still works', async ({
+  page,
+}) => {
   await openHome(page);
 
   await getButton(page, 'Dictate').click();
@@ -46,7 +48,7 @@ test('a refused microphone is explained, and Type still works', async ({ page })
   await expect(getDraftCard(page, 'Ready')).toBeVisible();
 });
 
-test("a draft that names a client is filed to the client's matter with a patterned file name", async ({
+test("acceptance check 5: a draft that names a client is filed to the client's matter with a patterned file name", async ({
   page,
 }) => {
   const { matter } = await openHome(page);
@@ -59,7 +61,7 @@ test("a draft that names a client is filed to the client's matter with a pattern
   await expect(getVisibleText(page, /\d{4}-\d\d-\d\d_Niamh Byrne_Letter/)).toBeVisible();
 });
 
-test('a note typed offline waits in the outbox, and is processed on reconnect', async ({
+test('acceptance check 11: a note typed offline waits in the outbox, and is processed on reconnect', async ({
   context,
   page,
 }) => {

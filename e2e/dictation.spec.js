@@ -27,7 +27,7 @@ function waitForRecordedSeconds(page, seconds) {
   return expect.poll(readSeconds, { timeout: 50_000 }).toBeGreaterThanOrEqual(seconds);
 }
 
-test('a 30-second dictation is Processing, then Ready with its transcript in Source', async ({
+test('acceptance check 2: a 30-second dictation is Processing, then Ready with its transcript in Source', async ({
   page,
 }) => {
   const owner = await startDictation(page);

@@ -1,9 +1,13 @@
 const { expect, test } = require('@playwright/test');
 const { signUpOwner } = require('./support/accounts');
-const { getButton, getVisibleText, openApp, openMenuItem } = require('./support/app');
-
-const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-const getMatterCard = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
+const {
+  getButton,
+  getButtonByPrefix,
+  getTextbox,
+  getVisibleText,
+  openApp,
+  openMenuItem,
+} = require('./support/app');
 
 let owner;
 
@@ -15,12 +19,12 @@ test.beforeEach(async ({ page }) => {
 
 test('a new matter shows its folder and contact', async ({ page }) => {
   await getButton(page, 'New matter').click();
-  await getField(page, 'Title').fill('Re Walsh');
-  await getField(page, 'Client').fill('Áine Walsh');
-  await getField(page, 'Reference').fill('WAL/3');
+  await getTextbox(page, 'Title').fill('Re Walsh');
+  await getTextbox(page, 'Client').fill('Áine Walsh');
+  await getTextbox(page, 'Reference').fill('WAL/3');
   await getButton(page, 'Add contact').click();
-  await getField(page, 'Name').fill('Orla Keane');
-  await getField(page, 'Email').fill('orla@keane.example');
+  await getTextbox(page, 'Name').fill('Orla Keane');
+  await getTextbox(page, 'Email').fill('orla@keane.example');
   await getButton(page, 'Create matter').click();
   await page.getByRole('radio', { name: 'Details' }).click();
 
@@ -32,28 +36,28 @@ test('an edited matter is found by a search without accents', async ({ page }) =
   await owner.createMatter();
   await owner.createMatter({ title: 'Re Walsh', clientName: 'Áine Walsh', reference: '' });
 
-  await getMatterCard(page, 'Re Walsh').click();
+  await getButtonByPrefix(page, 'Re Walsh').click();
   await getButton(page, 'Edit matter').click();
-  await getField(page, 'Client').fill('Tadhg Ó Súilleabháin');
+  await getTextbox(page, 'Client').fill('Tadhg Ó Súilleabháin');
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Edit matter')).toBeVisible();
   await getButton(page, 'Back').click();
-  await getField(page, 'Search matters').fill('suilleabhain');
+  await getTextbox(page, 'Search matters').fill('suilleabhain');
 
-  await expect(getMatterCard(page, 'Byrne')).toBeHidden();
-  await expect(getMatterCard(page, 'Re Walsh')).toContainText('Tadhg Ó Súilleabháin');
+  await expect(getButtonByPrefix(page, 'Byrne')).toBeHidden();
+  await expect(getButtonByPrefix(page, 'Re Walsh')).toContainText('Tadhg Ó Súilleabháin');
 });
 
 test('a closed matter moves to the Closed list and can be reopened', async ({ page }) => {
   await owner.createMatter();
 
-  await getMatterCard(page, 'Byrne').click();
+  await getButtonByPrefix(page, 'Byrne').click();
   await page.getByRole('radio', { name: 'Details' }).click();
   await getButton(page, 'Close matter').click();
   await getButton(page, 'Back').click();
   await expect(getVisibleText(page, 'No open matters')).toBeVisible();
   await page.getByRole('tab', { name: 'Closed' }).click();
-  await getMatterCard(page, 'Byrne').click();
+  await getButtonByPrefix(page, 'Byrne').click();
   await page.getByRole('radio', { name: 'Details' }).click();
   await getButton(page, 'Reopen matter').click();
 
@@ -66,7 +70,7 @@ test('a matter lists its documents, notes and actions', async ({ page }) => {
   await owner.createDraft('The engineer is away in March.', { matterId, hintType: 'note' });
   await owner.callApi('POST', 'actions', { matterId, text: 'Settle the replies' });
 
-  await getMatterCard(page, 'Byrne').click();
+  await getButtonByPrefix(page, 'Byrne').click();
 
   await expect(page.getByRole('button', { name: 'The offer is rejected.' })).toBeVisible();
   await page.getByRole('radio', { name: 'Notes' }).click();
@@ -85,15 +89,15 @@ test('pasted rows are imported once, and a bad row after it is corrected', async
   ].join('\n');
 
   await getButton(page, 'Import').click();
-  await getField(page, 'Rows').fill(rows);
+  await getTextbox(page, 'Rows').fill(rows);
   await getButton(page, 'Preview').click();
   await expect(getVisibleText(page, '“tom@” is not one full email address.')).toBeVisible();
   await getButton(page, 'Import 1 matter').click();
-  await getField(page, 'Rows').fill(`${rows}devane.example`);
+  await getTextbox(page, 'Rows').fill(`${rows}devane.example`);
   await getButton(page, 'Preview').click();
   await expect(getVisibleText(page, 'The same matter as “Re Walsh”.')).toBeVisible();
   await getButton(page, 'Import 1 matter').click();
 
-  await expect(getMatterCard(page, 'DPP v Nolan')).toBeVisible();
-  await expect(getMatterCard(page, 'Re Walsh')).toHaveCount(1);
+  await expect(getButtonByPrefix(page, 'DPP v Nolan')).toBeVisible();
+  await expect(getButtonByPrefix(page, 'Re Walsh')).toHaveCount(1);
 });

@@ -1,6 +1,13 @@
 const { expect, test } = require('@playwright/test');
 const { addMember, signUpOwner } = require('./support/accounts');
-const { getButton, getVisibleText, openApp, openMenuItem } = require('./support/app');
+const {
+  getButton,
+  getButtonByPrefix,
+  getTextbox,
+  getVisibleText,
+  openApp,
+  openMenuItem,
+} = require('./support/app');
 
 const LETTER =
   'Letter to Orla Keane in Byrne. I met Mr Kehoe at the courthouse. New paragraph. He will swear the affidavit.';
@@ -11,11 +18,6 @@ async function createPractice() {
   await owner.createMatter();
   return owner;
 }
-
-const getButtonByPrefix = (page, prefix) =>
-  page.getByRole('button', { name: new RegExp(`^${prefix}`) });
-
-const getTextbox = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 /** Draft `text` in a new practice and open the draft from Home. */
 async function openNewDraft(page, text) {
@@ -88,6 +90,17 @@ test('one dictation gives three drafts that link to each other', async ({ page }
 
   await expect(page.getByLabel('Subtotal €1,500.00')).toBeVisible();
   await expect(getButtonByPrefix(page, 'Byrne v Harbour Freight Ltd')).toBeVisible();
+});
+
+test('the flag count scrolls to the first flag', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openNewDraft(page, `${FEE_NOTE} Thirty hours reading in at two hundred an hour.`);
+  const checkButton = getButton(page, 'Mark as checked').first();
+  await expect(checkButton).not.toBeInViewport();
+
+  await getButton(page, /^\d+ to check$/).click();
+
+  await expect(checkButton).toBeInViewport();
 });
 
 test('Dictate more adds a fee line and keeps an edit', async ({ page }) => {

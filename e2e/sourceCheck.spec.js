@@ -37,7 +37,7 @@ async function showLastBlockSource(page, kind, fileName) {
 test('one tap highlights the dictated words of a paragraph and plays them', async ({ page }) => {
   const expectedWords = await showLastBlockSource(page, 'audio', 'letter.wav');
 
-  await expect(getButton(page, 'Pause excerpt')).toBeVisible();
+  await expect(getButton(page, 'Pause playback')).toBeVisible();
   await expect(page.getByRole('region').getByTestId('highlight')).toHaveText(expectedWords);
   await expect(getButton(page, 'Play excerpt')).toBeVisible();
   await expect(page.getByRole('alert')).toHaveCount(0);

@@ -1,11 +1,12 @@
 const { expect, test } = require('@playwright/test');
 const { signUpOwner } = require('./support/accounts');
 const { getButton, getVisibleText, openApp, openMenuItem } = require('./support/app');
+const { expireTrial } = require('./support/trial');
 
 async function openExpiredPractice(page) {
   const owner = await signUpOwner();
   await owner.createDraft('Note. The motion was adjourned.');
-  await owner.setSubscriptionStatus('expired');
+  expireTrial(owner.workspaceId);
   await openApp(page, owner);
   return owner;
 }

@@ -25,6 +25,10 @@
       textarea {
         field-sizing: content;
       }
+      /* react-native-web ignores thumbColor while a Switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>

@@ -1,12 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { formatIsoDate } from '../../src/utils/dates';
+import { buildMatter } from './matterFixtures';
 
-const MATTER = {
-  id: 'matter-1',
-  title: 'Byrne v Harbour Freight Ltd',
-  clientName: 'Niamh Byrne',
-  reference: 'BYR/2026/014',
-};
+const MATTER = buildMatter();
 
 export const buildPage = (...items) => ({ items, nextCursor: null });
 

@@ -1,7 +1,20 @@
-import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The stub server's responses arrive at any time, and each one updates the query's subscribers.
+notifyManager.setNotifyFunction(notifySubscribers => {
+  act(() => {
+    notifySubscribers();
+  });
+});
+
+// The automatic cleanup first yields to timers, which would update the tree outside act().
+afterEach(cleanupAsync);
+
+// Jest's mock reports React Native 1000.0, so the drawer would read this deprecated export.
+Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });
 
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () =>

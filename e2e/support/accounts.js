@@ -39,10 +39,6 @@ class Account {
     return JSON.parse((await response.text()) || 'null');
   }
 
-  setSubscriptionStatus(status) {
-    return this.callApi('PUT', `/dev/workspaces/${this.workspaceId}/subscription`, { status });
-  }
-
   createMatter(fields) {
     return this.callApi('POST', 'matters', {
       title: 'Byrne v Harbour Freight Ltd',

@@ -21,8 +21,19 @@ async function openMenuItem(page, name) {
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
+const getButtonByPrefix = (page, prefix) => getButton(page, new RegExp(`^${prefix}`));
+
+const getTextbox = (page, name) => page.getByRole('textbox', { name, exact: true });
+
 /** Screens underneath the current one stay in the page, hidden. */
 const getVisibleText = (page, text, options) =>
   page.getByText(text, options).filter({ visible: true });
 
-module.exports = { getButton, getVisibleText, openApp, openMenuItem };
+module.exports = {
+  getButton,
+  getButtonByPrefix,
+  getTextbox,
+  getVisibleText,
+  openApp,
+  openMenuItem,
+};

@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { RequestError } from './RequestError';
 
-export const REQUEST_TIMEOUT_MS = 20_000;
+const REQUEST_TIMEOUT_MS = 20_000;
 
 /** @typedef {ReturnType<typeof createHttp>} Http */
 

@@ -27,6 +27,4 @@ export const draftReminder = (http, feeNoteId) => http.post(`fees/${feeNoteId}/r
 /** @type {(http: Http, paymentId: string) => Promise<Schemas['CreatedDraft']>} */
 export const draftReceipt = (http, paymentId) => http.post(`payments/${paymentId}/receipts`);
 
-/** @type {(http: Http, report: Schemas['FeeReport'], fileName: string) => Promise<{ uri: string }>} */
-export const downloadFeeReport = (http, report, fileName) =>
-  http.downloadFile(`fee-reports/${report}`, fileName);
+export const buildFeeReportPath = report => `fee-reports/${report}`;

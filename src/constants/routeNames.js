@@ -2,8 +2,8 @@ export const ROUTE_NAMES = {
   // Drawer screens
   home: 'Home',
   matters: 'Matters',
-  drafts: 'Drafts', // { status? }
-  notes: 'Notes',
+  drafts: 'Drafts', // { status?, type? }
+  notes: 'Notes', // { tab?, matter? }
   fees: 'Fees',
   archive: 'Archive',
   templates: 'Templates',
@@ -14,11 +14,11 @@ export const ROUTE_NAMES = {
 
   // Screens pushed over the drawer
   drawer: 'Drawer',
-  capture: 'Capture', // { matterId?, hintType?, appendToDraftId?, outboxItemId? }
+  capture: 'Capture', // { kind?, matterId?, appendToDraftId?, outboxItemId? }
   draftReview: 'DraftReview', // { draftId }
   draftVersions: 'DraftVersions', // { draftId }
   send: 'Send', // { draftId }
-  pdfPreview: 'PdfPreview', // { path, fileName }
+  pdfPreview: 'PdfPreview', // { path, fileName, isShareable? }
   search: 'Search',
   matterDetail: 'MatterDetail', // { matterId }
   matterForm: 'MatterForm', // { matterId? }
@@ -29,4 +29,25 @@ export const ROUTE_NAMES = {
   vocabulary: 'Vocabulary',
   dataExport: 'DataExport',
   deleteAccount: 'DeleteAccount',
+};
+
+export const ACCOUNT_ROUTE_NAMES = {
+  // SignedOutStack
+  signIn: 'SignIn',
+  signUp: 'SignUp',
+  codeRequest: 'CodeRequest', // { purpose, email }
+  codeEntry: 'CodeEntry', // { purpose, email }
+
+  // OnboardingStack
+  displayName: 'DisplayName',
+  welcome: 'Welcome',
+
+  // OnboardingStack and AccountSettingsStack
+  newPractice: 'NewPractice',
+
+  // AccountSettingsStack
+  signOffSettings: 'SignOffSettings',
+  passwordSettings: 'PasswordSettings',
+  practiceSettings: 'PracticeSettings',
+  feeSettings: 'FeeSettings',
 };

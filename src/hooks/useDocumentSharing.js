@@ -5,6 +5,7 @@ import { useWorkspace } from '../context/WorkspaceContext';
 const CONTENT_TYPES = {
   pdf: 'application/pdf',
   docx: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+  csv: 'text/csv',
   eml: 'message/rfc822',
 };
 

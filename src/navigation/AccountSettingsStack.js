@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { ACCOUNT_ROUTE_NAMES } from '../constants/accountRouteNames';
+import { ACCOUNT_ROUTE_NAMES } from '../constants/routeNames';
 import NewPracticeScreen from '../screens/Onboarding/NewPracticeScreen';
 import FeeSettingsScreen from '../screens/Settings/FeeSettingsScreen';
 import PasswordSettingsScreen from '../screens/Settings/PasswordSettingsScreen';

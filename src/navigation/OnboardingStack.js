@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { ACCOUNT_ROUTE_NAMES } from '../constants/accountRouteNames';
-import { ROUTE_NAMES } from '../constants/routeNames';
+import { ACCOUNT_ROUTE_NAMES, ROUTE_NAMES } from '../constants/routeNames';
 import { useSession } from '../context/SessionContext';
 import DisplayNameScreen from '../screens/Onboarding/DisplayNameScreen';
 import NewPracticeScreen from '../screens/Onboarding/NewPracticeScreen';

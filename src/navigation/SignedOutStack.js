@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { ACCOUNT_ROUTE_NAMES } from '../constants/accountRouteNames';
+import { ACCOUNT_ROUTE_NAMES } from '../constants/routeNames';
 import CodeEntryScreen from '../screens/Auth/CodeEntryScreen';
 import CodeRequestScreen from '../screens/Auth/CodeRequestScreen';
 import SignInScreen from '../screens/Auth/SignInScreen';

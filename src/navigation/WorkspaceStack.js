@@ -13,7 +13,7 @@ import { useUsageReporting } from '../hooks/useUsageReporting';
 import { selectLanguage } from '../locales/i18n';
 import CaptureScreen from '../screens/Capture/CaptureScreen';
 import DraftReviewScreen from '../screens/DraftReview/DraftReviewScreen';
-import DraftVersionsScreen from '../screens/DraftVersions/DraftVersionsScreen';
+import DraftVersionsScreen from '../screens/DraftReview/versions/DraftVersionsScreen';
 import FeeNoteScreen from '../screens/Fees/FeeNoteScreen';
 import MatterImportScreen from '../screens/MatterImport/MatterImportScreen';
 import MatterDetailScreen from '../screens/Matters/MatterDetailScreen';
@@ -37,7 +37,7 @@ function WorkspaceEffects() {
   useEffect(() => {
     selectLanguage(jurisdiction);
   }, [jurisdiction]);
-  useAnnouncement(!useIsOnline() && t('offline.notice'));
+  useAnnouncement(!useIsOnline() && t('offline.title'));
   useRealtimeUpdates();
   useUnsavedEditCleanup();
   useUsageReporting();

@@ -15,6 +15,7 @@ export const LIGHT_COLORS = {
   muted: '#5D6C82',
   mutedFill: '#F1F5F9',
   border: '#E2E8F0',
+  controlBorder: '#CBD5E1',
   inputBorder: '#728FB6',
   success: '#11813B',
   successFill: '#DCFCE7',
@@ -25,6 +26,8 @@ export const LIGHT_COLORS = {
   warningBorder: '#FFC107',
   brandPanel: '#0D1117',
   onBrandPanel: '#F8FAFC',
+  // For a letterhead's background and a switch's thumb, which are white in both schemes.
+  white: '#FFFFFF',
   backdrop: 'rgba(0, 0, 0, 0.5)',
   shadow: 'rgba(0, 0, 0, 0.05)',
 };
@@ -44,6 +47,7 @@ export const DARK_COLORS = {
   muted: '#98A7BB',
   mutedFill: '#263242',
   border: '#263242',
+  controlBorder: '#3A4A61',
   inputBorder: '#536D8F',
   success: '#4ADE80',
   successFill: '#14532D',
@@ -54,6 +58,7 @@ export const DARK_COLORS = {
   warningBorder: '#F59E0B',
   brandPanel: '#0D1117',
   onBrandPanel: '#F8FAFC',
+  white: '#FFFFFF',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   shadow: 'rgba(0, 0, 0, 0.22)',
 };

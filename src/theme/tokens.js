@@ -10,9 +10,12 @@ export const RADII = {
   round: 999,
 };
 
-export const ICON_SIZES = { sm: 16, md: 18, lg: 22, xl: 28 };
+export const ICON_SIZES = { sm: 16, md: 18, lg: 22 };
 
 export const MIN_TOUCH_SIZE = 44;
+
+// `large` is where rows stack. The others limit text that is already big, or has little room.
+export const FONT_SCALES = { large: 1.3, maxDisplay: 1.2, maxCompact: 1.4 };
 
 export const OPACITY = { pressed: 0.7, disabled: 0.5 };
 

@@ -9,3 +9,6 @@ export const formatTimestamp = isoText => format(parseISO(isoText), 'd MMM yyyy,
 
 /** A Date gives "2027-01-08" in the device's time zone. */
 export const formatIsoDate = date => format(date, 'yyyy-MM-dd');
+
+/** A timestamp gives "14:05" in the device's time zone. */
+export const formatTimeOfDay = isoText => format(parseISO(isoText), 'HH:mm');

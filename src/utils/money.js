@@ -25,3 +25,6 @@ export function parseDecimalInput(text) {
   }
   return null;
 }
+
+/** `amount` is a decimal string. */
+export const isPositive = amount => Number(amount) > 0;

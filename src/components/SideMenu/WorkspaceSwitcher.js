@@ -7,12 +7,13 @@ import { useSession } from '../../context/SessionContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { ICON_SIZES, SPACING } from '../../theme/tokens';
+import { joinDetails } from '../../utils/joinDetails';
 import { AddPracticeRows } from '../account/AddPracticeRows';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
-import { ThemedText } from '../common/ThemedText';
+import { ItemHeading } from '../common/ItemHeading';
 import { ChoiceGroup } from '../forms/ChoiceGroup';
-import { Column, Row } from '../layout/Flex';
+import { Row } from '../layout/Flex';
 
 /** The current workspace and the user's role in it. Pressing it lists their other workspaces. */
 export function WorkspaceSwitcher({ onStartPractice }) {
@@ -25,7 +26,7 @@ export function WorkspaceSwitcher({ onStartPractice }) {
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
   const describeMembership = ({ membership, chambersName }) =>
-    [t(`roles.${membership.role}`), chambersName].filter(Boolean).join(' · ');
+    joinDetails(t(`roles.${membership.role}`), chambersName);
 
   return (
     <>
@@ -36,15 +37,13 @@ export function WorkspaceSwitcher({ onStartPractice }) {
         onPress={() => setIsExpanded(!isExpanded)}
       >
         <Row gap="md">
-          <Avatar name={workspace.name} />
-          <Column fill gap="xxs">
-            <ThemedText variant="strong" numberOfLines={2}>
-              {workspace.name}
-            </ThemedText>
-            <ThemedText variant="caption" color="muted" numberOfLines={2}>
-              {describeMembership(workspace)}
-            </ThemedText>
-          </Column>
+          <ItemHeading
+            fill
+            leading={<Avatar name={workspace.name} />}
+            title={workspace.name}
+            description={describeMembership(workspace)}
+            numberOfLines={2}
+          />
           <Chevron size={ICON_SIZES.md} color={colors.muted} />
         </Row>
       </Card>

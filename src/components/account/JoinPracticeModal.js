@@ -6,8 +6,8 @@ import { useToast } from '../../context/ToastContext';
 import { useServerForm } from '../../hooks/useServerForm';
 import { ModalCard } from '../common/ModalCard';
 import { ThemedText } from '../common/ThemedText';
+import { SubmitControls } from '../forms/SubmitControls';
 import { CodeField } from './credentialFields';
-import { SubmitControls } from './SubmitControls';
 
 /** Accepts an invitation by the `token` of its link or, without one, by its typed code. */
 export function JoinPracticeModal({ token, onClose }) {

@@ -1,7 +1,6 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '../forms/ChipGroup';
-import { FieldFrame } from '../forms/FieldFrame';
+import { ChipField } from '../forms/ChipField';
+import { FormField } from '../forms/FormField';
 import { FormTextField } from '../forms/FormTextField';
 
 const JURISDICTIONS = ['ireland', 'england_wales', 'northern_ireland'];
@@ -12,11 +11,7 @@ export const EMPTY_PRACTICE = { name: '', chambersName: '', jurisdiction: '' };
 /** `pathPrefix` locates the fields in the form's values, such as "workspace.". */
 export function PracticeFields({ form, pathPrefix = '', nameHint }) {
   const { t } = useTranslation('auth');
-  const { field, fieldState } = useController({
-    control: form.control,
-    name: `${pathPrefix}jurisdiction`,
-    rules: { required: t('fields.jurisdictionRequired') },
-  });
+
   return (
     <>
       <FormTextField
@@ -32,19 +27,15 @@ export function PracticeFields({ form, pathPrefix = '', nameHint }) {
         label={t('fields.chambersName')}
         autoCapitalize="words"
       />
-      <FieldFrame
+      <FormField
+        component={ChipField}
+        form={form}
+        name={`${pathPrefix}jurisdiction`}
+        rules={{ required: t('fields.jurisdictionRequired') }}
         label={t('fields.jurisdiction')}
         hint={t('fields.jurisdictionHint')}
-        errorMessage={fieldState.error?.message}
-      >
-        <ChipGroup
-          label={t('fields.jurisdiction')}
-          options={JURISDICTIONS.map(value => ({ value, label: t(`jurisdictions.${value}`) }))}
-          value={field.value}
-          onChange={field.onChange}
-          wrap
-        />
-      </FieldFrame>
+        options={JURISDICTIONS.map(value => ({ value, label: t(`jurisdictions.${value}`) }))}
+      />
     </>
   );
 }

@@ -5,10 +5,10 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { useOpenSubscription } from '../../hooks/useOpenSubscription';
+import { useSubscribePrompt } from '../../hooks/useSubscribePrompt';
 import { ICON_SIZES, RADII, SPACING } from '../../theme/tokens';
 import { countTrialDays } from '../../utils/countTrialDays';
-import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
+import { Banner, BannerButton } from '../common/Banner';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 import { Row } from '../layout/Flex';
@@ -36,6 +36,7 @@ export function TrialBanner() {
   const { t } = useTranslation('subscription');
   const { workspace, isOwner } = useWorkspace();
   const openSubscription = useOpenSubscription();
+  const prompt = useSubscribePrompt();
   const status = workspace.subscriptionStatus;
 
   if (status === 'trialing') {
@@ -44,16 +45,14 @@ export function TrialBanner() {
   if (status === 'active' || (status === 'past_due' && !isOwner)) {
     return null;
   }
-  const audience = isOwner ? 'owner' : 'member';
-  const textKey = status === 'past_due' ? 'overdue' : `blocked.${audience}`;
+
   return (
-    <Banner tone="warning" title={t(`titles.${status}`)} message={t(`${textKey}.message`)}>
-      <Button
-        label={t('viewSubscription')}
-        variant="neutral"
-        isCompact
-        onPress={openSubscription}
-      />
+    <Banner
+      tone="warning"
+      title={prompt.title}
+      message={status === 'past_due' ? t('overdue.message') : prompt.message}
+    >
+      <BannerButton label={t('viewSubscription')} onPress={openSubscription} />
     </Banner>
   );
 }

@@ -2,8 +2,7 @@ import MailWarning from 'lucide-react-native/icons/mail-warning';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../context/SessionContext';
-import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
+import { Banner, BannerButton } from '../common/Banner';
 import { VerifyEmailModal } from './VerifyEmailModal';
 
 /** Renders nothing once the user's email address is verified. */
@@ -21,12 +20,7 @@ export function VerifyEmailBanner() {
       title={t('verify.title')}
       message={t('verify.message', { email })}
     >
-      <Button
-        label={t('verify.open')}
-        variant="neutral"
-        isCompact
-        onPress={() => setIsModalOpen(true)}
-      />
+      <BannerButton label={t('verify.open')} onPress={() => setIsModalOpen(true)} />
       {isModalOpen && <VerifyEmailModal email={email} onClose={() => setIsModalOpen(false)} />}
     </Banner>
   );

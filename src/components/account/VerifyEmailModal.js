@@ -9,10 +9,10 @@ import { useServerForm } from '../../hooks/useServerForm';
 import { Button } from '../common/Button';
 import { ModalCard } from '../common/ModalCard';
 import { ThemedText } from '../common/ThemedText';
+import { SubmitControls } from '../forms/SubmitControls';
 import { Column } from '../layout/Flex';
 import { CodeField, EmailField } from './credentialFields';
 import { ResendCodeButton } from './ResendCodeButton';
-import { SubmitControls } from './SubmitControls';
 
 function CodeForm({ email, onEditAddress }) {
   const { t } = useTranslation('auth');

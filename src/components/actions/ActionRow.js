@@ -1,13 +1,12 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { updateAction } from '../../api/actions';
 import { useToast } from '../../context/ToastContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useItemMutation } from '../../hooks/useItemMutation';
 import { SPACING } from '../../theme/tokens';
-import { Card } from '../common/Card';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { IconButton } from '../common/IconButton';
 import { ThemedText } from '../common/ThemedText';
@@ -36,7 +35,7 @@ function ActionDetails({ action, isDone, showsMatter }) {
   );
 }
 
-/** A card with a checkbox. Pressing its text calls `onEdit(action)`. A viewer gets neither control. */
+/** A row of a RowGroup, with a checkbox. Pressing its text calls `onEdit(action)`.  */
 export function ActionRow({ action, onEdit, showsMatter }) {
   const { t } = useTranslation('actions');
   const { canEdit } = useWorkspace();
@@ -48,10 +47,10 @@ export function ActionRow({ action, onEdit, showsMatter }) {
   const details = <ActionDetails action={action} isDone={isDone} showsMatter={showsMatter} />;
 
   if (!canEdit) {
-    return <Card style={styles.readOnlyCard}>{details}</Card>;
+    return <View style={styles.readOnlyRow}>{details}</View>;
   }
   return (
-    <Card style={styles.card}>
+    <View style={styles.row}>
       <Row gap="xxs" align="flex-start">
         <IconButton
           role="checkbox"
@@ -70,13 +69,13 @@ export function ActionRow({ action, onEdit, showsMatter }) {
         </Touchable>
       </Row>
       <ErrorBanner error={completion.error} />
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: SPACING.xs },
-  readOnlyCard: { gap: SPACING.xs },
+  row: { paddingHorizontal: SPACING.xs },
+  readOnlyRow: { gap: SPACING.xs, padding: SPACING.md },
   details: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.md, paddingRight: SPACING.md },
   doneText: { textDecorationLine: 'line-through' },
   matter: { flex: 1, minWidth: '40%' },

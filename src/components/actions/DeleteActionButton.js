@@ -4,7 +4,7 @@ import { deleteAction } from '../../api/actions';
 import { useWorkspaceMutation } from '../../hooks/workspaceQueries';
 import { Button } from '../common/Button';
 import { ErrorBanner } from '../common/ErrorBanner';
-import { InlineConfirmation } from './InlineConfirmation';
+import { InlineConfirmation } from '../common/InlineConfirmation';
 
 export function DeleteActionButton({ actionId, onDeleted }) {
   const { t } = useTranslation('actions');

@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useReminderPreference } from '../../hooks/useActionReminders';
 import { SPACING } from '../../theme/tokens';
-import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
+import { Banner, BannerButton } from '../common/Banner';
 import { SwitchRow } from '../forms/SwitchRow';
 
 /** A row for a RowGroup. Switching it on asks for the notification permission. */
@@ -34,12 +33,7 @@ export function ReminderSwitchRow() {
       {isDenied && (
         <View style={styles.notice}>
           <Banner tone="warning" message={t('reminders.denied')}>
-            <Button
-              label={t('reminders.openSettings')}
-              variant="neutral"
-              isCompact
-              onPress={() => permissions.openSettings()}
-            />
+            <BannerButton label={t('openSettings')} onPress={() => permissions.openSettings()} />
           </Banner>
         </View>
       )}

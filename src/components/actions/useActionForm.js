@@ -1,12 +1,14 @@
+import { useState } from 'react';
 import { createAction, updateAction } from '../../api/actions';
+import { useServices } from '../../context/ServicesContext';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useWorkspaceMutation } from '../../hooks/workspaceQueries';
-
-// Sending only these keeps a colleague's concurrent change to another field.
-const pickChangedValues = (values, action) =>
-  Object.fromEntries(Object.entries(values).filter(([name, value]) => value !== action[name]));
+import { pickChangedValues } from '../../utils/pickChangedValues';
 
 export function useActionForm({ action, matter, onSaved }) {
+  const { generateUuid } = useServices();
+  // Every attempt sends this id, so a retry after a lost response adds the action once.
+  const [newId] = useState(() => generateUuid());
   const { mutateAsync } = useWorkspaceMutation(action ? updateAction : createAction, {
     onSuccess: onSaved,
   });
@@ -15,6 +17,8 @@ export function useActionForm({ action, matter, onSaved }) {
       ? { text: action.text, dueDate: action.dueDate, matterId: action.matterId }
       : { text: '', dueDate: null, matterId: matter?.id ?? null },
     onSubmit: values =>
-      mutateAsync(action ? { id: action.id, ...pickChangedValues(values, action) } : values),
+      mutateAsync(
+        action ? { id: action.id, ...pickChangedValues(values, action) } : { id: newId, ...values },
+      ),
   });
 }

@@ -11,10 +11,10 @@ function getInitials(name) {
   return (first + (others.at(-1) ?? '')).toUpperCase();
 }
 
-export function Avatar({ name, size = 38 }) {
+export function Avatar({ name }) {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
+    <View aria-hidden style={styles.avatar}>
       <ThemedText variant="strong" color="onSolid" allowFontScaling={false}>
         {getInitials(name)}
       </ThemedText>
@@ -24,6 +24,8 @@ export function Avatar({ name, size = 38 }) {
 
 const useStyles = createStyleHook(colors => ({
   avatar: {
+    width: 38,
+    height: 38,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.round,

@@ -7,6 +7,7 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ICON_SIZES, RADII, SPACING } from '../../theme/tokens';
 import { Column, Row } from '../layout/Flex';
+import { Button } from './Button';
 import { ThemedText } from './ThemedText';
 
 const TONES = {
@@ -15,6 +16,8 @@ const TONES = {
   warning: { icon: TriangleAlert, borderColor: 'warningBorder' },
   danger: { icon: CircleAlert, borderColor: 'danger' },
 };
+
+export const BannerButton = props => <Button variant="neutral" isCompact {...props} />;
 
 /** `children` are the banner's buttons. */
 export function Banner({
@@ -45,7 +48,11 @@ export function Banner({
           </ThemedText>
         ) : null}
         {message ? <ThemedText variant="small">{message}</ThemedText> : null}
-        {children ? <Row wrap>{children}</Row> : null}
+        {children ? (
+          <Row wrap style={styles.buttons}>
+            {children}
+          </Row>
+        ) : null}
       </Column>
     </Row>
   );
@@ -53,4 +60,5 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { borderRadius: RADII.dialog, borderWidth: 1, padding: SPACING.md },
+  buttons: { marginTop: SPACING.xs },
 });

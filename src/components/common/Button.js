@@ -73,5 +73,5 @@ const useStyles = createStyleHook(colors => ({
   primary: { backgroundColor: colors.accent, boxShadow: `0 4px 8px ${colors.accent}40` },
   danger: { backgroundColor: colors.danger, boxShadow: `0 4px 8px ${colors.danger}40` },
   outline: { borderColor: colors.accent },
-  neutral: { backgroundColor: colors.card, borderColor: colors.border },
+  neutral: { backgroundColor: colors.card, borderColor: colors.controlBorder },
 }));

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../utils/describeError';
-import { Banner } from './Banner';
-import { Button } from './Button';
+import { Banner, BannerButton } from './Banner';
 
 /** Renders nothing while `error` is null. Retry is offered unless the server refused the request. */
 export function ErrorBanner({ error, onRetry }) {
@@ -12,7 +11,7 @@ export function ErrorBanner({ error, onRetry }) {
   return (
     <Banner tone="danger" message={describeError(error)}>
       {onRetry && error.isTransient !== false && (
-        <Button label={t('retry')} variant="neutral" isCompact onPress={() => onRetry()} />
+        <BannerButton label={t('retry')} onPress={() => onRetry()} />
       )}
     </Banner>
   );

@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { ICON_SIZES, SPACING } from '../../theme/tokens';
-import { Column } from '../layout/Flex';
 import { IconTile } from './IconTile';
-import { ThemedText } from './ThemedText';
+import { ItemHeading } from './ItemHeading';
 import { Touchable } from './Touchable';
 
 /** A row of a RowGroup. `trailing` replaces the chevron that a pressable row has by default. */
@@ -14,7 +13,9 @@ export function ListRow({
   tone = 'accent',
   title,
   description,
+  accessory,
   trailing,
+  numberOfLines,
   isSelected,
   ...props
 }) {
@@ -25,17 +26,15 @@ export function ListRow({
 
   return (
     <Container style={[styles.row, isSelected && styles.selected]} {...props}>
-      {icon && <IconTile icon={icon} tone={tone} />}
-      <Column fill gap="xxs">
-        <ThemedText variant="strong" color={isSelected ? 'accent' : 'text'}>
-          {title}
-        </ThemedText>
-        {description ? (
-          <ThemedText variant="caption" color="muted">
-            {description}
-          </ThemedText>
-        ) : null}
-      </Column>
+      <ItemHeading
+        fill
+        leading={icon && <IconTile icon={icon} tone={tone} />}
+        title={title}
+        titleColor={isSelected ? 'accent' : 'text'}
+        description={description}
+        accessory={accessory}
+        numberOfLines={numberOfLines}
+      />
       {trailing === undefined ? chevron : trailing}
     </Container>
   );

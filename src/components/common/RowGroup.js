@@ -1,28 +1,19 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStyleHook } from '../../hooks/createStyleHook';
-import { Column } from '../layout/Flex';
-import { Card } from './Card';
-import { ThemedText } from './ThemedText';
+import { LabeledCard } from './LabeledCard';
 
-/** A card of rows with hairlines between them, under an optional `label`. */
-export function RowGroup({ label, children, ...props }) {
+/** A LabeledCard of rows with hairlines between them. */
+export function RowGroup({ children, ...props }) {
   const styles = useStyles();
   return (
-    <Column gap="sm">
-      {label ? (
-        <ThemedText role="heading" variant="overline" color="accent">
-          {label}
-        </ThemedText>
-      ) : null}
-      <Card style={styles.card} {...props}>
-        {Children.toArray(children).map((row, index) => (
-          <View key={row.key} style={index > 0 && styles.divider}>
-            {row}
-          </View>
-        ))}
-      </Card>
-    </Column>
+    <LabeledCard style={styles.card} {...props}>
+      {Children.toArray(children).map((row, index) => (
+        <View key={row.key} style={index > 0 && styles.divider}>
+          {row}
+        </View>
+      ))}
+    </LabeledCard>
   );
 }
 

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Column, Row } from '../layout/Flex';
 import { Button } from './Button';
 import { ThemedText } from './ThemedText';
@@ -10,7 +11,17 @@ export function SectionHeading({ title, linkLabel, onLinkPress }) {
           {title}
         </ThemedText>
       </Column>
-      {onLinkPress && <Button label={linkLabel} variant="link" isCompact onPress={onLinkPress} />}
+      {onLinkPress && (
+        <Button
+          label={linkLabel}
+          variant="link"
+          isCompact
+          style={styles.link}
+          onPress={onLinkPress}
+        />
+      )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ link: { justifyContent: 'flex-end', paddingRight: 0 } });

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { RADII, SPACING } from '../../theme/tokens';
@@ -11,11 +11,14 @@ export function Toast({ message }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       <ThemedText variant="label" color="card" align="center">
         {message}
       </ThemedText>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -23,9 +23,9 @@ export function DispatchCard({ dispatch }) {
   return (
     <Card>
       <Row gap="md">
-        <IconTile {...OUTCOME_APPEARANCES[outcome]} />
+        <IconTile size={48} isRound {...OUTCOME_APPEARANCES[outcome]} />
         <Column fill gap="xxs">
-          <ThemedText variant="section">{t(`outcomes.${outcome}`)}</ThemedText>
+          <ThemedText variant="title">{t(`outcomes.${outcome}`)}</ThemedText>
           <ThemedText variant="caption" color="muted">
             {t('copies.byline', { name: dispatch.senderName, timestamp })}
           </ThemedText>
@@ -33,7 +33,7 @@ export function DispatchCard({ dispatch }) {
         {outcome === 'sending' && <ActivityIndicator aria-hidden color={colors.accent} />}
       </Row>
       <Column gap="xxs">
-        <ThemedText variant="label">
+        <ThemedText variant="label" numberOfLines={2}>
           {isSharedFile(dispatch) ? dispatch.fileName : dispatch.subject}
         </ThemedText>
         {['recipients', 'cc']

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { resolveDispatch, retryDispatch } from '../../api/dispatches';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useWorkspaceMutation } from '../../hooks/workspaceQueries';
-import { Banner } from '../common/Banner';
+import { Banner, BannerButton } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { getDispatchOutcome, OUTCOME_APPEARANCES } from './dispatchOutcome';
@@ -46,10 +46,8 @@ function FailureNotice({ dispatch }) {
     <>
       <Banner tone="danger" message={dispatch.lastError}>
         {canEdit && dispatch.canRetry && (
-          <Button
+          <BannerButton
             label={t('retry')}
-            variant="neutral"
-            isCompact
             isLoading={retry.isPending}
             onPress={() => retry.mutate(dispatch)}
           />

@@ -8,7 +8,7 @@ import { ROUTE_NAMES } from '../../constants/routeNames';
 import { useDocumentSharing } from '../../hooks/useDocumentSharing';
 import { Button } from '../common/Button';
 import { ErrorBanner } from '../common/ErrorBanner';
-import { SentMessageDialog } from './SentMessageDialog';
+import { SentMessageModal } from './SentMessageModal';
 
 /** Opens exactly what was sent. A Word file goes to the share sheet, which offers the apps that read it. */
 export function SentCopyButton({ dispatch }) {
@@ -35,7 +35,7 @@ export function SentCopyButton({ dispatch }) {
       />
       <ErrorBanner error={sharing.error} />
       {isMessageOpen && (
-        <SentMessageDialog dispatch={dispatch} onClose={() => setIsMessageOpen(false)} />
+        <SentMessageModal dispatch={dispatch} onClose={() => setIsMessageOpen(false)} />
       )}
     </>
   );

@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { regenerateDraft } from '../../api/drafts';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { useWorkspace } from '../../context/WorkspaceContext';
-import { createStyleHook } from '../../hooks/createStyleHook';
 import { useItemMutation } from '../../hooks/useItemMutation';
-import { RADII, SPACING } from '../../theme/tokens';
-import { Button } from '../common/Button';
+import { SPACING } from '../../theme/tokens';
 import { Card } from '../common/Card';
+import { Inset } from '../common/Inset';
 import { ProgressBar } from '../common/ProgressBar';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
-import { DraftCardFooter } from './DraftCardFooter';
+import { DraftCardButton, DraftCardFooter } from './DraftCardFooter';
 import { DraftHeading } from './DraftHeading';
 import { DraftStatusLine } from './DraftStatusLine';
 
@@ -22,11 +21,10 @@ function RetryFooter({ draft: { id, version } }) {
   const retry = useItemMutation(id, regenerateDraft);
   return (
     <DraftCardFooter error={retry.error}>
-      <Button
+      <DraftCardButton
         label={t('retry')}
         icon={RotateCw}
-        variant="link"
-        isCompact
+
         isLoading={retry.isPending}
         onPress={() => retry.mutate({ id, version })}
       />
@@ -37,7 +35,7 @@ function RetryFooter({ draft: { id, version } }) {
 /** Opens the draft when pressed. `footer` is a DraftCardFooter. */
 export function DraftCard({ draft, excerpt = draft.excerpt, footer }) {
   const { t } = useTranslation('drafts');
-  const styles = useStyles();
+
   const navigation = useNavigation();
   const { canEdit } = useWorkspace();
   const hasFailed = draft.status === 'failed';
@@ -50,11 +48,11 @@ export function DraftCard({ draft, excerpt = draft.excerpt, footer }) {
       >
         <DraftHeading draft={draft} />
         {excerpt ? (
-          <View style={styles.excerpt}>
+          <Inset>
             <ThemedText variant="small" numberOfLines={3}>
               {excerpt}
             </ThemedText>
-          </View>
+          </Inset>
         ) : null}
         {draft.status === 'processing' && (
           <ProgressBar label={t('card.progress')} fraction={draft.progressPct / 100} />
@@ -72,13 +70,7 @@ export function DraftCard({ draft, excerpt = draft.excerpt, footer }) {
   );
 }
 
-const useStyles = createStyleHook(colors => ({
+const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   content: { gap: SPACING.md, padding: SPACING.lg },
-  excerpt: {
-    borderRadius: RADII.tile,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    backgroundColor: colors.inset,
-  },
-}));
+});

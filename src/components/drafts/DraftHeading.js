@@ -1,31 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { DOCUMENT_TYPE_ICONS } from '../../constants/drafts';
+import { CAPTURE_KIND_ICONS, DOCUMENT_TYPE_ICONS } from '../../constants/drafts';
+import { joinDetails } from '../../utils/joinDetails';
 import { IconTile } from '../common/IconTile';
-import { ThemedText } from '../common/ThemedText';
-import { Column, Row } from '../layout/Flex';
-import { CAPTURE_KIND_ICONS } from '../outbox/captureKindIcons';
+import { ItemHeading } from '../common/ItemHeading';
 
 export function DraftHeading({ draft }) {
   const { t } = useTranslation('drafts');
   // Until a draft has content, its type and its matter are not known.
   const hasContent = draft.title !== '';
   const icon = hasContent ? DOCUMENT_TYPE_ICONS[draft.type] : CAPTURE_KIND_ICONS[draft.captureKind];
-  const matterTitle = draft.matter?.title ?? (hasContent && t('card.unfiled'));
-  const subtitle = [draft.issuedFeeNote?.number, matterTitle].filter(Boolean).join(' · ');
+  const matterTitle = draft.matter?.title ?? (hasContent && t('unfiled'));
 
   return (
-    <Row gap="md">
-      <IconTile icon={icon} />
-      <Column fill gap="xxs">
-        <ThemedText variant="strong" numberOfLines={2}>
-          {draft.title || t(`captureKinds.${draft.captureKind}`)}
-        </ThemedText>
-        {subtitle ? (
-          <ThemedText variant="caption" color="muted" numberOfLines={2}>
-            {subtitle}
-          </ThemedText>
-        ) : null}
-      </Column>
-    </Row>
+    <ItemHeading
+      leading={<IconTile icon={icon} />}
+      title={draft.title || t(`captureKinds.${draft.captureKind}`)}
+      description={joinDetails(draft.issuedFeeNote?.number, matterTitle)}
+      numberOfLines={2}
+    />
   );
 }

@@ -1,17 +1,14 @@
-import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { DRAFT_STATUS_TONES } from '../../constants/drafts';
-import { formatShortDate } from '../../utils/dates';
+import { formatShortDate, formatTimeOfDay } from '../../utils/dates';
 import { Badge } from '../common/Badge';
 import { ThemedText } from '../common/ThemedText';
 import { Row } from '../layout/Flex';
 
-function formatUpdateTime(timestamp) {
-  const date = parseISO(timestamp);
-  return isToday(date) ? format(date, 'HH:mm') : formatShortDate(timestamp);
-}
+const formatUpdateTime = timestamp =>
+  isToday(parseISO(timestamp)) ? formatTimeOfDay(timestamp) : formatShortDate(timestamp);
 
 export function DraftStatusLine({ draft }) {
   const { t } = useTranslation('drafts');
@@ -20,7 +17,7 @@ export function DraftStatusLine({ draft }) {
       <Row fill wrap gap="xs">
         <Badge label={t(`draftStatuses.${draft.status}`)} tone={DRAFT_STATUS_TONES[draft.status]} />
         {draft.status === 'ready' && draft.reviewFlagCount > 0 && (
-          <Badge label={t('card.flagCount', { count: draft.reviewFlagCount })} tone="warning" />
+          <Badge label={t('flagCount', { count: draft.reviewFlagCount })} tone="warning" />
         )}
         {draft.hasChangedSinceSent && <Badge label={t('card.changedSinceSent')} tone="warning" />}
         {draft.issuedFeeNote?.cancelledAt && <Badge label={t('card.cancelled')} tone="muted" />}

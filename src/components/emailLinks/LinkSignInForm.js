@@ -5,7 +5,7 @@ import { LINK_PURPOSES } from '../../constants/linkPurposes';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useSignIn } from '../../hooks/useSignIn';
 import { CodeField, NewPasswordField } from '../account/credentialFields';
-import { SubmitControls } from '../account/SubmitControls';
+import { SubmitControls } from '../forms/SubmitControls';
 import { UnverifiedAccountFields } from './UnverifiedAccountFields';
 
 /** Signs a signed-out user in by the `token` of a link, or by the code that was sent to `email`. */

@@ -4,7 +4,7 @@ import { RADII, SPACING } from '../../theme/tokens';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 
-/** One choice among `options` (`{ value, label }`). The chips scroll sideways unless `wrap` is set. */
+/** One choice among `options` (`{ value, label }`). Without `wrap`, it scrolls across the whole page. */
 export function ChipGroup({ label, options, value, onChange, wrap }) {
   const styles = useStyles();
   const chips = (
@@ -38,6 +38,7 @@ export function ChipGroup({ label, options, value, onChange, wrap }) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
+      contentContainerStyle={styles.scrollContent}
     >
       {chips}
     </ScrollView>
@@ -45,17 +46,18 @@ export function ChipGroup({ label, options, value, onChange, wrap }) {
 }
 
 const useStyles = createStyleHook(colors => ({
-  scroller: { flexGrow: 0 },
+  scroller: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  scrollContent: { paddingHorizontal: SPACING.lg },
   group: { flexDirection: 'row', columnGap: SPACING.sm },
   wrap: { flexWrap: 'wrap' },
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACING.xs },
   chip: {
     alignItems: 'center',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.button,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },

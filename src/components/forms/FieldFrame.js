@@ -42,5 +42,5 @@ export const useFieldStyles = createStyleHook(colors => ({
     backgroundColor: colors.inset,
   },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
 }));

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { createStyleHook } from '../../hooks/createStyleHook';
-import { ICON_SIZES, RADII, SPACING } from '../../theme/tokens';
+import { FONT_SCALES, ICON_SIZES, RADII, SPACING } from '../../theme/tokens';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 
@@ -27,7 +27,7 @@ export function SegmentedControl({ options, value, onChange }) {
               variant="label"
               color={color}
               align="center"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={FONT_SCALES.maxCompact}
               style={styles.label}
             >
               {option.label}

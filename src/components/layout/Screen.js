@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSession } from '../../context/SessionContext';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { useIsOnline } from '../../hooks/deviceStatus';
 import { SPACING } from '../../theme/tokens';
@@ -16,6 +17,7 @@ export function Screen({ title, subtitle, actions, footer, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const role = useSession().workspace?.membership.role;
   const isOnline = useIsOnline();
 
   return (
@@ -23,7 +25,7 @@ export function Screen({ title, subtitle, actions, footer, children }) {
       <TitleBar title={title} subtitle={subtitle} actions={actions} />
       {!isOnline && (
         <ThemedText variant="badge" color="warning" align="center" style={styles.offlineNotice}>
-          {t('offline.notice')}
+          {t('offline.notice', { context: role })}
         </ThemedText>
       )}
       <View style={styles.content}>{children}</View>

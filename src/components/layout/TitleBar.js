@@ -2,15 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Menu from 'lucide-react-native/icons/menu';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../hooks/createStyleHook';
-import { SPACING } from '../../theme/tokens';
+import { FONT_SCALES, SPACING } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
 import { ThemedText } from '../common/ThemedText';
 import { Column, Row } from './Flex';
-
-const MAX_FONT_SCALE = 1.4;
 
 /** A drawer screen gets the menu button, and any other screen the back button. */
 export function TitleBar({ title, subtitle, actions }) {
@@ -19,10 +17,15 @@ export function TitleBar({ title, subtitle, actions }) {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
 
+  function openDrawer() {
+    Keyboard.dismiss();
+    navigation.openDrawer();
+  }
+
   return (
     <Row gap="xs" style={[styles.bar, { paddingTop: insets.top + SPACING.sm }]}>
       {navigation.openDrawer ? (
-        <IconButton icon={Menu} label={t('openMenu')} onPress={() => navigation.openDrawer()} />
+        <IconButton icon={Menu} label={t('openMenu')} onPress={openDrawer} />
       ) : (
         <IconButton icon={ChevronLeft} label={t('back')} onPress={() => navigation.goBack()} />
       )}
@@ -31,7 +34,7 @@ export function TitleBar({ title, subtitle, actions }) {
           role="heading"
           variant="title"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={FONT_SCALES.maxCompact}
         >
           {title}
         </ThemedText>
@@ -40,7 +43,7 @@ export function TitleBar({ title, subtitle, actions }) {
             variant="caption"
             color="muted"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={FONT_SCALES.maxCompact}
           >
             {subtitle}
           </ThemedText>

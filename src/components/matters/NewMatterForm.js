@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { createMatter } from '../../api/matters';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useWorkspaceMutation } from '../../hooks/workspaceQueries';
-import { Button } from '../common/Button';
-import { ErrorBanner } from '../common/ErrorBanner';
+import { SubmitControls } from '../forms/SubmitControls';
 import { MatterIdentityFields } from './MatterIdentityFields';
 
 export function NewMatterForm({ initialTitle, onCreated }) {
@@ -17,8 +16,7 @@ export function NewMatterForm({ initialTitle, onCreated }) {
   return (
     <>
       <MatterIdentityFields form={form} />
-      <ErrorBanner error={form.submitError} />
-      <Button label={t('form.create')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+      <SubmitControls form={form} label={t('form.create')} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../utils/joinDetails';
+
 /** Gives "Niamh Byrne · BYR/2026/014". */
-export const describeMatter = ({ clientName, reference }) =>
-  [clientName, reference].filter(Boolean).join(' · ');
+export const describeMatter = ({ clientName, reference }) => joinDetails(clientName, reference);

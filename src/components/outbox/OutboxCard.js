@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { CAPTURE_KIND_ICONS } from '../../constants/drafts';
 import { useOutbox } from '../../context/OutboxContext';
 import { useSession } from '../../context/SessionContext';
 import { useObservableValue } from '../../hooks/useObservableValue';
 import { getDurationMs } from '../../services/outbox/itemContent';
 import { formatTimestamp } from '../../utils/dates';
 import { formatDuration } from '../../utils/formatDuration';
+import { joinDetails } from '../../utils/joinDetails';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
+import { ItemHeading } from '../common/ItemHeading';
 import { ProgressBar } from '../common/ProgressBar';
 import { ThemedText } from '../common/ThemedText';
-import { Column, Row } from '../layout/Flex';
-import { CAPTURE_KIND_ICONS } from './captureKindIcons';
 import { OutboxCardActions } from './OutboxCardActions';
 
 const MAX_EXCERPT_LENGTH = 200;
@@ -70,16 +71,12 @@ export function OutboxCard({ item }) {
 
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon={CAPTURE_KIND_ICONS[item.kind]} />
-        <Column fill gap="xxs">
-          <ThemedText variant="strong">{formatTitle(t, item)}</ThemedText>
-          <ThemedText variant="caption" color="muted">
-            {[formatTimestamp(item.capturedAt), otherWorkspace?.name].filter(Boolean).join(' · ')}
-          </ThemedText>
-        </Column>
-        <Badge label={t(`outbox.statuses.${status}`)} tone={STATUS_TONES[status]} />
-      </Row>
+      <ItemHeading
+        leading={<IconTile icon={CAPTURE_KIND_ICONS[item.kind]} />}
+        title={formatTitle(t, item)}
+        description={joinDetails(formatTimestamp(item.capturedAt), otherWorkspace?.name)}
+        accessory={<Badge label={t(`outbox.statuses.${status}`)} tone={STATUS_TONES[status]} />}
+      />
       {item.text ? (
         <ThemedText variant="small" numberOfLines={2}>
           {item.text.trim().slice(0, MAX_EXCERPT_LENGTH)}

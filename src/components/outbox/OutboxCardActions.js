@@ -44,7 +44,7 @@ export function OutboxCardActions({ item }) {
           <Button label={t('retry')} isCompact onPress={() => uploader.retryItem(item.id)} />
         )}
         <Button
-          label={t('outbox.share')}
+          label={t('share')}
           variant="neutral"
           isCompact
           onPress={() => runAction(() => shareItem(services, item))}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/testing/createFakeServices';
 import { FakeAuthServer } from '../../../dev/testing/FakeAuthServer';
+import { pressButton } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { readCachedValue, writeCachedValue } from '../../services/offlineCache';
 
@@ -38,4 +39,13 @@ test('removal from a workspace deletes the offline copies', async () => {
 
   await screen.findByText('Welcome, Aoife Brennan');
   expect(await readCachedValue(services.keyValueStore, 'clients')).toBeNull();
+});
+
+test('signing out does not wait for a server that never answers', async () => {
+  const routes = { 'POST /auth/logout': () => new Promise(() => {}) };
+  await renderApp(authServer, { account: authServer.addAccount({ workspaces: [] }), routes });
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildWorkspace, WORKSPACE_PATH } from '../../../dev/testing/accountFixtures';
 import { createFakeServices } from '../../../dev/testing/createFakeServices';
 import { buildAction, buildPage, getDateFromToday } from '../../../dev/testing/draftListFixtures';
+import { setSwitch } from '../../../dev/testing/formActions';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { ReminderSwitchRow } from '../../components/actions/ReminderSwitchRow';
 import { syncActionReminders } from '../../services/actionReminders';
@@ -22,7 +23,7 @@ const renderSettings = (services, routes) =>
   });
 
 const getSwitch = () => screen.getByLabelText('Deadline reminders');
-const setSwitch = value => fireEvent(getSwitch(), 'valueChange', value);
+
 const listBodies = services =>
   services.notifications.getScheduledNotifications().map(({ body }) => body);
 
@@ -39,7 +40,7 @@ test('opting in schedules reminders for all of the user’s workspaces', async (
     'GET /workspaces/workspace-2/actions': ACTION_PAGE,
   });
 
-  setSwitch(true);
+  await setSwitch('Deadline reminders', true);
 
   await waitFor(() =>
     expect(listBodies(services)).toEqual([
@@ -53,7 +54,7 @@ test('a refused permission leaves reminders off and offers the settings', async 
   const { services } = await renderSettings(createFakeServices());
   services.notifications.requestPermission = async () => false;
 
-  setSwitch(true);
+  await setSwitch('Deadline reminders', true);
 
   await screen.findByRole('button', { name: 'Open settings' });
   expect(getSwitch()).toHaveProp('value', false);
@@ -62,7 +63,7 @@ test('a refused permission leaves reminders off and offers the settings', async 
 test('opting out cancels the reminders', async () => {
   const { services } = await renderSettings(await createOptedInServices());
 
-  setSwitch(false);
+  await setSwitch('Deadline reminders', false);
 
   await waitFor(() => expect(listBodies(services)).toEqual([]));
 });

@@ -9,7 +9,7 @@ import { Screen } from '../../components/layout/Screen';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { usePagedQuery } from '../../hooks/workspaceQueries';
 import { ArchivedDraftFooter } from './ArchivedDraftFooter';
-import { DeletionDialog } from './DeletionDialog';
+import { DeletionModal } from './DeletionModal';
 
 export default function ArchiveScreen() {
   const { t } = useTranslation('archive');
@@ -32,7 +32,7 @@ export default function ArchiveScreen() {
         emptyState={<EmptyState icon={Archive} title={t('empty.title')} hint={t('empty.hint')} />}
       />
       {deletionDraftId && (
-        <DeletionDialog draftId={deletionDraftId} onClose={() => setDeletionDraftId(null)} />
+        <DeletionModal draftId={deletionDraftId} onClose={() => setDeletionDraftId(null)} />
       )}
     </Screen>
   );

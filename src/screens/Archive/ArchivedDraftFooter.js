@@ -1,9 +1,8 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { restoreDraft } from '../../api/drafts';
-import { Button } from '../../components/common/Button';
-import { DraftCardFooter } from '../../components/drafts/DraftCardFooter';
+import { DraftCardButton, DraftCardFooter } from '../../components/drafts/DraftCardFooter';
 import { useToast } from '../../context/ToastContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useItemMutation } from '../../hooks/useItemMutation';
@@ -18,20 +17,19 @@ export function ArchivedDraftFooter({ draft, onDelete }) {
 
   return (
     <DraftCardFooter error={restoration.error}>
-      <Button
+      <DraftCardButton
         label={t('restore')}
         icon={ArchiveRestore}
-        variant="link"
-        isCompact
+
         isLoading={restoration.isPending}
         onPress={() => restoration.mutate(draft)}
       />
       {isOwner && (
-        <Button
+        <DraftCardButton
           label={t('deletePermanently')}
-          icon={Trash2}
+          icon={Trash}
           variant="dangerLink"
-          isCompact
+
           onPress={() => onDelete(draft.id)}
         />
       )}

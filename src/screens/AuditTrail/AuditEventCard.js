@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/common/Card';
 import { IconTile } from '../../components/common/IconTile';
 import { ThemedText } from '../../components/common/ThemedText';
-import { Column, Row } from '../../components/layout/Flex';
-import { formatTimestamp } from '../../utils/dates';
+import { AdaptiveRow } from '../../components/layout/AdaptiveRow';
+import { Row } from '../../components/layout/Flex';
+import { formatTimeOfDay } from '../../utils/dates';
 import { describeAction, describeSubject, getEntityIcon } from './auditActions';
 
 export function AuditEventCard({ event }) {
@@ -16,7 +17,15 @@ export function AuditEventCard({ event }) {
     <Card accessible>
       <Row gap="md" align="flex-start">
         <IconTile icon={getEntityIcon(event.entityType)} />
-        <Column fill gap="xxs">
+        <AdaptiveRow
+          fill
+          align="flex-start"
+          trailing={
+            <ThemedText variant="caption" color="muted">
+              {formatTimeOfDay(event.at)}
+            </ThemedText>
+          }
+        >
           <ThemedText variant="strong">{describeAction(t, event.action)}</ThemedText>
           {subject ? (
             <ThemedText variant="small" numberOfLines={3}>
@@ -26,10 +35,7 @@ export function AuditEventCard({ event }) {
           <ThemedText variant="caption" color="muted">
             {deviceName ? t('actorOnDevice', { actorName, deviceName }) : actorName}
           </ThemedText>
-          <ThemedText variant="caption" color="muted">
-            {formatTimestamp(event.at)}
-          </ThemedText>
-        </Column>
+        </AdaptiveRow>
       </Row>
     </Card>
   );

@@ -1,8 +1,8 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/common/Banner';
-import { Button } from '../../components/common/Button';
+import { Banner, BannerButton } from '../../components/common/Banner';
 import { formatShortDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/joinDetails';
 import { describeAction } from './auditActions';
 
 export function AuditFilterSummary({ filter: { actor, action, fromDate, toDate }, onClear }) {
@@ -14,8 +14,8 @@ export function AuditFilterSummary({ filter: { actor, action, fromDate, toDate }
     toDate && t('filter.toSummary', { date: formatShortDate(toDate) }),
   ];
   return (
-    <Banner icon={ListFilter} title={parts.filter(Boolean).join(' · ')}>
-      <Button label={t('filter.clear')} variant="neutral" isCompact onPress={onClear} />
+    <Banner icon={ListFilter} title={joinDetails(...parts)}>
+      <BannerButton label={t('filter.clear')} onPress={onClear} />
     </Banner>
   );
 }

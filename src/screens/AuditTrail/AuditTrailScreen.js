@@ -4,14 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { listAuditEvents } from '../../api/audit';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
+import { GroupLabel } from '../../components/common/GroupLabel';
 import { PagedList } from '../../components/common/PagedList';
+import { Column } from '../../components/layout/Flex';
 import { Screen } from '../../components/layout/Screen';
 import { usePagedQuery } from '../../hooks/workspaceQueries';
+import { formatShortDate } from '../../utils/dates';
 import { AuditEventCard } from './AuditEventCard';
-import { AuditFilterDialog } from './AuditFilterDialog';
+import { AuditFilterModal } from './AuditFilterModal';
 import { AuditFilterSummary } from './AuditFilterSummary';
 
-const renderEvent = ({ item }) => <AuditEventCard event={item} />;
+/** The first event of each day has the date above it. */
+function DatedEvent({ event, previousEvent }) {
+  const date = formatShortDate(event.at);
+  const isFirstOfDay = !previousEvent || formatShortDate(previousEvent.at) !== date;
+  return (
+    <Column gap="sm">
+      {isFirstOfDay && <GroupLabel>{date}</GroupLabel>}
+      <AuditEventCard event={event} />
+    </Column>
+  );
+}
 
 export default function AuditTrailScreen() {
   const { t } = useTranslation('audit');
@@ -47,7 +60,9 @@ export default function AuditTrailScreen() {
     >
       <PagedList
         query={query}
-        renderItem={renderEvent}
+        renderItem={({ item, index }) => (
+          <DatedEvent event={item} previousEvent={query.data[index - 1]} />
+        )}
         header={
           Object.values(filter).some(Boolean) && (
             <AuditFilterSummary filter={filter} onClear={() => setFilter({})} />
@@ -58,7 +73,7 @@ export default function AuditTrailScreen() {
         }
       />
       {isFilterOpen && (
-        <AuditFilterDialog
+        <AuditFilterModal
           initialFilter={filter}
           onApply={applyFilter}
           onClose={() => setIsFilterOpen(false)}

@@ -10,6 +10,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
+import { joinDetails } from '../../utils/joinDetails';
 
 const ENTITY_ICONS = {
   action: ListChecks,
@@ -40,7 +41,7 @@ export const listActionGroups = t =>
 /** Say what an event concerns, as in "Declan Moore · Clerk". A deleted entity has no name. */
 export function describeSubject(t, { entityName, detail }) {
   const fieldLabels = (detail.fields ?? []).map(name => t(`fields.${name}`, '')).filter(Boolean);
-  return [
+  return joinDetails(
     entityName || (detail.type && t(`documentTypes.${detail.type}`)),
     detail.kind && t(`captureKinds.${detail.kind}`),
     detail.channel && t(`channels.${detail.channel}`),
@@ -49,7 +50,5 @@ export function describeSubject(t, { entityName, detail }) {
     detail.matterCount && t('matterCount', { count: detail.matterCount }),
     'wasSent' in detail && t(detail.wasSent ? 'wasSent' : 'wasNotSent'),
     fieldLabels.length > 0 && t('changedFields', { fields: fieldLabels.join(', ') }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }

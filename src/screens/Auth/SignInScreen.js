@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { logInUser } from '../../api/auth';
 import { BrandedPage } from '../../components/account/BrandedPage';
 import { EmailField, PasswordField } from '../../components/account/credentialFields';
-import { SubmitControls } from '../../components/account/SubmitControls';
 import { Button } from '../../components/common/Button';
+import { SubmitControls } from '../../components/forms/SubmitControls';
 import { Row } from '../../components/layout/Flex';
-import { ACCOUNT_ROUTE_NAMES } from '../../constants/accountRouteNames';
 import { LINK_PURPOSES } from '../../constants/linkPurposes';
+import { ACCOUNT_ROUTE_NAMES } from '../../constants/routeNames';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useSignIn } from '../../hooks/useSignIn';
 

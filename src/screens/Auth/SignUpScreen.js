@@ -8,11 +8,11 @@ import {
   PasswordField,
 } from '../../components/account/credentialFields';
 import { EMPTY_PRACTICE, PracticeFields } from '../../components/account/PracticeFields';
-import { SubmitControls } from '../../components/account/SubmitControls';
 import { Button } from '../../components/common/Button';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
-import { ACCOUNT_ROUTE_NAMES } from '../../constants/accountRouteNames';
+import { SubmitControls } from '../../components/forms/SubmitControls';
 import { LINK_PURPOSES } from '../../constants/linkPurposes';
+import { ACCOUNT_ROUTE_NAMES } from '../../constants/routeNames';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useSignIn } from '../../hooks/useSignIn';
 import { BackToSignInButton } from './BackToSignInButton';

@@ -4,24 +4,19 @@ import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import { useWorkspace } from '../../context/WorkspaceContext';
 import { useOpenSubscription } from '../../hooks/useOpenSubscription';
+import { useSubscribePrompt } from '../../hooks/useSubscribePrompt';
 
 export function CaptureBlocked() {
-  const { t } = useTranslation('subscription');
-  const { workspace, isOwner } = useWorkspace();
+  const { t } = useTranslation('capture');
+  const { title, message, confirmLabel } = useSubscribePrompt();
   const openSubscription = useOpenSubscription();
-  const audience = isOwner ? 'owner' : 'member';
 
   return (
-    <Screen title={t('capture:title')}>
+    <Screen title={t('title')}>
       <ScrollContent>
-        <EmptyState
-          icon={Lock}
-          title={t(`titles.${workspace.subscriptionStatus}`)}
-          hint={t(`blocked.${audience}.message`)}
-        >
-          <Button label={t(`blocked.${audience}.action`)} onPress={() => openSubscription()} />
+        <EmptyState icon={Lock} title={title} hint={message}>
+          <Button label={confirmLabel} onPress={() => openSubscription()} />
         </EmptyState>
       </ScrollContent>
     </Screen>

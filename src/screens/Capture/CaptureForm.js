@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import { CAPTURE_KIND_ICONS } from '../../components/outbox/captureKindIcons';
 import { useItemDiscardConfirmation } from '../../components/outbox/useItemDiscardConfirmation';
+import { CAPTURE_KIND_ICONS, CAPTURE_KINDS } from '../../constants/drafts';
 import { useDeviceAction } from '../../hooks/useDeviceAction';
 import { CaptureOptions } from './CaptureOptions';
 import { DictatePanel } from './DictatePanel';
@@ -13,7 +13,7 @@ import { PhotoPanel } from './PhotoPanel';
 import { ResumedBanner } from './ResumedBanner';
 import { SubmitFooter } from './SubmitFooter';
 import { TypePanel } from './TypePanel';
-import { CAPTURE_KINDS, useCaptureSession } from './useCaptureSession';
+import { useCaptureSession } from './useCaptureSession';
 
 export function CaptureForm({ params }) {
   const { t } = useTranslation('capture');
@@ -73,7 +73,7 @@ export function CaptureForm({ params }) {
             onChange={options => trackSave(session.saveOptions(options))}
           />
         )}
-        {!isAppending && item.kind !== 'photo' && <ExamplePhrases />}
+        {!isAppending && item.kind !== 'photo' && <ExamplePhrases kind={item.kind} />}
       </ScrollContent>
     </Screen>
   );

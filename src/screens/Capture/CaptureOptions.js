@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '../../components/forms/ChipGroup';
-import { FieldFrame } from '../../components/forms/FieldFrame';
-import { MatterField } from '../../components/matters/MatterField';
 import { Card } from '../../components/common/Card';
+import { ChipField } from '../../components/forms/ChipField';
+import { MatterField } from '../../components/matters/MatterField';
 import { DOCUMENT_TYPES } from '../../constants/drafts';
 
 export function CaptureOptions({ item, onChange }) {
@@ -21,15 +20,13 @@ export function CaptureOptions({ item, onChange }) {
         value={item.matterId}
         onChange={matterId => onChange({ matterId })}
       />
-      <FieldFrame label={t('options.type')}>
-        <ChipGroup
-          label={t('options.type')}
-          options={typeOptions}
-          wrap
-          value={item.hintType}
-          onChange={hintType => onChange({ hintType })}
-        />
-      </FieldFrame>
+      <ChipField
+        label={t('options.type')}
+        options={typeOptions}
+
+        value={item.hintType}
+        onChange={hintType => onChange({ hintType })}
+      />
     </Card>
   );
 }

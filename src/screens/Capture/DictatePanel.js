@@ -6,11 +6,11 @@ import { Button } from '../../components/common/Button';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useObservableValue } from '../../hooks/useObservableValue';
 import { getDurationMs, hasContent } from '../../services/outbox/itemContent';
-import { ListenBackBar } from './ListenBackBar';
 import { PanelCard } from './PanelCard';
 import { PermissionCard } from './PermissionCard';
 import { RecordingButtons } from './RecordingButtons';
 import { RecordingMeter } from './RecordingMeter';
+import { SavedRecording } from './SavedRecording';
 import { usePermission } from './usePermission';
 
 function RecorderCard({ item, recorder, onStart, onDiscard }) {
@@ -40,7 +40,9 @@ function RecorderCard({ item, recorder, onStart, onDiscard }) {
         onStop={() => recorder.stopRecording()}
       />
       {notice && <Banner tone="warning" message={notice} />}
-      {!isMicrophoneOpen && hasContent(item) && <ListenBackBar item={item} onDiscard={onDiscard} />}
+      {!isMicrophoneOpen && hasContent(item) && (
+        <SavedRecording item={item} onDiscard={onDiscard} />
+      )}
     </PanelCard>
   );
 }
@@ -70,7 +72,7 @@ export function DictatePanel({ item, recorder, onDiscard, onTypeInstead }) {
   return isDenied ? (
     <PermissionCard name="microphone">
       <Button label={t('permission.typeInstead')} variant="neutral" onPress={onTypeInstead} />
-      {hasContent(item) && <ListenBackBar item={item} onDiscard={onDiscard} />}
+      {hasContent(item) && <SavedRecording item={item} onDiscard={onDiscard} />}
     </PermissionCard>
   ) : (
     <RecorderCard item={item} recorder={recorder} onStart={startRecording} onDiscard={onDiscard} />

@@ -2,25 +2,18 @@ import { Image } from 'expo-image';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/IconButton';
 import { ThemedText } from '../../components/common/ThemedText';
 import { Column, Row } from '../../components/layout/Flex';
-import { useServices } from '../../context/ServicesContext';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { RADII, SPACING } from '../../theme/tokens';
 
-export function PageRow({ path, index, isLast, onMove, onRemove }) {
+export function PageRow({ uri, index, isLast, onMove, onRemove }) {
   const { t } = useTranslation('capture');
   const styles = useStyles();
-  const { files } = useServices();
-  const [uri, setUri] = useState(null);
-  const number = index + 1;
 
-  useEffect(() => {
-    files.resolveUri(path).then(setUri);
-  }, [files, path]);
+  const number = index + 1;
 
   return (
     <Row gap="xxs" style={styles.row}>

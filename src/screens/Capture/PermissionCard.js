@@ -38,7 +38,7 @@ export function PermissionCard({ name, children }) {
         </Row>
       ))}
       <Button
-        label={t('permission.openSettings')}
+        label={t('openSettings')}
         icon={Settings}
         onPress={() => permissions.openSettings()}
       />

@@ -5,10 +5,10 @@ import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { MAX_PAGE_COUNT } from '../../constants/captures';
 import { useServices } from '../../context/ServicesContext';
-import { getItemPath } from '../../services/outbox/itemFiles';
 import { PageRow } from './PageRow';
 import { PanelCard } from './PanelCard';
 import { PermissionCard } from './PermissionCard';
+import { useMediaUris } from './useMediaUris';
 import { usePermission } from './usePermission';
 
 /** `pageAction` is a useDeviceAction result. The screen holds it, so that Submit waits for the pages. */
@@ -16,6 +16,7 @@ export function PhotoPanel({ editor, item, pageAction: { runAction, isPending, e
   const { t } = useTranslation('capture');
   const { photos } = useServices();
   const { isDenied, requestAccess } = usePermission('camera');
+  const uris = useMediaUris(item);
   const pageCount = item.media.length;
   const remainingCount = MAX_PAGE_COUNT - pageCount;
 
@@ -41,7 +42,7 @@ export function PhotoPanel({ editor, item, pageAction: { runAction, isPending, e
         {item.media.map((page, index) => (
           <PageRow
             key={page.fileName}
-            path={getItemPath(item.id, page.fileName)}
+            uri={uris?.[page.fileName]}
             index={index}
             isLast={index === pageCount - 1}
             onMove={newIndex => runAction(() => editor.movePage(index, newIndex))}

@@ -26,9 +26,7 @@ export function SubmitFooter({ session: { editor, item, recorder }, hasSaveFaile
       return;
     }
     await editor.submitItem();
-    if (!isOnline) {
-      showToast(t('submittedOffline'));
-    }
+    showToast(t(isOnline ? 'submitted' : 'submittedOffline'));
     if (item.appendToDraftId) {
       navigation.goBack();
     } else {

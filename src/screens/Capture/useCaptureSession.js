@@ -1,4 +1,5 @@
 import { useMemo, useState, useSyncExternalStore } from 'react';
+import { CAPTURE_KINDS } from '../../constants/drafts';
 import { useOutbox } from '../../context/OutboxContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
@@ -7,25 +8,23 @@ import { DictationRecorder } from '../../services/DictationRecorder';
 import { CaptureEditor } from '../../services/outbox/CaptureEditor';
 import { hasContent } from '../../services/outbox/itemContent';
 
-export const CAPTURE_KINDS = ['audio', 'photo', 'text'];
-
-/** An unsubmitted capture never reappears under a different matter, document type or draft. */
+/** An unsubmitted capture never reappears under a different matter or draft. */
 const canResumeItem = (item, fields) =>
   item.status === 'editing' &&
   hasContent(item) &&
   ['userId', 'workspaceId', 'kind', 'appendToDraftId'].every(key => item[key] === fields[key]) &&
-  ['matterId', 'hintType'].every(key => fields[key] === null || item[key] === fields[key]);
+  (fields.matterId === null || item.matterId === fields.matterId);
 
 function useEditorFactory({
   matterId = null,
-  hintType = null,
+
   appendToDraftId = null,
   outboxItemId,
 }) {
   const services = useServices();
   const { store } = useOutbox();
   const owner = { userId: useSession().user.id, workspaceId: useWorkspace().workspace.id };
-  const fields = { ...owner, matterId, hintType, appendToDraftId };
+  const fields = { ...owner, matterId, hintType: null, appendToDraftId };
 
   const createEditor = (kind, id = services.generateUuid()) =>
     new CaptureEditor(services, store, { ...fields, kind, id });
@@ -43,7 +42,9 @@ export function useCaptureSession(params) {
   const services = useServices();
   const { store } = useOutbox();
   const { createEditor, resumeOrCreateEditor } = useEditorFactory(params);
-  const [selectedKind, selectKind] = useState(store.getItem(params.outboxItemId)?.kind ?? 'audio');
+  const [selectedKind, selectKind] = useState(
+    store.getItem(params.outboxItemId)?.kind ?? params.kind ?? 'audio',
+  );
   const [editors, setEditors] = useState(() =>
     Object.fromEntries(CAPTURE_KINDS.map(kind => [kind, resumeOrCreateEditor(kind)])),
   );

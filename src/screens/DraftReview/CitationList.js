@@ -27,7 +27,7 @@ export function CitationList() {
             tone="warning"
             title={quote}
             description={t('citations.notChecked')}
-            trailing={
+            accessory={
               isEditable && (
                 <Button
                   label={t('citations.confirm')}

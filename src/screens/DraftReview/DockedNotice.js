@@ -1,8 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
-
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Banner } from '../../components/common/Banner';
+import { Banner, BannerButton } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { ErrorBanner } from '../../components/common/ErrorBanner';
 import { useWorkspace } from '../../context/WorkspaceContext';
@@ -21,10 +20,8 @@ function ArchivedNotice({ commands }) {
       message={isDirty && t('archived.editsKept')}
     >
       {canEdit && (
-        <Button
-          label={t('archived.restore')}
-          variant="neutral"
-          isCompact
+        <BannerButton
+          label={t('restore')}
           disabled={commands.isPending}
           onPress={commands.restoreDraft}
         />
@@ -38,12 +35,7 @@ function ConflictNotice({ commands }) {
   return (
     <Banner tone="warning" title={t('conflict.title')} message={t('conflict.message')}>
       <Button label={t('conflict.keep')} isCompact onPress={commands.keepEdits} />
-      <Button
-        label={t('conflict.discard')}
-        variant="neutral"
-        isCompact
-        onPress={commands.discardEdits}
-      />
+      <BannerButton label={t('conflict.discard')} onPress={commands.discardEdits} />
     </Banner>
   );
 }
@@ -71,12 +63,7 @@ export function DockedNotice({ commands, offer }) {
     if (draft.issuedFeeNote && isDirty) {
       return (
         <Banner tone="warning" message={t('issued.unsavedEdits')}>
-          <Button
-            label={t('menu.discard')}
-            variant="neutral"
-            isCompact
-            onPress={commands.discardEdits}
-          />
+          <BannerButton label={t('menu.discard')} onPress={commands.discardEdits} />
         </Banner>
       );
     }

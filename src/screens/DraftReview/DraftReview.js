@@ -3,25 +3,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
-import { SentCopies } from '../../components/dispatches/SentCopies';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { useWorkspace } from '../../context/WorkspaceContext';
-import { CitationList } from './CitationList';
 import { DockedNotice } from './DockedNotice';
-import { DocumentPage } from './document/DocumentPage';
 import { DocumentProvider } from './document/DocumentProvider';
 import { DraftMenu } from './DraftMenu';
-import { FilingCard } from './FilingCard';
 import { getDraftCapabilities } from './getDraftCapabilities';
 import { RegenerateModal } from './RegenerateModal';
+import { ReviewContent } from './ReviewContent';
 import { ReviewFooter } from './ReviewFooter';
-import { SiblingDrafts } from './SiblingDrafts';
 import { SourceExcerpt } from './source/SourceExcerpt';
-import { SourcePanel } from './source/SourcePanel';
 import { useSourceViewer } from './source/useSourceViewer';
-import { StatusNotice } from './StatusNotice';
 import { useDraftCommands } from './useDraftCommands';
+import { useFlagScrolling } from './useFlagScrolling';
 import { useVocabularyOffers } from './useVocabularyOffers';
 
 export function DraftReview({ draft, editor }) {
@@ -32,6 +27,7 @@ export function DraftReview({ draft, editor }) {
   const { offer, addCorrections } = useVocabularyOffers();
   const commands = useDraftCommands(draft, editor, addCorrections);
   const sourceViewer = useSourceViewer(draft.id);
+  const { scrollViewRef, contentRef, registerFlagView, scrollToFirstFlag } = useFlagScrolling();
   const capabilities = getDraftCapabilities(draft, canEdit);
   const closeOverlay = () => setOverlay(null);
 
@@ -46,10 +42,11 @@ export function DraftReview({ draft, editor }) {
       editor={editor}
       isEditable={capabilities.isEditable}
       showSource={sourceViewer.showSource}
+      registerFlagView={registerFlagView}
     >
       <Screen
         title={capabilities.hasContent ? t(`documentTypes.${draft.type}`) : t('title')}
-        subtitle={`${t(`draftStatuses.${draft.status}`)} · ${draft.matter?.title ?? t('filing.unfiled')}`}
+        subtitle={`${t(`draftStatuses.${draft.status}`)} · ${draft.matter?.title ?? t('unfiled')}`}
         actions={
           (capabilities.hasContent || capabilities.canArchive) && (
             <IconButton
@@ -60,20 +57,18 @@ export function DraftReview({ draft, editor }) {
             />
           )
         }
-        footer={capabilities.canSend && overlay !== 'menu' && <ReviewFooter commands={commands} />}
+        footer={
+          capabilities.canSend &&
+          overlay !== 'menu' && <ReviewFooter commands={commands} onShowFlag={scrollToFirstFlag} />
+        }
       >
-        <ScrollContent onRefresh={invalidateWorkspace}>
-          <StatusNotice draft={draft} commands={commands} />
-          {capabilities.hasContent && (
-            <>
-              <FilingCard commands={commands} />
-              <DocumentPage />
-              <CitationList />
-            </>
-          )}
-          <SourcePanel viewer={sourceViewer} commands={commands} />
-          <SiblingDrafts siblings={draft.siblings} />
-          <SentCopies draft={draft} />
+        <ScrollContent ref={scrollViewRef} onRefresh={invalidateWorkspace}>
+          <ReviewContent
+            ref={contentRef}
+            hasContent={capabilities.hasContent}
+            commands={commands}
+            sourceViewer={sourceViewer}
+          />
         </ScrollContent>
         <DockedNotice commands={commands} offer={offer} />
         {sourceViewer.selection && (

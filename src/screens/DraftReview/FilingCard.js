@@ -26,8 +26,9 @@ export function FilingCard({ commands }) {
         <ListRow
           icon={draft.matter ? Folder : FolderSearch}
           tone={draft.matter ? 'accent' : 'warning'}
-          title={draft.matter?.title ?? t(isEditable ? 'filing.choose' : 'filing.unfiled')}
+          title={draft.matter?.title ?? t(isEditable ? 'filing.choose' : 'unfiled')}
           description={draft.fileName}
+          numberOfLines={2}
           accessibilityHint={isEditable ? t('filing.hint') : undefined}
           onPress={isEditable ? () => setIsPickerOpen(true) : undefined}
         />

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { ModalCard } from '../../components/common/ModalCard';
 import { ThemedText } from '../../components/common/ThemedText';
-import { ChipGroup } from '../../components/forms/ChipGroup';
-import { FieldFrame } from '../../components/forms/FieldFrame';
+import { ChipField } from '../../components/forms/ChipField';
 import { DOCUMENT_TYPES } from '../../constants/drafts';
 
 export function RegenerateModal({ draft, commands, onClose }) {
@@ -21,15 +20,13 @@ export function RegenerateModal({ draft, commands, onClose }) {
   return (
     <ModalCard title={t('regenerate.title')} onClose={onClose}>
       <ThemedText color="muted">{t('regenerate.message')}</ThemedText>
-      <FieldFrame label={t('regenerate.type')}>
-        <ChipGroup
-          label={t('regenerate.type')}
-          options={DOCUMENT_TYPES.map(type => ({ value: type, label: t(`documentTypes.${type}`) }))}
-          value={chosenType ?? draft.type}
-          onChange={setChosenType}
-          wrap
-        />
-      </FieldFrame>
+      <ChipField
+        label={t('regenerate.type')}
+        options={DOCUMENT_TYPES.map(type => ({ value: type, label: t(`documentTypes.${type}`) }))}
+        value={chosenType ?? draft.type}
+        onChange={setChosenType}
+      />
+
       <Button label={t('menu.regenerate')} icon={RefreshCw} onPress={confirmRegeneration} />
     </ModalCard>
   );

@@ -1,18 +1,24 @@
 import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Badge } from '../../components/common/Badge';
 import { Button } from '../../components/common/Button';
 import { ThemedText } from '../../components/common/ThemedText';
+import { Touchable } from '../../components/common/Touchable';
 import { Row } from '../../components/layout/Flex';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useEntitlementGuard } from '../../hooks/useEntitlementGuard';
+import { FONT_SCALES, ICON_SIZES, SPACING } from '../../theme/tokens';
 import { formatMoney } from '../../utils/money';
 import { useDocument, useEditorState } from './document/DocumentContext';
 import { useFeeTotals } from './fees/useFeeTotals';
 
 /** The open flags and the fee total, which may be scrolled out of view. */
-function FooterSummary() {
+function FooterSummary({ onShowFlag }) {
   const { t } = useTranslation('review');
+  const { colors } = useAppearance();
   const { draft } = useDocument();
   const flagCount = useEditorState(state => state.content.reviewFlags.length);
   const { total } = useFeeTotals();
@@ -23,20 +29,25 @@ function FooterSummary() {
   return (
     <Row justify="space-between" wrap>
       {isFeeNote && (
-        <ThemedText variant="label">
+        <ThemedText variant="section" maxFontSizeMultiplier={FONT_SCALES.maxDisplay}>
           {t('fees.total')} {formatMoney(total, draft.currency)}
         </ThemedText>
       )}
       {flagCount > 0 && (
-        <ThemedText variant="label" color="warning">
-          {t('flags.count', { count: flagCount })}
-        </ThemedText>
+        <Touchable
+          accessibilityHint={t('flags.scrollHint')}
+          style={styles.flagButton}
+          onPress={onShowFlag}
+        >
+          <Badge label={t('flagCount', { count: flagCount })} tone="warning" />
+          <ChevronRight size={ICON_SIZES.md} color={colors.warning} />
+        </Touchable>
       )}
     </Row>
   );
 }
 
-export function ReviewFooter({ commands }) {
+export function ReviewFooter({ commands, onShowFlag }) {
   const { t } = useTranslation('review');
   const runIfEntitled = useEntitlementGuard();
   const { draft, isEditable } = useDocument();
@@ -47,7 +58,7 @@ export function ReviewFooter({ commands }) {
 
   return (
     <>
-      {isEditable && <FooterSummary />}
+      {isEditable && <FooterSummary onShowFlag={onShowFlag} />}
       <Row>
         {isEditable && (
           <Button
@@ -72,4 +83,7 @@ export function ReviewFooter({ commands }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+  flagButton: { flexDirection: 'row', alignItems: 'center', marginVertical: -SPACING.sm },
+});

@@ -1,27 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/common/Banner';
-import { Button } from '../../components/common/Button';
-import { Card } from '../../components/common/Card';
-import { ProgressBar } from '../../components/common/ProgressBar';
-import { ThemedText } from '../../components/common/ThemedText';
+import { Banner, BannerButton } from '../../components/common/Banner';
+import { ProgressCard } from '../../components/common/ProgressCard';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { formatShortDate, formatTimestamp } from '../../utils/dates';
-
-function ProcessingNotice({ draft }) {
-  const { t } = useTranslation('review');
-  return (
-    <Card>
-      <ThemedText variant="section">{t('processing.title')}</ThemedText>
-      <ProgressBar label={t('processing.title')} fraction={draft.progressPct / 100} />
-      <ThemedText variant="small" color="muted">
-        {t('processing.hint')}
-      </ThemedText>
-    </Card>
-  );
-}
 
 function FailureNotice({ draft, commands }) {
   const { t } = useTranslation('review');
@@ -29,10 +13,8 @@ function FailureNotice({ draft, commands }) {
   return (
     <Banner tone="danger" title={t('failed')} message={draft.lastError}>
       {canEdit && (
-        <Button
+        <BannerButton
           label={t('retry')}
-          variant="neutral"
-          isCompact
           disabled={commands.isPending}
           onPress={() => commands.regenerateDraft()}
         />
@@ -52,17 +34,13 @@ function IssuedNotice({ feeNote: { id, number, issuedOn, cancelledAt, replacemen
       title={t(`${key}.title`, { number, date: formatShortDate(cancelledAt ?? issuedOn) })}
       message={t(`${key}.message`)}
     >
-      <Button
+      <BannerButton
         label={t('issued.payments')}
-        variant="neutral"
-        isCompact
         onPress={() => navigation.navigate(ROUTE_NAMES.feeNote, { feeNoteId: id })}
       />
       {replacementDraftId && (
-        <Button
+        <BannerButton
           label={t('cancelled.openReplacement')}
-          variant="neutral"
-          isCompact
           onPress={() =>
             navigation.replace(ROUTE_NAMES.draftReview, { draftId: replacementDraftId })
           }
@@ -75,7 +53,13 @@ function IssuedNotice({ feeNote: { id, number, issuedOn, cancelledAt, replacemen
 export function StatusNotice({ draft, commands }) {
   const { t } = useTranslation('review');
   if (draft.status === 'processing') {
-    return <ProcessingNotice draft={draft} />;
+    return (
+      <ProgressCard
+        title={t('processing.title')}
+        progressPct={draft.progressPct}
+        hint={t('processing.hint')}
+      />
+    );
   }
   if (draft.status === 'failed') {
     return <FailureNotice draft={draft} commands={commands} />;

@@ -31,7 +31,7 @@ export function VocabularyOffer({ correction, onClose }) {
         isLoading={mutation.isPending}
         onPress={() => mutation.mutate(correction)}
       />
-      <Button label={t('offer.decline')} variant="link" isCompact onPress={onClose} />
+      <Button label={t('notNow')} variant="link" isCompact onPress={onClose} />
     </Banner>
   );
 }

@@ -43,7 +43,7 @@ export function useDraftCommands(draft, editor, onCorrections) {
     if (isSaved) {
       onCorrections(findContentCorrections(base.content, content));
     } else {
-      showToast(t(conflict ? 'conflict.chooseFirst' : 'fees.fixFirst'));
+      showToast(t(conflict ? 'conflict.chooseFirst' : 'invalidField'));
     }
     return isSaved;
   }
@@ -111,7 +111,7 @@ export function useDraftCommands(draft, editor, onCorrections) {
         sendRequest: () => writeDraft(archiveDraft),
         onDone: () => {
           setIsArchiveExpected(true);
-          showToast(t('archived.toast'));
+          showToast(t('movedToArchive'));
           navigation.goBack();
         },
       }),

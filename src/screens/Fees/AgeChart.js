@@ -3,8 +3,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { ThemedText } from '../../components/common/ThemedText';
 import { Column, Row } from '../../components/layout/Flex';
 import { useAppearance } from '../../context/AppearanceContext';
-import { formatMoney } from '../../utils/money';
-import { isPositive } from './feeAmounts';
+import { formatMoney, isPositive } from '../../utils/money';
 
 const BAR_HEIGHT = 10;
 // Keeps a small balance visible beside a large one.

@@ -1,37 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/common/Card';
+import { ItemHeading } from '../../components/common/ItemHeading';
 import { ThemedText } from '../../components/common/ThemedText';
-import { Column, Row } from '../../components/layout/Flex';
+import { Row } from '../../components/layout/Flex';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { formatShortDate } from '../../utils/dates';
-import { formatMoney } from '../../utils/money';
-import { isPositive } from './feeAmounts';
+import { joinDetails } from '../../utils/joinDetails';
+import { formatMoney, isPositive } from '../../utils/money';
 import { FeeStatusBadge } from './FeeStatusBadge';
 
 export function FeeCard({ fee }) {
   const { t } = useTranslation('fees');
   const navigation = useNavigation();
+  const amount = formatMoney(isPositive(fee.balance) ? fee.balance : fee.total, fee.currency);
   return (
     <Card onPress={() => navigation.navigate(ROUTE_NAMES.feeNote, { feeNoteId: fee.id })}>
-      <Row gap="md" align="flex-start">
-        <Column fill gap="xxs">
-          <ThemedText variant="strong" numberOfLines={2}>
-            {fee.matterTitle ?? t('unfiled')}
-          </ThemedText>
-          <ThemedText variant="small" numberOfLines={1}>
-            {fee.payerName || t('noPayer')}
-          </ThemedText>
-          <ThemedText variant="caption" color="muted">
-            {fee.number} · {formatShortDate(fee.issuedOn)}
-          </ThemedText>
-        </Column>
-        <Column gap="sm" align="flex-end">
-          <ThemedText variant="strong">
-            {formatMoney(isPositive(fee.balance) ? fee.balance : fee.total, fee.currency)}
-          </ThemedText>
-          <FeeStatusBadge status={fee.status} />
-        </Column>
+      <ItemHeading
+        title={fee.matterTitle ?? t('unfiled')}
+        description={joinDetails(fee.number, fee.payerName || t('noPayer'))}
+        accessory={<ThemedText variant="strong">{amount}</ThemedText>}
+        numberOfLines={2}
+      />
+      <Row justify="space-between" wrap>
+        <FeeStatusBadge status={fee.status} />
+        <ThemedText variant="caption" color="muted">
+          {formatShortDate(fee.issuedOn)}
+        </ThemedText>
       </Row>
     </Card>
   );

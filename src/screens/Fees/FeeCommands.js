@@ -10,9 +10,9 @@ import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { useWorkspace } from '../../context/WorkspaceContext';
-import { isPositive } from './feeAmounts';
+import { isPositive } from '../../utils/money';
 import { useLetterDrafting } from './useLetterDrafting';
-import { WriteOffDialog } from './WriteOffDialog';
+import { WriteOffModal } from './WriteOffModal';
 
 export function FeeCommands({ fee }) {
   const { t } = useTranslation('fees');
@@ -48,7 +48,7 @@ export function FeeCommands({ fee }) {
         )}
       </RowGroup>
       <ErrorBanner error={reminder.error} />
-      {isWriteOffOpen && <WriteOffDialog fee={fee} onClose={() => setIsWriteOffOpen(false)} />}
+      {isWriteOffOpen && <WriteOffModal fee={fee} onClose={() => setIsWriteOffOpen(false)} />}
     </>
   );
 }

@@ -9,11 +9,11 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useWorkspaceQuery } from '../../hooks/workspaceQueries';
-import { isPositive } from './feeAmounts';
+import { isPositive } from '../../utils/money';
 import { FeeCommands } from './FeeCommands';
 import { FeeSummaryCard } from './FeeSummaryCard';
 import { PaymentCard } from './PaymentCard';
-import { PaymentDialog } from './PaymentDialog';
+import { PaymentModal } from './PaymentModal';
 
 export default function FeeNoteScreen({ route }) {
   const { t } = useTranslation('fees');
@@ -52,7 +52,7 @@ export default function FeeNoteScreen({ route }) {
           </>
         )}
       </ScrollContent>
-      {fee && isPaymentOpen && <PaymentDialog fee={fee} onClose={() => setIsPaymentOpen(false)} />}
+      {fee && isPaymentOpen && <PaymentModal fee={fee} onClose={() => setIsPaymentOpen(false)} />}
     </Screen>
   );
 }

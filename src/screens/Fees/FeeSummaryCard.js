@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/common/Card';
+import { Inset } from '../../components/common/Inset';
 import { ThemedText } from '../../components/common/ThemedText';
 import { Column, Row } from '../../components/layout/Flex';
-import { createStyleHook } from '../../hooks/createStyleHook';
-import { RADII, SPACING } from '../../theme/tokens';
 import { formatShortDate } from '../../utils/dates';
-import { formatMoney } from '../../utils/money';
-import { isPositive } from './feeAmounts';
+import { formatMoney, isPositive } from '../../utils/money';
 import { FeeStatusBadge } from './FeeStatusBadge';
 
 export function FeeSummaryCard({ fee }) {
   const { t } = useTranslation('fees');
-  const styles = useStyles();
+
   const figureNames = isPositive(fee.vat) ? ['subtotal', 'vat', 'total'] : ['total'];
   return (
     <Card>
@@ -28,7 +26,7 @@ export function FeeSummaryCard({ fee }) {
           {t('issued', { count: fee.ageDays, date: formatShortDate(fee.issuedOn) })}
         </ThemedText>
       </Column>
-      <Column gap="xs" style={styles.figures}>
+      <Inset>
         {figureNames.map(name => {
           const variant = name === 'total' ? 'strong' : 'small';
           return (
@@ -40,11 +38,7 @@ export function FeeSummaryCard({ fee }) {
             </Row>
           );
         })}
-      </Column>
+      </Inset>
     </Card>
   );
 }
-
-const useStyles = createStyleHook(colors => ({
-  figures: { padding: SPACING.md, borderRadius: RADII.tile, backgroundColor: colors.inset },
-}));

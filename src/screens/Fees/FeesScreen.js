@@ -4,12 +4,12 @@ import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/layout/Screen';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { FeeList } from './FeeList';
-import { FeeReportDialog } from './FeeReportDialog';
+import { FeeReportModal } from './FeeReportModal';
 
 export default function FeesScreen() {
   const { t } = useTranslation('fees');
   const { isOwner } = useWorkspace();
-  const [isReportDialogOpen, setIsReportDialogOpen] = useState(false);
+  const [isReportModalOpen, setIsReportModalOpen] = useState(false);
 
   return (
     <Screen
@@ -20,13 +20,13 @@ export default function FeesScreen() {
             label={t('reports.title')}
             variant="link"
             isCompact
-            onPress={() => setIsReportDialogOpen(true)}
+            onPress={() => setIsReportModalOpen(true)}
           />
         )
       }
     >
       <FeeList />
-      {isReportDialogOpen && <FeeReportDialog onClose={() => setIsReportDialogOpen(false)} />}
+      {isReportModalOpen && <FeeReportModal onClose={() => setIsReportModalOpen(false)} />}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
+import { GroupLabel } from '../../components/common/GroupLabel';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { ThemedText } from '../../components/common/ThemedText';
@@ -20,9 +21,7 @@ export function OutstandingSummary({ total, onSelectPayer }) {
     <>
       <Card>
         <Column gap="xxs">
-          <ThemedText role="heading" variant="overline" color="accent">
-            {t('totals.byAge')}
-          </ThemedText>
+          <GroupLabel>{t('totals.byAge')}</GroupLabel>
           <ThemedText variant="display">{formatMoney(total.balance, total.currency)}</ThemedText>
           <ThemedText variant="small" color="muted">
             {t('totals.feeNoteCount', { count: total.feeNoteCount })}
@@ -39,7 +38,7 @@ export function OutstandingSummary({ total, onSelectPayer }) {
               t('totals.feeNoteCount', { count: payer.feeNoteCount }),
               t('totals.maxAge', { count: payer.maxAgeDays }),
             ].join(' · ')}
-            trailing={
+            accessory={
               <ThemedText variant="strong">{formatMoney(payer.balance, total.currency)}</ThemedText>
             }
             onPress={() => onSelectPayer(payer.payerName)}

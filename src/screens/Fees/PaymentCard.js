@@ -8,8 +8,8 @@ import { ThemedText } from '../../components/common/ThemedText';
 import { Column, Row } from '../../components/layout/Flex';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { formatShortDate } from '../../utils/dates';
-import { formatMoney } from '../../utils/money';
-import { isPositive } from './feeAmounts';
+import { joinDetails } from '../../utils/joinDetails';
+import { formatMoney, isPositive } from '../../utils/money';
 import { PaymentControls } from './PaymentControls';
 
 export function PaymentCard({ payment, currency }) {
@@ -35,7 +35,7 @@ export function PaymentCard({ payment, currency }) {
             </ThemedText>
           )}
           <ThemedText variant="caption" color="muted">
-            {[formatShortDate(payment.paidOn), payment.reference].filter(Boolean).join(' · ')}
+            {joinDetails(formatShortDate(payment.paidOn), payment.reference)}
           </ThemedText>
         </Column>
         {isReversed && <Badge label={t('undo.done')} tone="muted" />}

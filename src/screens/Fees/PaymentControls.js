@@ -5,7 +5,7 @@ import { ErrorBanner } from '../../components/common/ErrorBanner';
 import { Row } from '../../components/layout/Flex';
 import { useConfirmation } from '../../context/DialogContext';
 import { useWorkspaceMutation } from '../../hooks/workspaceQueries';
-import { isPositive } from './feeAmounts';
+import { isPositive } from '../../utils/money';
 import { useLetterDrafting } from './useLetterDrafting';
 
 export function PaymentControls({ payment }) {

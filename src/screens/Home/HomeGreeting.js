@@ -13,7 +13,7 @@ export function HomeGreeting() {
   const { t } = useTranslation('home');
   const { displayName } = useWorkspace().workspace.membership;
   return (
-    <ThemedText variant="display" maxFontSizeMultiplier={1.2}>
+    <ThemedText variant="display" numberOfLines={3}>
       {t(`greetings.${getDayPeriod(new Date().getHours())}`)}
       {'\n'}
       <ThemedText variant="display" color="accent">

@@ -11,6 +11,7 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import { DictateCard } from './DictateCard';
 import { HomeGreeting } from './HomeGreeting';
 import { HomeOverview } from './HomeOverview';
+import { ProfileButton } from './ProfileButton';
 import { useHomeOverview } from './useHomeOverview';
 
 export default function PracticeHomeScreen() {
@@ -22,7 +23,12 @@ export default function PracticeHomeScreen() {
     <Screen
       title={t('screens.Home')}
       subtitle={isOwner ? null : workspace.name}
-      actions={<DraftSearchButton />}
+      actions={
+        <>
+          <DraftSearchButton />
+          <ProfileButton />
+        </>
+      }
     >
       <ScrollContent onRefresh={query.refetch}>
         <HomeGreeting />

@@ -6,7 +6,7 @@ import { formatIsoDate } from '../../utils/dates';
 import { WEEK_LENGTH_DAYS } from '../../utils/dueDates';
 
 const DRAFTS_PER_STATUS = 3;
-const DUE_ACTION_COUNT = 5;
+const DUE_ACTION_COUNT = 3;
 // A live event normally ends the wait. Polling covers a network that blocks WebSockets.
 const PROCESSING_POLL_INTERVAL_MS = 5000;
 

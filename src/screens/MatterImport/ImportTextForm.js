@@ -2,10 +2,9 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/common/Banner';
-import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { ErrorBanner } from '../../components/common/ErrorBanner';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { SubmitControls } from '../../components/forms/SubmitControls';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 
@@ -16,12 +15,7 @@ export function ImportTextForm({ form, skippedRowCount }) {
       title={t('import.title')}
       footer={
         <>
-          <ErrorBanner error={form.submitError} />
-          <Button
-            label={t('import.preview')}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
+          <SubmitControls form={form} label={t('import.preview')} />
         </>
       }
     >

@@ -2,7 +2,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { SectionHeading } from '../../components/common/SectionHeading';
+import { GroupLabel } from '../../components/common/GroupLabel';
 import { ThemedText } from '../../components/common/ThemedText';
 import { Column } from '../../components/layout/Flex';
 import { ContactFields } from './ContactFields';
@@ -19,7 +19,7 @@ export function ContactListFields({ form }) {
 
   return (
     <Column>
-      <SectionHeading title={t('contacts.heading')} />
+      <GroupLabel>{t('contacts.heading')}</GroupLabel>
       {fields.length === 0 && (
         <ThemedText variant="small" color="muted">
           {t('contacts.hint')}

@@ -3,18 +3,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listActions } from '../../api/actions';
-import { ActionFormDialog } from '../../components/actions/ActionFormDialog';
+import { ActionFormModal } from '../../components/actions/ActionFormModal';
 import { ActionRow } from '../../components/actions/ActionRow';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { PagedList } from '../../components/common/PagedList';
+import { RowGroup } from '../../components/common/RowGroup';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { usePagedQuery } from '../../hooks/workspaceQueries';
 
 export function MatterActionsSection({ matter, header }) {
   const { t } = useTranslation('matters');
   const { canEdit } = useWorkspace();
-  const [dialogProps, setDialogProps] = useState(null);
+  const [modalProps, setModalProps] = useState(null);
   const query = usePagedQuery('actions', listActions, { matterId: matter.id, done: false });
 
   return (
@@ -26,17 +27,19 @@ export function MatterActionsSection({ matter, header }) {
             {header}
             {canEdit && (
               <Button
-                label={t('detail.addAction')}
+                label={t('actions:addAction')}
                 icon={Plus}
                 variant="outline"
                 isCompact
-                onPress={() => setDialogProps({ matter })}
+                onPress={() => setModalProps({ matter })}
               />
             )}
           </>
         }
         renderItem={({ item }) => (
-          <ActionRow action={item} onEdit={action => setDialogProps({ action })} />
+          <RowGroup>
+            <ActionRow action={item} onEdit={action => setModalProps({ action })} />
+          </RowGroup>
         )}
         emptyState={
           <EmptyState
@@ -46,7 +49,7 @@ export function MatterActionsSection({ matter, header }) {
           />
         }
       />
-      {dialogProps && <ActionFormDialog {...dialogProps} onClose={() => setDialogProps(null)} />}
+      {modalProps && <ActionFormModal {...modalProps} onClose={() => setModalProps(null)} />}
     </>
   );
 }

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/common/Badge';
 import { Card } from '../../components/common/Card';
 import { IconTile } from '../../components/common/IconTile';
-import { ThemedText } from '../../components/common/ThemedText';
-import { Column, Row } from '../../components/layout/Flex';
+import { ItemHeading } from '../../components/common/ItemHeading';
 import { describeMatter } from '../../components/matters/describeMatter';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 
@@ -15,18 +14,13 @@ export function MatterCard({ matter }) {
   const isClosed = matter.status === 'closed';
   return (
     <Card onPress={() => navigation.navigate(ROUTE_NAMES.matterDetail, { matterId: matter.id })}>
-      <Row gap="md">
-        <IconTile icon={Briefcase} tone={isClosed ? 'muted' : 'accent'} />
-        <Column fill gap="xxs">
-          <ThemedText variant="strong" numberOfLines={2}>
-            {matter.title}
-          </ThemedText>
-          <ThemedText variant="caption" color="muted" numberOfLines={2}>
-            {describeMatter(matter)}
-          </ThemedText>
-        </Column>
-        {isClosed && <Badge label={t('statuses.closed')} tone="muted" />}
-      </Row>
+      <ItemHeading
+        leading={<IconTile icon={Briefcase} tone={isClosed ? 'muted' : 'accent'} />}
+        title={matter.title}
+        description={describeMatter(matter)}
+        accessory={isClosed && <Badge label={t('statuses.closed')} tone="muted" />}
+        numberOfLines={2}
+      />
     </Card>
   );
 }

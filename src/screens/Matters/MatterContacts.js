@@ -2,6 +2,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
+import { isOpposingRole } from '../../constants/contacts';
 
 export function MatterContacts({ contacts }) {
   const { t } = useTranslation('matters');
@@ -19,7 +20,7 @@ export function MatterContacts({ contacts }) {
         <ListRow
           key={index}
           icon={UserRound}
-          tone={role.startsWith('opposing') ? 'warning' : 'accent'}
+          tone={isOpposingRole(role) ? 'warning' : 'accent'}
           title={name}
           description={[t(`contactRoles.${role}`), firm, email, address].filter(Boolean).join('\n')}
         />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/common/Card';
+import { LabeledCard } from '../../components/common/LabeledCard';
 import { ThemedText } from '../../components/common/ThemedText';
 import { Column } from '../../components/layout/Flex';
 import { TEXT_FIELDS } from './matterFormValues';
@@ -7,8 +7,8 @@ import { TEXT_FIELDS } from './matterFormValues';
 export function MatterFacts({ matter }) {
   const { t } = useTranslation('matters');
   return (
-    <Card>
-      {TEXT_FIELDS.filter(name => name !== 'title' && matter[name]).map(name => (
+    <LabeledCard label={t('picker.label')}>
+      {TEXT_FIELDS.filter(name => matter[name]).map(name => (
         <Column key={name} accessible gap="xxs">
           <ThemedText variant="caption" color="muted">
             {t(`fields.${name}`)}
@@ -18,6 +18,6 @@ export function MatterFacts({ matter }) {
           </ThemedText>
         </Column>
       ))}
-    </Card>
+    </LabeledCard>
   );
 }

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createMatter, updateMatter } from '../../api/matters';
-import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { ErrorBanner } from '../../components/common/ErrorBanner';
+import { SubmitControls } from '../../components/forms/SubmitControls';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { MatterIdentityFields } from '../../components/matters/MatterIdentityFields';
@@ -43,12 +42,7 @@ export function MatterForm({ matter }) {
       title={t(matter ? 'editMatter' : 'newMatter')}
       footer={
         <>
-          <ErrorBanner error={form.submitError} />
-          <Button
-            label={t(matter ? 'save' : 'form.create')}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
+          <SubmitControls form={form} label={t(matter ? 'save' : 'form.create')} />
         </>
       }
     >

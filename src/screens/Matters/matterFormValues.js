@@ -1,4 +1,4 @@
-import isEqual from 'fast-deep-equal';
+import { pickChangedValues } from '../../utils/pickChangedValues';
 
 export const TEXT_FIELDS = [
   'title',
@@ -18,11 +18,8 @@ export const buildFormValues = matter => ({
   contacts: matter?.contacts.map(contact => ({ ...contact, email: contact.email ?? '' })) ?? [],
 });
 
-/** Include only the fields that changed, so that a colleague's edit of another field survives. */
 export function buildRequestBody(values, initialValues) {
-  const body = Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => !isEqual(value, initialValues[name])),
-  );
+  const body = pickChangedValues(values, initialValues);
   const contacts = body.contacts?.map(contact => ({
     ...contact,
     email: contact.email.trim() || null,

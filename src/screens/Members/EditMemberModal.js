@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changeMemberRole, removeMember, resendInvitation } from '../../api/members';
-import { SubmitControls } from '../../components/account/SubmitControls';
 import { Button } from '../../components/common/Button';
 import { ErrorBanner } from '../../components/common/ErrorBanner';
 import { ModalCard } from '../../components/common/ModalCard';
 import { ThemedText } from '../../components/common/ThemedText';
+import { SubmitControls } from '../../components/forms/SubmitControls';
 import { useToast } from '../../context/ToastContext';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useWorkspaceMutation } from '../../hooks/workspaceQueries';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { inviteMember } from '../../api/members';
 import { EmailField } from '../../components/account/credentialFields';
-import { SubmitControls } from '../../components/account/SubmitControls';
-import { ModalCard } from '../../components/common/ModalCard';
+import { FormModal } from '../../components/forms/FormModal';
+import { SubmitControls } from '../../components/forms/SubmitControls';
 import { useToast } from '../../context/ToastContext';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useWorkspaceMutation } from '../../hooks/workspaceQueries';
@@ -22,10 +22,10 @@ export function InviteMemberModal({ onClose }) {
   });
 
   return (
-    <ModalCard title={t('invite')} onClose={onClose}>
+    <FormModal form={form} title={t('invite')} onClose={onClose}>
       <EmailField form={form} autoComplete="off" />
       <RoleSelector form={form} />
       <SubmitControls form={form} label={t('sendInvitation')} />
-    </ModalCard>
+    </FormModal>
   );
 }

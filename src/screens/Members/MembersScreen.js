@@ -1,12 +1,11 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listMembers } from '../../api/members';
 import { VerifyEmailBanner } from '../../components/account/VerifyEmailBanner';
-import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { PagedList } from '../../components/common/PagedList';
+import { ThemedText } from '../../components/common/ThemedText';
 import { Screen } from '../../components/layout/Screen';
 import { useSession } from '../../context/SessionContext';
 import { usePagedQuery } from '../../hooks/workspaceQueries';
@@ -37,7 +36,13 @@ export default function MembersScreen() {
       <PagedList
         query={query}
         header={
-          isEmailVerified ? <Banner icon={Users} message={t('hint')} /> : <VerifyEmailBanner />
+          isEmailVerified ? (
+            <ThemedText variant="small" color="muted">
+              {t('hint')}
+            </ThemedText>
+          ) : (
+            <VerifyEmailBanner />
+          )
         }
         renderItem={({ item }) => <MemberCard member={item} onEdit={setEditedMember} />}
       />

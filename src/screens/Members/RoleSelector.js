@@ -2,6 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
 import { ChoiceGroup } from '../../components/forms/ChoiceGroup';
+import { FormField } from '../../components/forms/FormField';
 
 const ROLE_ICONS = { clerk: PenLine, viewer: Eye };
 
@@ -15,11 +16,12 @@ export function RoleSelector({ form }) {
     description: t(`roleDescriptions.${value}`),
   }));
   return (
-    <ChoiceGroup
+    <FormField
+      component={ChoiceGroup}
+      form={form}
+      name="role"
       label={t('role')}
       options={options}
-      value={form.watch('role')}
-      onChange={role => form.setValue('role', role, { shouldDirty: true })}
     />
   );
 }

@@ -2,11 +2,12 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listActions } from '../../api/actions';
-import { ActionFormDialog } from '../../components/actions/ActionFormDialog';
+import { ActionFormModal } from '../../components/actions/ActionFormModal';
 import { ActionRow } from '../../components/actions/ActionRow';
 import { EmptyState } from '../../components/common/EmptyState';
+import { GroupLabel } from '../../components/common/GroupLabel';
 import { PagedList } from '../../components/common/PagedList';
-import { ThemedText } from '../../components/common/ThemedText';
+import { RowGroup } from '../../components/common/RowGroup';
 import { ChipGroup } from '../../components/forms/ChipGroup';
 import { Column, Row } from '../../components/layout/Flex';
 import { usePagedQuery } from '../../hooks/workspaceQueries';
@@ -20,9 +21,9 @@ function DueGroupHeading({ action, previousAction }) {
     return null;
   }
   return (
-    <ThemedText role="heading" variant="overline" color={group === 'overdue' ? 'danger' : 'accent'}>
+    <GroupLabel color={group === 'overdue' ? 'danger' : 'accent'}>
       {t(`groups.${group}`)}
-    </ThemedText>
+    </GroupLabel>
   );
 }
 
@@ -36,7 +37,9 @@ export function ActionList({ matterId, matterFilter }) {
   const renderAction = ({ item, index }) => (
     <Column gap="sm">
       {!item.done && <DueGroupHeading action={item} previousAction={query.data[index - 1]} />}
-      <ActionRow action={item} onEdit={setEditedAction} showsMatter={!matterId} />
+      <RowGroup>
+        <ActionRow action={item} onEdit={setEditedAction} showsMatter={!matterId} />
+      </RowGroup>
     </Column>
   );
 
@@ -66,7 +69,7 @@ export function ActionList({ matterId, matterFilter }) {
         }
       />
       {editedAction && (
-        <ActionFormDialog action={editedAction} onClose={() => setEditedAction(null)} />
+        <ActionFormModal action={editedAction} onClose={() => setEditedAction(null)} />
       )}
     </>
   );

@@ -1,11 +1,10 @@
 import Archive from 'lucide-react-native/icons/archive';
 import { useTranslation } from 'react-i18next';
 import { archiveDraft, listDrafts } from '../../api/drafts';
-import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { PagedList } from '../../components/common/PagedList';
 import { DraftCard } from '../../components/drafts/DraftCard';
-import { DraftCardFooter } from '../../components/drafts/DraftCardFooter';
+import { DraftCardButton, DraftCardFooter } from '../../components/drafts/DraftCardFooter';
 import { DOCUMENT_TYPE_ICONS } from '../../constants/drafts';
 import { useToast } from '../../context/ToastContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
@@ -16,15 +15,14 @@ function ClearNoteFooter({ note }) {
   const { t } = useTranslation('actions');
   const showToast = useToast();
   const archiving = useItemMutation(note.id, archiveDraft, {
-    onSuccess: () => showToast(t('notes.cleared')),
+    onSuccess: () => showToast(t('movedToArchive')),
   });
   return (
     <DraftCardFooter error={archiving.error}>
-      <Button
+      <DraftCardButton
         label={t('notes.clear')}
         icon={Archive}
-        variant="link"
-        isCompact
+
         isLoading={archiving.isPending}
         onPress={() => archiving.mutate(note)}
       />

@@ -2,8 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionFormDialog } from '../../components/actions/ActionFormDialog';
-import { IconButton } from '../../components/common/IconButton';
+import { ActionFormModal } from '../../components/actions/ActionFormModal';
+import { Button } from '../../components/common/Button';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import { useWorkspace } from '../../context/WorkspaceContext';
@@ -24,16 +24,16 @@ export default function NotesScreen({ navigation, route }) {
   const tabOptions = Object.keys(LISTS_BY_TAB).map(value => ({ value, label: t(`tabs.${value}`) }));
 
   const addButton = canEdit && tab === 'actions' && (
-    <IconButton
+    <Button
       icon={Plus}
       label={t('addAction')}
-      color="accent"
+
       onPress={() => setIsAddingAction(true)}
     />
   );
 
   return (
-    <Screen title={t('screens.Notes')} actions={addButton}>
+    <Screen title={t('screens.Notes')} footer={addButton}>
       <View style={styles.tabs}>
         <SegmentedControl
           options={tabOptions}
@@ -51,12 +51,12 @@ export default function NotesScreen({ navigation, route }) {
         }
       />
       {isAddingAction && (
-        <ActionFormDialog matter={matter} onClose={() => setIsAddingAction(false)} />
+        <ActionFormModal matter={matter} onClose={() => setIsAddingAction(false)} />
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  tabs: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
 });

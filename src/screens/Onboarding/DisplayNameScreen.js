@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { updateCurrentUser } from '../../api/auth';
 import { BrandedPage } from '../../components/account/BrandedPage';
 import { DisplayNameField } from '../../components/account/credentialFields';
-import { SubmitControls } from '../../components/account/SubmitControls';
+import { SubmitControls } from '../../components/forms/SubmitControls';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { useServerForm } from '../../hooks/useServerForm';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { createWorkspace } from '../../api/workspaces';
 import { EMPTY_PRACTICE, PracticeFields } from '../../components/account/PracticeFields';
-import { SubmitControls } from '../../components/account/SubmitControls';
 import { Card } from '../../components/common/Card';
+import { SubmitControls } from '../../components/forms/SubmitControls';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { useServices } from '../../context/ServicesContext';

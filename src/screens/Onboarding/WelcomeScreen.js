@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AddPracticeRows } from '../../components/account/AddPracticeRows';
 import { BrandedPage } from '../../components/account/BrandedPage';
 import { OutboxList } from '../../components/outbox/OutboxList';
-import { ACCOUNT_ROUTE_NAMES } from '../../constants/accountRouteNames';
+import { ACCOUNT_ROUTE_NAMES } from '../../constants/routeNames';
 import { useSession } from '../../context/SessionContext';
 import { AccountExitButtons } from './AccountExitButtons';
 

@@ -39,7 +39,7 @@ export default function PdfPreviewScreen({ route }) {
   );
   return (
     <Screen
-      title={t('preview.title')}
+      title={t('preview')}
       subtitle={fileName}
       actions={isShareable && canEdit && shareButton}
     >

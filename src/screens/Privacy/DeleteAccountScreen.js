@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/common/Banner';
+import { Banner, BannerButton } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { ErrorBanner } from '../../components/common/ErrorBanner';
-import { TextField } from '../../components/forms/TextField';
+import {
+  DELETION_CONFIRMATION,
+  DeletionConfirmationField,
+} from '../../components/forms/DeletionConfirmationField';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ROUTE_NAMES } from '../../constants/routeNames';
@@ -17,8 +20,7 @@ export default function DeleteAccountScreen({ navigation }) {
   const { t } = useTranslation('privacy');
   const { workspace } = useSession();
   const deletion = useAccountDeletion();
-  const [typedText, setTypedText] = useState('');
-  const confirmation = typedText.trim();
+  const [isConfirmed, setIsConfirmed] = useState(false);
 
   return (
     <Screen
@@ -29,9 +31,9 @@ export default function DeleteAccountScreen({ navigation }) {
           <Button
             label={t('deletion.submit')}
             variant="danger"
-            disabled={confirmation !== 'DELETE'}
+            disabled={!isConfirmed}
             isLoading={deletion.isPending}
-            onPress={() => deletion.mutate(confirmation)}
+            onPress={() => deletion.mutate(DELETION_CONFIRMATION)}
           />
         </>
       }
@@ -44,23 +46,14 @@ export default function DeleteAccountScreen({ navigation }) {
             title={t('deletion.exportFirst.title')}
             message={t('deletion.exportFirst.message')}
           >
-            <Button
+            <BannerButton
               label={t('export.title')}
-              variant="neutral"
-              isCompact
               onPress={() => navigation.navigate(ROUTE_NAMES.dataExport)}
             />
           </Banner>
         )}
         <Card>
-          <TextField
-            label={t('deletion.confirmation')}
-            hint={t('deletion.irreversible')}
-            value={typedText}
-            onChangeText={setTypedText}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
+          <DeletionConfirmationField hint={t('deletion.irreversible')} onChange={setIsConfirmed} />
         </Card>
       </ScrollContent>
     </Screen>

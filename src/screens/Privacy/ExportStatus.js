@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner';
-import { Card } from '../../components/common/Card';
-import { ProgressBar } from '../../components/common/ProgressBar';
-import { ThemedText } from '../../components/common/ThemedText';
+import { ProgressCard } from '../../components/common/ProgressCard';
 import { formatTimestamp } from '../../utils/dates';
-import { formatByteCount } from './formatByteCount';
+import { formatByteCount } from '../../utils/formatByteCount';
 
 const FINISHED_STATUS_TONES = { ready: 'success', failed: 'danger', discarded: 'warning' };
 
@@ -16,13 +14,11 @@ export function ExportStatus({ dataExport }) {
 
   if (isExportUnfinished(dataExport)) {
     return (
-      <Card>
-        <ThemedText variant="section">{t('export.preparing.title')}</ThemedText>
-        <ProgressBar label={t('export.preparing.title')} fraction={progressPct / 100} />
-        <ThemedText variant="small" color="muted">
-          {t('export.preparing.message', { progressPct })}
-        </ThemedText>
-      </Card>
+      <ProgressCard
+        title={t('export.preparing.title')}
+        progressPct={progressPct}
+        hint={t('export.preparing.message', { progressPct })}
+      />
     );
   }
   return (

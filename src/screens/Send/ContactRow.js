@@ -3,6 +3,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { ThemedText } from '../../components/common/ThemedText';
 import { Touchable } from '../../components/common/Touchable';
 import { Row } from '../../components/layout/Flex';
+import { isOpposingRole } from '../../constants/contacts';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { RADII } from '../../theme/tokens';
 import { RECIPIENT_FIELDS } from './recipients';
@@ -29,11 +30,19 @@ export function ContactRow({ contact, selectedField, onChange }) {
     );
   });
 
+  const roleColor = isOpposingRole(contact.role) ? 'warning' : 'muted';
   return (
     <ListRow
       title={contact.name}
-      description={`${t(`contactRoles.${contact.role}`)}\n${contact.email}`}
-      trailing={<Row gap="xs">{toggles}</Row>}
+      description={
+        <>
+          <ThemedText variant="caption" color={roleColor}>
+            {t(`contactRoles.${contact.role}`)}
+          </ThemedText>
+          {`\n${contact.email}`}
+        </>
+      }
+      accessory={<Row gap="xs">{toggles}</Row>}
     />
   );
 }

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import Eye from 'lucide-react-native/icons/eye';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useTranslation } from 'react-i18next';
 import { buildDraftFilePath } from '../../api/dispatches';
 import { Button } from '../../components/common/Button';
-import { ThemedText } from '../../components/common/ThemedText';
+import { ListRow } from '../../components/common/ListRow';
+import { RowGroup } from '../../components/common/RowGroup';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
-import { Column, Row } from '../../components/layout/Flex';
+import { Column } from '../../components/layout/Flex';
 import { ROUTE_NAMES } from '../../constants/routeNames';
 
 const CHANNEL_ICONS = { pdf: FileText, docx: FilePen, email: Mail };
@@ -30,24 +31,27 @@ export function FormatSection({ draftId, fileName, channel, onChange }) {
   }
 
   return (
-    <Column gap="sm">
+    <Column>
       <SegmentedControl options={options} value={channel} onChange={onChange} />
-      <Row gap="md">
-        <Column fill>
-          <ThemedText variant="small" color="muted">
-            {t(`channels.${channel}.hint`)}
-          </ThemedText>
-        </Column>
-        {channel !== 'email' && (
-          <Button
-            label={t('preview.open')}
-            icon={Eye}
-            variant="neutral"
-            isCompact
-            onPress={openPreview}
+      <RowGroup>
+        {channel === 'email' ? (
+          <ListRow
+            icon={Mail}
+            title={t('channels.email.title')}
+            description={t('channels.email.hint')}
+          />
+        ) : (
+          <ListRow
+            icon={Paperclip}
+            title={`${fileName}.${channel}`}
+            description={t(`channels.${channel}.hint`)}
+            numberOfLines={2}
+            accessory={
+              <Button label={t('preview')} variant="neutral" isCompact onPress={openPreview} />
+            }
           />
         )}
-      </Row>
+      </RowGroup>
     </Column>
   );
 }

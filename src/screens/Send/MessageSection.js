@@ -12,16 +12,22 @@ export function MessageSection({ form, hasCoverNote }) {
   const { t } = useTranslation('send');
   const { displayName, email } = useWorkspace().workspace.membership;
   const blindCopy = useController({ control: form.control, name: 'hasBlindCopy' }).field;
+  const signOffHint = t('message.signOffHint', { name: displayName });
   return (
     <RowGroup label={t('message.title')}>
       <Column style={styles.fields}>
-        <FormTextField form={form} name="subject" label={t('message.subject')} />
+        <FormTextField
+          form={form}
+          name="subject"
+          label={t('message.subject')}
+          hint={!hasCoverNote && signOffHint}
+        />
         {hasCoverNote && (
           <FormTextField
             form={form}
             name="coverNote"
             label={t('message.coverNote')}
-            hint={t('message.signOffHint', { name: displayName })}
+            hint={signOffHint}
             multiline
           />
         )}

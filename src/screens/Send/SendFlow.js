@@ -13,7 +13,7 @@ import { useSendForm } from './useSendForm';
 const TYPED_FIELDS = ['recipients', 'cc', 'subject', 'coverNote'];
 
 /** The form, which gives way to the result once a dispatch exists. */
-export function SendFlow({ titles, draftId, defaults }) {
+export function SendFlow({ title, draftId, defaults }) {
   const { form, dispatch, sharing, submitAction, reopenForm } = useSendForm(draftId, defaults);
   const channel = useController({ control: form.control, name: 'channel' }).field;
   const isAttachment = channel.value !== 'email';
@@ -23,7 +23,7 @@ export function SendFlow({ titles, draftId, defaults }) {
   if (dispatch) {
     return (
       <SendResult
-        titles={titles}
+        title={title}
         createdDispatch={dispatch}
         sharing={sharing}
         onReopenForm={reopenForm}
@@ -32,7 +32,7 @@ export function SendFlow({ titles, draftId, defaults }) {
   }
   return (
     <Screen
-      {...titles}
+      title={title}
       footer={<SendActions form={form} canShare={isAttachment} onSubmit={submitAction} />}
     >
       <ScrollContent>

@@ -8,7 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { isDispatchInProgress, useDispatches } from '../../hooks/useDispatches';
 
-export function SendResult({ titles, createdDispatch, sharing, onReopenForm }) {
+export function SendResult({ title, createdDispatch, sharing, onReopenForm }) {
   const { t } = useTranslation('send');
   const navigation = useNavigation();
   const query = useDispatches(createdDispatch.draftId);
@@ -19,11 +19,11 @@ export function SendResult({ titles, createdDispatch, sharing, onReopenForm }) {
       {dispatch.status === 'failed' && (
         <Button label={t('result.reopenForm')} variant="neutral" onPress={onReopenForm} />
       )}
-      <Button label={t('result.done')} onPress={() => navigation.goBack()} />
+      <Button label={t('done')} onPress={() => navigation.goBack()} />
     </>
   );
   return (
-    <Screen {...titles} footer={footer}>
+    <Screen title={title} footer={footer}>
       <ScrollContent onRefresh={query.refetch}>
         <DispatchCard dispatch={dispatch} />
         <ErrorBanner error={query.error} onRetry={query.refetch} />

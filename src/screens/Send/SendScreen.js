@@ -1,7 +1,8 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { getDispatchDefaults } from '../../api/dispatches';
-import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -16,23 +17,22 @@ export default function SendScreen({ navigation, route }) {
     getDispatchDefaults(http, draftId),
   );
   const defaults = query.data;
-  const titles = { title: t('title', { context: defaults?.type }), subtitle: defaults?.fileName };
+  const title = t('title', { context: defaults?.type });
 
   if (defaults && !defaults.blockingReason) {
-    return <SendFlow titles={titles} draftId={draftId} defaults={defaults} />;
+    return <SendFlow title={title} draftId={draftId} defaults={defaults} />;
   }
   return (
-    <Screen {...titles}>
+    <Screen title={title}>
       <ScrollContent>
         {defaults ? (
-          <Banner tone="warning" title={t('blocked.title')} message={defaults.blockingReason}>
-            <Button
-              label={t('blocked.action')}
-              variant="neutral"
-              isCompact
-              onPress={() => navigation.goBack()}
-            />
-          </Banner>
+          <EmptyState
+            icon={TriangleAlert}
+            title={t('blocked.title')}
+            hint={defaults.blockingReason}
+          >
+            <Button label={t('blocked.action')} onPress={() => navigation.goBack()} />
+          </EmptyState>
         ) : (
           <QueryFallback query={query} />
         )}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { updateWorkspace } from '../../api/workspaces';
 import { Card } from '../../components/common/Card';
-import { SectionHeading } from '../../components/common/SectionHeading';
+import { LabeledCard } from '../../components/common/LabeledCard';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { CURRENCY_SYMBOLS } from '../../utils/money';
@@ -31,8 +31,7 @@ export default function FeeSettingsScreen() {
         />
       </Card>
       <VatFields form={form} />
-      <Card>
-        <SectionHeading title={t('feeNotes')} />
+      <LabeledCard label={t('feeNotes')}>
         <FormTextField
           form={form}
           name="feeNotePrefix"
@@ -63,7 +62,7 @@ export default function FeeSettingsScreen() {
           hint={t('legendHint')}
           multiline
         />
-      </Card>
+      </LabeledCard>
     </SettingsFormFrame>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { updateWorkspace } from '../../api/workspaces';
 import { PracticeFields } from '../../components/account/PracticeFields';
 import { Card } from '../../components/common/Card';
-import { SectionHeading } from '../../components/common/SectionHeading';
+import { LabeledCard } from '../../components/common/LabeledCard';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { SettingsFormFrame } from './SettingsFormFrame';
@@ -22,8 +22,7 @@ export default function PracticeSettingsScreen() {
       <Card>
         <PracticeFields form={form} />
       </Card>
-      <Card>
-        <SectionHeading title={t('letterhead')} />
+      <LabeledCard label={t('letterhead')}>
         <FormTextField
           form={form}
           name="postNominals"
@@ -35,7 +34,7 @@ export default function PracticeSettingsScreen() {
         <FormTextField form={form} name="address" label={t('address')} multiline />
         <FormTextField form={form} name="dx" label={t('dx')} autoCorrect={false} />
         <FormTextField form={form} name="phone" label={t('phone')} inputMode="tel" />
-      </Card>
+      </LabeledCard>
     </SettingsFormFrame>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SubmitControls } from '../../components/account/SubmitControls';
+import { SubmitControls } from '../../components/forms/SubmitControls';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';

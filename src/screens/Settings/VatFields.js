@@ -43,4 +43,4 @@ export function VatFields({ form }) {
   );
 }
 
-const styles = StyleSheet.create({ fields: { padding: SPACING.lg } });
+const styles = StyleSheet.create({ fields: { padding: SPACING.md } });

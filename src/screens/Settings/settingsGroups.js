@@ -10,8 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ReminderSwitchRow } from '../../components/actions/ReminderSwitchRow';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
-import { ACCOUNT_ROUTE_NAMES } from '../../constants/accountRouteNames';
-import { ROUTE_NAMES } from '../../constants/routeNames';
+import { ACCOUNT_ROUTE_NAMES, ROUTE_NAMES } from '../../constants/routeNames';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { AnalyticsSwitchRow } from './AnalyticsSwitchRow';
 

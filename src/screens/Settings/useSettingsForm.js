@@ -3,9 +3,7 @@ import { useSession } from '../../context/SessionContext';
 import { useToast } from '../../context/ToastContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useServerForm } from '../../hooks/useServerForm';
-
-const pickChangedValues = (values, savedValues) =>
-  Object.fromEntries(Object.entries(values).filter(([name, value]) => value !== savedValues[name]));
+import { pickChangedValues } from '../../utils/pickChangedValues';
 
 /**
  * A form that edits `selectValues(record)`. `saveChanges(http, changes)` resolves with the saved

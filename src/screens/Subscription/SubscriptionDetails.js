@@ -64,15 +64,7 @@ export function SubscriptionDetails({ subscription }) {
   return (
     <>
       <StatusCard status={subscription.status} trialEndsAt={subscription.trialEndsAt} />
-      <RowGroup label={t('contact.label')}>
-        <ListRow
-          icon={Copy}
-          title={subscription.operatorContact}
-          description={t('contact.hint')}
-          trailing={null}
-          onPress={copyContact}
-        />
-      </RowGroup>
+
       <RowGroup label={t('plan.label')}>
         {Object.entries(FEATURE_ICONS).map(([feature, icon]) => (
           <ListRow
@@ -82,6 +74,15 @@ export function SubscriptionDetails({ subscription }) {
             description={t(`plan.${feature}.description`)}
           />
         ))}
+      </RowGroup>
+      <RowGroup label={t('contact.label')}>
+        <ListRow
+          icon={Copy}
+          title={subscription.operatorContact}
+          description={t('contact.hint')}
+          trailing={null}
+          onPress={copyContact}
+        />
       </RowGroup>
     </>
   );

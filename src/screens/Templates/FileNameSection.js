@@ -2,12 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
+import { LabeledCard } from '../../components/common/LabeledCard';
 import { ThemedText } from '../../components/common/ThemedText';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Row } from '../../components/layout/Flex';
 import { buildFileNameExample, FILE_NAME_TOKENS, findUnknownToken } from './templateExamples';
-import { TemplateSection } from './TemplateSection';
 
 export function FileNameSection({ form, template }) {
   const { t } = useTranslation('templates');
@@ -21,7 +21,7 @@ export function FileNameSection({ form, template }) {
   }
 
   return (
-    <TemplateSection title={t('fileName.title')}>
+    <LabeledCard label={t('fileName.title')}>
       <FormTextField
         form={form}
         name="fileNamePattern"
@@ -49,6 +49,6 @@ export function FileNameSection({ form, template }) {
           />
         ))}
       </Row>
-    </TemplateSection>
+    </LabeledCard>
   );
 }

@@ -1,25 +1,9 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '../../components/forms/ChipGroup';
-import { FieldFrame } from '../../components/forms/FieldFrame';
+import { LabeledCard } from '../../components/common/LabeledCard';
+import { ChipField } from '../../components/forms/ChipField';
+import { FormField } from '../../components/forms/FormField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { DATE_PATTERNS, FONTS, formatDateExample, hasSalutation } from './templateExamples';
-import { TemplateSection } from './TemplateSection';
-
-function FormChipField({ form, name, label, options }) {
-  const { field } = useController({ control: form.control, name });
-  return (
-    <FieldFrame label={label}>
-      <ChipGroup
-        label={label}
-        options={options}
-        value={field.value}
-        onChange={field.onChange}
-        wrap
-      />
-    </FieldFrame>
-  );
-}
 
 export function HouseStyleSection({ form, template }) {
   const { t } = useTranslation('templates');
@@ -29,14 +13,16 @@ export function HouseStyleSection({ form, template }) {
     label: formatDateExample(value),
   }));
   return (
-    <TemplateSection title={t('style.title')}>
-      <FormChipField
+    <LabeledCard label={t('style.title')}>
+      <FormField
+        component={ChipField}
         form={form}
         name="styleRules.font"
         label={t('style.font')}
         options={fontOptions}
       />
-      <FormChipField
+      <FormField
+        component={ChipField}
         form={form}
         name="styleRules.dateFormat"
         label={t('style.dateFormat')}
@@ -58,6 +44,6 @@ export function HouseStyleSection({ form, template }) {
         hint={t('style.footerHint')}
         multiline
       />
-    </TemplateSection>
+    </LabeledCard>
   );
 }

@@ -22,7 +22,7 @@ export function LetterheadActions({ template }) {
     const isConfirmed = await requestConfirmation({
       title: t('letterhead.removeTitle'),
       message: t('letterhead.removeMessage'),
-      confirmLabel: t('letterhead.remove'),
+      confirmLabel: t('remove'),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -44,7 +44,7 @@ export function LetterheadActions({ template }) {
         />
         {template.letterheadKey && (
           <Button
-            label={t('letterhead.remove')}
+            label={t('remove')}
             variant="dangerLink"
             isCompact
             isLoading={removal.isPending}

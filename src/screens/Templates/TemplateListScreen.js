@@ -15,7 +15,9 @@ export default function TemplateListScreen({ navigation }) {
   return (
     <Screen title={t('screens.Templates')}>
       <ScrollContent onRefresh={query.refetch}>
-        <ThemedText color="muted">{t('intro')}</ThemedText>
+        <ThemedText variant="small" color="muted">
+          {t('intro')}
+        </ThemedText>
         {query.data ? (
           <RowGroup>
             {query.data.map(template => (

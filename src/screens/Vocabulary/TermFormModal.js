@@ -6,8 +6,9 @@ import {
 } from '../../api/vocabulary';
 import { Button } from '../../components/common/Button';
 import { ErrorBanner } from '../../components/common/ErrorBanner';
-import { ModalCard } from '../../components/common/ModalCard';
+import { FormModal } from '../../components/forms/FormModal';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { SubmitControls } from '../../components/forms/SubmitControls';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useWorkspaceMutation } from '../../hooks/workspaceQueries';
 
@@ -22,7 +23,7 @@ export function TermFormModal({ entry, onClose }) {
   const form = useServerForm({ defaultValues: entry, onSubmit: saveMutation.mutateAsync });
 
   return (
-    <ModalCard title={t(entry.id ? 'edit' : 'add')} onClose={onClose}>
+    <FormModal form={form} title={t(entry.id ? 'edit' : 'add')} onClose={onClose}>
       <FormTextField
         form={form}
         name="term"
@@ -41,16 +42,17 @@ export function TermFormModal({ entry, onClose }) {
         autoCorrect={false}
         onSubmitEditing={form.submitForm}
       />
-      <ErrorBanner error={form.submitError ?? deleteMutation.error} />
-      <Button label={t('save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+      <ErrorBanner error={deleteMutation.error} />
+      <SubmitControls form={form} label={t('save')} />
       {entry.id && (
         <Button
           label={t('remove')}
           variant="dangerLink"
+          isCompact
           isLoading={deleteMutation.isPending}
           onPress={() => deleteMutation.mutate(entry.id)}
         />
       )}
-    </ModalCard>
+    </FormModal>
   );
 }

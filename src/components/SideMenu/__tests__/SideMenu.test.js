@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildWorkspace } from '../../../../dev/testing/accountFixtures';
-import { pressButton } from '../../../../dev/testing/formActions';
+import { pressButton, pressText } from '../../../../dev/testing/formActions';
 import { buildTextItem, createServicesWithItems } from '../../../../dev/testing/outboxFixtures';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { SideMenu } from '../SideMenu';
@@ -24,7 +24,7 @@ test('choosing another practice makes it the current one', async () => {
   await renderScreen(MenuScreen, { routes: { 'GET /workspaces': { items } } });
 
   await pressButton('Switch practice: Aoife Brennan BL');
-  fireEvent.press(await screen.findByText('Tom Whitaker KC'));
+  await pressText('Tom Whitaker KC');
 
   expect(await screen.findByLabelText('Switch practice: Tom Whitaker KC')).toBeOnTheScreen();
 });
@@ -44,6 +44,6 @@ test('signing out with an unsent capture asks first', async () => {
 
   await pressButton('Sign out');
 
-  expect(await screen.findByText('1 capture has not been uploaded')).toBeOnTheScreen();
+  expect(await screen.findByText('1 item in your Outbox has not been uploaded')).toBeOnTheScreen();
   expect(await services.keychain.readSecret()).not.toBeNull();
 });

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { createFakeServices } from '../../../../dev/testing/createFakeServices';
+import { screen } from '@testing-library/react-native';
 import { WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
+import { createFakeServices } from '../../../../dev/testing/createFakeServices';
+import { pressElement } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse } from '../../../../dev/testing/stubServer';
 import { listMatters } from '../../../api/matters';
@@ -44,7 +45,7 @@ test('Retry reloads a list that failed to load', async () => {
   const retryButton = await screen.findByRole('button', { name: 'Retry' });
   server.routes[ROUTE] = { items: [{ id: '1', title: 'Byrne' }], nextCursor: null };
 
-  fireEvent.press(retryButton);
+  await pressElement(retryButton);
 
   expect(await screen.findByText('Byrne')).toBeOnTheScreen();
 });

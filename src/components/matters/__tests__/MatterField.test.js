@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
+import { fillField, pressButton, pressText } from '../../../../dev/testing/formActions';
 import { buildMatter } from '../../../../dev/testing/matterFixtures';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { MatterField } from '../MatterField';
@@ -22,7 +23,7 @@ function ControlledField() {
 
 async function openPicker(options) {
   const result = await renderScreen(ControlledField, options);
-  fireEvent.press(screen.getByRole('button', { name: 'Matter: Choose matter' }));
+  await pressButton('Matter: Choose matter');
   await screen.findByText('Byrne v Harbour Freight Ltd');
   return result;
 }
@@ -33,7 +34,7 @@ test('a matter can be chosen offline after a restart', async () => {
   services.network.setOnline(false);
 
   await openPicker({ services });
-  fireEvent.press(screen.getByText('Byrne v Harbour Freight Ltd'));
+  await pressText('Byrne v Harbour Freight Ltd');
 
   expect(
     screen.getByRole('button', { name: 'Matter: Byrne v Harbour Freight Ltd' }),
@@ -54,10 +55,10 @@ test('a restart downloads only the matters that changed', async () => {
 test('a new matter is created from the search text and selected', async () => {
   await openPicker({ routes: ROUTES });
 
-  fireEvent.changeText(screen.getByLabelText('Search matters'), 'Re Walsh');
-  fireEvent.press(screen.getByRole('button', { name: 'New matter' }));
-  fireEvent.changeText(screen.getByLabelText('Client'), 'Áine Walsh');
-  fireEvent.press(screen.getByRole('button', { name: 'Create matter' }));
+  await fillField('Search matters', 'Re Walsh');
+  await pressButton('New matter');
+  await fillField('Client', 'Áine Walsh');
+  await pressButton('Create matter');
 
   expect(await screen.findByRole('button', { name: 'Matter: Re Walsh' })).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
+import { pressButton, pressElement } from '../../../../dev/testing/formActions';
 import {
   buildAudioItem,
   buildTextItem,
@@ -11,8 +12,6 @@ import { OutboxList } from '../OutboxList';
 const SUBMIT_ROUTE = 'POST /captures/item-1/submit';
 const ROUTES = { [`POST ${WORKSPACE_PATH}/captures`]: {}, [SUBMIT_ROUTE]: {} };
 const FAILED = { status: 'failed', failure: { code: 'trial_expired', message: 'Trial ended.' } };
-
-const pressButton = name => fireEvent.press(screen.getByRole('button', { name }));
 
 async function renderList(items, { isOnline = true } = {}) {
   const services = await createServicesWithItems(...items);
@@ -45,7 +44,7 @@ test('a refused item shows the reason, and Retry uploads it', async () => {
   const { server, services } = await renderList([buildTextItem(FAILED)]);
   expect(screen.getByText('Trial ended.')).toBeOnTheScreen();
 
-  pressButton('Retry');
+  await pressButton('Retry');
 
   await waitFor(() => expect(services.files.contents.size).toBe(0));
   expect(server.getRequests(SUBMIT_ROUTE)).toHaveLength(1);
@@ -54,7 +53,7 @@ test('a refused item shows the reason, and Retry uploads it', async () => {
 test('Share offers the files of a recording', async () => {
   const { services } = await renderList([buildAudioItem(FAILED)]);
 
-  pressButton('Share');
+  await pressButton('Share');
 
   await waitFor(() =>
     expect(services.sharing.shareFiles).toHaveBeenCalledWith([
@@ -65,11 +64,11 @@ test('Share offers the files of a recording', async () => {
 
 test('Discard deletes the files only after confirmation', async () => {
   const { services } = await renderList([buildAudioItem(FAILED)]);
-  pressButton('Discard');
+  await pressButton('Discard');
   await screen.findByText('Discard this recording?');
   expect(services.files.contents.size).toBe(2);
 
-  fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
+  await pressElement(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
 
   await waitFor(() => expect(services.files.contents.size).toBe(0));
 });
@@ -78,7 +77,7 @@ test('a recording that a crash cut off is offered, and Continue opens it', async
   const { navigationRef } = await renderList([buildAudioItem({ isRecording: true })]);
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
 
-  pressButton('Continue');
+  await pressButton('Continue');
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'Capture',

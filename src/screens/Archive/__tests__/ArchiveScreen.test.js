@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildWorkspace, WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
 import {
   buildAction,
   buildDraftSummary,
   buildPage,
 } from '../../../../dev/testing/draftListFixtures';
+import { fillField, pressElement, pressText, setSwitch } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import ArchiveScreen from '../ArchiveScreen';
 
@@ -34,8 +35,8 @@ function renderArchive({ role, draft = DRAFT, siblings = [] } = {}) {
 
 async function openDeletionDialog(preview, confirmation = '') {
   const { server } = await renderArchive(preview);
-  fireEvent.press(await screen.findByText('Delete permanently'));
-  fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), confirmation);
+  await pressText('Delete permanently');
+  await fillField('Type DELETE to confirm', confirmation);
   return server;
 }
 
@@ -44,7 +45,7 @@ const getConfirmButton = () => screen.getAllByRole('button', { name: /permanentl
 test('Restore sends the version on screen', async () => {
   const { server } = await renderArchive();
 
-  fireEvent.press(await screen.findByText('Restore'));
+  await pressText('Restore');
 
   await screen.findByText('Restored');
   expect(server.getRequests(`POST ${DRAFT_PATH}/restore`)[0].body).toEqual({ version: 2 });
@@ -70,7 +71,7 @@ test.each(['', 'DELET', 'delete'])('typing %j does not allow deletion', async co
 test('typing DELETE deletes the draft and, by default, not its siblings', async () => {
   const server = await openDeletionDialog({ siblings: [SIBLING] }, 'DELETE ');
 
-  fireEvent.press(getConfirmButton());
+  await pressElement(getConfirmButton());
 
   await screen.findByText('Deleted permanently');
   expect(server.getRequests(`DELETE ${DRAFT_PATH}`)[0].query).toEqual({
@@ -94,7 +95,7 @@ test('an issued fee note warns of its balance and of record keeping', async () =
 test('including the siblings adds their warnings', async () => {
   await openDeletionDialog({ siblings: [SIBLING] });
 
-  fireEvent(screen.getByLabelText('Delete them all'), 'valueChange', true);
+  await setSwitch('Delete them all', true);
 
   expect(screen.getByText('Fee note FN-0007 has been issued')).toBeOnTheScreen();
   expect(getConfirmButton()).toHaveAccessibleName('Delete 2 drafts permanently');

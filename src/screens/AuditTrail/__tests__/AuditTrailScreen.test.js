@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
+import { pressButton, pressText } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import AuditTrailScreen from '../AuditTrailScreen';
 
@@ -14,23 +15,23 @@ async function openFilter() {
       },
     },
   });
-  fireEvent.press(screen.getByRole('button', { name: 'Filter' }));
+  await pressButton('Filter');
   await screen.findByText('Declan Moore');
   return server;
 }
 
-function selectDate(label, date) {
-  fireEvent.press(screen.getByRole('button', { name: `${label}: Choose a date` }));
+async function selectDate(label, date) {
+  await pressButton(`${label}: Choose a date`);
   fireEvent(screen.getByTestId('date-picker'), 'select', date);
 }
 
 test('the chosen member and dates reach the server', async () => {
   const server = await openFilter();
 
-  fireEvent.press(screen.getByText('Declan Moore'));
-  selectDate('From', new Date(2027, 0, 4));
-  selectDate('To', new Date(2027, 0, 8));
-  fireEvent.press(screen.getByText('Apply filter'));
+  await pressText('Declan Moore');
+  await selectDate('From', new Date(2027, 0, 4));
+  await selectDate('To', new Date(2027, 0, 8));
+  await pressText('Apply filter');
 
   await waitFor(() =>
     expect(server.getRequests(EVENTS_ROUTE).at(-1).query).toEqual({
@@ -44,8 +45,8 @@ test('the chosen member and dates reach the server', async () => {
 test('a range that ends before it starts cannot be applied', async () => {
   await openFilter();
 
-  selectDate('From', new Date(2027, 0, 8));
-  selectDate('To', new Date(2027, 0, 4));
+  await selectDate('From', new Date(2027, 0, 8));
+  await selectDate('To', new Date(2027, 0, 4));
 
   expect(screen.getByRole('button', { name: 'Apply filter' })).toBeDisabled();
 });

@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { FakeAuthServer } from '../../../../dev/testing/FakeAuthServer';
-import { fillField, pressButton } from '../../../../dev/testing/formActions';
+import { fillField, pressButton, pressText } from '../../../../dev/testing/formActions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { createErrorResponse } from '../../../../dev/testing/stubServer';
 
@@ -31,7 +31,7 @@ async function fillSignUp(email) {
 
 async function submitStaffSignUp(email) {
   await fillSignUp(email);
-  fireEvent.press(screen.getByText('Clerk or staff'));
+  await pressText('Clerk or staff');
   await pressButton('Create account');
 }
 
@@ -102,7 +102,7 @@ describe('sign-up', () => {
   test("an empty practice name becomes the barrister's own", async () => {
     const { server } = await renderApp(authServer);
     await fillSignUp('tom@example.com');
-    fireEvent.press(screen.getByText('England & Wales'));
+    await pressText('England & Wales');
 
     await pressButton('Start free trial');
 

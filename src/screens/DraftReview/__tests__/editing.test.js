@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildUser } from '../../../../dev/testing/accountFixtures';
+import { fillField, pressButton } from '../../../../dev/testing/formActions';
+import { renderDraft, saveDraft } from '../../../../dev/testing/renderDraft';
 import {
   buildBlock,
   buildFlag,
@@ -9,11 +11,9 @@ import {
 import { createErrorResponse } from '../../../../dev/testing/stubServer';
 import { ROUTE_NAMES } from '../../../constants/routeNames';
 import { BLOCK_TYPES } from '../document/blocks/blockTypes';
-import { pressButton, renderDraft, saveDraft } from './renderDraft';
 
 const PATCH_ROUTE = `PATCH ${DRAFT_PATH}`;
 
-const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const focusField = label => fireEvent(screen.getByLabelText(label), 'focus');
 const listTexts = update => update.body.blocks.map(block => block.text);
 
@@ -24,9 +24,10 @@ test('a keystroke in a 200-paragraph draft renders one block', async () => {
   await renderDraft({
     blocks: Array.from({ length: 200 }, (_, index) => buildBlock(`block-${index}`, 'Text')),
   });
+  await screen.findByLabelText('Paragraph 200');
   renderParagraph.mockClear();
 
-  typeText('Paragraph 100', 'Texts');
+  await fillField('Paragraph 100', 'Texts');
 
   expect(renderParagraph.mock.calls.map(([props]) => props.block.id)).toEqual(['block-99']);
 });
@@ -36,7 +37,7 @@ test('a paragraph is added below the one being edited', async () => {
   focusField('Paragraph 1');
 
   await pressButton('Add paragraph below');
-  typeText('Paragraph 2', 'He agrees.');
+  await fillField('Paragraph 2', 'He agrees.');
 
   expect(listTexts(await saveDraft(server))).toEqual([
     'I met Mr Kehoe.',
@@ -71,9 +72,23 @@ test('the address of an email is edited in the same pane', async () => {
   const { server } = await renderDraft({ type: 'email' });
 
   await pressButton(/Orla Keane/);
-  typeText('Email address', ' Orla@Keane.ie ');
+  await fillField('Email address', ' Orla@Keane.ie ');
 
   expect((await saveDraft(server)).body.recipients).toMatchObject([{ email: 'orla@keane.ie' }]);
+});
+
+test('a refused email address reopens its recipient with the error beside the field', async () => {
+  const fieldErrors = { 'body.recipients.0.email': 'Enter a full email address.' };
+  const routes = { [PATCH_ROUTE]: createErrorResponse(422, { message: 'Invalid.', fieldErrors }) };
+  await renderDraft({ type: 'email' }, { routes });
+  await pressButton(/Orla Keane/);
+  await fillField('Email address', 'orla@');
+  await pressButton('Done');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter a full email address.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Email address')).toHaveDisplayValue('orla@');
 });
 
 test('a flag highlights its words', async () => {
@@ -97,7 +112,7 @@ test.each([
 
 test('Send saves the edits first', async () => {
   const { navigationRef, server } = await renderDraft();
-  typeText('Subject', 'Costs');
+  await fillField('Subject', 'Costs');
 
   await pressButton('Send');
 
@@ -108,7 +123,7 @@ test('Send saves the edits first', async () => {
 test('a failed save keeps the edit and does not open Send', async () => {
   const routes = { [PATCH_ROUTE]: createErrorResponse(503, { message: 'Briefly unavailable.' }) };
   const { navigationRef } = await renderDraft({}, { routes });
-  typeText('Subject', 'Costs');
+  await fillField('Subject', 'Costs');
 
   await pressButton('Send');
 
@@ -128,7 +143,7 @@ test('an edit that met a version conflict is saved on the newer version', async 
     version: 2,
     body: { closing: 'Kind regards,' },
   });
-  typeText('Subject', 'Costs');
+  await fillField('Subject', 'Costs');
   await pressButton('Save');
 
   await pressButton('Keep my edits');
@@ -145,7 +160,7 @@ test.each([
   ['another user does not see', 'user-2', 'Byrne v Harbour Freight Ltd'],
 ])('after a restart, %s the unsaved edit', async (_name, userId, expectedSubject) => {
   const { services } = await renderDraft();
-  typeText('Subject', 'Costs');
+  await fillField('Subject', 'Costs');
   screen.unmount();
 
   await renderDraft({}, { services, user: buildUser({ id: userId }) });
@@ -155,7 +170,7 @@ test.each([
 
 test('saving a corrected name offers to remember it', async () => {
   const { server } = await renderDraft();
-  typeText('Paragraph 1', 'I met Mr Keogh.');
+  await fillField('Paragraph 1', 'I met Mr Keogh.');
 
   await saveDraft(server);
 

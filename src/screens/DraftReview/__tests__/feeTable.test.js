@@ -1,7 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildWorkspace } from '../../../../dev/testing/accountFixtures';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  setSwitch,
+} from '../../../../dev/testing/formActions';
+import { renderDraft, saveDraft } from '../../../../dev/testing/renderDraft';
 import { buildFeeLine, buildFullDraft } from '../../../../dev/testing/reviewFixtures';
-import { pressButton, renderDraft, saveDraft } from './renderDraft';
 
 const FEE_NOTE = { type: 'fee_note', blocks: [], feeLines: [buildFeeLine('1')] };
 
@@ -9,7 +15,7 @@ test('the total follows a typed rate', async () => {
   await renderDraft(FEE_NOTE);
   await pressButton(/Consultation/);
 
-  fireEvent.changeText(screen.getByLabelText('Rate (€)'), '€400');
+  await fillField('Rate (€)', '€400');
 
   expect(screen.getByLabelText('Total €1,230.00')).toBeOnTheScreen();
 });
@@ -18,8 +24,8 @@ test('a line changed to a fixed fee is saved without hours', async () => {
   const { server } = await renderDraft(FEE_NOTE);
   await pressButton(/Consultation/);
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Fixed fee' }));
-  fireEvent.changeText(screen.getByLabelText('Amount (€)'), '1,250.50');
+  await pressControl('tab', 'Fixed fee');
+  await fillField('Amount (€)', '1,250.50');
 
   expect((await saveDraft(server)).feeLines).toMatchObject([
     { kind: 'fixed', amount: '1250.50', hours: null, rate: null },
@@ -29,7 +35,7 @@ test('a line changed to a fixed fee is saved without hours', async () => {
 test('hours out of range are refused beside the field', async () => {
   await renderDraft(FEE_NOTE);
   await pressButton(/Consultation/);
-  fireEvent.changeText(screen.getByLabelText('Hours'), '30');
+  await fillField('Hours', '30');
 
   await pressButton('Save');
 
@@ -39,7 +45,7 @@ test('hours out of range are refused beside the field', async () => {
 test('cross-border work removes the VAT', async () => {
   await renderDraft(FEE_NOTE);
 
-  fireEvent(screen.getByLabelText('Cross-border work'), 'valueChange', true);
+  await setSwitch('Cross-border work', true);
 
   expect(screen.getByLabelText('Total €500.00')).toBeOnTheScreen();
 });

@@ -1,11 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton } from '../../../../dev/testing/formActions';
+import { renderDraft } from '../../../../dev/testing/renderDraft';
 import {
   buildBlock,
   buildFullDraft,
   buildSource,
   DRAFT_PATH,
 } from '../../../../dev/testing/reviewFixtures';
-import { pressButton, renderDraft } from './renderDraft';
 
 const SOURCED_DRAFT = {
   blocks: [
@@ -30,7 +31,7 @@ test('one tap highlights the words of a paragraph and plays them', async () => {
 test('closing the excerpt stops the audio', async () => {
   const { services } = await renderDraft(SOURCED_DRAFT);
   await pressButton('Show source of Paragraph 1');
-  await screen.findByRole('button', { name: 'Pause excerpt' });
+  await screen.findByRole('button', { name: 'Pause playback' });
 
   await pressButton('Close');
 
@@ -69,7 +70,7 @@ test('a corrected transcript regenerates the draft and offers the name', async (
   await pressButton('Source');
   await pressButton('Correct misheard text');
 
-  fireEvent.changeText(screen.getByLabelText('Corrected text'), text);
+  await fillField('Corrected text', text);
   await pressButton('Regenerate from this text');
 
   expect(await screen.findByText('Remember “Keogh”?')).toBeOnTheScreen();
@@ -80,7 +81,7 @@ test('a correction in progress survives collapsing Source', async () => {
   await renderDraft();
   await pressButton('Source');
   await pressButton('Correct misheard text');
-  fireEvent.changeText(screen.getByLabelText('Corrected text'), 'Keogh');
+  await fillField('Corrected text', 'Keogh');
 
   await pressButton('Source');
   await pressButton('Source');

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildWorkspace, WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
+import { fillField, pressButton, pressControl } from '../../../../dev/testing/formActions';
+import { renderDraft } from '../../../../dev/testing/renderDraft';
 import { buildFlag, buildFullDraft, DRAFT_PATH } from '../../../../dev/testing/reviewFixtures';
 import { createErrorResponse } from '../../../../dev/testing/stubServer';
 import { DOCUMENT_TYPES } from '../../../constants/drafts';
-import { pressButton, renderDraft } from './renderDraft';
 
 const REGENERATE_ROUTE = `POST ${DRAFT_PATH}/regenerate`;
 const FAILED_DRAFT = { status: 'failed', title: '', lastError: 'Drafting took too long.' };
@@ -63,7 +64,7 @@ test('a draft is regenerated as another type', async () => {
   await pressButton('More actions');
   await pressButton('Regenerate');
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Email' }));
+  await pressControl('radio', 'Email');
   await pressButton('Regenerate');
 
   await waitFor(() =>
@@ -102,7 +103,7 @@ test.each([
   const { server } = await renderDraft();
   server.routes[`GET ${DRAFT_PATH}`] = response;
   server.routes[`PATCH ${DRAFT_PATH}`] = createErrorResponse(409, { code: 'item_archived' });
-  fireEvent.changeText(screen.getByLabelText('Subject'), 'Costs');
+  await fillField('Subject', 'Costs');
 
   await pressButton('Save');
 

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../theme/tokens';
@@ -11,6 +11,9 @@ import { useBodyValue, useDocument, useIsActiveItem, useItemFlags } from './Docu
 import { DocumentText } from './DocumentText';
 import { FlagNotes } from './FlagNotes';
 import { SourcedRow } from './SourcedRow';
+
+// More than fills a screen. The remaining blocks render after the first paint.
+const INITIAL_BLOCK_COUNT = 20;
 
 function BlockRow({ block, index, marker, previousType }) {
   const { t } = useTranslation('review');
@@ -50,10 +53,11 @@ const MemoizedBlockRow = memo(BlockRow);
 export function BlockList() {
   const { isEditable } = useDocument();
   const blocks = useBodyValue('blocks');
+  const blockCount = useDeferredValue(Infinity, INITIAL_BLOCK_COUNT);
   const markers = numberBlocks(blocks);
   return (
     <View>
-      {blocks.map((block, index) => (
+      {blocks.slice(0, blockCount).map((block, index) => (
         <MemoizedBlockRow
           key={block.id}
           block={block}

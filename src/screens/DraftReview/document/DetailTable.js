@@ -1,10 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '../../../components/layout/Flex';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { SPACING } from '../../../theme/tokens';
 import { DocumentText } from './DocumentText';
 
 /** `label` and `value` are elements. */
 export function DetailColumns({ label, value }) {
+  if (useIsLargeText()) {
+    return (
+      <View>
+        {label}
+        {value}
+      </View>
+    );
+  }
   return (
     <Row align="flex-start">
       <View style={styles.label}>{label}</View>
@@ -35,6 +44,7 @@ export function DetailTable({ details }) {
 
 const styles = StyleSheet.create({
   table: { paddingVertical: SPACING.sm },
-  label: { width: 92 },
+
+  label: { width: 96 },
   value: { flex: 1 },
 });

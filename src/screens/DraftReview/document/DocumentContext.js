@@ -3,7 +3,7 @@ import { useObservableValue } from '../../../hooks/useObservableValue';
 
 export const DocumentContext = createContext(null);
 
-/** Return `{ draft, editor, isEditable, showSource }`. Typing does not change it. */
+/** Return the props of the DocumentProvider. Typing does not change them. */
 export const useDocument = () => useContext(DocumentContext);
 
 /** What the page takes from the matter, the settings and the template. Issuing freezes it. */

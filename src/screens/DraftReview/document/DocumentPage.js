@@ -9,7 +9,7 @@ import { EmailLayout } from './layouts/EmailLayout';
 import { FeeNoteLayout } from './layouts/FeeNoteLayout';
 import { LetterLayout } from './layouts/LetterLayout';
 import { NoteLayout } from './layouts/NoteLayout';
-import { Rule } from './Rule';
+import { Divider } from './Divider';
 
 const LAYOUTS = {
   fee_note: FeeNoteLayout,
@@ -37,7 +37,7 @@ export function DocumentPage() {
       <Layout />
       {footerText ? (
         <Column gap="sm">
-          <Rule />
+          <Divider />
           <DocumentText variant="small" color="muted" align="center">
             {footerText}
           </DocumentText>

@@ -6,9 +6,9 @@ import { useAppearance } from '../../../context/AppearanceContext';
 import { createStyleHook } from '../../../hooks/createStyleHook';
 import { DOCUMENT_TEXT_VARIANTS } from '../../../theme/documentText';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../../theme/tokens';
-import { HighlightedQuotes } from '../Highlight';
 import { useDocument } from './DocumentContext';
 import { DocumentText, useDocumentTextStyle } from './DocumentText';
+import { HighlightedQuotes } from './HighlightedQuotes';
 
 /** Makes one line of text a full touch target, and spaces the paragraphs. */
 export const LINE_PADDING = (MIN_TOUCH_SIZE - DOCUMENT_TEXT_VARIANTS.body.lineHeight) / 2;

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import TextSearch from 'lucide-react-native/icons/text-search';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/common/Button';
@@ -13,9 +14,11 @@ import { useDocument } from './DocumentContext';
 function FlagNote({ flag }) {
   const { t } = useTranslation('review');
   const styles = useStyles();
-  const { editor, isEditable, showSource } = useDocument();
+  const { editor, isEditable, showSource, registerFlagView } = useDocument();
+  const viewRef = useRef(null);
+  useEffect(() => registerFlagView(viewRef.current), [registerFlagView]);
   return (
-    <View style={styles.note}>
+    <View ref={viewRef} style={styles.note}>
       <ThemedText variant="overline" color="warning">
         {t(`flags.titles.${flag.code}`)}
       </ThemedText>

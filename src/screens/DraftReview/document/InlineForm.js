@@ -16,7 +16,7 @@ export function InlineForm({ actions, children }) {
       <Row justify="space-between" wrap>
         {actions}
         <Button
-          label={t('item.done')}
+          label={t('done')}
           variant="outline"
           isCompact
           onPress={() => editor.activateItem(null)}

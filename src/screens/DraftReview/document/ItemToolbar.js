@@ -22,7 +22,7 @@ export function ItemToolbar({ listName, index, itemId, itemText, children }) {
     const request = {
       title: t(`item.removeTitle.${listName}`),
       message: itemText,
-      confirmLabel: t('item.remove'),
+      confirmLabel: t('remove'),
       isDestructive: true,
     };
     if (!itemText || (await requestConfirmation(request))) {

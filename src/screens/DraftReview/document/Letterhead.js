@@ -1,30 +1,21 @@
-import { Image } from 'expo-image';
-import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { LetterheadImage } from '../../../components/common/LetterheadImage';
 import { Column } from '../../../components/layout/Flex';
-import { createStyleHook } from '../../../hooks/createStyleHook';
 import { useTemplates } from '../../../hooks/useTemplates';
 import { SPACING } from '../../../theme/tokens';
+import { Divider } from './Divider';
 import { useEditorState, usePrintedFacts } from './DocumentContext';
 import { DocumentText } from './DocumentText';
-import { Rule } from './Rule';
 
 export function Letterhead() {
-  const { t } = useTranslation('review');
-  const styles = useStyles();
   const { counselName, practice } = usePrintedFacts();
   const type = useEditorState(state => state.base.type);
-  const imageUrl = useTemplates().data?.find(({ docType }) => docType === type)?.letterheadUrl;
+  const template = useTemplates().data?.find(({ docType }) => docType === type);
 
   return (
     <Column style={styles.letterhead}>
-      {imageUrl ? (
-        <Image
-          source={imageUrl}
-          alt={t('letterhead')}
-          cachePolicy="memory"
-          contentFit="contain"
-          style={styles.image}
-        />
+      {template?.letterheadUrl ? (
+        <LetterheadImage template={template} />
       ) : (
         <Column gap="xxs">
           <DocumentText variant="letterhead">{counselName}</DocumentText>
@@ -33,13 +24,9 @@ export function Letterhead() {
           </DocumentText>
         </Column>
       )}
-      <Rule />
+      <Divider />
     </Column>
   );
 }
 
-const useStyles = createStyleHook(colors => ({
-  letterhead: { marginBottom: SPACING.xs },
-  // A letterhead is drawn for white paper, in the dark scheme too.
-  image: { height: 80, backgroundColor: colors.onBrandPanel },
-}));
+const styles = StyleSheet.create({ letterhead: { marginBottom: SPACING.xs } });

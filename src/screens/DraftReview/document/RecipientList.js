@@ -1,47 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/common/Button';
 import { Touchable } from '../../../components/common/Touchable';
-import { TextField } from '../../../components/forms/TextField';
 import { EMPTY_RECIPIENT, updateBody } from '../editor/contentEdits';
 import { useBodyValue, useDocument, useEditorState, useIsActiveItem } from './DocumentContext';
 import { DocumentText } from './DocumentText';
 import { LINE_PADDING } from './EditableText';
-import { InlineForm } from './InlineForm';
 import { PrefixedRow } from './PrefixedRow';
-
-const INPUT_PROPS = {
-  name: { autoCapitalize: 'words' },
-  firm: { autoCapitalize: 'words' },
-  address: { autoCapitalize: 'words', multiline: true },
-  email: { autoCapitalize: 'none', inputMode: 'email' },
-};
+import { RecipientForm } from './RecipientForm';
 
 function formatRecipient({ name, firm, address, email }, isEmail) {
   const lines = new Set(isEmail ? [name, email] : [name, firm, address]);
   return [...lines].filter(Boolean).join('\n') || email;
-}
-
-function RecipientForm({ recipient, isEmail, onChange, onRemove }) {
-  const { t } = useTranslation('review');
-  return (
-    <InlineForm
-      actions={
-        <Button label={t('item.remove')} variant="dangerLink" isCompact onPress={onRemove} />
-      }
-    >
-      {(isEmail ? ['name', 'email'] : Object.keys(INPUT_PROPS)).map(name => (
-        <TextField
-          key={name}
-          label={t(`recipient.${name}`)}
-          value={recipient[name] ?? ''}
-          autoCorrect={false}
-          onChangeText={text => onChange({ ...recipient, [name]: text })}
-          {...INPUT_PROPS[name]}
-        />
-      ))}
-    </InlineForm>
-  );
 }
 
 function Recipient({ itemId, prefix, recipient, ...formProps }) {
@@ -52,7 +21,7 @@ function Recipient({ itemId, prefix, recipient, ...formProps }) {
   const text = formatRecipient(recipient, isEmail);
 
   if (isActive) {
-    return <RecipientForm recipient={recipient} isEmail={isEmail} {...formProps} />;
+    return <RecipientForm itemId={itemId} recipient={recipient} isEmail={isEmail} {...formProps} />;
   }
   if (!text && !isEditable) {
     return null;

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { coalesceCalls } from '../../../utils/coalesceCalls';
 import { ObservableValue } from '../../../utils/ObservableValue';
-import { buildDraftUpdate } from './buildDraftUpdate';
+import { buildDraftUpdate, findRecipientError } from './buildDraftUpdate';
 import { insertItem } from './contentEdits';
 import { findInvalidLine } from './feeArithmetic';
 import { mergeContent } from './mergeContent';
@@ -17,7 +17,8 @@ const createSnapshot = ({ version, type, body, feeLines, reviewFlags }) => ({
  *
  * - `base` is the server's snapshot that `content` was edited from.
  * - `conflict` is a newer snapshot that cannot replace `base` until the user chooses.
- * - `activeItemId` is the block or fee line whose controls are shown.
+ * - `activeItemId` is the block, fee line or recipient whose controls are shown.
+ * - `recipientError` locates the recipient's field that the server refused, until the next edit.
  */
 export class DraftEditor extends ObservableValue {
   #storage;
@@ -35,6 +36,7 @@ export class DraftEditor extends ObservableValue {
       isSaving: false,
       hasInvalidFigures: false,
       hasStorageFailed: false,
+      recipientError: null,
     });
     this.#storage = storage;
   }
@@ -93,8 +95,8 @@ export class DraftEditor extends ObservableValue {
   }
 
   /**
-   * Save through `sendUpdate(update)`, which resolves with the saved draft. Resolve with false,
-   * sending nothing, while there is a conflict or an invalid typed figure.
+   * Save through `sendUpdate(update)`, which resolves with the saved draft. Resolve with false
+   * if there is a conflict, an invalid typed figure or an invalid recipient.
    */
   async saveEdits(sendUpdate) {
     const { base, content, conflict } = this.getValue();
@@ -113,6 +115,13 @@ export class DraftEditor extends ObservableValue {
       );
       this.activateItem(null);
       return true;
+    } catch (error) {
+      const recipientError = findRecipientError(content, error.body?.fieldErrors);
+      if (!recipientError) {
+        throw error;
+      }
+      this.#setState({ recipientError, activeItemId: recipientError.itemId });
+      return false;
     } finally {
       this.#finishSaving();
     }
@@ -143,7 +152,7 @@ export class DraftEditor extends ObservableValue {
 
   #setContent(changes) {
     const { base, content } = { ...this.getValue(), ...changes };
-    this.#setState({ ...changes, isDirty: !isEqual(content, base.content) });
+    this.#setState({ ...changes, isDirty: !isEqual(content, base.content), recipientError: null });
     this.#persistEdits();
   }
 

@@ -1,5 +1,7 @@
 import { parseFigures } from './feeArithmetic';
 
+const RECIPIENT_PATH_PATTERN = /^body\.(recipients|copyRecipients)\.\d+\.\w+$/;
+
 const trimFields = record =>
   Object.fromEntries(
     Object.entries(record).map(([name, value]) => [
@@ -10,10 +12,12 @@ const trimFields = record =>
 
 const normalizeLines = lines => lines.map(line => line.trim()).filter(Boolean);
 
+const hasAnyValue = record => Object.values(trimFields(record)).some(Boolean);
+
 const normalizeRecipients = recipients =>
   recipients
     .map(trimFields)
-    .filter(recipient => Object.values(recipient).some(Boolean))
+    .filter(hasAnyValue)
     .map(recipient => ({ ...recipient, email: recipient.email?.toLowerCase() || null }));
 
 const normalizeBody = body => ({
@@ -39,4 +43,17 @@ export function buildDraftUpdate(base, content) {
       .map(flag => flag.id)
       .filter(id => !openFlagIds.has(id)),
   };
+}
+
+/** Return `{ itemId, fieldName, message }` for the first of `fieldErrors` that is in a recipient, or null. */
+export function findRecipientError(content, fieldErrors = {}) {
+  const path = Object.keys(fieldErrors).find(key => RECIPIENT_PATH_PATTERN.test(key));
+  if (!path) {
+    return null;
+  }
+  // The server's index counts only the recipients that were sent.
+  const [, listName, sentIndex, fieldName] = path.split('.');
+  const recipients = content.body[listName];
+  const index = recipients.indexOf(recipients.filter(hasAnyValue)[sentIndex]);
+  return { itemId: `${listName}.${index}`, fieldName, message: fieldErrors[path] };
 }

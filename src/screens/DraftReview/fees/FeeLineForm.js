@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../../components/common/RowGroup';
 import { DateField } from '../../../components/forms/DateField';
 import { SegmentedControl } from '../../../components/forms/SegmentedControl';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
@@ -72,11 +73,13 @@ export function FeeLineForm({ line, index }) {
         ))}
       </Row>
       {chargesVat && (
-        <SwitchRow
-          title={t('fees.vatApplies')}
-          value={line.vatApplies}
-          onChange={vatApplies => changeLine({ vatApplies })}
-        />
+        <RowGroup>
+          <SwitchRow
+            title={t('fees.vatApplies')}
+            value={line.vatApplies}
+            onChange={vatApplies => changeLine({ vatApplies })}
+          />
+        </RowGroup>
       )}
       <DateField
         label={t('fees.workDate')}

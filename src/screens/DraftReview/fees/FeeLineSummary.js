@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ThemedText } from '../../../components/common/ThemedText';
-import { Column, Row } from '../../../components/layout/Flex';
+import { AdaptiveRow } from '../../../components/layout/AdaptiveRow';
 import { formatShortDate } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/joinDetails';
 import { formatMoney } from '../../../utils/money';
 import { useDocument, useIsActiveItem } from '../document/DocumentContext';
 import { DocumentText } from '../document/DocumentText';
 import { LINE_PADDING } from '../document/EditableText';
+import { HighlightedQuotes } from '../document/HighlightedQuotes';
 import {
   computeLineNet,
   FIGURE_NAMES,
   findFigureError,
   parseFigures,
 } from '../editor/feeArithmetic';
-import { HighlightedQuotes } from '../Highlight';
 import { useVatRatePct } from './useFeeTotals';
 
 /** A fee line as it is printed. */
@@ -36,22 +37,23 @@ export function FeeLineSummary({ line, quotes }) {
   ];
 
   return (
-    <Row align="flex-start" style={styles.line}>
-      <Column fill gap="xxs">
-        <DocumentText color={line.description ? 'text' : 'muted'}>
-          <HighlightedQuotes text={line.description || t('fees.noDescription')} quotes={quotes} />
-        </DocumentText>
-        <DocumentText variant="small" color="muted">
-          {particulars.filter(Boolean).join(' · ')}
-        </DocumentText>
-        {invalidName && !isActive && (
-          <ThemedText variant="small" color="danger">
-            {t(`fees.errors.${findFigureError(line, invalidName)}`, { context: invalidName })}
-          </ThemedText>
-        )}
-      </Column>
-      <DocumentText>{net ? formatMoney(net, currency) : '—'}</DocumentText>
-    </Row>
+    <AdaptiveRow
+      align="flex-start"
+      trailing={<DocumentText>{net ? formatMoney(net, currency) : '—'}</DocumentText>}
+      style={styles.line}
+    >
+      <DocumentText color={line.description ? 'text' : 'muted'}>
+        <HighlightedQuotes text={line.description || t('fees.noDescription')} quotes={quotes} />
+      </DocumentText>
+      <DocumentText variant="small" color="muted">
+        {joinDetails(...particulars)}
+      </DocumentText>
+      {invalidName && !isActive && (
+        <ThemedText variant="small" color="danger">
+          {t(`fees.errors.${findFigureError(line, invalidName)}`, { context: invalidName })}
+        </ThemedText>
+      )}
+    </AdaptiveRow>
   );
 }
 

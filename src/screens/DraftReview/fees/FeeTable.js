@@ -5,6 +5,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import { useServices } from '../../../context/ServicesContext';
 import { useWorkspace } from '../../../context/WorkspaceContext';
 import { AddButton } from '../document/AddPartButton';
+import { Divider } from '../document/Divider';
 import {
   useDocument,
   useEditorState,
@@ -12,13 +13,12 @@ import {
   useItemFlags,
 } from '../document/DocumentContext';
 import { FlagNotes } from '../document/FlagNotes';
-import { Rule } from '../document/Rule';
 import { SourcedRow } from '../document/SourcedRow';
 import { createFeeLine } from '../editor/contentEdits';
 import { FeeLineForm } from './FeeLineForm';
 import { FeeLineSummary } from './FeeLineSummary';
 import { FeeTotals } from './FeeTotals';
-import { VatTreatment } from './VatTreatment';
+import { ReverseChargeNotice } from './ReverseChargeNotice';
 
 function FeeLineRow({ line, index }) {
   const { t } = useTranslation('review');
@@ -44,7 +44,7 @@ function FeeLineRow({ line, index }) {
       </SourcedRow>
       <FlagNotes flags={flags} />
       {isActive && <FeeLineForm line={line} index={index} />}
-      <Rule />
+      <Divider />
     </View>
   );
 }
@@ -62,7 +62,7 @@ export function FeeTable() {
 
   return (
     <View>
-      <Rule />
+      <Divider />
       {feeLines.map((line, index) => (
         <MemoizedFeeLineRow key={line.id} line={line} index={index} />
       ))}
@@ -70,7 +70,7 @@ export function FeeTable() {
       <SourcedRow>
         <FeeTotals />
       </SourcedRow>
-      {draft.printedFacts.practice.isVatRegistered && <VatTreatment />}
+      {draft.printedFacts.practice.isVatRegistered && <ReverseChargeNotice />}
     </View>
   );
 }

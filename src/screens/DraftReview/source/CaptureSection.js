@@ -6,12 +6,12 @@ import { Button } from '../../../components/common/Button';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import { ThemedText } from '../../../components/common/ThemedText';
 import { Column } from '../../../components/layout/Flex';
+import { ClipPlayer } from '../../../components/playback/ClipPlayer';
 import { useServices } from '../../../context/ServicesContext';
 import { useToast } from '../../../context/ToastContext';
 import { SPACING } from '../../../theme/tokens';
 import { formatTimestamp } from '../../../utils/dates';
 import { useDocument } from '../document/DocumentContext';
-import { ClipPlayer } from './ClipPlayer';
 import { CorrectionForm } from './CorrectionForm';
 import { PhotoStrip } from './PhotoStrip';
 import { buildRecordingClips, splitAtSpan } from './sourceSpans';
@@ -49,7 +49,8 @@ export function CaptureSection({ source, viewer, commands }) {
         <ClipPlayer
           playback={viewer.playback}
           clips={buildRecordingClips(source)}
-          subject="recording"
+          playLabel={t('source.play.recording')}
+          failureMessage={t('source.playbackFailed')}
         />
       )}
       {source.kind === 'photo' && <PhotoStrip captureId={source.captureId} pages={source.media} />}

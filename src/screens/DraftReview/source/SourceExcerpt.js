@@ -5,9 +5,9 @@ import { IconButton } from '../../../components/common/IconButton';
 import { QueryFallback } from '../../../components/common/QueryFallback';
 import { ThemedText } from '../../../components/common/ThemedText';
 import { Column, Row } from '../../../components/layout/Flex';
+import { ClipPlayer } from '../../../components/playback/ClipPlayer';
 import { createStyleHook } from '../../../hooks/createStyleHook';
 import { RADII, SPACING } from '../../../theme/tokens';
-import { ClipPlayer } from './ClipPlayer';
 import { PhotoStrip } from './PhotoStrip';
 import { buildSpanClips, extractExcerpt, findSpanMedia } from './sourceSpans';
 import { TranscriptText } from './TranscriptText';
@@ -52,7 +52,8 @@ export function SourceExcerpt({ viewer: { query, playback, selection, clearSelec
             <ClipPlayer
               playback={playback}
               clips={buildSpanClips(source, span)}
-              subject="excerpt"
+              playLabel={t('source.play.excerpt')}
+              failureMessage={t('source.playbackFailed')}
               autoPlay
             />
           )}

@@ -1,17 +1,15 @@
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { listDraftSources } from '../../../api/sources';
-import { useServices } from '../../../context/ServicesContext';
+import { useClipPlayback } from '../../../components/playback/useClipPlayback';
 import { useWorkspaceQuery } from '../../../hooks/workspaceQueries';
-import { SourcePlayback } from './SourcePlayback';
 
 // Signed media URLs expire after an hour.
 const URL_RENEWAL_INTERVAL_MS = 20 * 60_000;
 
 /** The draft's captures, their playback, and the `selection` that the user is checking. */
 export function useSourceViewer(draftId) {
-  const { player } = useServices();
-  const [playback] = useState(() => new SourcePlayback(player));
+  const playback = useClipPlayback();
   const [selection, setSelection] = useState(null);
   const query = useWorkspaceQuery(
     ['draftSources', draftId],

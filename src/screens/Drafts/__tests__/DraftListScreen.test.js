@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
 import { buildDraftSummary, buildPage } from '../../../../dev/testing/draftListFixtures';
+import { pressControl, pressText } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import DraftListScreen from '../DraftListScreen';
 
@@ -12,7 +13,7 @@ const routes = {
 test('pressing a draft opens it', async () => {
   const { navigationRef } = await renderScreen(DraftListScreen, { routes });
 
-  fireEvent.press(await screen.findByText('The motion was adjourned.'));
+  await pressText('The motion was adjourned.');
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'DraftReview',
@@ -23,7 +24,7 @@ test('pressing a draft opens it', async () => {
 test('the type filter combines with the status filter', async () => {
   const { server } = await renderScreen(DraftListScreen, { routes, params: { status: 'sent' } });
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Letter' }));
+  await pressControl('radio', 'Letter');
 
   await screen.findByText('No drafts match');
   const queries = server.getRequests(LIST_ROUTE).map(request => request.query);
@@ -33,7 +34,7 @@ test('the type filter combines with the status filter', async () => {
 test('an empty filtered list offers to show all drafts', async () => {
   await renderScreen(DraftListScreen, { routes, params: { type: 'letter' } });
 
-  fireEvent.press(await screen.findByText('Show all drafts'));
+  await pressText('Show all drafts');
 
   expect(await screen.findByText('The motion was adjourned.')).toBeOnTheScreen();
 });

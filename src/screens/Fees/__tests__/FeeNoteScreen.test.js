@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildWorkspace, WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
+import { fillField, pressButton, setSwitch } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse } from '../../../../dev/testing/stubServer';
 import FeeNoteScreen from '../FeeNoteScreen';
@@ -22,10 +23,9 @@ const FEE = {
   payments: [],
 };
 
-const pressButton = name => fireEvent.press(screen.getByRole('button', { name }));
-const getAmountField = () => screen.getByLabelText('Amount received (€)');
-const setIsTaxWithheld = value =>
-  fireEvent(screen.getByLabelText('Withholding tax deducted'), 'valueChange', value);
+const AMOUNT_LABEL = 'Amount received (€)';
+const getAmountField = () => screen.getByLabelText(AMOUNT_LABEL);
+const setIsTaxWithheld = value => setSwitch('Withholding tax deducted', value);
 
 async function renderFee(workspaceFields) {
   const { server } = await renderScreen(FeeNoteScreen, {
@@ -38,7 +38,7 @@ async function renderFee(workspaceFields) {
 }
 
 async function savePayment(server) {
-  pressButton('Save payment');
+  await pressButton('Save payment');
   await screen.findByText('Payment recorded');
   return server.getRequests(PAYMENT_ROUTE).at(-1).body;
 }
@@ -48,11 +48,11 @@ describe('recording a payment', () => {
 
   beforeEach(async () => {
     server = await renderFee();
-    pressButton('Record payment');
+    await pressButton('Record payment');
   });
 
   test('withholding tax fills in the figures of a payment in full', async () => {
-    setIsTaxWithheld(true);
+    await setIsTaxWithheld(true);
 
     expect(await savePayment(server)).toMatchObject({
       amount: '5098.50',
@@ -60,19 +60,19 @@ describe('recording a payment', () => {
     });
   });
 
-  test('withholding tax does not overwrite a typed part payment', () => {
-    fireEvent.changeText(getAmountField(), '1000');
+  test('withholding tax does not overwrite a typed part payment', async () => {
+    await fillField(AMOUNT_LABEL, '1000');
 
-    setIsTaxWithheld(true);
+    await setIsTaxWithheld(true);
 
     expect(getAmountField()).toHaveDisplayValue('1000');
     expect(screen.getByLabelText('Tax withheld (€)')).toHaveDisplayValue('');
   });
 
   test('switching withholding tax off again sends only the typed amount', async () => {
-    fireEvent.changeText(getAmountField(), '€1,250.5');
-    setIsTaxWithheld(true);
-    setIsTaxWithheld(false);
+    await fillField(AMOUNT_LABEL, '€1,250.5');
+    await setIsTaxWithheld(true);
+    await setIsTaxWithheld(false);
 
     const { amount, withholdingTax } = await savePayment(server);
 
@@ -80,9 +80,9 @@ describe('recording a payment', () => {
   });
 
   test('an unreadable amount is not sent', async () => {
-    fireEvent.changeText(getAmountField(), '1.250,505');
+    await fillField(AMOUNT_LABEL, '1.250,505');
 
-    pressButton('Save payment');
+    await pressButton('Save payment');
 
     expect(await screen.findByText('Enter an amount, such as 1,250.50.')).toBeOnTheScreen();
     expect(server.getRequests(PAYMENT_ROUTE)).toEqual([]);
@@ -93,7 +93,7 @@ describe('recording a payment', () => {
       code: 'unavailable',
       message: 'Unavailable',
     });
-    pressButton('Save payment');
+    await pressButton('Save payment');
     await screen.findByText('Unavailable');
     server.routes[PAYMENT_ROUTE] = {};
 
@@ -106,7 +106,7 @@ describe('recording a payment', () => {
 test('withholding tax is offered in Ireland only', async () => {
   await renderFee({ jurisdiction: 'england_wales' });
 
-  pressButton('Record payment');
+  await pressButton('Record payment');
 
   expect(screen.queryByLabelText('Withholding tax deducted')).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildWorkspace, WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
 import {
   buildAction,
@@ -6,12 +6,15 @@ import {
   buildPage,
   getDateFromToday,
 } from '../../../../dev/testing/draftListFixtures';
+import { pressButton, pressText } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import PracticeHomeScreen from '../PracticeHomeScreen';
 
 const ACTIONS_ROUTE = `GET ${WORKSPACE_PATH}/actions`;
 const REGENERATE_ROUTE = `POST ${WORKSPACE_PATH}/drafts/draft-1/regenerate`;
 const FAILED_DRAFT = buildDraftSummary({ status: 'failed', lastError: 'No speech was heard.' });
+
+const listHeadings = () => screen.getAllByRole('heading').map(heading => heading.props.children);
 
 async function renderHome({ drafts = [], actions = [], workspace } = {}) {
   const routes = {
@@ -33,19 +36,29 @@ test('a new practice is told to tap Dictate', async () => {
   expect(screen.getByText('No drafts yet — tap Dictate.')).toBeVisible();
 });
 
-test('Dictate opens Capture', async () => {
+test.each([
+  ['Dictate', 'audio'],
+  ['Photo', 'photo'],
+  ['Type', 'text'],
+])('%s opens Capture on its tab', async (buttonName, kind) => {
   const { navigationRef } = await renderHome();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Dictate' }));
+  await pressButton(buttonName);
 
-  expect(navigationRef.getCurrentRoute().name).toBe('Capture');
+  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Capture', params: { kind } });
+});
+
+test('due actions come before the drafts', async () => {
+  await renderHome({ drafts: [buildDraftSummary()], actions: [buildAction()] });
+
+  expect(listHeadings()).toEqual(['Home', 'Due this week', 'Ready for review']);
 });
 
 test('Dictate does not open Capture after the trial has expired', async () => {
   const workspace = buildWorkspace({ subscriptionStatus: 'expired', hasEntitlement: false });
   const { navigationRef } = await renderHome({ workspace });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Dictate' }));
+  await pressButton('Dictate');
 
   expect(navigationRef.getCurrentRoute().name).toBe('ScreenUnderTest');
 });
@@ -55,8 +68,7 @@ test('only a status that has drafts gets a heading', async () => {
     drafts: ['sent', 'ready'].map(status => buildDraftSummary({ id: status, status })),
   });
 
-  const headings = screen.getAllByRole('heading').map(heading => heading.props.children);
-  expect(headings).toEqual(['Home', 'Ready for review', 'Sent']);
+  expect(listHeadings()).toEqual(['Home', 'Ready for review', 'Sent']);
 });
 
 test('a processing draft shows its progress', async () => {
@@ -68,7 +80,7 @@ test('a processing draft shows its progress', async () => {
 test('Retry regenerates a failed draft', async () => {
   const { server } = await renderHome({ drafts: [FAILED_DRAFT] });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   await waitFor(() => expect(server.getRequests(REGENERATE_ROUTE)[0].body).toEqual({ version: 1 }));
 });
@@ -77,7 +89,7 @@ test('See all opens the drafts of that status', async () => {
   const drafts = ['a', 'b', 'c', 'd'].map(id => buildDraftSummary({ id, status: 'sent' }));
   const { navigationRef } = await renderHome({ drafts });
 
-  fireEvent.press(screen.getByRole('button', { name: 'See all' }));
+  await pressButton('See all');
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'Drafts',
@@ -101,4 +113,12 @@ test('a viewer gets no control that changes anything', async () => {
 
   expect(screen.queryByRole('button', { name: /Dictate|Retry|Draft replies/ })).toBeNull();
   expect(screen.queryByRole('checkbox')).toBeNull();
+});
+
+test('a new owner is led to the fee settings', async () => {
+  const { navigationRef } = await renderHome();
+
+  await pressText('Set your rate and VAT number');
+
+  expect(navigationRef.getCurrentRoute().params).toEqual({ screen: 'FeeSettings' });
 });

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
+import { fillField, pressButton } from '../../../../dev/testing/formActions';
 import { buildMatter } from '../../../../dev/testing/matterFixtures';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import MatterImportScreen from '../MatterImportScreen';
@@ -25,8 +26,8 @@ async function previewRows(rows) {
       [`POST ${WORKSPACE_PATH}/matters/imports`]: report,
     },
   });
-  fireEvent.changeText(screen.getByLabelText('Rows'), TEXT);
-  fireEvent.press(screen.getByRole('button', { name: 'Preview' }));
+  await fillField('Rows', TEXT);
+  await pressButton('Preview');
   await screen.findByText('Line 2');
   return result;
 }
@@ -46,7 +47,7 @@ test('the preview names the columns that are left out', async () => {
 test('going back from the preview returns to the rows', async () => {
   await previewRows([NEW_ROW]);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(screen.getByLabelText('Rows')).toHaveDisplayValue(TEXT);
 });
@@ -54,7 +55,7 @@ test('going back from the preview returns to the rows', async () => {
 test('a complete import leaves the screen without a question', async () => {
   const { navigationRef } = await previewRows([NEW_ROW]);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Import 1 matter' }));
+  await pressButton('Import 1 matter');
 
   await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Drawer'));
 });
@@ -62,7 +63,7 @@ test('a complete import leaves the screen without a question', async () => {
 test('an import with bad rows keeps the text for correction', async () => {
   await previewRows([NEW_ROW, INVALID_ROW]);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Import 1 matter' }));
+  await pressButton('Import 1 matter');
 
   expect(await screen.findByText(/1 row was left out/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Rows')).toHaveDisplayValue(TEXT);

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildWorkspace, WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
+import { pressButton, pressText } from '../../../../dev/testing/formActions';
 import { buildMatter } from '../../../../dev/testing/matterFixtures';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import MatterDetailScreen from '../MatterDetailScreen';
@@ -20,7 +21,7 @@ async function renderDetail(workspaceFields) {
 test('dictating opens Capture with the matter chosen', async () => {
   const { navigationRef } = await renderDetail();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Dictate for this matter' }));
+  await pressButton('Dictate for this matter');
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'Capture',
@@ -34,7 +35,7 @@ test('dictating is blocked after the trial has expired', async () => {
     hasEntitlement: false,
   });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Dictate for this matter' }));
+  await pressButton('Dictate for this matter');
 
   expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
   expect(navigationRef.getCurrentRoute().name).not.toBe('Capture');
@@ -43,7 +44,7 @@ test('dictating is blocked after the trial has expired', async () => {
 test('a viewer gets no control that changes the matter', async () => {
   await renderDetail({ role: 'viewer' });
 
-  fireEvent.press(screen.getByText('Details'));
+  await pressText('Details');
 
   expect(screen.getByText('No contacts yet')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Edit|Dictate|Close/ })).toBeNull();

@@ -1,13 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
+import { fillField, pressButton } from '../../../../dev/testing/formActions';
 import { buildMatter } from '../../../../dev/testing/matterFixtures';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse } from '../../../../dev/testing/stubServer';
 import MatterFormScreen from '../MatterFormScreen';
 
 const MATTER_PATH = `${WORKSPACE_PATH}/matters/matter-1`;
-
-const pressButton = name => fireEvent.press(screen.getByRole('button', { name }));
 
 async function renderForm(updateResponse = buildMatter()) {
   const { server } = await renderScreen(MatterFormScreen, {
@@ -21,8 +20,8 @@ async function renderForm(updateResponse = buildMatter()) {
 test('saving sends only the changed fields', async () => {
   const { getUpdateBody } = await renderForm();
 
-  fireEvent.changeText(screen.getByLabelText('Court'), 'High Court');
-  pressButton('Save');
+  await fillField('Court', 'High Court');
+  await pressButton('Save');
 
   await waitFor(() => expect(getUpdateBody()).toEqual({ court: 'High Court' }));
 });
@@ -30,9 +29,9 @@ test('saving sends only the changed fields', async () => {
 test('the first contact is the instructing solicitor and needs no email address', async () => {
   const { getUpdateBody } = await renderForm();
 
-  pressButton('Add contact');
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Orla Keane');
-  pressButton('Save');
+  await pressButton('Add contact');
+  await fillField('Name', 'Orla Keane');
+  await pressButton('Save');
 
   await screen.findByText('Matter saved');
   expect(getUpdateBody().contacts).toMatchObject([
@@ -46,9 +45,9 @@ test('a refused contact field shows its error and keeps its text', async () => {
     createErrorResponse(422, { code: 'invalid_input', message: 'Invalid', fieldErrors }),
   );
 
-  pressButton('Add contact');
-  fireEvent.changeText(screen.getByLabelText('Email'), 'orla@');
-  pressButton('Save');
+  await pressButton('Add contact');
+  await fillField('Email', 'orla@');
+  await pressButton('Save');
 
   expect(await screen.findByText('Enter a full email address.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('orla@');
@@ -57,8 +56,8 @@ test('a refused contact field shows its error and keeps its text', async () => {
 test('going back with unsaved changes asks first', async () => {
   await renderForm();
 
-  fireEvent.changeText(screen.getByLabelText('Court'), 'High Court');
-  pressButton('Back');
+  await fillField('Court', 'High Court');
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

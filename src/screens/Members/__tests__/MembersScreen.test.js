@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildUser, WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
-import { fillField, pressButton } from '../../../../dev/testing/formActions';
+import { fillField, pressButton, pressControl } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse } from '../../../../dev/testing/stubServer';
 import MembersScreen from '../MembersScreen';
@@ -25,7 +25,7 @@ test('an invitation carries the address and the chosen role', async () => {
 
   await pressButton('Invite a member');
   await fillField('Email address', 'sadhbh@example.com');
-  fireEvent.press(screen.getByRole('radio', { name: /Viewer/ }));
+  await pressControl('radio', /Viewer/);
   await pressButton('Send invitation');
 
   await screen.findByText('Invitation sent');
@@ -48,7 +48,7 @@ test('a role can be changed', async () => {
   const { server } = await renderMembers({ [route]: {} });
 
   await pressButton(/declan/);
-  fireEvent.press(screen.getByRole('radio', { name: /Viewer/ }));
+  await pressControl('radio', /Viewer/);
   await pressButton('Change role');
 
   await screen.findByText('Role changed');

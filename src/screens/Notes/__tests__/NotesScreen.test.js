@@ -6,6 +6,12 @@ import {
   buildPage,
   getDateFromToday,
 } from '../../../../dev/testing/draftListFixtures';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pressText,
+} from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse } from '../../../../dev/testing/stubServer';
 import NotesScreen from '../NotesScreen';
@@ -39,11 +45,9 @@ function renderNotes({ actions = [buildAction()], ...options } = {}) {
   return renderScreen(NotesScreen, { routes, ...options });
 }
 
-const pressButton = name => fireEvent.press(screen.getByRole('button', { name }));
-
-function startNewAction(text) {
-  pressButton('Add action');
-  fireEvent.changeText(screen.getByLabelText('What needs doing'), text);
+async function startNewAction(text) {
+  await pressButton('Add action');
+  await fillField('What needs doing', text);
 }
 
 test('actions are grouped by how soon they are due', async () => {
@@ -59,8 +63,8 @@ test('actions are grouped by how soon they are due', async () => {
 test('choosing a matter filters the actions', async () => {
   const { server } = await renderNotes();
 
-  pressButton('All matters');
-  fireEvent.press(await screen.findByText('Re Walsh'));
+  await pressButton('All matters');
+  await pressText('Re Walsh');
 
   await screen.findByText('Nothing to do');
   expect(server.getRequests(LIST_ROUTE).at(-1).query.matterId).toBe('matter-2');
@@ -69,7 +73,7 @@ test('choosing a matter filters the actions', async () => {
 test('the checkbox completes an action', async () => {
   const { server } = await renderNotes();
 
-  fireEvent.press(await screen.findByRole('checkbox'));
+  await pressControl('checkbox');
 
   await screen.findByText('Marked as done');
   expect(server.getRequests(UPDATE_ROUTE)[0].body).toEqual({ done: true });
@@ -79,7 +83,7 @@ test('an action stays open when completing it fails', async () => {
   const { server } = await renderNotes();
   server.routes[UPDATE_ROUTE] = UNAVAILABLE;
 
-  fireEvent.press(await screen.findByRole('checkbox'));
+  await pressControl('checkbox');
 
   await screen.findByText('Try again soon.');
   expect(screen.getByRole('checkbox')).not.toBeChecked();
@@ -88,15 +92,16 @@ test('an action stays open when completing it fails', async () => {
 test('a new action is saved with its date and the filtered matter', async () => {
   const { server } = await renderNotes({ params: { matter: OTHER_MATTER } });
 
-  startNewAction('Ring Orla');
-  pressButton(/^Due date/);
+  await startNewAction('Ring Orla');
+  await pressButton(/^Due date/);
   fireEvent(screen.getByTestId('date-picker'), 'select', new Date(2027, 1, 1));
-  pressButton('Save');
+  await pressButton('Save');
 
   await waitFor(() => expect(server.getRequests(CREATE_ROUTE)).toHaveLength(1));
   expect(server.getRequests(CREATE_ROUTE)[0].body).toEqual({
     text: 'Ring Orla',
     dueDate: '2027-02-01',
+    id: expect.any(String),
     matterId: 'matter-2',
   });
 });
@@ -104,9 +109,9 @@ test('a new action is saved with its date and the filtered matter', async () => 
 test('an edit sends only the field that changed', async () => {
   const { server } = await renderNotes({ actions: [buildAction({ dueDate: '2027-02-01' })] });
 
-  fireEvent.press(await screen.findByText('Draft replies'));
-  pressButton('Clear Due date');
-  pressButton('Save');
+  await pressText('Draft replies');
+  await pressButton('Clear Due date');
+  await pressButton('Save');
 
   await waitFor(() => expect(server.getRequests(UPDATE_ROUTE)[0].body).toEqual({ dueDate: null }));
 });
@@ -115,8 +120,8 @@ test('typed text stays when saving fails', async () => {
   const { server } = await renderNotes();
   server.routes[CREATE_ROUTE] = UNAVAILABLE;
 
-  startNewAction('Ring Orla');
-  pressButton('Save');
+  await startNewAction('Ring Orla');
+  await pressButton('Save');
 
   await screen.findByText('Try again soon.');
   expect(screen.getByLabelText('What needs doing')).toHaveDisplayValue('Ring Orla');
@@ -125,8 +130,8 @@ test('typed text stays when saving fails', async () => {
 test('closing the form asks before discarding typed text', async () => {
   await renderNotes();
 
-  startNewAction('Ring Orla');
-  pressButton('Close');
+  await startNewAction('Ring Orla');
+  await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -134,7 +139,7 @@ test('closing the form asks before discarding typed text', async () => {
 test('clearing a note archives the version on screen', async () => {
   const { server } = await renderNotes({ params: { tab: 'notes' } });
 
-  fireEvent.press(await screen.findByText('Clear note'));
+  await pressText('Clear note');
 
   await screen.findByText('Moved to the Archive');
   expect(server.getRequests(ARCHIVE_ROUTE)[0].body).toEqual({ version: 3 });

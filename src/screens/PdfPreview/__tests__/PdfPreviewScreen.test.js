@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../dev/testing/createFakeServices';
+import { pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import PdfPreviewScreen from '../PdfPreviewScreen';
 
@@ -31,7 +32,7 @@ test('Retry downloads a file again after the viewer failed to open it', async ()
   const { services } = await renderScreen(PdfPreviewScreen, { params: PARAMS });
   fireEvent(await screen.findByTestId('pdf-view'), 'error', new Error('invalid PDF'));
 
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   await screen.findByTestId('pdf-view');
   expect(services.fileTransfer.downloadFile).toHaveBeenCalledTimes(2);

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
+import { pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import DataExportScreen from '../DataExportScreen';
 
@@ -44,7 +45,7 @@ test('the zip is downloaded without the access token and then shared', async () 
   const fileName = 'Backsheet export 2027-01-08.zip';
   fileTransfer.downloadFile.mockResolvedValue({ status: 200, data: { uri: 'file:///export.zip' } });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Download' }));
+  await pressButton('Download');
 
   await waitFor(() =>
     expect(sharing.shareFile).toHaveBeenCalledWith({
@@ -60,7 +61,7 @@ test('an interrupted download is reported and nothing is shared', async () => {
   const { fileTransfer, sharing } = await renderExport();
   fileTransfer.downloadFile.mockRejectedValue(new Error('connection reset'));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Download' }));
+  await pressButton('Download');
 
   expect(await screen.findByText(/The download did not finish/)).toBeOnTheScreen();
   expect(sharing.shareFile).not.toHaveBeenCalled();

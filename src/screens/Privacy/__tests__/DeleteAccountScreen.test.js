@@ -1,19 +1,19 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildWorkspace } from '../../../../dev/testing/accountFixtures';
+import { fillField, pressElement } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse } from '../../../../dev/testing/stubServer';
 import DeleteAccountScreen from '../DeleteAccountScreen';
 
 const getDeleteButton = () => screen.getByRole('button', { name: 'Delete my account' });
-const typeConfirmation = text =>
-  fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), text);
+const typeConfirmation = text => fillField('Type DELETE to confirm', text);
 
 async function confirmDeletion(response) {
   const { services } = await renderScreen(DeleteAccountScreen, {
     routes: { 'DELETE /users/me': response },
   });
-  typeConfirmation('DELETE ');
-  fireEvent.press(getDeleteButton());
+  await typeConfirmation('DELETE ');
+  await pressElement(getDeleteButton());
   return services;
 }
 
@@ -29,7 +29,7 @@ test.each([
 test('the button is disabled until DELETE is typed', async () => {
   await renderScreen(DeleteAccountScreen);
 
-  typeConfirmation('DELET');
+  await typeConfirmation('DELET');
 
   expect(getDeleteButton()).toBeDisabled();
 });

@@ -1,13 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
 import { buildDraftSummary, buildPage } from '../../../../dev/testing/draftListFixtures';
+import { fillField } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import SearchScreen from '../SearchScreen';
 
 const SEARCH_ROUTE = `GET ${WORKSPACE_PATH}/search`;
 
-const typeQuery = text =>
-  fireEvent.changeText(screen.getByLabelText('Search drafts and transcripts'), text);
+const typeQuery = text => fillField('Search drafts and transcripts', text);
 
 test('a result shows the passage that matched', async () => {
   const snippet = [
@@ -18,7 +18,7 @@ test('a result shows the passage that matched', async () => {
     routes: { [SEARCH_ROUTE]: buildPage(buildDraftSummary({ snippet })) },
   });
 
-  typeQuery('estop');
+  await typeQuery('estop');
 
   expect(await screen.findByText('We pleaded estoppel')).toBeOnTheScreen();
 });

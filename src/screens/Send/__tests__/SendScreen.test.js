@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildUser, buildWorkspace, WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
 import { buildDispatch, buildDispatchDefaults } from '../../../../dev/testing/dispatchFixtures';
-import { fillField, pressButton } from '../../../../dev/testing/formActions';
+import { fillField, pressButton, pressControl } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse } from '../../../../dev/testing/stubServer';
 import SendScreen from '../SendScreen';
@@ -32,7 +32,7 @@ const renderSendScreen = ({ defaults, dispatch = buildDispatch(), routes, ...opt
 test('a draft goes to the chosen contacts and the typed addresses', async () => {
   const { server } = await renderSendScreen();
 
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Copy to Niamh Byrne' }));
+  await pressControl('checkbox', 'Copy to Niamh Byrne');
   await fillField('To others', 'Paul <paul@example.com>');
   await pressButton('Send');
 

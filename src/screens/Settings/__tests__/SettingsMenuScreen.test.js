@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildUser, buildWorkspace } from '../../../../dev/testing/accountFixtures';
+import { setSwitch } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import SettingsMenuScreen from '../SettingsMenuScreen';
 
@@ -28,7 +29,7 @@ test('opting in to analytics is saved on the server', async () => {
   const routes = { 'PATCH /users/me': ({ body }) => Object.assign(user, body) };
   await renderScreen(SettingsMenuScreen, { user, routes });
 
-  fireEvent(getAnalyticsSwitch(), 'valueChange', true);
+  await setSwitch('Share usage analytics', true);
 
   await waitFor(() => expect(user.analyticsOptIn).toBe(true));
 });
@@ -36,7 +37,7 @@ test('opting in to analytics is saved on the server', async () => {
 test('the analytics switch returns to its saved position when saving fails', async () => {
   await renderScreen(SettingsMenuScreen);
 
-  fireEvent(getAnalyticsSwitch(), 'valueChange', true);
+  await setSwitch('Share usage analytics', true);
 
   await screen.findByText(/Not saved/);
   expect(getAnalyticsSwitch()).not.toBeChecked();

@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildWorkspace, WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
-import { fillField, pressButton } from '../../../../dev/testing/formActions';
+import { fillField, pressButton, pressControl } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse } from '../../../../dev/testing/stubServer';
 import { buildFileNameExample } from '../templateExamples';
@@ -42,7 +42,7 @@ test('a row of the list opens its template', async () => {
 test('the owner saves a typeface and a footer', async () => {
   const { server } = await renderWithTemplate(TemplateFormScreen);
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Garamond' }));
+  await pressControl('radio', 'Garamond');
   await fillField('Footer', 'Payment within 30 days');
   await pressButton('Save');
 

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildWorkspace, WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
+import { fillField, pressButton, pressText } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createErrorResponse } from '../../../../dev/testing/stubServer';
 import VocabularyScreen from '../VocabularyScreen';
@@ -20,10 +21,10 @@ async function renderVocabulary(routes, role) {
 
 test('an edited term is saved', async () => {
   const { server } = await renderVocabulary({ [`PATCH ${PATH}/1`]: {} });
-  fireEvent.press(screen.getByText('Keogh'));
+  await pressText('Keogh');
 
-  fireEvent.changeText(screen.getByLabelText('Correct spelling'), 'Keough');
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await fillField('Correct spelling', 'Keough');
+  await pressButton('Save');
 
   await waitFor(() =>
     expect(server.getRequests(`PATCH ${PATH}/1`)).toMatchObject([
@@ -35,9 +36,9 @@ test('an edited term is saved', async () => {
 test('a removed term leaves the list', async () => {
   const { server } = await renderVocabulary({ [`DELETE ${PATH}/1`]: {} });
   server.routes[`GET ${PATH}`] = { items: [] };
-  fireEvent.press(screen.getByText('Keogh'));
+  await pressText('Keogh');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Remove term' }));
+  await pressButton('Remove term');
 
   expect(await screen.findByText('No terms yet')).toBeOnTheScreen();
 });
@@ -48,10 +49,10 @@ test('a duplicate is refused beside its field', async () => {
       fieldErrors: { term: 'Already in the vocabulary.' },
     }),
   });
-  fireEvent.press(screen.getByRole('button', { name: 'Add a term' }));
+  await pressButton('Add a term');
 
-  fireEvent.changeText(screen.getByLabelText('Correct spelling'), 'Keogh');
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await fillField('Correct spelling', 'Keogh');
+  await pressButton('Save');
 
   expect(await screen.findByText('Already in the vocabulary.')).toBeOnTheScreen();
 });

@@ -15,6 +15,7 @@ export function AttendeeBlock(props) {
       <View style={styles.role}>
         <EditableText
           label={t('fields.attendeeRole')}
+          placeholder={t('fields.attendeeRolePlaceholder')}
           value={block.label}
           isSingleLine
           onChangeText={label => onChange({ label })}

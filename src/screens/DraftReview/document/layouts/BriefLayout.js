@@ -9,7 +9,7 @@ import { usePrintedFacts } from '../DocumentContext';
 import { DocumentText } from '../DocumentText';
 import { Letterhead } from '../Letterhead';
 import { RecipientList } from '../RecipientList';
-import { Rule } from '../Rule';
+import { Divider } from '../Divider';
 import { Signature } from '../Signature';
 import { DistinctSubject } from './DistinctSubject';
 import { useDetails } from './useDetails';
@@ -22,7 +22,7 @@ function TitleOfProceedings({ matter }) {
         {matter.recordNumber}
       </DocumentText>
       <DocumentText variant="centered">{matter.title}</DocumentText>
-      <Rule />
+      <Divider />
     </Column>
   );
 }
@@ -36,7 +36,7 @@ export function BriefLayout() {
       <BodyField name="markings" variant="strong" />
       {matter.title ? <TitleOfProceedings matter={matter} /> : null}
       <BodyField name="title" variant="centered" defaultText={t('printedTitles.brief')} />
-      <Rule />
+      <Divider />
       <DistinctSubject />
       <BlockList />
       <Signature />

@@ -6,7 +6,7 @@ import { BodyField } from '../BodyField';
 import { useDocument } from '../DocumentContext';
 import { DocumentText } from '../DocumentText';
 import { RecipientList } from '../RecipientList';
-import { Rule } from '../Rule';
+import { Divider } from '../Divider';
 
 export function EmailLayout() {
   const { t } = useTranslation('review');
@@ -15,9 +15,9 @@ export function EmailLayout() {
     <>
       <RecipientList name="recipients" prefix={t('prefixes.to')} isRequired />
       <RecipientList name="copyRecipients" prefix={t('prefixes.copy')} />
-      <Rule />
+      <Divider />
       <BodyField name="subject" variant="strong" prefix={t('prefixes.subject')} />
-      <Rule />
+      <Divider />
       <BodyField name="markings" variant="strong" />
       <BodyField name="salutation" />
       <BlockList />

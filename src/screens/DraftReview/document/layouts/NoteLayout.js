@@ -5,7 +5,7 @@ import { DetailTable } from '../DetailTable';
 import { useBodyValue, useEditorState } from '../DocumentContext';
 import { Letterhead } from '../Letterhead';
 import { RecipientList } from '../RecipientList';
-import { Rule } from '../Rule';
+import { Divider } from '../Divider';
 import { Signature } from '../Signature';
 import { DistinctSubject } from './DistinctSubject';
 import { useDetails } from './useDetails';
@@ -33,7 +33,7 @@ export function NoteLayout() {
       <BodyField name="markings" variant="strong" />
       <NoteDetails />
       <RecipientList name="recipients" prefix={t('prefixes.for')} />
-      <Rule />
+      <Divider />
       <DistinctSubject />
       <BlockList />
       <Signature />

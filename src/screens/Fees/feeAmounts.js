@@ -1,2 +1,0 @@
-/** `amount` is a decimal string. */
-export const isPositive = amount => Number(amount) > 0;
