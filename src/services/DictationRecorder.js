@@ -16,7 +16,7 @@ const NO_SIGNAL_TIMEOUT_MS = 30_000;
 const WAVEFORM_RANGE_DECIBELS = 55;
 const WAVEFORM_LEVEL_COUNT = 36;
 
-export const isAtRecordingLimit = item =>
+const isAtRecordingLimit = item =>
   getDurationMs(item) >= MAX_RECORDING_MS || item.media.length >= MAX_SEGMENT_COUNT;
 
 const convertToLevel = decibels => Math.min(1, Math.max(0, 1 + decibels / WAVEFORM_RANGE_DECIBELS));

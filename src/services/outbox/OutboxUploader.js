@@ -2,7 +2,7 @@ import { RequestError } from '../../api/RequestError';
 import { ObservableValue } from '../../utils/ObservableValue';
 import { uploadItem } from './uploadItem';
 
-export const RETRY_DELAYS_MS = [1000, 4000, 16_000];
+const RETRY_DELAYS_MS = [1000, 4000, 16_000];
 // A 401 that outlasts the token refresh ends the session, which stops the uploader.
 // A 404 can mean that the server purged an unfinished upload, which a retry creates again.
 const RETRYABLE_STATUSES = [401, 404, 408, 429];

@@ -6,6 +6,7 @@ import { mockSoundModule } from '../../../../dev/testing/native/sound';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('react-native-blob-util', () => ({}));
 jest.mock('react-native-pdf', () => ({}));
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('../../../config/serverUrl', () => ({
@@ -28,7 +29,6 @@ function loadServices(platform) {
     RNHapticFeedback: { trigger: jest.fn() },
     RNKeychainManager: {},
     RNShare: {},
-    ReactNativeBlobUtil: {},
   };
   resetPlatform(platform, nativeModules);
   mockSoundModule(platform);
