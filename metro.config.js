@@ -8,4 +8,7 @@ config.resolver.blockList = [
   /(^|[\\/])(\.venv|\.dev|\.mypy_cache|test-results)([\\/].*)?$/,
 ];
 
+// The URL is inlined at transform time, so a cached transform would keep an earlier build's value.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+
 module.exports = config;
