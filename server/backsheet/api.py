@@ -31,6 +31,7 @@ from backsheet.subscriptions.router import router as subscriptions_router
 from backsheet.templates.router import router as templates_router
 from backsheet.vocabulary.router import router as vocabulary_router
 from backsheet.web.body_limit import BodyLimitMiddleware
+from backsheet.web.cache_control import NoStoreMiddleware
 from backsheet.web.error_handlers import add_error_handlers
 from backsheet.workspaces.router import router as workspaces_router
 
@@ -82,6 +83,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.broadcaster = EventBroadcaster(adapters.event_bus)
     app.state.transaction_semaphore = asyncio.Semaphore(POOL_SIZE)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

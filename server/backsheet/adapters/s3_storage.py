@@ -93,9 +93,9 @@ class S3Storage:
                 raise StorageError(f"DeleteObjects failed for {len(errors)} keys: {errors[0]['Code']}")
 
     def create_signed_url(self, key: str, lifetime_seconds: int) -> str:
-        return self._client.generate_presigned_url(
-            "get_object", {"Bucket": self._bucket, "Key": key}, ExpiresIn=lifetime_seconds
-        )
+        # Without no-store, the phone's HTTP cache keeps the object after sign-out and deletion.
+        parameters = {"Bucket": self._bucket, "Key": key, "ResponseCacheControl": "no-store"}
+        return self._client.generate_presigned_url("get_object", parameters, ExpiresIn=lifetime_seconds)
 
     def _list_unfinished_uploads(self, prefix: str) -> Iterator[tuple[str, str]]:
         """Yield `(key, upload_id)`. A killed upload leaves parts that no object call lists or deletes."""

@@ -16,7 +16,6 @@ router = APIRouter()
 
 # The page's URL holds a secret.
 LINK_PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'",
     "Referrer-Policy": "no-referrer",
 }

@@ -17,9 +17,6 @@ FILE_RESPONSES: dict[int | str, dict[str, Any]] = {
 
 
 def build_download_response(file: NamedFile) -> Response:
-    headers = {
-        # A header is Latin-1, so the name is percent-encoded as in RFC 6266.
-        "Content-Disposition": f"attachment; filename*=UTF-8''{quote(file.name, safe='')}",
-        "Cache-Control": "no-store",
-    }
+    # A header is Latin-1, so the name is percent-encoded as in RFC 6266.
+    headers = {"Content-Disposition": f"attachment; filename*=UTF-8''{quote(file.name, safe='')}"}
     return Response(file.content, media_type=file.content_type, headers=headers)

@@ -64,6 +64,10 @@ def test_signed_url_serves_the_object_without_credentials(storage):
     assert httpx2.get(storage.create_signed_url("w/1", 60)).content == b"audio"
 
 
+def test_signed_url_asks_the_server_to_forbid_caching(storage):
+    assert httpx2.URL(storage.create_signed_url("w/1", 60)).params["response-cache-control"] == "no-store"
+
+
 def test_listing_follows_every_page_of_the_prefix(storage, monkeypatch):
     monkeypatch.setenv("MOTO_S3_DEFAULT_MAX_KEYS", "2")
     put_objects(storage, ["other/1", "w/1", "w/2", "w/3"])
