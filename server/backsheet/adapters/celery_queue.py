@@ -21,6 +21,8 @@ def create_celery_client(settings: Settings) -> Celery:
             # Kombu's default is to wait forever for a reply.
             "socket_timeout": 2,
             "max_retries": 0,
+            # Recovery jobs replace redelivery. Its record of each message stops a worker if Redis is full.
+            "ack_emulation": False,
         },
         task_ignore_result=True,
         task_publish_retry_policy={"max_retries": 1, "interval_start": 0},

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 from backsheet.auth.links import create_email_link
 from backsheet.auth.passwords import hash_password, verify_password
 from backsheet.auth.schemas import LoginRequest, PasswordChange, SignUpRequest, TokenPair
-from backsheet.auth.sessions import revoke_user_sessions, start_auth_session
+from backsheet.auth.sessions import lock_signed_in_user, revoke_user_sessions, start_auth_session
 from backsheet.core.clock import get_current_time
 from backsheet.core.errors import ConflictError, ForbiddenError, InvalidFieldError, UnauthorizedError
 from backsheet.core.rate_limits import RateLimit, enforce_rate_limit
@@ -56,7 +56,7 @@ def change_password(unit: UnitOfWork, auth_session: AuthSession, request: Passwo
 def change_unverified_email(unit: UnitOfWork, user: User, email: str) -> None:
     """Correct an address that was mistyped at sign-up, and send the verification email again."""
     # Without the lock, a concurrent verification of the old address would verify the new one.
-    unit.session.refresh(user, with_for_update={"key_share": True})
+    lock_signed_in_user(unit, user)
     if user.is_email_verified:
         raise ConflictError("Your email address is already confirmed.", code="email_verified")
     user.email = email

@@ -39,6 +39,12 @@ def authenticate_access_token(unit: UnitOfWork, access_token: str) -> AuthSessio
     return auth_session
 
 
+def lock_signed_in_user(unit: UnitOfWork, user: User) -> None:
+    """Lock and reload `user`. Raise UnauthorizedError if another request has deleted the account."""
+    if not unit.session.get(User, user.id, with_for_update={"key_share": True}, populate_existing=True):
+        raise UnauthorizedError(SIGNED_OUT_MESSAGE)
+
+
 def rotate_refresh_token(unit: UnitOfWork, refresh_token: str) -> TokenPair:
     """A refresh token stays valid until its successor is used, so a lost response can be retried.
 

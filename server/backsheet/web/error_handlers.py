@@ -11,10 +11,17 @@ from fastapi.responses import JSONResponse
 from pydantic import JsonValue
 from pydantic.alias_generators import to_snake
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.orm.exc import ObjectDeletedError, StaleDataError
 from starlette.exceptions import HTTPException
 
 from backsheet.adapters.protocols import BrokerError, StorageError
-from backsheet.core.errors import ApiError, InvalidInputError, PayloadTooLargeError, ServiceUnavailableError
+from backsheet.core.errors import (
+    ApiError,
+    ConflictError,
+    InvalidInputError,
+    PayloadTooLargeError,
+    ServiceUnavailableError,
+)
 
 logger = logging.getLogger(__name__)
 
@@ -78,6 +85,11 @@ def add_error_handlers(app: FastAPI) -> None:
             return build_error_response(PayloadTooLargeError(error.detail))
         body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail}
         return JSONResponse(body, error.status_code, error.headers)
+
+    @app.exception_handler(ObjectDeletedError)
+    @app.exception_handler(StaleDataError)
+    async def handle_concurrent_deletion(request: Request, error: Exception) -> JSONResponse:
+        return build_error_response(ConflictError("This item was deleted on another device."))
 
     @app.exception_handler(BrokerError)
     @app.exception_handler(OperationalError)

@@ -5,6 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from backsheet.audit.recording import record_audit_event
+from backsheet.auth.sessions import lock_signed_in_user
 from backsheet.core.clock import get_current_time
 from backsheet.core.enums import Currency, DocumentType, Jurisdiction, MemberStatus, Role
 from backsheet.core.errors import ConflictError
@@ -36,7 +37,7 @@ def create_workspace(
 ) -> WorkspaceScope:
     """Create a workspace on trial, with `owner` as its first member and a template for each type."""
     # The lock makes a repeated request wait for the first, and then find its workspace.
-    unit.session.refresh(owner, with_for_update={"key_share": True})
+    lock_signed_in_user(unit, owner)
     if find_owned_workspace(unit.session, owner):
         raise ConflictError("You already have a practice.", code="workspace_exists")
 

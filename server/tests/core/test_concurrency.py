@@ -1,10 +1,12 @@
 from concurrent.futures import ThreadPoolExecutor
 
+import pytest
 from sqlalchemy import event, select, text
 
 from backsheet.models.drafts import Draft
-from backsheet.models.users import EmailLink, User
+from backsheet.models.users import AuthSession, EmailLink, User
 from dev.polling import wait_until
+from tests.support.callers import PASSWORD
 from tests.support.draft_calls import archive_draft
 from tests.support.email_links import request_link
 from tests.support.factories import insert_draft, insert_sibling_draft
@@ -31,6 +33,21 @@ def test_read_is_unaffected_by_a_deletion_between_its_queries(owner):
 
     assert owner.get(path).json() == draft
     assert owner.get(path).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "body", "expected_status"),
+    [
+        ("PATCH", "/users/me", {"displayName": "Declan"}, 409),
+        ("PUT", "/users/me/password", {"currentPassword": PASSWORD, "newPassword": PASSWORD}, 409),
+        ("PUT", "/users/me/email", {"email": "declan@example.com"}, 401),
+        ("POST", "/workspaces", {"name": "Declan Moore BL", "jurisdiction": "ireland"}, 401),
+    ],
+)
+def test_write_is_refused_if_the_account_is_deleted_during_it(clerk, method, path, body, expected_status):
+    event.listen(AuthSession, "load", lambda *_: clerk.delete("/users/me", params=CONFIRMATION), once=True)
+
+    assert clerk.request(method, path, json=body).status_code == expected_status
 
 
 def test_account_deletion_locks_email_links_before_the_user(owner, context):
