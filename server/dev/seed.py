@@ -4,7 +4,6 @@ import sys
 import tomllib
 from datetime import timedelta
 from pathlib import Path
-from uuid import uuid4
 
 from sqlalchemy import exists, select
 
@@ -36,15 +35,8 @@ def add_member(owner: ApiSession, mailbox: Mailbox, fields: JsonObject) -> None:
 
 def send_draft(owner: ApiSession, draft_id: str) -> None:
     draft = owner.call_api("GET", f"drafts/{draft_id}")
-    dispatch = {
-        "id": str(uuid4()),
-        "version": draft["version"],
-        "channel": "pdf",
-        "recipients": [recipient["email"] for recipient in draft["recipients"]],
-        "subject": draft["matter"]["title"],
-        "acknowledgeWarnings": True,
-    }
-    owner.call_api("POST", f"drafts/{draft_id}/dispatches", dispatch)
+    recipients = [recipient["email"] for recipient in draft["recipients"]]
+    owner.send_pdf(draft, recipients, subject=draft["matter"]["title"])
 
 
 def create_practice(owner: ApiSession) -> None:

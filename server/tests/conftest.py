@@ -13,7 +13,7 @@ from backsheet.api import create_app
 from backsheet.core.enums import Role
 from backsheet.models.base import Base
 from backsheet.pipeline.stages.interpretation.rule_based import RuleBasedInterpreter
-from dev.databases import create_missing_database, drop_database, migrate_database, replace_database_name
+from dev.databases import create_temporary_database
 from dev.file_system_storage import FileSystemStorage
 from dev.polling import wait_until
 from dev.prepare import delete_redis_keys
@@ -29,13 +29,8 @@ hypothesis_settings.load_profile("seeded")
 
 @pytest.fixture(scope="session")
 def database_url():
-    url = replace_database_name(DevSettings().database_url, f"backsheet_test_{uuid4().hex}")
-    create_missing_database(url)
-    try:
-        migrate_database(url)
+    with create_temporary_database("backsheet_test") as url:
         yield url
-    finally:
-        drop_database(url)
 
 
 @pytest.fixture

@@ -4,10 +4,11 @@ from email import message_from_bytes, policy
 from email.message import EmailMessage
 from io import BytesIO
 
+from backsheet.adapters.protocols import read_object
 from backsheet.core.enums import DispatchChannel
 from backsheet.core.errors import NotFoundError
 from backsheet.core.unit_of_work import UnitOfWork
-from backsheet.dispatches.files import FileFormat, NamedFile, read_object, render_file
+from backsheet.dispatches.files import FileFormat, NamedFile, render_file
 from backsheet.dispatches.messages import compose_message
 from backsheet.models.dispatches import Dispatch
 

@@ -2,10 +2,9 @@
 
 from dataclasses import dataclass
 from enum import StrEnum, auto
-from io import BytesIO
 from uuid import UUID
 
-from backsheet.adapters.protocols import Storage
+from backsheet.adapters.protocols import Storage, read_object
 from backsheet.core.errors import ConflictError
 from backsheet.core.scope import WorkspaceScope
 from backsheet.dispatches.snapshots import load_snapshot
@@ -41,12 +40,6 @@ class NamedFile:
     @property
     def content_type(self) -> str:
         return CONTENT_TYPES[self.name.rpartition(".")[2]]
-
-
-def read_object(storage: Storage, key: str) -> bytes:
-    content = BytesIO()
-    storage.download_object(key, content)
-    return content.getvalue()
 
 
 def render_file(storage: Storage, snapshot: DocumentSnapshot, file_format: FileFormat) -> bytes:
