@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Platform } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 import DeviceInfo from 'react-native-device-info';
 import HapticFeedback from 'react-native-haptic-feedback';
 import { resolveServerUrl } from '../../config/serverUrl';
@@ -43,7 +43,8 @@ export function createDeviceServices() {
     recorder,
     haptics: {
       triggerTick: () => HapticFeedback.trigger('impactMedium'),
-      triggerWarning: () => HapticFeedback.trigger('notificationWarning'),
+      // iOS plays haptics only in the foreground, and a warning must be felt on a locked phone.
+      triggerWarning: () => Vibration.vibrate(),
     },
     wakeLock: {
       acquireLock: () => activateKeepAwakeAsync(),

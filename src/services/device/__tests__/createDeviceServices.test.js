@@ -59,12 +59,22 @@ test('copyText writes to the native clipboard', () => {
   expect(nativeModules.RNCClipboard.setString).toHaveBeenCalledWith('Transcript');
 });
 
-test('a tick and a warning are different native haptics', () => {
+test('a tick is a haptic impact', () => {
   const { nativeModules, services } = loadServices('ios');
 
   services.haptics.triggerTick();
+
+  expect(nativeModules.RNHapticFeedback.trigger).toHaveBeenCalledWith(
+    'impactMedium',
+    expect.anything(),
+  );
+});
+
+test('a warning vibrates the phone', () => {
+  const { services } = loadServices('ios');
+  const vibrate = jest.spyOn(require('react-native').Vibration, 'vibrate');
+
   services.haptics.triggerWarning();
 
-  const types = nativeModules.RNHapticFeedback.trigger.mock.calls.map(([type]) => type);
-  expect(types).toEqual(['impactMedium', 'notificationWarning']);
+  expect(vibrate).toHaveBeenCalledTimes(1);
 });
