@@ -8,7 +8,7 @@ import { Button } from '../common/Button';
 import { ModalCard } from '../common/ModalCard';
 import { SearchField } from '../forms/SearchField';
 import { MatterSearchResults } from './MatterSearchResults';
-import { NewMatterForm } from './NewMatterForm';
+import { NewMatterModal } from './NewMatterModal';
 
 /**
  * A searchable list of matters that works offline. It is open while it is rendered, so
@@ -22,9 +22,11 @@ export function MatterPicker({ selectedId, suggestedIds, canCreate, onSelect, on
 
   if (isCreating) {
     return (
-      <ModalCard title={t('newMatter')} onClose={() => setIsCreating(false)}>
-        <NewMatterForm initialTitle={searchText} onCreated={onSelect} />
-      </ModalCard>
+      <NewMatterModal
+        initialTitle={searchText}
+        onCreated={onSelect}
+        onClose={() => setIsCreating(false)}
+      />
     );
   }
   return (

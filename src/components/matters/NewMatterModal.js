@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { createMatter } from '../../api/matters';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useWorkspaceMutation } from '../../hooks/workspaceQueries';
+import { FormModal } from '../forms/FormModal';
 import { SubmitControls } from '../forms/SubmitControls';
 import { MatterIdentityFields } from './MatterIdentityFields';
 
-export function NewMatterForm({ initialTitle, onCreated }) {
+export function NewMatterModal({ initialTitle, onCreated, onClose }) {
   const { t } = useTranslation('matters');
   const { mutateAsync } = useWorkspaceMutation(createMatter);
   const form = useServerForm({
@@ -14,9 +15,9 @@ export function NewMatterForm({ initialTitle, onCreated }) {
   });
 
   return (
-    <>
+    <FormModal form={form} title={t('newMatter')} onClose={onClose}>
       <MatterIdentityFields form={form} />
       <SubmitControls form={form} label={t('form.create')} />
-    </>
+    </FormModal>
   );
 }
