@@ -1,6 +1,8 @@
 """Turns tokens back into text."""
 
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+import re
+
+from backsheet.pipeline.stages.lexicon.phrases import load_entry, load_phrases
 from backsheet.pipeline.stages.tokens import LAYOUT_KINDS, Token, TokenKind, Tokens
 
 CLOSING_MARKS = frozenset(".,;:?!)]”%")
@@ -10,6 +12,9 @@ MINOR_WORDS = frozenset(
     {"a", "an", "the", "and", "or", "of", "on", "in", "for", "to", "v", "against", "versus"}
 )
 QUESTION_OPENERS = load_phrases("grammar.question_openers")
+HYPHENATED_PATTERN = re.compile(
+    "|".join(r"\b(?:{}) (?:{})\b".format(*pair.split()) for pair in load_entry("terms.hyphenated"))
+)
 
 
 def render_tokens(tokens: Tokens) -> str:
@@ -46,7 +51,8 @@ def render_phrase(tokens: Tokens) -> str:
 
 
 def render_sentence(tokens: Tokens) -> str:
-    text = capitalize_first(render_tokens(tokens).lstrip(DANGLING_MARKS + ":.)").rstrip(DANGLING_MARKS))
+    text = HYPHENATED_PATTERN.sub(lambda pair: pair.group().replace(" ", "-"), render_tokens(tokens))
+    text = capitalize_first(text.lstrip(DANGLING_MARKS + ":.)").rstrip(DANGLING_MARKS + "("))
     if not text or text.rstrip(")”’\"'").endswith((".", "?", "!", ":", "…")):
         return text
     return text + ("?" if QUESTION_OPENERS.match_at(tokens, 0) else ".")

@@ -14,6 +14,8 @@ from backsheet.pipeline.stages.tokens import (
 
 # Bounds the work that a rule does on one sentence, so that unpunctuated text takes linear time.
 MAX_SENTENCE_TOKEN_COUNT = 250
+# Punctuated text has a mark within this many tokens of any word.
+MAX_MARK_DISTANCE = 15
 
 
 @dataclass(frozen=True)
@@ -78,3 +80,9 @@ def find_sentence_end(tokens: Tokens, index: int) -> int:
     while index < limit and not tokens[index].ends_sentence:
         index += 1
     return index
+
+
+def is_punctuated(tokens: Tokens, index: int) -> bool:
+    """Return whether a typist or a speech engine punctuated the text at `index`. A spoken mark is longer."""
+    nearby = tokens[max(0, index - MAX_MARK_DISTANCE) : index + MAX_MARK_DISTANCE]
+    return any(token.key in (".", ",", "?") and token.end - token.start == 1 for token in nearby)

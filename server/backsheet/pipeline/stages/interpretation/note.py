@@ -11,19 +11,19 @@ from backsheet.pipeline.stages.interpretation.actions.extraction import extract_
 from backsheet.pipeline.stages.interpretation.instruction.requests import TASK_LIST_NOUNS
 from backsheet.pipeline.stages.interpretation.instruction.separation import SeparatedDictation
 from backsheet.pipeline.stages.interpretation.paragraphs import build_block, build_paragraphs
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, WORK_WORDS, is_finite_verb
 from backsheet.pipeline.stages.sentences import Sentence, split_sentences
-from backsheet.pipeline.stages.tokens import Token, TokenKind, get_key, get_token, has_kind
+from backsheet.pipeline.stages.tokens import Token, TokenKind, get_key, get_token, has_key, has_kind
 
 POSSIBLE_FEE_NOTE = "“{quote}” was not billed. If this should be a fee note, regenerate it as one."
 # A note with no more sentences than this is its own summary.
 MAX_SHORT_NOTE_SENTENCE_COUNT = 3
 SUMMARY_SENTENCE_COUNT = 2
 FACT_KINDS = (TokenKind.MONEY, TokenKind.DATE, TokenKind.CITATION, TokenKind.PROVISION)
-# A sentence that starts with one of these cannot be read without the one before it.
-DEPENDENT_OPENERS = frozenset(
-    {"but", "and", "so", "it", "its", "that", "thats", "this", "these", "he", "she", "they", "if", "also"}
-)
+DEPENDENT_OPENERS = load_words("grammar.dependent_openers")
+BILLING_CUES = load_phrases("actions.billing_cues")
+CHARGEABLE_WORDS = WORK_WORDS | {"fee"}
 
 
 def interpret_note(dictation: SeparatedDictation, context: DraftingContext) -> DraftContent:
@@ -44,15 +44,18 @@ def interpret_note(dictation: SeparatedDictation, context: DraftingContext) -> D
         blocks[0].type = BlockType.SUMMARY
     elif len(extracted.narrative) > MAX_SHORT_NOTE_SENTENCE_COUNT:
         blocks = [build_summary(extracted.narrative), Block(type=BlockType.HEADING, text="Note"), *blocks]
-    if not dictation.noun and (charge := find_possible_charge(extracted.narrative)):
+    if charge := find_possible_charge(split_sentences(dictation.content), is_named=bool(dictation.noun)):
         extracted.flags.append(create_flag(FlagCode.UNCERTAIN_AMOUNT, POSSIBLE_FEE_NOTE, [charge]))
     return DraftContent(body=DraftBody(blocks=blocks + extracted.blocks), review_flags=extracted.flags)
 
 
-def find_possible_charge(sentences: Sequence[Sentence]) -> Token | None:
+def find_possible_charge(sentences: Sequence[Sentence], *, is_named: bool) -> Token | None:
     """A dictation that names no document becomes a note, so time or a fee in it could go unbilled."""
     for sentence in sentences:
-        mentions_work = any(token.key in WORK_WORDS or token.key == "fee" for token in sentence.tokens)
+        mentions_billing = BILLING_CUES.find_first(sentence.tokens) is not None
+        if is_named and not mentions_billing:
+            continue
+        mentions_work = mentions_billing or has_key(sentence.tokens, CHARGEABLE_WORDS)
         for token in sentence.tokens:
             if token.kind is TokenKind.DURATION or (mentions_work and token.may_be_charge):
                 return token

@@ -4,7 +4,7 @@ from functools import lru_cache
 
 from lemminflect import getAllLemmas
 
-from backsheet.pipeline.stages.lexicon.phrases import load_words
+from backsheet.pipeline.stages.lexicon.phrases import load_entry, load_words
 from backsheet.pipeline.stages.tokens import Tokens
 
 DETERMINERS = load_words("grammar.determiners")
@@ -13,6 +13,7 @@ SUBJECT_PRONOUNS = load_words("grammar.subject_pronouns")
 SECOND_PERSON_WORDS = frozenset({"you", "your"})
 AUXILIARY_VERBS = load_words("grammar.auxiliary_verbs")
 FINITE_VERBS = AUXILIARY_VERBS | load_words("grammar.finite_verbs")
+REPORTING_VERBS = load_words("grammar.reporting_verbs")
 SUBORDINATORS = load_words("grammar.subordinators")
 FUNCTION_WORDS = (
     DETERMINERS
@@ -39,6 +40,7 @@ COMMON_WORDS = (
     | ORGANIZATION_WORDS
     | MATTER_NOUNS
     | PERSONAL_TITLES
+    | {word for term in load_entry("terms.latin") for word in term.split() if len(word) > 3}
     | load_words("grammar.common_words", "attendance.role_words")
 )
 
@@ -46,7 +48,7 @@ COMMON_WORDS = (
 @lru_cache(maxsize=65_536)
 def get_lemmas(key: str) -> dict[str, tuple[str, ...]]:
     """Return the base forms of `key` by part of speech. A name has none."""
-    lemmas: dict[str, tuple[str, ...]] = {} if key in GIVEN_NAMES else getAllLemmas(key)
+    lemmas: dict[str, tuple[str, ...]] = {} if key in GIVEN_NAMES else getAllLemmas(key.removeprefix("re-"))
     return lemmas
 
 

@@ -1,6 +1,6 @@
 """Case citations, statutory provisions and spoken reference numbers."""
 
-from backsheet.pipeline.stages.lexicon.phrases import load_entry
+from backsheet.pipeline.stages.lexicon.phrases import load_entry, load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import DETERMINERS, FUNCTION_WORDS
 from backsheet.pipeline.stages.normalization.commands import JOINERS
 from backsheet.pipeline.stages.normalization.dates import precedes_unit
@@ -30,20 +30,26 @@ def index_codes(path: str) -> dict[str, str]:
 COURT_CODES = index_codes("citations.court_codes")
 REPORT_SERIES = index_codes("citations.report_series")
 DIVISIONS = index_codes("citations.divisions")
+RECORD_SUFFIXES = index_codes("citations.record_suffixes")
+RECORD_LINKS = load_phrases("citations.record_links")
+SPOKEN_CODES = load_phrases("citations.spoken_codes")
+YEAR_OPENERS = load_phrases("citations.year_openers")
+YEAR_CLOSERS = load_phrases("citations.year_closers")
 CODE_SYNONYMS: dict[str, str] = load_entry("citations.code_synonyms")
 PROVISIONS: dict[str, str] = load_entry("citations.provisions")
 # After an article these are ordinary nouns, as in "drafting the order two hundred".
 NOUN_PROVISIONS = ("order", "schedule", "part", "rule")
+YEAR_PREFIXES = ("1", "2", "twenty", "nineteen", "eighteen", "two")
 MAX_CODE_TOKEN_COUNT = 8
 
 
 def read_citation(tokens: Tokens, index: int) -> Rewrite | None:
     """Rewrite "twenty nineteen i e s c twelve" and "2019 IESC 12" as "[2019] IESC 12"."""
-    year_index = skip_key(tokens, index, "[")
-    if not get_key(tokens, year_index).startswith(("1", "2", "twenty", "nineteen", "eighteen", "two")):
+    year_index = opener.end if (opener := YEAR_OPENERS.match_at(tokens, index)) else index
+    if not get_key(tokens, year_index).startswith(YEAR_PREFIXES):
         return None
     year = parse_year(tokens, year_index)
-    source = parse_source(tokens, skip_key(tokens, skip_key(tokens, year.end, "]"), ",")) if year else None
+    source = parse_source(tokens, YEAR_CLOSERS.skip_forward(tokens, year.end)) if year else None
     number = parse_digit_string(tokens, skip_key(tokens, source[1], "number", ",")) if source else None
     if year is None or source is None or number is None:
         return None
@@ -67,6 +73,8 @@ def parse_source(tokens: Tokens, index: int) -> tuple[str, int] | None:
 
 def parse_code(tokens: Tokens, index: int, codes: dict[str, str]) -> tuple[str, int] | None:
     """Return the longest of `codes` at `index` and its end, however its letters were spaced."""
+    if (spoken := SPOKEN_CODES.match_at(tokens, index)) and spoken.value in codes.values():
+        return spoken.value, spoken.end
     longest = None
     letters = ""
     for end, token in enumerate(tokens[index : index + MAX_CODE_TOKEN_COUNT], index + 1):
@@ -98,6 +106,11 @@ def read_provision(tokens: Tokens, index: int) -> Rewrite | None:
             text, end = text + template.format(part[0]), part[1]
     if text.endswith(")") and (letter_index := find_paragraph_letter(tokens, end)):
         text, end = f"{text}({tokens[letter_index].key})", letter_index + 1
+    elif is_letter(get_key(tokens, end)) and get_key(tokens, end + 1) == "of":
+        text, end = text + tokens[end].key.upper(), end + 1
+    is_range = token.key.endswith("s") and get_key(tokens, end) in ("and", "to")
+    if is_range and (last := parse_digit_string(tokens, end + 1)):
+        text, end = f"{text} {tokens[end].key} {last[0]}", last[1]
     return Rewrite(end, [merge_tokens(tokens[index:end], TokenKind.PROVISION, text)])
 
 
@@ -115,7 +128,7 @@ def is_quantity(tokens: Tokens, index: int, digits: str) -> bool:
 
 def find_paragraph_letter(tokens: Tokens, index: int) -> int | None:
     letter_index = skip_key(tokens, index, "paragraph")
-    letter, following = get_key(tokens, letter_index), get_token(tokens, letter_index + 1)
+    letter, following = (get_key(tokens, letter_index), get_token(tokens, letter_index + 1))
     is_word = letter == "i" or (
         letter == "a" and not (following.is_boundary or following.key in FUNCTION_WORDS)
     )
@@ -127,17 +140,33 @@ def read_reference(tokens: Tokens, index: int) -> Rewrite | None:
     end = index
     while is_letter(get_key(tokens, end)) and end - index < MAX_CODE_TOKEN_COUNT:
         end += 1
-    if end == index:
-        return None
+    if end - index <= 1:
+        return read_record_number(tokens, index)
     text = "".join(token.key for token in tokens[index:end]).upper()
     letters_end = end
     while (separator := parse_separator(tokens, end)) and (part := parse_digit_string(tokens, separator[1])):
         text, end = text + separator[0] + part[0], part[1]
-    return (
-        Rewrite(end, [Token(text, text.lower(), tokens[index].start, tokens[end - 1].end)])
-        if end > letters_end and len(tokens[index:letters_end]) > 1
-        else None
-    )
+    return create_reference(tokens, index, end, text) if end > letters_end else None
+
+
+def read_record_number(tokens: Tokens, index: int) -> Rewrite | None:
+    """Rewrite "twenty twenty four number one two three four p" as "2024 No. 1234 P"."""
+    year = parse_year(tokens, index) if tokens[index].key.startswith(YEAR_PREFIXES) else None
+    if year is None:
+        return None
+    link = RECORD_LINKS.match_at(tokens, year.end)
+    number = parse_digit_string(tokens, link.end) if link else None
+    if link is None or number is None:
+        return None
+    text = f"{int(year.value)}{link.value}{number[0]}"
+    if suffix := parse_code(tokens, number[1], RECORD_SUFFIXES):
+        return create_reference(tokens, index, suffix[1], f"{text} {suffix[0]}")
+    return create_reference(tokens, index, number[1], text) if link.value == "/" else None
+
+
+def create_reference(tokens: Tokens, start: int, end: int, text: str) -> Rewrite:
+    key = text.replace(" No. ", "/").replace(" ", "").lower()
+    return Rewrite(end, [Token(text, key, tokens[start].start, tokens[end - 1].end)])
 
 
 def parse_separator(tokens: Tokens, index: int) -> tuple[str, int] | None:

@@ -3,11 +3,13 @@
 from decimal import Decimal
 
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_entry, load_phrases, load_words
-from backsheet.pipeline.stages.lexicon.word_classes import AUXILIARY_VERBS, DETERMINERS
+from backsheet.pipeline.stages.lexicon.word_classes import AUXILIARY_VERBS, DETERMINERS, SUBJECT_PRONOUNS
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
+from backsheet.pipeline.stages.sentences import is_punctuated
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, create_key, get_key, get_token, has_key
 
 MARKS = load_phrases("commands.marks")
+OPENING_MARKS = load_phrases("commands.opening_marks")
 JOINERS = load_phrases("commands.joiners")
 LITERAL_AFTER = load_words("commands.literal_after")
 LABEL_NOUNS = load_words("commands.label_nouns")
@@ -18,10 +20,11 @@ LITERAL_AFTER_BY_MARK = {
 LITERAL_BEFORE_BY_MARK = {
     mark: set(words.split()) for mark, words in load_entry("commands.literal_before_by_mark").items()
 }
-LITERAL_STOP_AFTER = (
-    DETERMINERS | AUXILIARY_VERBS | {"to", "not", "bus", "and", "please", "full", "emergency", "sudden"}
-)
+LITERAL_STOP_AFTER = DETERMINERS | AUXILIARY_VERBS | load_words("commands.literal_stop_after")
+LITERAL_STOP_BEFORE = load_words("commands.literal_stop_before")
+CLAUSE_FINAL_WORDS = load_words("commands.clause_final_words")
 ENGINE_MARKS = frozenset(".,?!:;")
+SENTENCE_OPENERS = ENGINE_MARKS | DETERMINERS | SUBJECT_PRONOUNS
 MAX_QUOTATION_TOKEN_COUNT = 80
 
 
@@ -46,22 +49,49 @@ def apply_commands(tokens: Tokens) -> list[Token]:
 
 def find_commands(tokens: Tokens) -> list[PhraseMatch]:
     commands = [match for match in MARKS.find_all(tokens) if not is_literal(tokens, match)]
-    if any(match.value == "." for match in commands) or has_key(tokens, {"."}):
-        return commands
-    # Someone who never says "full stop" may say "stop".
+    if len(commands) == 1 and is_inside_written_sentence(tokens, commands[0]):
+        commands = []
+    spoken_stop_ends = {match.end for match in commands if match.value == "."}
+    if spoken_stop_ends or has_key(tokens, {"."}):
+        return sorted(commands + find_opening_commands(tokens, spoken_stop_ends))
+    return sorted(commands + find_bare_stops(tokens))
+
+
+def is_inside_written_sentence(tokens: Tokens, match: PhraseMatch) -> bool:
+    return (
+        not get_token(tokens, match.start - 1).is_boundary
+        and get_token(tokens, match.end).text.islower()
+        and is_punctuated(tokens, match.start)
+    )
+
+
+def find_opening_commands(tokens: Tokens, spoken_stop_ends: set[int]) -> list[PhraseMatch]:
+    """Find the "Paragraph" of "Paragraph. I advised her", but not of "Paragraph 4 is wrong"."""
+    return [
+        match
+        for match in OPENING_MARKS.find_all(tokens)
+        if (match.start in spoken_stop_ends or get_key(tokens, match.start - 1) == ".")
+        and not MARKS.match_at(tokens, match.start)
+        and (match.value == "." or get_key(tokens, match.end) in SENTENCE_OPENERS)
+    ]
+
+
+def find_bare_stops(tokens: Tokens) -> list[PhraseMatch]:
     stops = [
         PhraseMatch(index, index + 1, ".")
         for index, token in enumerate(tokens)
-        if token.key == "stop" and get_key(tokens, index - 1) not in LITERAL_STOP_AFTER
+        if token.key == "stop"
+        and get_key(tokens, index - 1) not in LITERAL_STOP_AFTER
+        and get_key(tokens, index + 1) not in LITERAL_STOP_BEFORE
     ]
-    return sorted(commands + stops) if len(stops) > 1 else commands
+    return stops if len(stops) > 1 else []
 
 
 def is_literal(tokens: Tokens, match: PhraseMatch) -> bool:
     previous_key = get_key(tokens, match.start - 1)
     if previous_key in LITERAL_AFTER and not ends_with_label(tokens, match):
         return True
-    if tokens[match.start].key == "quote":
+    if tokens[match.start].key in ("quote", "inverted"):
         following = tokens[match.end : match.end + MAX_QUOTATION_TOKEN_COUNT]
         if not any(mark.value == "”" for mark in MARKS.find_all(following)):
             return True
@@ -75,17 +105,7 @@ def ends_with_label(tokens: Tokens, match: PhraseMatch) -> bool:
     previous_key = get_key(tokens, match.start - 1)
     if previous_key == "a":
         return get_key(tokens, match.start - 2) in LABEL_NOUNS
-    return previous_key in (
-        "no",
-        "any",
-        "another",
-        "each",
-        "missing",
-        "complete",
-        "whole",
-        "entirely",
-        "proposed",
-    ) and match.value in (".", ",")
+    return previous_key in CLAUSE_FINAL_WORDS and match.value in (".", ",")
 
 
 def create_mark(command: Tokens, value: str) -> Token:

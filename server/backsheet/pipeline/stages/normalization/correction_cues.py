@@ -1,21 +1,38 @@
 """Finds the words that signal a self-correction: "sorry", "no wait", "scratch that"."""
 
 from dataclasses import dataclass
+from enum import IntEnum, auto
 
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
-from backsheet.pipeline.stages.lexicon.word_classes import AUXILIARY_VERBS, DETERMINERS, SUBJECT_PRONOUNS
-from backsheet.pipeline.stages.normalization.repairs import VALUE_KINDS
-from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, has_key, skip_key
+from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    AUXILIARY_VERBS,
+    DETERMINERS,
+    PREPOSITIONS,
+    SUBJECT_PRONOUNS,
+)
+from backsheet.pipeline.stages.sentences import is_punctuated
+from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, has_key, list_keys
 
 CORRECTION_CUES = load_phrases("commands.corrections")
-APOLOGY_AFTER = load_words("commands.correction_context.apology_after")
 APOLOGY_BEFORE = load_words("commands.correction_context.apology_before")
 RETRACTION_OBJECTS = load_words("commands.correction_context.literal_objects")
-VERB_INTRODUCERS = AUXILIARY_VERBS | SUBJECT_PRONOUNS - {"it"} | {"to", "please", "not"}
+VERB_INTRODUCERS = AUXILIARY_VERBS | SUBJECT_PRONOUNS - {"it"} | {"to", "please", "not", "never"}
+# The word after one of these continues its phrase.
+INCOMPLETE_WORDS = VERB_INTRODUCERS | DETERMINERS | PREPOSITIONS
+INTERJECTIONS = ("no", "sorry")
 PAUSE_KEYS = frozenset(",.-:;!")
-# How far back restated words may start, in tokens.
-NEAR_DISTANCE = 4
-FAR_DISTANCE = 14
+MAX_CUE_PHRASE_COUNT = 4
+
+
+class CueStrength(IntEnum):
+    """Each member is a table of `corrections` in commands.toml, which describes it."""
+
+    LITERAL = auto()
+    WEAK = auto()
+    MEDIUM = auto()
+    STRONG = auto()
+    POSSIBLE_RETRACTION = auto()
+    RETRACTION = auto()
 
 
 @dataclass(frozen=True)
@@ -25,76 +42,84 @@ class Cue:
     start: int
     # The index of the first restated token.
     end: int
-    is_retraction: bool
-    is_strong: bool
-    # Whether the engine or the typist put punctuation on both sides.
-    is_set_apart: bool
+    strength: CueStrength
     follows_sentence_end: bool
-    first_key: str
 
     @property
-    def is_certain(self) -> bool:
-        """Whether the cue signals a correction even if the next words restate nothing."""
-        is_interjection = self.is_set_apart and not self.follows_sentence_end
-        return self.is_strong or (is_interjection and self.first_key in ("sorry", "no"))
+    def is_retraction(self) -> bool:
+        return self.strength >= CueStrength.POSSIBLE_RETRACTION
 
 
 def read_cue(tokens: Tokens, start: int) -> Cue | None:
-    values: list[str] = []
-    end = phrase_end = start
-    while len(values) < NEAR_DISTANCE and (match := CORRECTION_CUES.match_at(tokens, end)):
-        if values and tokens[end].key == "no" and get_key(tokens, match.end) == "vat":
-            break
-        values.append(match.value)
-        end = phrase_end = match.end
-        while get_key(tokens, end) in PAUSE_KEYS:
-            end += 1
-    if not values or is_literal_cue(tokens, start, phrase_end, values):
+    phrases = list_cue_phrases(tokens, start)
+    if not phrases:
         return None
-    if end > phrase_end and "retraction" not in values:
-        end = skip_explanation(tokens, end)
-    return Cue(
-        start,
-        end,
-        is_retraction="retraction" in values,
-        is_strong=set(values) != {"weak"}
-        or (len(values) > 1 and has_key(tokens[start:end], ("no", "sorry", "make"))),
-        is_set_apart=tokens[start - 1].is_boundary and end > phrase_end,
-        follows_sentence_end=tokens[start - 1].ends_sentence,
-        first_key=tokens[start].key,
-    )
+    end = phrases[-1].end
+    strength = max(CueStrength[phrase.value.upper()] for phrase in phrases)
+    if strength >= CueStrength.POSSIBLE_RETRACTION:
+        strength = rate_retraction(tokens, phrases, strength)
+    elif strength > CueStrength.LITERAL:
+        is_reinforced = len(phrases) > 1 and has_key(tokens[start:end], (*INTERJECTIONS, "make"))
+        strength = rate_correction(tokens, start, end, CueStrength.STRONG if is_reinforced else strength)
+    return Cue(start, skip_pauses(tokens, end), strength, get_token(tokens, start - 1).ends_sentence)
 
 
-def skip_explanation(tokens: Tokens, start: int) -> int:
-    """Skip to the figure in "no, it ran over, call it two and a half"."""
-    for index in range(start, min(len(tokens), start + FAR_DISTANCE)):
-        if tokens[index].ends_sentence:
+def list_cue_phrases(tokens: Tokens, index: int) -> list[PhraseMatch]:
+    phrases: list[PhraseMatch] = []
+    while len(phrases) < MAX_CUE_PHRASE_COUNT and (match := CORRECTION_CUES.match_at(tokens, index)):
+        if match.value == "literal":
+            return phrases or [match]
+        if phrases and is_repeated_retraction(tokens, match):
             break
-        if tokens[index].kind in VALUE_KINDS:
-            return (
-                index
-                if get_key(tokens, index - 2) in ("make", "call") or tokens[index - 1].key == "say"
-                else start
-            )
-    return start
+        phrases.append(match)
+        index = skip_pauses(tokens, match.end)
+    return phrases
 
 
-def is_literal_cue(tokens: Tokens, start: int, end: int, values: list[str]) -> bool:
-    previous_key, following_key = get_key(tokens, start - 1), get_key(tokens, end)
-    if values == ["retraction"]:
-        is_idiom = has_key(tokens[start:end], {"scratch"}) or tokens[start - 1].may_be_charge
-        return not is_idiom and (previous_key in VERB_INTRODUCERS or following_key in RETRACTION_OBJECTS)
-    if tokens[start].key == "correction":
-        return (
-            previous_key in DETERMINERS
-            or previous_key in ("for", "of", "to", "one", "small")
-            or following_key in ("of", "to")
+def skip_pauses(tokens: Tokens, index: int) -> int:
+    while get_key(tokens, index) in PAUSE_KEYS:
+        index += 1
+    return index
+
+
+def is_repeated_retraction(tokens: Tokens, match: PhraseMatch) -> bool:
+    """Match the second half of "Scratch that. Scratch that.", which retracts one more sentence."""
+    keys = [*list_keys(tokens[match.start : match.end]), "."]
+    return match.value == "retraction" and list_keys(tokens[match.start - len(keys) : match.start]) == keys
+
+
+def rate_retraction(tokens: Tokens, phrases: list[PhraseMatch], strength: CueStrength) -> CueStrength:
+    """A retraction is a whole clause, which "the court should strike that claim out" is not."""
+    start, end = phrases[0].start, phrases[-1].end
+    previous, following = get_token(tokens, start - 1), get_token(tokens, end)
+    if is_repeated_retraction(tokens, phrases[0]):
+        return CueStrength.POSSIBLE_RETRACTION
+    if has_key(tokens[start:end], {"scratch"}) or previous.may_be_charge:
+        return strength
+    if is_punctuated(tokens, start):
+        is_closed = following.is_boundary or tokens[end - 1].is_boundary
+        is_clause = previous.is_boundary and (is_closed or "retraction" not in phrases[-1].value)
+    else:
+        is_clause = len(phrases) > 1 or not (
+            previous.key in INCOMPLETE_WORDS or following.key in RETRACTION_OBJECTS
         )
-    follows_greeting = tokens[start - 1].kind is TokenKind.PERSON and get_key(
-        tokens, skip_key(tokens, end, ",")
-    ) in APOLOGY_BEFORE - {"its"}
-    return (
-        tokens[start].key == "sorry"
-        and len(values) == 1
-        and (previous_key in APOLOGY_AFTER or follows_greeting)
-    )
+    if not is_clause:
+        return CueStrength.LITERAL
+    return CueStrength.RETRACTION if len(phrases) > 1 else strength
+
+
+def rate_correction(tokens: Tokens, start: int, end: int, strength: CueStrength) -> CueStrength:
+    """Raise `strength` if the cue interrupts its sentence, and lower it if it may be a part of it."""
+    previous, following = get_token(tokens, start - 1), get_token(tokens, end)
+    is_lone_apology = list_keys(tokens[start:end]) == ["sorry"]
+    if not previous.is_boundary:
+        if is_lone_apology:
+            is_greeting = previous.kind is TokenKind.PERSON and following.key in APOLOGY_BEFORE - {"its"}
+            return CueStrength.LITERAL if is_greeting else strength
+        is_embedded = previous.key in INCOMPLETE_WORDS or is_punctuated(tokens, start)
+        return max(CueStrength.WEAK, CueStrength(strength - is_embedded))
+    if previous.ends_sentence or strength is CueStrength.STRONG:
+        return strength
+    if following.ends_sentence:
+        return CueStrength.WEAK
+    return CueStrength.STRONG if following.is_boundary and tokens[start].key in INTERJECTIONS else strength

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from backsheet.documents.content import FlagCode
+from backsheet.pipeline.stages.limits import truncate_text
 from backsheet.pipeline.stages.normalization.correction_cues import PAUSE_KEYS, Cue
 from backsheet.pipeline.stages.rendering import render_tokens
 from backsheet.pipeline.stages.sentences import find_sentence_start
@@ -11,6 +12,7 @@ from backsheet.pipeline.stages.tokens import (
     TokenKind,
     Tokens,
     Uncertainty,
+    create_sentence_end,
     has_charges,
     has_kind,
     strip_boundaries,
@@ -18,6 +20,9 @@ from backsheet.pipeline.stages.tokens import (
 
 # A longer run with no punctuation is more than the speaker meant to retract.
 MAX_RETRACTED_TOKEN_COUNT = 30
+# How far back restated words may start, in tokens.
+NEAR_DISTANCE = 4
+FAR_DISTANCE = 14
 
 
 class CorrectionSite:
@@ -39,17 +44,18 @@ class CorrectionSite:
 
     def remove_with_flag(self, index: int, resume_index: int) -> int:
         """Use this where the extent of the correction is a guess."""
-        removed = self.before[index:]
-        code = (
-            FlagCode.UNCERTAIN_AMOUNT
-            if has_charges(removed) or has_kind(removed, TokenKind.RATE)
-            else FlagCode.UNCERTAIN_TEXT
-        )
-        removed_text = render_tokens(strip_boundaries(removed))
-        uncertainty = Uncertainty(
-            code, f"“{removed_text}” was taken out as a correction. Check that the right words went."
-        )
+        uncertainty = describe_removal(self.output[self.offset + index :])
         self.output[self.offset + index :] = self.tokens[resume_index : resume_index + 1]
-        if self.output:
-            self.output[-1] = replace(self.output[-1], uncertainty=uncertainty)
+        if not self.output:
+            self.output.append(create_sentence_end(self.tokens[-1].end))
+        self.output[-1] = replace(self.output[-1], uncertainty=uncertainty)
         return resume_index + 1
+
+
+def describe_removal(removed: Tokens) -> Uncertainty:
+    has_amount = has_charges(removed) or has_kind(removed, TokenKind.RATE)
+    text = truncate_text(render_tokens(strip_boundaries(removed)))
+    return Uncertainty(
+        FlagCode.UNCERTAIN_AMOUNT if has_amount else FlagCode.UNCERTAIN_TEXT,
+        f"“{text}” was taken out as a correction. Check that the right words went.",
+    )

@@ -3,21 +3,32 @@
 from dataclasses import replace
 
 from backsheet.documents.content import FlagCode
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases
-from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, has_finite_verb, is_finite_verb
-from backsheet.pipeline.stages.normalization.correction_cues import (
-    APOLOGY_BEFORE,
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    FUNCTION_WORDS,
+    get_lemmas,
+    has_finite_verb,
+    is_finite_verb,
+)
+from backsheet.pipeline.stages.normalization.correction_cues import APOLOGY_BEFORE, CueStrength, read_cue
+from backsheet.pipeline.stages.normalization.correction_site import (
     FAR_DISTANCE,
     NEAR_DISTANCE,
-    read_cue,
+    CorrectionSite,
 )
-from backsheet.pipeline.stages.normalization.correction_site import MAX_RETRACTED_TOKEN_COUNT, CorrectionSite
-from backsheet.pipeline.stages.normalization.repairs import VALUE_KINDS, find_restart, repair_value
+from backsheet.pipeline.stages.normalization.repairs import VALUE_KINDS, find_restart
 from backsheet.pipeline.stages.normalization.retractions import retract_after_comment, retract_words
+from backsheet.pipeline.stages.normalization.value_corrections import RESTATEMENT_LEAD_INS, replace_value
 from backsheet.pipeline.stages.sentences import find_sentence_end
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, Uncertainty, get_key, get_token
+from backsheet.pipeline.stages.tokens import (
+    Token,
+    TokenKind,
+    Tokens,
+    Uncertainty,
+    get_key,
+    get_token,
+    list_keys,
+)
 
-RESTATEMENT_LEAD_INS = load_phrases("commands.correction_context.lead_ins")
 UNRESOLVED_CORRECTION = Uncertainty(
     FlagCode.UNCERTAIN_TEXT, "This sounds like a correction, but it was not clear what to change."
 )
@@ -27,50 +38,29 @@ def apply_corrections(tokens: Tokens) -> list[Token]:
     output: list[Token] = []
     index = 0
     while index < len(tokens):
-        cue = read_cue(tokens, index) if output else None
-        resume_index = apply_correction(CorrectionSite(output, tokens, cue)) if cue else None
+        cue = read_cue(tokens, index)
+        is_literal = cue is not None and cue.strength is CueStrength.LITERAL
+        resume_index = (
+            apply_correction(CorrectionSite(output, tokens, cue)) if cue and not is_literal else None
+        )
         if resume_index is None:
-            output.append(tokens[index])
-        index = resume_index or index + 1
+            resume_index = cue.end if cue and is_literal else index + 1
+            output += tokens[index:resume_index]
+        index = resume_index
     return output
 
 
 def apply_correction(site: CorrectionSite) -> int | None:
     """Return where to resume, or None if the cue is an ordinary word here."""
-    if not site.before or starts_own_sentence(site):
+    if not site.before:
         return None
     if site.cue.is_retraction:
         return retract_after_comment(site) or replace_value(site) or retract_words(site)
-    return replace_value(site) or (restate_words(site) if site.cue.is_certain else restate_nearby_words(site))
-
-
-def starts_own_sentence(site: CorrectionSite) -> bool:
-    """Match "No, Wednesday is no good either"."""
-    cue = site.cue
-    is_statement = is_finite_verb(get_key(site.tokens, cue.end + 1)) and not RESTATEMENT_LEAD_INS.match_at(
-        site.tokens, cue.end
-    )
-    return is_statement and cue.follows_sentence_end and not cue.is_strong
-
-
-def replace_value(site: CorrectionSite) -> int | None:
-    cue = site.cue
-    start = RESTATEMENT_LEAD_INS.skip_forward(site.tokens, cue.end)
-    after = site.tokens[start : start + FAR_DISTANCE]
-    # A retracted sentence that is said again is replaced whole, not only in its value.
-    if (
-        cue.is_retraction
-        and find_restart(site.before, after, MAX_RETRACTED_TOKEN_COUNT, min_overlap=3) is not None
-    ):
-        return None
-    max_distance = FAR_DISTANCE if cue.is_certain or cue.first_key in ("sorry", "make", "change", "i") else 1
-    repair = repair_value(
-        site.before, after, max_distance, is_certain=cue.is_certain and not cue.is_retraction
-    )
-    if repair is None:
-        return None
-    site.output[site.offset :] = repair.tokens
-    return start + repair.consumed_count
+    if site.cue.strength is CueStrength.STRONG:
+        return replace_value(site) or restate_words(site)
+    if site.cue.strength is CueStrength.MEDIUM:
+        return replace_value(site) or restate_nearby_words(site)
+    return replace_value(site)
 
 
 def restate_words(site: CorrectionSite) -> int:
@@ -81,7 +71,7 @@ def restate_words(site: CorrectionSite) -> int:
     ):
         return resume_index
     restated = get_token(tokens, start)
-    if restated.is_boundary or restated.key in FUNCTION_WORDS or before[-1].kind is not restated.kind:
+    if restated.kind in VALUE_KINDS or restated.key in FUNCTION_WORDS or before[-1].kind is not restated.kind:
         # Nothing is replaced, so the cue stays in the draft for the user to resolve.
         site.output += [
             replace(tokens[cue.start], uncertainty=UNRESOLVED_CORRECTION),
@@ -94,26 +84,41 @@ def restate_words(site: CorrectionSite) -> int:
 
 
 def restate_nearby_words(site: CorrectionSite) -> int | None:
-    """A lone "sorry" or "I mean" corrects only where the next words repeat the last few."""
+    """A lone "sorry" or "I mean" corrects only where the next words match the last few."""
     tokens, cue = site.tokens, site.cue
     if cue.follows_sentence_end:
-        is_fragment = not has_finite_verb(tokens[cue.end : find_sentence_end(tokens, cue.end)])
-        is_correction = cue.first_key == "sorry" and cue.is_set_apart and is_fragment
-    else:
-        is_apology = get_key(tokens, cue.end) in APOLOGY_BEFORE
-        is_correction = cue.first_key in ("i", "make") or (cue.first_key == "sorry" and not is_apology)
-    return remove_restated(site, cue.end, NEAR_DISTANCE) if is_correction else None
+        is_apology = has_finite_verb(tokens[cue.end : find_sentence_end(tokens, cue.end)])
+        if is_apology or not tokens[cue.end - 1].is_boundary:
+            return None
+    elif tokens[cue.end - 1].key == "sorry" and get_key(tokens, cue.end) in APOLOGY_BEFORE:
+        return None
+    restart = find_restart(site.before, tokens[cue.end : cue.end + 2], FAR_DISTANCE, min_overlap=2)
+    if resume_index := remove_restated(site, cue.end, NEAR_DISTANCE if restart is None else FAR_DISTANCE):
+        return resume_index
+    following = get_token(tokens, cue.end + 1)
+    is_one_word = following.is_boundary or (
+        not cue.follows_sentence_end and following.key in FUNCTION_WORDS and not is_finite_verb(following.key)
+    )
+    if is_one_word and has_same_part_of_speech(site.before[-1], get_token(tokens, cue.end)):
+        return site.remove_with_flag(len(site.before) - 1, cue.end)
+    return None
+
+
+def has_same_part_of_speech(old: Token, new: Token) -> bool:
+    return FUNCTION_WORDS.isdisjoint((old.key, new.key)) and bool(
+        get_lemmas(old.key).keys() & get_lemmas(new.key).keys()
+    )
 
 
 def remove_restated(site: CorrectionSite, start: int, max_distance: int) -> int | None:
-    """Remove what the words at `start` say again, with a flag if that loses a sum or a date."""
+    """Remove what the words at `start` say again, with a flag if that loses a value or is a guess."""
     after = site.tokens[start : start + FAR_DISTANCE]
     restart = find_restart(site.before, after[:3], max_distance)
     if restart is None:
         return None
-    lost_kinds = {token.kind for token in site.before[restart:]} - {token.kind for token in after}
-    return (
-        site.remove_with_flag(restart, start)
-        if lost_kinds & VALUE_KINDS
-        else site.remove_from(restart, start)
-    )
+    removed = site.before[restart:]
+    lost_kinds = {token.kind for token in removed} - {token.kind for token in after}
+    is_loose_match = removed[0].key in FUNCTION_WORDS and list_keys(removed[:2]) != list_keys(after[:2])
+    is_guess = is_loose_match and (len(removed) >= NEAR_DISTANCE or site.cue.strength < CueStrength.STRONG)
+    remove = site.remove_with_flag if is_guess or lost_kinds & VALUE_KINDS else site.remove_from
+    return remove(restart, start)

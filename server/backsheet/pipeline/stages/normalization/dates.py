@@ -43,6 +43,7 @@ ORDINALS = (
 )
 AMBIGUOUS_WORDS = load_words("dates.ambiguous_words")
 DATE_CUES = load_words("dates.cues")
+MONTH_CUES = load_words("dates.month_cues")
 DAY_PATTERN = re.compile(r"(?P<day>[0-3]?[0-9])(?P<suffix>st|nd|rd|th)?")
 NUMERIC_DATE_PATTERNS = (
     re.compile(r"(?P<day>[0-9]{1,2})([/.-])(?P<month>[0-9]{1,2})\2(?P<year>(?:19|20)?[0-9]{2})"),
@@ -72,7 +73,11 @@ def read_calendar_date(tokens: Tokens, index: int, today: date) -> Rewrite | Non
         or parse_month_then_day(tokens, index)
     )
     if parsed is None:
-        return read_day_of_month(tokens, index, today) or read_month(tokens, index)
+        return (
+            read_first_of_two_days(tokens, index)
+            or read_day_of_month(tokens, index, today)
+            or read_month(tokens, index)
+        )
     text = f"{parsed.day} {MONTH_NAMES[parsed.month - 1]} {parsed.year or ''}".strip()
     token = merge_tokens(tokens[index : parsed.end], TokenKind.DATE, text)
     readings = resolve_date(parsed, today)
@@ -183,6 +188,16 @@ def add_year(tokens: Tokens, parsed: ParsedDate) -> ParsedDate:
     return parsed._replace(year=int(year.value), end=year.end)
 
 
+def read_first_of_two_days(tokens: Tokens, index: int) -> Rewrite | None:
+    """Rewrite the start of "the third and fourth of March", so that it reads "3 and 4 March"."""
+    day = parse_day(tokens, skip_key(tokens, index, "the"))
+    if day is None or not day.is_ordinal or get_key(tokens, day.end) not in ("and", "or", "to"):
+        return None
+    if parse_day_then_month(tokens, day.end + 1) is None:
+        return None
+    return Rewrite(day.end, [merge_tokens(tokens[index : day.end], TokenKind.DATE, str(day.day))])
+
+
 def read_day_of_month(tokens: Tokens, index: int, today: date) -> Rewrite | None:
     """Read "by the 12th", but not "on the second day"."""
     day = parse_day(tokens, index + 1) if tokens[index].key == "the" else None
@@ -211,17 +226,7 @@ def read_month(tokens: Tokens, index: int) -> Rewrite | None:
     token = tokens[index]
     if token.key not in MONTHS:
         return None
-    is_introduced = get_key(tokens, index - 1) in (
-        "in",
-        "from",
-        "since",
-        "until",
-        "last",
-        "next",
-        "early",
-        "late",
-        "of",
-    )
+    is_introduced = get_key(tokens, index - 1) in MONTH_CUES
     if token.key in AMBIGUOUS_WORDS and not (is_introduced or parse_year(tokens, index + 1)):
         return None
     return Rewrite(index + 1, [replace(token, text=MONTH_NAMES[MONTHS[token.key] - 1])])

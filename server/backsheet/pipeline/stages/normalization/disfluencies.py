@@ -1,13 +1,25 @@
 """Fillers, hesitations and repeated words."""
 
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS
-from backsheet.pipeline.stages.tokens import FIGURE_KINDS, Token, TokenKind, Tokens, get_token, list_keys
+from backsheet.pipeline.stages.normalization.numbers import CARDINALS
+from backsheet.pipeline.stages.normalization.rewriting import Rewrite, apply_rule
+from backsheet.pipeline.stages.tokens import (
+    FIGURE_KINDS,
+    Token,
+    TokenKind,
+    Tokens,
+    get_key,
+    get_token,
+    list_keys,
+    skip_key,
+)
 
 FILLERS = load_words("commands.fillers")
 HESITATIONS = load_phrases("commands.hesitations")
+VALUE_KINDS = FIGURE_KINDS | {TokenKind.DATE}
 MAX_FALSE_START_LENGTH = 4
-STUTTER_WORDS = load_words("commands.stutter_words")
+STUTTERS = load_phrases("commands.stutters")
 
 
 def remove_fillers(tokens: Tokens) -> list[Token]:
@@ -16,25 +28,31 @@ def remove_fillers(tokens: Tokens) -> list[Token]:
         for index, token in enumerate(tokens)
         if token.key in FILLERS and is_filler(tokens, index)
     ]
-    return remove_stutters(remove_ranges(tokens, ranges))
+    return apply_rule(remove_ranges(tokens, ranges), remove_stutter)
 
 
 def is_filler(tokens: Tokens, index: int) -> bool:
-    """Exclude the "ER" of a citation, and a typed "em Orla" that is short for email."""
+    """Exclude the "ER" of a citation, "5 mm", and a typed "em Orla" that is short for email."""
+    previous_key = get_key(tokens, index - 1)
     is_abbreviation = index == 0 and tokens[0].text == "em" and get_token(tokens, 1).is_capitalized
-    return not (is_abbreviation or tokens[index].text.isupper())
+    is_unit = tokens[index].key == "mm" and (previous_key[-1:].isdigit() or previous_key in CARDINALS)
+    return not (is_abbreviation or is_unit or tokens[index].text.isupper())
 
 
 def remove_hesitations(tokens: Tokens) -> list[Token]:
-    ranges = []
-    for match in HESITATIONS.find_all(tokens):
-        previous, following = get_token(tokens, match.start - 1), get_token(tokens, match.end)
-        precedes_value = following.kind in FIGURE_KINDS or following.kind is TokenKind.DATE
-        if (previous.is_boundary and following.is_boundary) or (
-            precedes_value and tokens[match.start].key == "let"
-        ):
-            ranges.append((match.start, match.end))
-    return remove_ranges(tokens, ranges)
+    matches = HESITATIONS.find_all(tokens)
+    return remove_ranges(
+        tokens, [(match.start, match.end) for match in matches if is_hesitation(tokens, match)]
+    )
+
+
+def is_hesitation(tokens: Tokens, match: PhraseMatch) -> bool:
+    previous, following = get_token(tokens, match.start - 1), get_token(tokens, match.end)
+    if previous.is_boundary and following.is_boundary:
+        outer_kinds = {get_token(tokens, index).kind for index in (match.start - 2, match.end + 1)}
+        return not (match.value == "interrupting" and outer_kinds <= VALUE_KINDS)
+    is_request = previous.key in ("please", "you", "to") or get_key(tokens, match.end + 1) == "of"
+    return match.value == "searching" and following.kind in VALUE_KINDS and not is_request
 
 
 def remove_ranges(tokens: Tokens, ranges: list[tuple[int, int]]) -> list[Token]:
@@ -76,15 +94,12 @@ def find_false_start(before: Tokens, after: Tokens) -> int:
     return len(before)
 
 
-def remove_stutters(tokens: Tokens) -> list[Token]:
-    output: list[Token] = []
-    for token in tokens:
-        if token.key in STUTTER_WORDS:
-            recent_keys = list_keys(output[-2:])
-            if recent_keys[-1:] == [token.key]:
-                continue
-            if recent_keys == [token.key, ","] and token.key not in ("to", "for", "with", "of", "at"):
-                output.pop()
-                continue
-        output.append(token)
-    return output
+def remove_stutter(tokens: Tokens, index: int) -> Rewrite | None:
+    """Drop the first half of "the the" and of "it was, it was"."""
+    match = STUTTERS.match_at(tokens, index)
+    if match is None or tokens[index].text == "A":
+        return None
+    repeat_index = skip_key(tokens, match.end, ",") if match.value == "opening" else match.end
+    keys = list_keys(tokens[index : match.end])
+    is_repeated = list_keys(tokens[repeat_index : repeat_index + len(keys)]) == keys
+    return Rewrite(repeat_index, []) if is_repeated else None

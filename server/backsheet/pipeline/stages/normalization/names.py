@@ -5,24 +5,21 @@ from dataclasses import dataclass, field, replace
 from itertools import pairwise
 from uuid import UUID
 
-from backsheet.pipeline.stages.lexicon.phrases import load_words
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     COMMON_WORDS,
     DETERMINERS,
     GIVEN_NAMES,
-    ORGANIZATION_WORDS,
     PERSONAL_TITLES,
-    VERSUS_WORDS,
-    get_lemmas,
     is_common_word,
     is_finite_verb,
 )
 from backsheet.pipeline.stages.matching.index import MatterIndex
 from backsheet.pipeline.stages.matching.mentions import Mention, find_mentions, find_references
 from backsheet.pipeline.stages.matching.name_words import SURNAME_PREFIXES, split_name
+from backsheet.pipeline.stages.matching.positions import is_in_matter_position
 from backsheet.pipeline.stages.matching.profiles import MatterProfile, is_personal_name
 from backsheet.pipeline.stages.normalization.persons import AMBIGUOUS_GIVEN_NAMES
-from backsheet.pipeline.stages.normalization.retractions import DOCUMENT_NAMES
 from backsheet.pipeline.stages.people import is_possessive, remove_possessive
 from backsheet.pipeline.stages.tokens import (
     Token,
@@ -34,9 +31,9 @@ from backsheet.pipeline.stages.tokens import (
     merge_tokens,
 )
 
-# A matter is named within this many tokens of the start, if the instruction comes first.
+# A recipient is named within this many tokens of the start, if the instruction comes first.
 MAX_INSTRUCTION_INDEX = 14
-MATTER_INTRODUCERS = load_words("names.matter_introducers")
+LATIN_TERMS = load_phrases("terms.latin")
 PERSON_OBJECT_CUES = load_words("names.person_object_cues")
 
 
@@ -76,7 +73,7 @@ def list_spellings(name: str) -> Iterator[tuple[str, str, str]]:
             if create_key(spelling) in SURNAME_PREFIXES:
                 prefix = spelling + ("-" if "-" in part else " ")
             elif words := split_name(prefix + spelling):
-                yield "-" if position and not prefix else " ", words[0], prefix + spelling
+                yield ("-" if position and not prefix else " ", words[0], prefix + spelling)
                 prefix = ""
 
 
@@ -129,6 +126,8 @@ def group_mentions(mentions: list[Mention], names: KnownNames) -> list[list[Ment
 def is_name_use(tokens: Tokens, group: list[Mention], names: KnownNames) -> bool:
     """Return whether `group` is a name here, and not an ordinary word such as "price" or "marine"."""
     start, end, word, _ = group[0]
+    if LATIN_TERMS.match_at(tokens, start):
+        return False
     if (
         len(group) > 1
         or end - start > 1
@@ -144,24 +143,6 @@ def is_name_use(tokens: Tokens, group: list[Mention], names: KnownNames) -> bool
     return (word in names.key_words and is_in_matter_position(tokens, start)) or (
         word in names.person_words and is_in_person_position(tokens, start)
     )
-
-
-def is_in_matter_position(tokens: Tokens, index: int) -> bool:
-    previous_key, following_key = get_key(tokens, index - 1), get_key(tokens, index + 1)
-    if following_key in ("case", "matter", "file", "estate") or (
-        previous_key in MATTER_INTRODUCERS and index < MAX_INSTRUCTION_INDEX
-    ):
-        return True
-    # As in "swift's phone" and "the environmental agency".
-    if (is_possessive(tokens[index]) and previous_key not in DETERMINERS) or (
-        following_key in ORGANIZATION_WORDS and tokens[index + 1].is_party
-    ):
-        return True
-    # "Price fee note" names a matter, but "long letter" does not.
-    if index == 0 and DOCUMENT_NAMES.match_at(tokens, 1):
-        return "ADJ" not in get_lemmas(tokens[0].key) and tokens[0].key not in COMMON_WORDS
-    neighbours = ((previous_key, get_token(tokens, index - 2)), (following_key, get_token(tokens, index + 2)))
-    return any(link in VERSUS_WORDS | {"and"} and other.is_party for link, other in neighbours)
 
 
 def is_in_person_position(tokens: Tokens, index: int) -> bool:

@@ -7,6 +7,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     FUNCTION_WORDS,
     GIVEN_NAMES,
     ORGANIZATION_WORDS,
+    VERSUS_WORDS,
     is_base_verb,
     is_common_word,
     is_finite_verb,
@@ -17,13 +18,23 @@ from backsheet.pipeline.stages.matching.profiles import NON_IDENTIFYING_WORDS
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
 from backsheet.pipeline.stages.normalization.spelling import capitalize_name
 from backsheet.pipeline.stages.people import is_possessive
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token, merge_tokens
+from backsheet.pipeline.stages.tokens import (
+    Token,
+    TokenKind,
+    Tokens,
+    get_key,
+    get_token,
+    has_key,
+    merge_tokens,
+)
 
 TITLES = load_phrases("names.titles")
 AMBIGUOUS_TITLES = load_phrases("names.ambiguous_titles")
 PERSON_INTRODUCERS = load_words("names.person_introducers", "attendance.role_words")
+ROLE_WORDS = load_words("attendance.role_words", "attendance.party_words")
 PERSON_FOLLOWERS = load_words("names.person_followers")
 AMBIGUOUS_GIVEN_NAMES = load_words("names.ambiguous_given_names")
+AMBIGUOUS_SURNAMES = load_words("names.ambiguous_surnames")
 FIXED_TERMS = load_phrases("terms.latin", "terms.legal", "terms.proper_nouns", "terms.capitalized")
 MAX_NAME_WORD_COUNT = 3
 
@@ -64,7 +75,7 @@ def is_name_word(token: Token) -> bool:
 
 
 def starts_untitled_name(tokens: Tokens, index: int) -> bool:
-    token, previous, following = tokens[index], get_token(tokens, index - 1), get_token(tokens, index + 1)
+    token, previous, following = (tokens[index], get_token(tokens, index - 1), get_token(tokens, index + 1))
     if token.kind is TokenKind.PERSON or (token.kind is TokenKind.WORD and token.key in GIVEN_NAMES):
         return previous.key not in ("st", "saint")
     if token.is_party or following.kind not in NAME_KINDS or " " in following.key:
@@ -80,7 +91,7 @@ def is_used_as_given_name(previous: Token, token: Token, following: Token) -> bo
         token.is_capitalized and not previous.ends_sentence
     )
     has_surname = is_unknown_name(following) or (token.is_capitalized and is_capitalized_noun(following))
-    return has_surname and (is_introduced or not is_base_verb(token.key))
+    return has_surname and (is_introduced or not (is_base_verb(token.key) or token.key in FUNCTION_WORDS))
 
 
 def is_other_proper_noun(tokens: Tokens, index: int) -> bool:
@@ -99,7 +110,8 @@ def is_other_proper_noun(tokens: Tokens, index: int) -> bool:
 def precedes_surname(tokens: Tokens, index: int) -> bool:
     following = tokens[index + 1]
     if not tokens[index].is_capitalized:
-        return is_unknown_name(following) and is_person_context(tokens, index)
+        is_surname = following.text.lower().startswith(("mc", "o'", "o’"))
+        return is_unknown_name(following) and (is_surname or is_person_context(tokens, index))
     # A sentence's first word is capitalised anyway, so it is not the given name of a known person.
     if get_token(tokens, index - 1).ends_sentence and (
         following.kind is TokenKind.PERSON or following.key in GIVEN_NAMES
@@ -124,6 +136,10 @@ def is_person_context(tokens: Tokens, index: int) -> bool:
         previous.key in PERSON_INTRODUCERS
         or previous.kind is TokenKind.PERSON
         or get_key(tokens, index + 2) in PERSON_FOLLOWERS
+        or (
+            get_key(tokens, index + 2) in ("for", "the", "our")
+            and has_key(tokens[index + 3 : index + 5], ROLE_WORDS)
+        )
     )
 
 
@@ -154,7 +170,9 @@ def continues_name(tokens: Tokens, start: int, index: int, *, is_cased: bool) ->
 
 def is_spoken_surname(tokens: Tokens, index: int) -> bool:
     """Return whether a word after a given name is its surname, where letter case says nothing."""
-    given_name, token, following = tokens[index - 1], get_token(tokens, index), get_token(tokens, index + 1)
+    given_name, token, following = (tokens[index - 1], get_token(tokens, index), get_token(tokens, index + 1))
+    if token.key in AMBIGUOUS_SURNAMES and given_name.key in GIVEN_NAMES and not given_name.is_contact:
+        return True
     if token.kind not in NAME_KINDS or token.key in COMMON_WORDS or token.key in PERSON_FOLLOWERS:
         return False
     is_introduced, is_followed = (
@@ -174,10 +192,8 @@ def is_spoken_surname(tokens: Tokens, index: int) -> bool:
 
 def read_case_name(tokens: Tokens, index: int) -> Rewrite | None:
     """Rewrite the spoken "and" or "against" of a case name as "v" directly before a citation."""
-    first, link, second = tokens[index], get_token(tokens, index + 1), get_token(tokens, index + 2)
-    if link.key not in ("and", "against", "versus", "vee", "v") or not all(
-        is_name_word(token) or token.is_capitalized for token in (first, second)
-    ):
+    first, link, second = (tokens[index], get_token(tokens, index + 1), get_token(tokens, index + 2))
+    if (link.key != "and" and link.key not in VERSUS_WORDS) or not all(map(may_be_party, (first, second))):
         return None
     end = index + 3
     while end < index + 8 and (
@@ -193,3 +209,7 @@ def read_case_name(tokens: Tokens, index: int) -> Rewrite | None:
         for token in tokens[index:end]
     ]
     return Rewrite(end, [names[0], Token("v", "v", link.start, link.end), *names[2:]])
+
+
+def may_be_party(token: Token) -> bool:
+    return token.is_capitalized or token.key in AMBIGUOUS_SURNAMES | {"r", "crown"} or is_name_word(token)

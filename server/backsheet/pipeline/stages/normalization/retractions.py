@@ -8,25 +8,27 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     SUBJECT_PRONOUNS,
     TASK_VERBS,
 )
-from backsheet.pipeline.stages.normalization.correction_cues import (
+from backsheet.pipeline.stages.normalization.correction_cues import PAUSE_KEYS, VERB_INTRODUCERS, CueStrength
+from backsheet.pipeline.stages.normalization.correction_site import (
     FAR_DISTANCE,
+    MAX_RETRACTED_TOKEN_COUNT,
     NEAR_DISTANCE,
-    PAUSE_KEYS,
-    VERB_INTRODUCERS,
+    CorrectionSite,
 )
-from backsheet.pipeline.stages.normalization.correction_site import MAX_RETRACTED_TOKEN_COUNT, CorrectionSite
 from backsheet.pipeline.stages.normalization.repairs import find_restart
 from backsheet.pipeline.stages.sentences import find_sentence_end, find_sentence_start
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, has_key, skip_key
 
 RETRACTION_REMARKS = load_phrases("commands.correction_context.retraction_remarks")
 RESTATEMENT_CUES = load_phrases("commands.correction_context.restatement_cues")
+DOCUMENT_PARTS = load_phrases("commands.correction_context.document_parts")
 CLAUSE_LINKS = ("and", ",", ";", "plus")
 DOCUMENT_NAMES = load_phrases("instructions.nouns")
 GREETING_WORDS = load_phrases("correspondence.greetings")
 
 
-def retract_words(site: CorrectionSite) -> int:
+def retract_words(site: CorrectionSite) -> int | None:
+    """Return None for "Paragraph 4 is hearsay. Take that out.", which is said to the reader."""
     resume_index = skip_retraction_remark(site.tokens, site.cue.end)
     after = site.tokens[resume_index : resume_index + 3]
     restart = find_restart(
@@ -34,6 +36,14 @@ def retract_words(site: CorrectionSite) -> int:
     )
     if restart is not None:
         return site.remove_from(restart, resume_index)
+    is_certain = site.cue.strength is CueStrength.RETRACTION
+    if not is_certain and DOCUMENT_PARTS.find_first(site.before):
+        return None
+    if (
+        not site.cue.follows_sentence_end
+        and find_sentence_end(site.tokens, site.cue.end - 1) == resume_index + 1
+    ):
+        return site.remove_with_flag(len(site.before) - 1, resume_index)
     if fee_start := find_last_fee_start(site.before):
         return site.remove_with_flag(fee_start, resume_index)
     sentence_start = find_retractable_start(site.output, site.offset + len(site.before))
@@ -41,7 +51,8 @@ def retract_words(site: CorrectionSite) -> int:
         site.before, {","}
     )
     if has_known_extent(site, sentence_start) and not is_partial:
-        return site.remove_from(sentence_start - site.offset, resume_index)
+        remove = site.remove_from if is_certain else site.remove_with_flag
+        return remove(sentence_start - site.offset, resume_index)
     return site.remove_with_flag(find_last_clause_start(site.before, after), resume_index)
 
 

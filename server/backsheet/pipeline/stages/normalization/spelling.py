@@ -11,7 +11,9 @@ from backsheet.pipeline.stages.tokens import Token, Tokens, get_key, skip_key
 
 SPELLING_CUES = load_phrases("commands.spelling_cues")
 ACRONYMS = load_words("terms.acronyms")
-HYPHENATED_LETTERS_PATTERN = re.compile(r"[a-z]{1,2}(?:-[a-z]){2,}")
+SPELLED_TOKEN_PATTERN = re.compile(r"(?:[a-z]|double|apostrophe|fada|mc(?=-))(?:-(?:[a-z]|double|fada))*")
+DOUBLE_LETTER_PATTERN = re.compile(r"double-([a-z])")
+SILENT_PART_PATTERN = re.compile(r"apostrophe|fada|-")
 ONE_LETTER_WORDS = ("a", "i")
 MIN_SPELLED_LENGTH = 3
 MAX_SPELLED_LENGTH = 30
@@ -63,21 +65,14 @@ def capitalize_name(name: str) -> str:
 
 def list_letter_readings(tokens: Tokens, index: int) -> list[tuple[str, int]]:
     """Return `(letters, end)` for the run at `index`, with and without a final "a" or "i"."""
-    key = get_key(tokens, index)
-    if len(key) > 1:
-        is_spelled = "-" in key and HYPHENATED_LETTERS_PATTERN.fullmatch(key)
-        return [(key.replace("-", ""), index + 1)] if is_spelled else []
     readings: list[tuple[str, int]] = []
-    letters = ""
-    while len(letters) < MAX_SPELLED_LENGTH:
-        is_double = get_key(tokens, index) == "double"
-        index = skip_key(tokens, index, "double", "apostrophe", "fada")
-        if not is_letter(get_key(tokens, index)):
-            break
-        letters += tokens[index].key * (2 if is_double else 1)
+    letters = spoken = ""
+    while len(letters) < MAX_SPELLED_LENGTH and SPELLED_TOKEN_PATTERN.fullmatch(get_key(tokens, index)):
+        spoken += f"{tokens[index].key}-"
+        letters = SILENT_PART_PATTERN.sub("", DOUBLE_LETTER_PATTERN.sub(r"\1\1", spoken))
         index += 1
         readings.append((letters, index))
-    if len(letters) < MIN_SPELLED_LENGTH:
+    if len(letters) < MIN_SPELLED_LENGTH or letters.endswith("double"):
         return []
     return readings[:-3:-1] if letters.endswith(ONE_LETTER_WORDS) else readings[-1:]
 

@@ -40,9 +40,9 @@ def normalize_words(tokens: Tokens, context: DraftingContext) -> list[Token]:
     # These two read "dash" and "stroke" before the commands do.
     tokens = apply_rule(remove_fillers(tokens), read_reference)
     tokens = apply_commands(apply_rule(tokens, join_words))
-    # These two read their own single letters before spellings and initials are joined.
-    tokens = apply_rule(apply_rule(tokens, read_citation), read_provision)
-    tokens = apply_rule(apply_spellings(tokens), join_initials)
+    # A citation reads its own single letters before spellings and initials are joined.
+    tokens = apply_spellings(apply_rule(tokens, read_citation))
+    tokens = apply_rule(apply_rule(tokens, join_initials), read_provision)
     return apply_terms(tokens, tuple(context.vocabulary))
 
 

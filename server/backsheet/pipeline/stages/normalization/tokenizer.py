@@ -22,19 +22,19 @@ from backsheet.pipeline.stages.tokens import (
 LETTERS = r"[\w\u0300-\u036f]+"
 # The first pattern that matches wins.
 TOKEN_PATTERNS = {
-    "list_item": r"(?:^|(?<=\n))[ \t]{0,8}(?:[-*•–]|\d{1,2}[.)]|\(?(?:[a-h]|[ivx]{1,4}|\d)\))(?=[ \t])",
+    "list_item": r"(?:^|(?<=\n))[ \t]{0,8}(?:[-*•–☐]|\[ ?\]|\d{1,2}[.)]|\(?(?:[a-h]|[ivx]{1,4}|\d)\))(?=[ \t])",
     "paragraph_break": r"\n(?:[ \t]{0,80}\n)+",
     "line_break": r"\n",
     "address": r"[\w.+-]{1,64}@[^\W\d][\w-]*(?:\.[\w-]+)+|https?://\S*[\w/]",
-    "initials": r"(?:[A-Za-z]\.){2,}",
+    "initials": r"(?:[A-Za-z]\.){2,}(?:\d+(?:\.\d+)*)?",
     "shorthand": r"[wW]/(?:(?:o|in)\b)?",
     "number": r"[€£$]?(?:(?<![\w.])\.)?\d+(?:[.:/]\d+|,\d{2,3}(?!\d))*\w*(?:[-'’]\w+(?:[.:]\d+)?)*%?",
     "word": rf"{LETTERS}(?:['’&-]{LETTERS}|[./]\d\w*|(?<=[A-Z\d])/[A-Z]+\b)*",
-    "punctuation": r"\S",
+    "punctuation": r"[-=]>|\S",
 }
 TOKEN_PATTERN = re.compile("|".join(f"(?P<{name}>{pattern})" for name, pattern in TOKEN_PATTERNS.items()))
 BREAK_KINDS = {"paragraph_break": TokenKind.PARAGRAPH_BREAK, "line_break": TokenKind.LINE_BREAK}
-PUNCTUATION_KEYS = {"–": "-", "—": "-", "…": ","}
+PUNCTUATION_KEYS = {"–": "-", "—": "-", "…": ",", ">": "→", "->": "→", "=>": "→"}
 ABBREVIATIONS = load_words("grammar.abbreviations")
 FINAL_ABBREVIATIONS = load_words("grammar.final_abbreviations")
 
@@ -97,6 +97,9 @@ def resolve_abbreviation_stop(tokens: Tokens, index: int) -> Rewrite | None:
     """Drop the full stop of "Mr.", and restore the sentence end that "D.K." absorbs."""
     token, following = tokens[index], get_token(tokens, index + 1)
     if following.key == "." and following.start == token.end:
+        is_answer = get_token(tokens, index - 1).ends_sentence
+        if token.text == "No" and get_token(tokens, index + 2).key[:1].isdigit() and not is_answer:
+            return Rewrite(index + 2, [Token("No.", "number", token.start, following.end)])
         return Rewrite(index + 2, [token]) if is_abbreviated(tokens, index) else None
     if token.kind is not TokenKind.WORD or not token.key.endswith("."):
         return None
@@ -109,8 +112,8 @@ def resolve_abbreviation_stop(tokens: Tokens, index: int) -> Rewrite | None:
 
 def is_abbreviated(tokens: Tokens, index: int) -> bool:
     """Return whether the full stop after the word at `index` is a part of that word."""
-    previous, token, next_word = get_token(tokens, index - 1), tokens[index], get_token(tokens, index + 2)
-    if next_word.is_boundary:
+    previous, token, next_word = (get_token(tokens, index - 1), tokens[index], get_token(tokens, index + 2))
+    if next_word.is_boundary or token.text == "No":
         return False
     if token.key in ABBREVIATIONS or (token.key in FINAL_ABBREVIATIONS and not next_word.is_capitalized):
         return True

@@ -7,6 +7,7 @@ from backsheet.documents.blocks import BlockType
 from backsheet.documents.content import DraftContent, FlagCode, ReviewFlag
 from backsheet.pipeline.stages.flags import create_flag
 from backsheet.pipeline.stages.interpretation.fee_note.descriptions import NON_DESCRIPTIVE_WORDS
+from backsheet.pipeline.stages.interpretation.fee_note.modifiers import find_modifiers
 from backsheet.pipeline.stages.interpretation.protocol import ParsedDraft
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import AUXILIARY_VERBS, FUNCTION_WORDS
@@ -31,22 +32,7 @@ STRUCTURAL_PHRASES = load_phrases(
     "correspondence.enclosure_cues",
     "grammar.discourse_markers",
 )
-FEE_PHRASES = load_phrases(
-    "instructions.asides",
-    "fees.vat",
-    "fees.noise",
-    "fees.usual_rates",
-    "fees.repeats",
-    "fees.per_unit",
-    "fees.payee_cues",
-    "fees.reference_cues",
-    "fees.total_cues",
-    "fees.all_lines",
-    "fees.revision_cues",
-    "fees.removal_cues",
-    "fees.vat_reasons",
-    "names.title_words",
-)
+FEE_PHRASES = load_phrases("instructions.asides", "names.title_words")
 
 
 def find_omissions(
@@ -115,7 +101,11 @@ def is_used(token: Token, used_offsets: set[int], used_words: set[str]) -> bool:
 
 def list_content_indexes(tokens: Tokens, document_type: DocumentType) -> list[int]:
     is_fee_note = document_type is DocumentType.FEE_NOTE
-    matches = (FEE_PHRASES if is_fee_note else STRUCTURAL_PHRASES).find_all(tokens)
+    matches = (
+        [*FEE_PHRASES.find_all(tokens), *find_modifiers(tokens)]
+        if is_fee_note
+        else STRUCTURAL_PHRASES.find_all(tokens)
+    )
     structural_indexes = {index for match in matches for index in range(match.start, match.end)}
     is_content = is_fee_note_content if is_fee_note else is_prose_content
     return [

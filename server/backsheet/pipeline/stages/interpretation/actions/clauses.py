@@ -4,9 +4,9 @@ from itertools import takewhile
 
 from backsheet.pipeline.stages.interpretation.actions.commitments import find_assigned_verb, find_own_verb
 from backsheet.pipeline.stages.interpretation.actions.dated_clauses import (
+    OBJECT_INTRODUCERS,
     find_dated_clause,
     find_dated_obligation,
-    is_personal_subject,
     split_between_deadlines,
     starts_dated_item,
 )
@@ -17,13 +17,15 @@ from backsheet.pipeline.stages.interpretation.actions.definitions import (
     ActionStart,
     SectionKind,
     is_action_verb,
+    is_task_gerund,
 )
 from backsheet.pipeline.stages.interpretation.actions.due_dates import ends_with_deadline, has_nearby_deadline
 from backsheet.pipeline.stages.interpretation.actions.imperatives import (
     find_imperative_verb,
+    is_coordinated_verb,
     starts_imperative,
 )
-from backsheet.pipeline.stages.lexicon.phrases import load_words
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     DETERMINERS,
     SUBJECT_PRONOUNS,
@@ -31,27 +33,20 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     TASK_VERBS,
     is_finite_verb,
 )
-from backsheet.pipeline.stages.tokens import (
-    TokenKind,
-    Tokens,
-    get_key,
-    get_preceding,
-    get_token,
-    has_key,
-    list_keys,
-    skip_key,
-)
+from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_preceding, has_key, list_keys
 
 HYPOTHETICAL_CUES = load_words("actions.hypothetical_cues")
+FURTHER_PROMISES = load_phrases("actions.further_promises")
+UNPUNCTUATED_SUBJECTS = load_phrases("actions.unpunctuated_subjects")
+ADVERBIALS = load_phrases("actions.adverbials")
+ADVERBIAL_OPENERS = load_words("actions.adverbial_openers")
 MAX_HYPOTHETICAL_DISTANCE = 9
+MAX_ADVERBIAL_LENGTH = 12
 
 
 def find_first_action(tokens: Tokens, section: SectionKind) -> ActionStart | None:
     start = CONNECTORS.skip_forward(tokens, 0)
-    # A deadline may come first: "By Friday, draft the reply".
-    date_index = skip_key(tokens, start, "by", "before", "on", "within")
-    is_dated = get_token(tokens, date_index).kind in (TokenKind.DATE, TokenKind.PERIOD)
-    index = skip_key(tokens, date_index + 1, ",", ":", "-") if is_dated else start
+    index = skip_adverbials(tokens, start)
     verb_indexes = (
         find_own_verb(tokens, index),
         find_imperative_verb(tokens, index, section),
@@ -63,14 +58,23 @@ def find_first_action(tokens: Tokens, section: SectionKind) -> ActionStart | Non
     )
 
 
+def skip_adverbials(tokens: Tokens, start: int) -> int:
+    """Skip the opening of "by Friday, draft the reply" or "once the report is in, draft the reply"."""
+    index = ADVERBIALS.skip_forward(tokens, start)
+    if get_key(tokens, index) not in ADVERBIAL_OPENERS:
+        return index
+    keys = list_keys(tokens[index : index + MAX_ADVERBIAL_LENGTH])
+    return index + keys.index(",") + 1 if "," in keys else index
+
+
 def find_action_starts(tokens: Tokens, first: ActionStart | None, section: SectionKind) -> list[ActionStart]:
     """`first` is the action that opens the sentence, if one does."""
     starts = [first] if first else []
     for index in range(1, len(tokens)):
         if action := find_later_action(tokens, index, starts[-1] if starts else None, section):
             starts.append(action)
-    if dated := find_dated_clause(tokens[: starts[0].previous_end] if starts else tokens):
-        starts.insert(0, dated)
+    if not first and (dated := find_dated_clause(tokens[: starts[0].previous_end] if starts else tokens)):
+        return find_action_starts(tokens, dated, section)
     ends = [*(start.previous_end for start in starts[1:]), len(tokens)]
     return [
         part
@@ -120,7 +124,7 @@ def find_later_verb(
     if key == "by" and has_key(get_preceding(tokens, index, 2), {"and"}):
         dated = find_first_action(tokens[index:], section)
         return index + dated.verb_index if dated else None
-    if key in TASK_VERBS:
+    if key in TASK_VERBS or (current and is_coordinated_verb(tokens, index)):
         return (
             find_imperative_verb(tokens, index, section)
             if starts_imperative(tokens, index, current)
@@ -154,11 +158,11 @@ def find_verb_after_break(
     token, follows_and = tokens[index], tokens[index - 1].key == "and"
     if current and starts_dated_item(tokens, index):
         return index
-    # After one action, "and she'll …" is another, but "and the letter to go" may be an object.
+    if current and (verb_index := find_further_promise(tokens, index)):
+        return verb_index
+    # "And the letter to go" may be an object.
     may_be_object = follows_and and token.kind is not TokenKind.PERSON and token.key not in SUBJECT_PRONOUNS
-    is_listed = (section.is_in_list and not may_be_object) or (
-        current is not None and (token.key in ("he'll", "she'll") or is_named_promise(tokens, index))
-    )
+    is_listed = section.is_in_list and not may_be_object
     if verb_index := find_assigned_verb(tokens, index, section._replace(is_in_list=is_listed)):
         return verb_index
     if token.key in ("need", "must") or (
@@ -168,19 +172,21 @@ def find_verb_after_break(
     return None
 
 
-def is_named_promise(tokens: Tokens, index: int) -> bool:
-    return (
-        tokens[index].is_contact
-        and get_key(tokens, index + 1) == "will"
-        and is_action_verb(get_key(tokens, index + 2))
-    )
+def find_further_promise(tokens: Tokens, index: int) -> int | None:
+    """Return the index of the verb in "and I would draft it", which is an action only after another."""
+    promise = FURTHER_PROMISES.match_at(tokens, index)
+    if promise is None:
+        return None
+    verb = get_key(tokens, promise.end)
+    return promise.end if (is_task_gerund if promise.value == "gerund" else is_action_verb)(verb) else None
 
 
 def is_unpunctuated_subject(tokens: Tokens, index: int) -> bool:
     """Match the name in "we got a fresh hearing Yasmin will update the evidence"."""
-    if tokens[index].kind is not TokenKind.PERSON or get_key(tokens, index + 1) not in ("to", "is", "will"):
+    if not UNPUNCTUATED_SUBJECTS.match_at(tokens, index):
         return False
-    return is_personal_subject(tokens, index) and not is_finite_verb(tokens[index - 1].key)
+    previous_key = tokens[index - 1].key
+    return previous_key not in OBJECT_INTRODUCERS and not is_finite_verb(previous_key)
 
 
 def follows_break(tokens: Tokens, index: int) -> bool:

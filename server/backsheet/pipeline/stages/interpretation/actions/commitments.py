@@ -41,6 +41,7 @@ INTENTIONS = load_phrases("actions.intentions", "actions.requests")
 ASSIGNMENTS = load_phrases("actions.assignments")
 PREDICTIONS = load_phrases("actions.predictions")
 CONTRACTED_PREDICTIONS = load_phrases("actions.contracted_predictions")
+DELIVERY_VERBS = load_words("actions.delivery_verbs")
 PREDICTED_VERBS = load_words("actions.predicted_verbs")
 
 
@@ -141,13 +142,15 @@ def is_promise(subject: Token, link: Token, predicate: Tokens) -> bool:
     is_prediction = link.key == "would" or (
         verb in PREDICTED_VERBS and get_key(predicate, 1) not in ("up", "instructions")
     )
-    return verb in DYNAMIC_TASK_VERBS and is_named(subject) and not is_prediction
+    is_delivery = subject.key in ("he", "she") and verb in DELIVERY_VERBS
+    return (is_delivery or (verb in DYNAMIC_TASK_VERBS and is_named(subject))) and not is_prediction
 
 
 def is_duty(subject: Token, link: Token, predicate: Tokens) -> bool:
     """Tell "the landlord is to serve a reply" from "the landlord must serve a notice"."""
     is_actor = is_person(subject) or subject.key in ("they", "side", "parties") or subject.text.isupper()
     is_legal_rule = link.key in ("must", "has", "have", "need", "needs") and not is_named(subject)
-    return has_nearby_deadline(predicate, 0) or (
-        is_actor and predicate[0].key in DYNAMIC_TASK_VERBS and not is_legal_rule
+    is_task = predicate[0].key in DYNAMIC_TASK_VERBS or (
+        is_named(subject) and is_action_verb(predicate[0].key)
     )
+    return has_nearby_deadline(predicate, 0) or (is_actor and is_task and not is_legal_rule)

@@ -42,9 +42,7 @@ OBLIGATION_VERBS = load_words("actions.obligation_verbs")
 NON_COMMITTAL_WORDS = load_words("actions.non_committal_words")
 MAX_DATED_CLAUSE_LENGTH = 14
 # A name after one of these is an object, not the subject of a new clause.
-OBJECT_INTRODUCERS = (
-    PHRASE_CONTINUERS - {"and"} | CONTACT_VERBS | {"need", "want", "chase", "promised", "owe"}
-)
+OBJECT_INTRODUCERS = PHRASE_CONTINUERS - {"and"} | CONTACT_VERBS | load_words("actions.verbs_with_person")
 
 
 def find_dated_obligation(tokens: Tokens, start: int) -> int | None:

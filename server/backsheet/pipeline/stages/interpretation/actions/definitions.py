@@ -3,14 +3,19 @@
 from typing import NamedTuple
 
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
-from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, TASK_VERBS, is_base_verb
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    FUNCTION_WORDS,
+    TASK_VERBS,
+    get_lemmas,
+    is_base_verb,
+)
 
 CONNECTORS = load_phrases("actions.connectors")
 STRONG_CONNECTORS = load_phrases("actions.strong_connectors")
 CONTACT_VERBS = load_words("actions.contact_verbs")
 STATIVE_VERBS = load_words("actions.stative_verbs")
 AMBIGUOUS_VERBS = load_words("actions.ambiguous_verbs")
-ADVERBS = ("also", "now", "then", "just", "really", "urgently", "probably", "definitely", "first", "still")
+ADVERBS = load_words("actions.adverbs")
 DYNAMIC_TASK_VERBS = TASK_VERBS - STATIVE_VERBS
 # A phrase cannot end with one of these.
 PHRASE_CONTINUERS = FUNCTION_WORDS - {"it", "them", "him", "out", "up", "off", "all", "again", "before"}
@@ -39,3 +44,7 @@ class ActionStart(NamedTuple):
 
 def is_action_verb(key: str) -> bool:
     return is_base_verb(key) and key not in STATIVE_VERBS
+
+
+def is_task_gerund(key: str) -> bool:
+    return key.endswith("ing") and not DYNAMIC_TASK_VERBS.isdisjoint(get_lemmas(key).get("VERB", ()))

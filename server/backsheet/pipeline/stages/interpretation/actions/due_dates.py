@@ -25,6 +25,7 @@ DEADLINE_CUES = load_phrases("actions.due_dates.deadline_cues")
 PERIOD_CUES = load_phrases("actions.due_dates.period_cues")
 PERIOD_ENDS = load_phrases("actions.due_dates.period_ends")
 DESCRIPTIVE_CUES = load_words("actions.due_dates.descriptive_cues")
+ALLOWANCE_CUES = load_words("actions.due_dates.allowance_cues")
 EVENT_NOUNS = load_words("actions.due_dates.event_nouns")
 # How far after its first word an action's deadline may be, in tokens.
 MAX_ACTION_TOKEN_COUNT = 30
@@ -43,11 +44,12 @@ class DueDate(NamedTuple):
 
 
 def find_due_date(tokens: Tokens, today: date) -> DueDate | None:
-    """An explicit deadline is preferred to a date that is only mentioned."""
+    """Prefer "by Saturday" to "by the weekend", and either to a date that is only mentioned."""
     indexes = range(len(tokens))
-    explicit = (parse_deadline(tokens, index, today) for index in indexes)
-    implied = (parse_implied_date(tokens, index, today) for index in reversed(indexes))
-    return next(filter(None, explicit), None) or next(filter(None, implied), None)
+    explicit = [due for index in indexes if (due := parse_deadline(tokens, index, today))]
+    if explicit:
+        return max(explicit, key=lambda due: tokens[due.end - 1].kind is not TokenKind.WORD)
+    return next(filter(None, (parse_implied_date(tokens, index, today) for index in reversed(indexes))), None)
 
 
 def starts_with_deadline(tokens: Tokens, index: int) -> bool:
@@ -76,7 +78,8 @@ def parse_deadline(tokens: Tokens, index: int, today: date) -> DueDate | None:
     cue = DEADLINE_CUES.match_at(tokens, index)
     if cue and get_token(tokens, cue.end).dates:
         return create_due_date(tokens, cue.end, today)._replace(start=index)
-    period_cue = PERIOD_CUES.match_at(tokens, index) or cue
+    # "Late by two years" is a difference, not a deadline.
+    period_cue = PERIOD_CUES.match_at(tokens, index) or (None if tokens[index].key == "by" else cue)
     if period_cue and get_token(tokens, period_cue.end).kind is TokenKind.PERIOD:
         return parse_period(tokens, period_cue.end, today)._replace(start=index)
     if tokens[index].kind is TokenKind.PERIOD:
@@ -86,7 +89,11 @@ def parse_deadline(tokens: Tokens, index: int, today: date) -> DueDate | None:
             "for",
         )
         is_label = previous_key in ("-", "(") and following.is_boundary
-        return parse_period(tokens, index, today) if counts_from_event or is_label else None
+        is_allowance = previous_key in ALLOWANCE_CUES and following.key == "to"
+        return parse_period(tokens, index, today) if counts_from_event or is_label or is_allowance else None
+    hours = get_token(tokens, index + 1)
+    if tokens[index].key == "within" and hours.kind is TokenKind.DURATION and hours.number in (24, 48, 72):
+        return DueDate(today + timedelta(hours=int(hours.number)), index, index + 2)
     return parse_period_end(tokens, index, today)
 
 

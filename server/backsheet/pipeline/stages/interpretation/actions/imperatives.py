@@ -34,8 +34,11 @@ from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_tok
 
 SUBJECTLESS_OBLIGATIONS = load_phrases("actions.subjectless_obligations")
 PAST_CUES = load_phrases("actions.past_cues")
-PARTICLES = frozenset({"up", "out", "back", "through", "over", "into", "off", "down", "him", "them", "it"})
-PLAIN_IMPERATIVES = load_words("actions.plain_imperatives")
+PARTICLES = load_words("actions.particles")
+IMPERATIVE_IDIOMS = load_phrases("actions.imperative_idioms")
+COMPOUND_NOUNS = load_phrases("actions.compound_nouns")
+PURPOSE_VERBS = load_words("actions.purpose_verbs")
+PLAIN_IMPERATIVES = load_phrases("actions.plain_imperatives")
 PREPARATORY_VERBS = load_words("actions.preparatory_verbs")
 BACK_REFERENCES = frozenset({"it", "them", "him", "same"})
 VERBS_WITH_COMPANY = load_words("actions.verbs_with_company")
@@ -47,9 +50,13 @@ def find_imperative_verb(tokens: Tokens, index: int, section: SectionKind) -> in
     """Return the index of the verb in "chase the report" or "need to chase the report"."""
     if obligation := SUBJECTLESS_OBLIGATIONS.match_at(tokens, index):
         verb_index = skip_key(tokens, obligation.end, *ADVERBS)
-        return verb_index if get_key(tokens, verb_index) in DYNAMIC_TASK_VERBS else None
+        # As in "to follow".
+        is_bare = tokens[index].key in ("to", "will") and get_token(tokens, verb_index + 1).is_boundary
+        return verb_index if get_key(tokens, verb_index) in DYNAMIC_TASK_VERBS and not is_bare else None
     if get_token(tokens, index + 1).is_boundary:
         return None
+    if IMPERATIVE_IDIOMS.match_at(tokens, index):
+        return index
     is_imperative = is_listed_imperative if tokens[index].key in TASK_VERBS else is_unlisted_imperative
     return index if is_imperative(tokens, index, section) else None
 
@@ -65,9 +72,6 @@ def is_listed_imperative(tokens: Tokens, index: int, section: SectionKind) -> bo
         return False
     if section.is_in_list or has_nearby_deadline(tokens, index):
         return True
-    # As in "phone call with Orla".
-    if following_key in ("call", "hearing", "meeting") and get_key(tokens, index + 2) in PREPOSITIONS:
-        return False
     if verb not in AMBIGUOUS_VERBS:
         return verb != "think" or following_key == "about"
     is_past = section.is_record_of_event or PAST_CUES.find_first(
@@ -80,6 +84,8 @@ def is_listed_imperative(tokens: Tokens, index: int, section: SectionKind) -> bo
 def is_used_as_noun(tokens: Tokens, index: int) -> bool:
     """Match "email from Tom", "report he wrote" and "draft order was agreed"."""
     key, following_key = tokens[index].key, tokens[index + 1].key
+    if COMPOUND_NOUNS.match_at(tokens, index):
+        return not has_nearby_deadline(tokens, index)
     if following_key in ("of", "from", "with") and key not in VERBS_WITH_COMPANY:
         return True
     if following_key in SUBJECT_PRONOUNS and following_key != "it":
@@ -97,7 +103,17 @@ def is_unlisted_imperative(tokens: Tokens, index: int, section: SectionKind) -> 
         section.is_in_list and following.kind is TokenKind.WORD and following.key not in PREPOSITIONS
     ):
         return True
-    return has_object(tokens, index) and not section.is_record_of_event and "ADJ" not in get_lemmas(verb)
+    is_verb = "ADJ" not in get_lemmas(verb) or following.key in PARTICLES
+    return is_verb and has_object(tokens, index) and not section.is_record_of_event
+
+
+def is_coordinated_verb(tokens: Tokens, index: int) -> bool:
+    """Match the verb of "and dust off the precedent", which is in no list of tasks."""
+    return (
+        tokens[index - 1].key in ("and", "then")
+        and has_object(tokens, index)
+        and is_action_verb(tokens[index].key)
+    )
 
 
 def has_own_verb(tokens: Tokens, start: int) -> bool:
@@ -147,23 +163,26 @@ def continues_action(tokens: Tokens, index: int, current: ActionStart) -> bool:
 def is_further_task(tokens: Tokens, index: int, current: ActionStart) -> bool:
     previous_end = CONNECTORS.skip_backward(tokens, index)
     if ends_with_deadline(tokens, previous_end):
-        is_purpose = tokens[current.verb_index].key in CONTACT_VERBS and tokens[index].key in (
-            "ask",
-            "tell",
-            "find",
-            "let",
-        )
-        return not is_purpose or has_nearby_deadline(tokens, index)
+        is_distinct = has_nearby_deadline(tokens, index) or get_key(tokens, index + 1) == "the"
+        return is_distinct or not is_purpose(tokens, index, current)
     return tokens[previous_end].key in (",", "+") or (
         tokens[index - 1].key == "and" and is_separate_task(tokens, index, current)
     )
 
 
+def is_purpose(tokens: Tokens, index: int, current: ActionStart) -> bool:
+    """Match the last verb of "ring Orla and ask for it" and of "ask Orla to copy it and file the deed"."""
+    verb = tokens[current.verb_index].key
+    is_delegated = get_key(tokens, current.verb_index + 2) == "to" and not ends_with_deadline(
+        tokens, index - 1
+    )
+    return verb in CONTACT_VERBS and (is_delegated or (verb != "get" and tokens[index].key in PURPOSE_VERBS))
+
+
 def is_separate_task(tokens: Tokens, index: int, current: ActionStart) -> bool:
     """With its one deadline, "read the papers and draft the reply by Friday" is one action."""
-    first_verb = tokens[current.verb_index].key
-    is_shared = (first_verb in CONTACT_VERBS and first_verb != "get") or (
-        first_verb in PREPARATORY_VERBS and has_nearby_deadline(tokens, index)
+    is_shared = is_purpose(tokens, index, current) or (
+        tokens[current.verb_index].key in PREPARATORY_VERBS and has_nearby_deadline(tokens, index)
     )
     is_own_action = tokens[current.start].kind is not TokenKind.PERSON
     return is_own_action and not is_shared and index - current.verb_index > MIN_ACTION_WORD_COUNT
@@ -182,8 +201,10 @@ def follows_statement(tokens: Tokens, index: int) -> bool:
 
 def follows_complete_phrase(tokens: Tokens, index: int) -> bool:
     """Return whether, with no punctuation, the word at `index` is a verb that starts afresh."""
-    verb, previous_key, earlier_key = tokens[index].key, tokens[index - 1].key, get_key(tokens, index - 2)
-    if verb in AMBIGUOUS_VERBS or not has_noun_object(tokens, index):
+    verb, previous_key, earlier_key = (tokens[index].key, tokens[index - 1].key, get_key(tokens, index - 2))
+    plain = PLAIN_IMPERATIVES.match_at(tokens, index)
+    is_phrasal = plain is not None and plain.end > index + 1
+    if verb in AMBIGUOUS_VERBS or not (is_phrasal or has_noun_object(tokens, index)):
         return False
     if previous_key in PHRASE_CONTINUERS or earlier_key in ("let", "have", "make"):
         return False
@@ -191,4 +212,4 @@ def follows_complete_phrase(tokens: Tokens, index: int) -> bool:
     may_continue = previous_key.endswith("s") or (
         earlier_key in DETERMINERS and "ADJ" in get_lemmas(previous_key)
     )
-    return has_nearby_deadline(tokens, index) or (verb in PLAIN_IMPERATIVES and not may_continue)
+    return has_nearby_deadline(tokens, index) or (plain is not None and not may_continue)

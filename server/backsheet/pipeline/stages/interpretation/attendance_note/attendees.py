@@ -3,24 +3,32 @@
 from collections.abc import Sequence
 
 from backsheet.documents.blocks import Block, BlockType
-from backsheet.pipeline.stages.interpretation.instruction.recipients import ROLE_WORDS
+from backsheet.pipeline.stages.interpretation.attendance_note.roles import POST_NOMINALS, find_role
 from backsheet.pipeline.stages.interpretation.paragraphs import create_block
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import (
     DETERMINERS,
-    FUNCTION_WORDS,
     MATTER_NOUNS,
+    REPORTING_VERBS,
     VERSUS_WORDS,
     WORK_WORDS,
     has_finite_verb,
-    is_finite_verb,
 )
 from backsheet.pipeline.stages.limits import truncate_text
 from backsheet.pipeline.stages.matching.contacts import list_name_words
-from backsheet.pipeline.stages.people import is_judge, is_possessive
+from backsheet.pipeline.stages.normalization.persons import is_unknown_name
+from backsheet.pipeline.stages.people import is_judge, is_possessive, remove_possessive
 from backsheet.pipeline.stages.rendering import render_tokens
-from backsheet.pipeline.stages.sentences import Sentence
-from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, skip_key, strip_boundaries
+from backsheet.pipeline.stages.sentences import Sentence, is_punctuated
+from backsheet.pipeline.stages.tokens import (
+    TokenKind,
+    Tokens,
+    get_key,
+    get_token,
+    has_key,
+    skip_key,
+    strip_boundaries,
+)
 
 LIST_CUES = load_phrases("attendance.list_cues")
 PRESENCE_CUES = load_phrases("attendance.presence_cues")
@@ -28,7 +36,8 @@ OPENING_PRESENCE_CUES = load_phrases("attendance.opening_presence_cues")
 ABSENCE_BEFORE = load_phrases("attendance.absence_before")
 ABSENCE_AFTER = load_phrases("attendance.absence_after")
 UNNAMED_CLIENT = load_phrases("attendance.unnamed_client")
-POST_NOMINALS = ("bl", "sc", "kc", "qc")
+NARRATIVE_OPENERS = load_phrases("attendance.narrative_openers")
+NAME_LINKS = ("and", "+", "&", "nor", "or")
 LIST_WORDS = DETERMINERS | {"and", "me", "myself", "self", "i", "also", *POST_NOMINALS}
 OPENING_SENTENCE_COUNT = 4
 MAX_ROLE_TOKEN_COUNT = 8
@@ -57,20 +66,38 @@ def find_attendees(sentences: Sequence[Sentence]) -> tuple[list[Block], list[Sen
 
 
 def list_present_people(tokens: Tokens, *, is_opening: bool) -> list[int]:
-    people = [token for token in tokens if token.kind is TokenKind.PERSON]
-    full_name_count = sum(len(list_name_words(person.text)) > 1 for person in people)
-    is_verbless = not has_finite_verb(tokens)
-    is_list = full_name_count > 1 or (is_verbless and (len(people) > 1 or full_name_count > 0))
-    if not (
-        PRESENCE_CUES.find_first(tokens)
-        or (is_opening and (is_list or OPENING_PRESENCE_CUES.find_first(tokens)))
-    ):
-        return []
-    return [
-        index
-        for index, token in enumerate(tokens)
-        if token.kind is TokenKind.PERSON and is_attendee(tokens, index)
-    ]
+    tokens = tokens[: find_reported_speech(tokens)]
+    indexes = [index for index in range(len(tokens)) if is_person(tokens, index)]
+    is_present = PRESENCE_CUES.find_first(tokens) or (is_opening and introduces_people(tokens, indexes))
+    return [index for index in indexes if is_attendee(tokens, index)] if is_present else []
+
+
+def find_reported_speech(tokens: Tokens) -> int:
+    """Return where someone's account starts. The people in it were not at this meeting."""
+    for index, token in enumerate(tokens):
+        is_own_remark = get_key(tokens, index - 1) == "have"
+        if token.key in REPORTING_VERBS and not is_own_remark and is_punctuated(tokens, index):
+            return index
+    return len(tokens)
+
+
+def is_person(tokens: Tokens, index: int) -> bool:
+    """A surname that no matter knows counts only as a whole item in a list of people."""
+    token, previous_key = tokens[index], get_key(tokens, index - 1)
+    if not (token.is_capitalized and is_unknown_name(token)):
+        return token.kind is TokenKind.PERSON
+    following = get_token(tokens, index + 1)
+    is_linked = previous_key in NAME_LINKS and get_token(tokens, index - 2).kind is TokenKind.PERSON
+    is_listed = previous_key in (":", ",", *NAME_LINKS) and LIST_CUES.match_at(tokens, 0) is not None
+    return (is_linked or is_listed) and (following.is_boundary or following.key in NAME_LINKS)
+
+
+def introduces_people(tokens: Tokens, person_indexes: list[int]) -> bool:
+    if NARRATIVE_OPENERS.match_at(tokens, 0):
+        return False
+    full_name_count = sum(len(list_name_words(tokens[index].text)) > 1 for index in person_indexes)
+    is_bare_list = not has_finite_verb(tokens) and (len(person_indexes) > 1 or full_name_count > 0)
+    return full_name_count > 1 or is_bare_list or OPENING_PRESENCE_CUES.find_first(tokens) is not None
 
 
 def find_unnamed_client(tokens: Tokens, person_indexes: list[int]) -> Block | None:
@@ -101,82 +128,29 @@ def is_attendee(tokens: Tokens, index: int) -> bool:
             or get_key(tokens, index - 1) in ("for", "the")
         )
     )
-    is_absent = ABSENCE_BEFORE.match_before(tokens, index) or ABSENCE_AFTER.match_at(tokens, index + 1)
-    return not (
-        is_judge(token)
-        or get_token(tokens, index + 1).text in ("J", "LJ")
-        or is_possessive(token)
-        or names_matter
-        or is_absent
-    )
+    is_judicial = is_judge(token) or get_token(tokens, index + 1).text in ("J", "LJ")
+    # As in "at Ann Daly's house with herself".
+    is_only_owner = is_possessive(token) and not has_key(tokens, ("herself", "himself"))
+    return not (is_judicial or is_only_owner or names_matter or is_absent(tokens, index))
+
+
+def is_absent(tokens: Tokens, index: int) -> bool:
+    """A cue on either side of "Tom and Ann" applies to both."""
+    start = end = index
+    while get_key(tokens, start - 1) in NAME_LINKS and get_token(tokens, start - 2).kind is TokenKind.PERSON:
+        start -= 2
+    is_subject = start == 0 or tokens[start - 1].key in ("but", ";")
+    while is_subject and get_key(tokens, end + 1) in NAME_LINKS:
+        end += 2
+    return bool(ABSENCE_BEFORE.match_before(tokens, start) or ABSENCE_AFTER.match_at(tokens, end + 1))
 
 
 def create_attendee(tokens: Tokens, index: int) -> Block:
     name = tokens[index : skip_key(tokens, index + 1, *POST_NOMINALS)]
-    block = create_block(BlockType.ATTENDEE, render_tokens(name), name)
+    block = create_block(BlockType.ATTENDEE, " ".join(map(remove_possessive, name)), name)
     role = find_role(tokens, index)
     block.label = truncate_text(render_tokens(tokens[skip_key(tokens, role.start, "the", "my") : role.stop]))
     return block
-
-
-def find_role(tokens: Tokens, index: int) -> range:
-    """Return the words that say who the person at `index` is, which may be none."""
-    after = skip_key(tokens, index + 1, *POST_NOMINALS)
-    if get_key(tokens, after) == "(":
-        closers = (end for end in range(after, after + MAX_ROLE_TOKEN_COUNT) if get_key(tokens, end) == ")")
-        return range(after + 1, next(closers, after + 1))
-    end = start = index - (get_key(tokens, index - 1) == ",")
-    while get_key(tokens, start - 1) in ROLE_WORDS:
-        start -= 1
-    # In "Orla Keane, solicitor, Tom Ashworth" the role belongs to the first person.
-    belongs_to_previous = (end < index and get_key(tokens, start - 1) not in DETERMINERS) or get_key(
-        tokens, start - 2
-    ) == "for"
-    if start < end and not belongs_to_previous:
-        return range(start, end)
-    return find_following_role(
-        tokens, skip_key(tokens, skip_key(tokens, after, ","), "appeared", "appearing")
-    )
-
-
-def find_following_role(tokens: Tokens, start: int) -> range:
-    """Match "for the husband" and "our engineer"."""
-    represents = get_key(tokens, skip_key(tokens, start, "counsel")) == "for"
-    first_index = end = skip_key(
-        tokens, skip_key(tokens, start, "counsel") + 1 if represents else start, *DETERMINERS
-    )
-    while end - start < MAX_ROLE_TOKEN_COUNT:
-        token = get_token(tokens, end)
-        is_party_name = (
-            represents
-            and not token.is_boundary
-            and token.kind is TokenKind.WORD
-            and token.key not in FUNCTION_WORDS
-            and not is_finite_verb(token.key)
-            and (
-                token.is_capitalized
-                or token.is_party
-                or token.key
-                in (
-                    "prosecution",
-                    "crown",
-                    "state",
-                    "defence",
-                    "landlord",
-                    "tenant",
-                    "bank",
-                    "council",
-                    "local",
-                    "authority",
-                    "employer",
-                )
-            )
-        )
-        if not (token.key in ROLE_WORDS or is_party_name):
-            break
-        end += 1
-    introduces_next_person = not represents and get_token(tokens, end).kind is TokenKind.PERSON
-    return range(start, end) if end > first_index and not introduces_next_person else range(start, start)
 
 
 def is_plain_list(tokens: Tokens, person_indexes: list[int]) -> bool:

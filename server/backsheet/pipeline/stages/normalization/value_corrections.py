@@ -1,0 +1,118 @@
+"""Applies a correction to a sum, duration, date or other value."""
+
+from dataclasses import replace
+
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    FUNCTION_WORDS,
+    REPORTING_VERBS,
+    SUBORDINATORS,
+    is_finite_verb,
+)
+from backsheet.pipeline.stages.normalization.correction_cues import INTERJECTIONS, CueStrength, skip_pauses
+from backsheet.pipeline.stages.normalization.correction_site import (
+    FAR_DISTANCE,
+    MAX_RETRACTED_TOKEN_COUNT,
+    CorrectionSite,
+    describe_removal,
+)
+from backsheet.pipeline.stages.normalization.repairs import (
+    VALUE_KINDS,
+    VALUE_QUALIFIERS,
+    Repair,
+    find_restart,
+    repair_value,
+)
+from backsheet.pipeline.stages.sentences import is_punctuated
+from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, has_key, skip_key
+
+RESTATEMENT_LEAD_INS = load_phrases("commands.correction_context.lead_ins")
+
+
+def replace_value(site: CorrectionSite) -> int | None:
+    """Return where to resume, or None if no value after the cue replaces one before it."""
+    tokens, cue = site.tokens, site.cue
+    start = RESTATEMENT_LEAD_INS.skip_forward(tokens, skip_pauses(tokens, skip_rejected_value(site, cue.end)))
+    explanation: Tokens = []
+    repair = find_repair(site, start)
+    if repair is None and (explanation_end := find_explanation_end(site)):
+        explanation = tokens[cue.end : explanation_end]
+        start = RESTATEMENT_LEAD_INS.skip_forward(tokens, explanation_end)
+        repair = find_repair(site, start)
+    if repair is None or is_new_statement(site, start + repair.consumed_count):
+        return None
+    site.output[site.offset :] = repair.tokens
+    if explanation and not site.output[-1].uncertainty:
+        site.output[-1] = replace(site.output[-1], uncertainty=describe_removal(explanation))
+    return skip_rejected_value(site, start + repair.consumed_count)
+
+
+def find_repair(site: CorrectionSite, start: int) -> Repair | None:
+    cue, after = site.cue, site.tokens[start : start + FAR_DISTANCE]
+    # A retracted sentence that is said again is replaced whole, not only in its value.
+    if (
+        cue.is_retraction
+        and find_restart(site.before, after, MAX_RETRACTED_TOKEN_COUNT, min_overlap=3) is not None
+    ):
+        return None
+    max_distance = 1 if cue.strength is CueStrength.WEAK else FAR_DISTANCE
+    return repair_value(site.before, after, max_distance, is_certain=cue.strength is CueStrength.STRONG)
+
+
+def skip_rejected_value(site: CorrectionSite, index: int) -> int:
+    """Skip a "not Tuesday" at `index` that repeats the value being corrected."""
+    negation_index = skip_key(site.tokens, index, ",")
+    value = get_token(site.tokens, negation_index + 1)
+    if get_key(site.tokens, negation_index) != "not" or value.kind not in VALUE_KINDS:
+        return index
+    is_repeated = any(old.key.startswith(value.key) or 0 < value.number == old.number for old in site.before)
+    return negation_index + 2 if is_repeated else index
+
+
+def find_explanation_end(site: CorrectionSite) -> int | None:
+    """Return the end of "it ran over" in "no, it ran over, two and a half"."""
+    tokens, cue = site.tokens, site.cue
+    is_interjection = tokens[cue.end - 1].is_boundary and has_key(tokens[cue.start : cue.end], INTERJECTIONS)
+    if cue.is_retraction or not (is_interjection or cue.strength is CueStrength.STRONG):
+        return None
+    has_sentence_end = False
+    for index in range(cue.end + 1, min(len(tokens), cue.end + FAR_DISTANCE)):
+        has_sentence_end |= tokens[index - 1].ends_sentence
+        lead_in = RESTATEMENT_LEAD_INS.match_at(tokens, index)
+        value_index = skip_key(tokens, lead_in.end if lead_in else index, *VALUE_QUALIFIERS)
+        following = get_token(tokens, value_index + 1)
+        is_fragment = tokens[index - 1].is_boundary and (
+            following.ends_sentence if has_sentence_end else following.is_boundary
+        )
+        is_requested = lead_in is not None and lead_in.value == "request"
+        if get_token(tokens, value_index).kind in VALUE_KINDS and (is_fragment or is_requested):
+            return index
+    return None
+
+
+def is_new_statement(site: CorrectionSite, value_end: int) -> bool:
+    """Return whether the value after a doubtful cue adds to the one before it and does not replace it."""
+    tokens, cue = site.tokens, site.cue
+    if cue.strength >= CueStrength.STRONG and not tokens[cue.start + 1].is_boundary:
+        return False
+    is_weak, following = cue.strength is CueStrength.WEAK, get_token(tokens, value_end)
+    # As in "the invoice says €500. That should be €550".
+    if is_weak and has_key(tokens[cue.start : cue.end], {"should"}):
+        return has_key(site.before, REPORTING_VERBS)
+    if not is_punctuated(tokens, cue.start):
+        return is_weak and is_finite_verb(following.key)
+    # As in "we claimed €10,000, actually €8,000 was awarded".
+    if is_finite_verb(following.key):
+        return cue.follows_sentence_end or ends_with_complete_clause(site.before)
+    # As in "Flat 2, No 14 Main Street" and "no €300 receipt".
+    is_modifier = tokens[value_end - 1].kind is TokenKind.NUMBER or following.key not in FUNCTION_WORDS
+    return is_weak and tokens[cue.end - 1].key == "no" and is_modifier and not following.is_boundary
+
+
+def ends_with_complete_clause(tokens: Tokens) -> bool:
+    for token in reversed(tokens):
+        if token.key in SUBORDINATORS or token.key in REPORTING_VERBS or token.key in ("and", "but", ","):
+            return False
+        if is_finite_verb(token.key):
+            return True
+    return False
