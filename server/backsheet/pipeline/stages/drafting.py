@@ -9,7 +9,7 @@ from backsheet.pipeline.stages.composition.stage import compose_body
 from backsheet.pipeline.stages.contracts import ComposedDraft, DraftingContext
 from backsheet.pipeline.stages.interpretation.protocol import Interpreter, ParsedDraft
 from backsheet.pipeline.stages.matching.index import MatterIndex
-from backsheet.pipeline.stages.matching.stage import MatterMatch, match_matter
+from backsheet.pipeline.stages.matching.stage import MatterMatch, inherit_matter, match_matter
 from backsheet.pipeline.stages.normalization.stage import normalize_transcript
 from backsheet.pipeline.stages.segmentation.stage import segment_transcript
 from backsheet.pipeline.stages.spans import shift_spans
@@ -23,11 +23,12 @@ def draft_documents(
     transcript: str, context: DraftingContext, matter_index: MatterIndex, interpreter: Interpreter
 ) -> list[ComposedDraft]:
     """Return one or more drafts, in dictated order. The hint and the chosen matter decide the first."""
-    segments = segment_transcript(normalize_transcript(transcript, context, matter_index))
-    offsets = [0, *(get_span(segment).start for segment in segments[1:]), len(transcript)]
+    segments = segment_transcript(normalize_transcript(transcript, context, matter_index), matter_index)
+    offsets = [0, *(get_span(segment.tokens).start for segment in segments[1:]), len(transcript)]
     drafts = []
     match: MatterMatch | None = None
-    for index, tokens in enumerate(segments):
+    for index, (tokens, implied_type) in enumerate(segments):
+        context = replace(context, hint_type=context.hint_type or implied_type)
         parsed = interpreter.interpret_instruction(tokens, context)
         match = choose_matter(tokens, parsed, context, matter_index, previous=match)
         span = SourceSpan(start=offsets[index], end=offsets[index + 1])
@@ -66,14 +67,10 @@ def choose_matter(
     matter_index: MatterIndex,
     previous: MatterMatch | None,
 ) -> MatterMatch:
-    """A later segment inherits the `previous` match unless it names a matter of its own."""
     if chosen := matter_index.get_profile(context.chosen_matter_id):
         return MatterMatch(chosen.matter)
     match = match_matter(tokens, parsed, matter_index)
-    if previous is None or (match.matter and not previous.matter):
-        return match
-    fits_previous = previous.matter in match.candidates and not parsed.is_matter_unknown
-    return previous if fits_previous or not match.is_named else match
+    return inherit_matter(match, previous, parsed) if previous else match
 
 
 def compose_draft(

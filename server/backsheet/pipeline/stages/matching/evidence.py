@@ -8,18 +8,19 @@ from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import (
     COMMON_WORDS,
     MATTER_NOUNS,
-    ORGANIZATION_WORDS,
     PERSONAL_TITLES,
     VERSUS_WORDS,
 )
+from backsheet.pipeline.stages.matching.conflicts import has_conflict
 from backsheet.pipeline.stages.matching.mentions import Mention
-from backsheet.pipeline.stages.matching.name_words import are_similar_names, split_name
+from backsheet.pipeline.stages.matching.name_words import split_name
 from backsheet.pipeline.stages.matching.profiles import MatterProfile
 from backsheet.pipeline.stages.people import is_judge
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token, skip_key
+from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, has_key, list_keys
 
-PASSING_MENTION_CUES = load_phrases("names.passing_mention_cues")
+PASSING_MENTION_CUES = load_phrases("matters.passing_mention_cues")
 CASE_NAME_DISTANCE = 6
+MAX_DESCRIPTION_DISTANCE = 3
 
 
 class Prominence(IntEnum):
@@ -36,6 +37,8 @@ class Evidence:
     # Each of the matter's words that was said, and the most prominent position where it was.
     words: dict[str, Prominence]
     is_exact: bool
+    # The token index of each mention of a key word.
+    key_indexes: list[int]
 
     def get_words(self, max_prominence: Prominence) -> set[str]:
         return {word for word, prominence in self.words.items() if prominence <= max_prominence}
@@ -57,11 +60,14 @@ def collect_evidence(
     personal_mentions = [
         mention for mention in own_mentions if tokens[mention.start].kind is TokenKind.PERSON
     ]
+    key_indexes = [mention.start for mention in key_mentions]
+    descriptive_mentions = list_descriptive_mentions(profile, tokens, set(key_indexes))
     words: dict[str, Prominence] = {}
-    for mention in (*key_mentions, *personal_mentions, *list_descriptive_mentions(profile, tokens)):
+    for mention in (*key_mentions, *personal_mentions, *descriptive_mentions):
         words[mention.word] = min(prominences[mention.start], words.get(mention.word, Prominence.BODY))
-    prominence = min(prominences[mention.start] for mention in key_mentions)
-    return Evidence(profile, prominence, words, is_exact=any(mention.is_exact for mention in key_mentions))
+    prominence = min(prominences[index] for index in key_indexes)
+    is_exact = any(mention.is_exact and mention.word in profile.key_words for mention in key_mentions)
+    return Evidence(profile, prominence, words, is_exact, key_indexes)
 
 
 def list_key_mentions(
@@ -71,36 +77,59 @@ def list_key_mentions(
     named = [
         mention
         for mention in mentions
-        if mention.word in profile.key_words and is_used_as_name(tokens, mention, prominences)
+        if (mention.word in profile.key_words and is_used_as_name(tokens, mention, prominences))
+        or (mention.word in profile.party_words and is_nickname(tokens, mention))
     ]
-    consistent = [mention for mention in named if not has_conflict(profile, tokens, mention, own_indexes)]
-    # Once the name is introduced as someone else's, its later uses mean that person too.
-    return consistent if consistent[:1] == named[:1] else []
+    conflicting = [mention for mention in named if has_conflict(profile, tokens, mention, own_indexes)]
+    # Once the name is introduced as someone else's, its other uses mean that person too.
+    if conflicting and is_same_introduction(tokens, named[0], conflicting[0]):
+        return []
+    return sorted(set(named) - set(conflicting))
 
 
-def list_descriptive_mentions(profile: MatterProfile, tokens: Tokens) -> Iterator[Mention]:
+def is_nickname(tokens: Tokens, mention: Mention) -> bool:
+    """Match "the marina case"."""
+    return get_key(tokens, mention.start - 1) == "the" and get_key(tokens, mention.end) in (
+        "case",
+        "matter",
+        "file",
+    )
+
+
+def is_same_introduction(tokens: Tokens, first: Mention, second: Mention) -> bool:
+    """Match one mention with itself, and "a Mrs Young, Doreen Young"."""
+    has_title = tokens[first.start].key.split()[0] in PERSONAL_TITLES
+    return first == second or (has_title and list_keys(tokens[first.end : second.start]) == [","])
+
+
+def list_descriptive_mentions(
+    profile: MatterProfile, tokens: Tokens, key_indexes: set[int]
+) -> Iterator[Mention]:
     descriptive_words = profile.party_words - profile.key_words
     for index, token in enumerate(tokens):
         words = descriptive_words.intersection(split_name(token.text)) if token.is_party else ()
-        if words and is_descriptive_use(tokens, index):
+        if words and is_descriptive_use(tokens, index, key_indexes):
             yield from (Mention(index, index + 1, word) for word in words)
+
+
+def find_case_name_start(tokens: Tokens, index: int) -> int:
+    limit = max(0, index - CASE_NAME_DISTANCE)
+    while index > limit and (tokens[index - 1].is_party or tokens[index - 1].key in ("the", "v", "other")):
+        index -= 1
+    return index
 
 
 def is_passing_mention(tokens: Tokens, index: int) -> bool:
     """Return whether the name at `index` is excluded or compared, as in "not the Coolflow one"."""
-    limit = max(0, index - CASE_NAME_DISTANCE)
-    while index > limit and (
-        tokens[index - 1].is_party or tokens[index - 1].key in ("the", "v", "other", "that")
-    ):
-        index -= 1
-    return bool(PASSING_MENTION_CUES.match_before(tokens, index))
+    start = find_case_name_start(tokens, index)
+    return bool(PASSING_MENTION_CUES.match_before(tokens, start - (get_key(tokens, start - 1) == "that")))
 
 
 def is_used_as_name(tokens: Tokens, mention: Mention, prominences: Sequence[Prominence]) -> bool:
     token, following = tokens[mention.start], get_token(tokens, mention.end)
     if is_judge(token) or following.text in ("J", "LJ", "CJ") or is_cited_authority(tokens, mention.end):
         return False
-    is_written_as_name = token.is_capitalized or mention.end - mention.start > 1
+    is_written_as_name = token.text != token.text.lower() or mention.end - mention.start > 1
     if prominences[mention.start] is Prominence.INSTRUCTION:
         return is_written_as_name or (
             token.is_party and get_key(tokens, mention.start - 1) in ("re", "in", "for", "on", "v")
@@ -121,7 +150,7 @@ def is_cited_authority(tokens: Tokens, index: int) -> bool:
     return False
 
 
-def is_descriptive_use(tokens: Tokens, index: int) -> bool:
+def is_descriptive_use(tokens: Tokens, index: int, key_indexes: set[int]) -> bool:
     """Return whether a word such as "insurance" describes the matter, as in "the insurance case"."""
     previous, following = get_token(tokens, index - 1), get_token(tokens, index + 1)
     if is_passing_mention(tokens, index):
@@ -131,50 +160,14 @@ def is_descriptive_use(tokens: Tokens, index: int) -> bool:
         get_key(tokens, link_index) in VERSUS_WORDS | {"and", "/", "("}
         and get_token(tokens, link_index - 1).is_party
     )
-    return previous.is_party or following.is_party or following.key in MATTER_NOUNS or is_other_party
+    is_in_name = index in key_indexes or previous.is_party or following.is_party or is_other_party
+    return is_in_name or following.key in MATTER_NOUNS or is_near_key_word(tokens, index, key_indexes)
 
 
-def has_conflict(profile: MatterProfile, tokens: Tokens, mention: Mention, own_indexes: set[int]) -> bool:
-    """Return whether the words around `mention` show another person or case with the same name."""
-    token = tokens[mention.start]
-    if token.kind is TokenKind.PERSON and not all(
-        is_known_word(profile, word) for word in split_name(token.text) if word not in PERSONAL_TITLES
-    ):
-        return True
-    end = mention.end
-    while end in own_indexes:
-        end += 1
-    following = get_token(tokens, end)
-    if (
-        following.is_capitalized
-        and following.key
-        in ORGANIZATION_WORDS
-        - {"court", "high", "circuit", "district", "crown", "county", "family", "ltd", "limited"}
-        and is_foreign_name(profile, following)
-    ):
-        return True
-    opponent_index = skip_key(tokens, end + 1, "the")
-    if following.key in VERSUS_WORDS and opponent_index not in own_indexes:
-        return is_foreign_name(profile, get_token(tokens, opponent_index))
-    if (
-        get_key(tokens, mention.start - 1) in VERSUS_WORDS - {"against"}
-        and mention.start - 2 not in own_indexes
-    ):
-        return is_foreign_name(profile, get_token(tokens, mention.start - 2))
-    return False
-
-
-def is_known_word(profile: MatterProfile, word: str) -> bool:
-    """A short form such as "Chris" or an initial counts as the name that it starts."""
-    return any(known.startswith(word) or are_similar_names(word, known) for known in profile.words)
-
-
-def is_foreign_name(profile: MatterProfile, token: Token) -> bool:
-    is_name = token.is_capitalized or not (token.is_boundary or token.key in COMMON_WORDS)
-    # An acronym such as "SSHD" may stand for the other party.
-    is_acronym = token.text.isupper() and len(token.text) > 1
-    return (
-        is_name
-        and not is_acronym
-        and not any(is_known_word(profile, word) for word in split_name(token.text))
+def is_near_key_word(tokens: Tokens, index: int, key_indexes: set[int]) -> bool:
+    """Match "confiscation hearing in Daly" and "Revenue petition v Daly", but not "Daly, county court"."""
+    nearby = range(max(0, index - MAX_DESCRIPTION_DISTANCE), index + MAX_DESCRIPTION_DISTANCE + 1)
+    is_distinctive = tokens[index].key not in COMMON_WORDS or has_key(
+        tokens[index : nearby.stop], VERSUS_WORDS
     )
+    return is_distinctive and not key_indexes.isdisjoint(nearby)

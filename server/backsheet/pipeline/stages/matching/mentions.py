@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from typing import NamedTuple
 
+from backsheet.pipeline.stages.lexicon.phrases import load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     COMMON_WORDS,
     PERSONAL_TITLES,
@@ -10,15 +11,22 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     is_common_word,
 )
 from backsheet.pipeline.stages.matching.index import MatterIndex
-from backsheet.pipeline.stages.matching.name_words import canonicalize_word, split_name, split_reference
-from backsheet.pipeline.stages.matching.profiles import MatterProfile
+from backsheet.pipeline.stages.matching.name_words import (
+    canonicalize_word,
+    split_name,
+    split_reference,
+)
+from backsheet.pipeline.stages.matching.profiles import MAX_INITIAL_COUNT, MatterProfile
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token
 
 NAME_KINDS = (TokenKind.WORD, TokenKind.PERSON)
 NAME_INTRODUCERS = (
     VERSUS_WORDS | PERSONAL_TITLES | {"", "re", "in", "for", "on", "and", "about", "note", "regarding"}
 )
+REFERENCE_INTRODUCERS = load_words("matters.reference_introducers")
+REFERENCE_SEPARATORS = load_words("matters.reference_separators")
 MIN_MISHEARD_LENGTH = 5
+MAX_JOINED_TOKEN_COUNT = 4
 MAX_REFERENCE_TOKEN_COUNT = 8
 
 
@@ -38,19 +46,21 @@ def find_mentions(tokens: Tokens, matter_index: MatterIndex) -> list[Mention]:
     return mentions
 
 
+def find_named_profiles(tokens: Tokens, matter_index: MatterIndex) -> set[MatterProfile]:
+    """Return each matter that has a key word among the capitalised words of `tokens`."""
+    words = {
+        mention.word
+        for mention in find_mentions(tokens, matter_index)
+        if tokens[mention.start].is_capitalized
+    }
+    return {profile for profile in matter_index.find_by_words(sorted(words)) if profile.key_words & words}
+
+
 def read_mentions(tokens: Tokens, index: int, matter_index: MatterIndex) -> Iterator[Mention]:
-    token, following = tokens[index], get_token(tokens, index + 1)
-    words = split_name(token.text)
-    # An engine splits an unfamiliar name in two: "mac ateer", "derry moyle".
-    if len(words) == 1 and following.kind in NAME_KINDS and (following_words := split_name(following.text)):
-        joined_word = canonicalize_word(words[0] + following_words[0])
-        if (
-            matter_index.has_word(joined_word)
-            and not (token.key in COMMON_WORDS and following.key in COMMON_WORDS)
-            and not is_common_word(joined_word)
-        ):
-            yield Mention(index, index + 2, joined_word)
-            return
+    if joined_mention := read_joined_name(tokens, index, matter_index):
+        yield joined_mention
+        return
+    words = split_name(tokens[index].text)
     if len(words) > 1 and matter_index.has_word(joined_word := canonicalize_word("".join(words))):
         words = (joined_word,)
     for word in words:
@@ -61,6 +71,32 @@ def read_mentions(tokens: Tokens, index: int, matter_index: MatterIndex) -> Iter
                 yield Mention(index, index + 1, word.removesuffix("s"))
             elif similar_word := matter_index.find_similar_key_word(word):
                 yield Mention(index, index + 1, similar_word, is_exact=False)
+
+
+def read_joined_name(tokens: Tokens, start: int, matter_index: MatterIndex) -> Mention | None:
+    """Read a name in several tokens: "mac ateer", "derry moyle", "S. O'R", "Re K and L"."""
+    first_words = split_name(tokens[start].text)
+    if len(first_words) != 1:
+        return None
+    joined_word, longest = first_words[0], None
+    is_abbreviated = len(joined_word) <= MAX_INITIAL_COUNT
+    for index in range(start + 1, start + (MAX_JOINED_TOKEN_COUNT if is_abbreviated else 2)):
+        token = get_token(tokens, index)
+        if token.key == "." and len(tokens[index - 1].key) == 1:
+            continue
+        if token.kind not in NAME_KINDS or not (words := split_name(token.text)):
+            break
+        joined_word += words[0]
+        word = canonicalize_word(joined_word)
+        if matter_index.has_word(word) and (
+            len(token.key) == 1 or not is_ordinary_phrase(tokens[start : index + 1], word)
+        ):
+            longest = Mention(start, index + 1, word)
+    return longest
+
+
+def is_ordinary_phrase(tokens: Tokens, joined_word: str) -> bool:
+    return all(token.key in COMMON_WORDS for token in tokens) or is_common_word(joined_word)
 
 
 def is_possible_name(tokens: Tokens, index: int, word: str) -> bool:
@@ -82,13 +118,7 @@ def find_references(tokens: Tokens, matter_index: MatterIndex) -> Iterator[tuple
             ):
                 break
             parts += split_reference(get_reference_text(part))
-            is_plain_number = len(parts) == 1 and get_key(tokens, start - 1) not in (
-                "ref",
-                "reference",
-                "number",
-                "matter",
-                "file",
-            )
+            is_plain_number = len(parts) == 1 and get_key(tokens, start - 1) not in REFERENCE_INTRODUCERS
             if not is_plain_number and (profiles := matter_index.find_by_reference(parts)):
                 yield range(start, end), profiles
                 break
@@ -97,7 +127,8 @@ def find_references(tokens: Tokens, matter_index: MatterIndex) -> Iterator[tuple
 def is_reference_start(tokens: Tokens, index: int) -> bool:
     token = tokens[index]
     if token.kind is TokenKind.WORD and token.key.isalpha():
-        following = get_token(tokens, index + 1)
+        # Spelled letters may be two tokens, as in "a RD 2026".
+        following = get_token(tokens, index + 1 + get_token(tokens, index + 1).text.isupper())
         return len(token.key) <= 4 and (following.kind is TokenKind.NUMBER or following.key[:1].isdigit())
     return token.kind in (TokenKind.WORD, TokenKind.NUMBER)
 
@@ -105,4 +136,6 @@ def is_reference_start(tokens: Tokens, index: int) -> bool:
 def get_reference_text(token: Token) -> str:
     if token.key in ("oh", "o"):
         return "0"
+    if token.key in REFERENCE_SEPARATORS:
+        return "/"
     return str(token.number) if token.kind is TokenKind.NUMBER and token.key[0].isalpha() else token.text

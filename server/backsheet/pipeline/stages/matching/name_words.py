@@ -8,6 +8,7 @@ from rapidfuzz import fuzz
 
 from backsheet.core.text import fold_text
 from backsheet.pipeline.stages.lexicon.phrases import load_entry, load_words
+from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS
 
 SURNAME_PREFIXES = load_words("names.surname_prefixes")
 EQUIVALENT_NAMES = {
@@ -16,7 +17,7 @@ EQUIVALENT_NAMES = {
     for variant in variants.split()
 }
 POSSESSIVE_PATTERN = re.compile(r"['’]s\b", re.IGNORECASE)
-WORD_PATTERN = re.compile(r"[a-z0-9]+")
+WORD_PATTERN = re.compile(r"[a-z0-9]+(?:\.[a-z0-9]+)*")
 REFERENCE_PART_PATTERN = re.compile(r"[a-z]+|[0-9]+")
 MIN_FUZZY_LENGTH = 4
 MIN_HOMOPHONE_SIMILARITY = 65
@@ -27,7 +28,10 @@ MIN_MISSPELLING_SIMILARITY = 86
 def split_name(text: str) -> tuple[str, ...]:
     """Return the folded words of `text`. "Tadhg Ó Súilleabháin's" gives ("tadhg", "osuilleabhain")."""
     words: list[str] = []
-    for word in WORD_PATTERN.findall(fold_text(POSSESSIVE_PATTERN.sub("", text)).replace(".", "")):
+    for dotted_word in WORD_PATTERN.findall(fold_text(POSSESSIVE_PATTERN.sub("", text))):
+        # The initials "N.O." keep their dot, so that they differ from the word "no".
+        word = dotted_word.replace(".", "")
+        word = dotted_word if word in FUNCTION_WORDS else word
         if words and words[-1] in SURNAME_PREFIXES:
             words[-1] += word
         else:

@@ -4,16 +4,21 @@ import re
 from dataclasses import dataclass
 
 from backsheet.pipeline.stages.contracts import MatterRecord
+from backsheet.pipeline.stages.lexicon.phrases import load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     FUNCTION_WORDS,
     GIVEN_NAMES,
     ORGANIZATION_WORDS,
     PERSONAL_TITLES,
+    VERSUS_WORDS,
 )
 from backsheet.pipeline.stages.matching.name_words import split_name
 
 PARTY_SEPARATOR_PATTERN = re.compile(r"\s(?:-?vs?\.?-?|versus|and|&)\s|[,(:]", re.IGNORECASE)
+QUALIFIER_PATTERN = re.compile(r"\([^()]*\)")
+AMBIGUOUS_SURNAMES = load_words("matters.ambiguous_surnames")
 NON_IDENTIFYING_WORDS = (FUNCTION_WORDS | ORGANIZATION_WORDS | PERSONAL_TITLES) - {"will", "may"}
+MAX_INITIAL_COUNT = 2
 
 
 @dataclass(frozen=True, eq=False)
@@ -32,18 +37,10 @@ class MatterProfile:
 
 def build_profile(matter: MatterRecord) -> MatterProfile:
     title_words, client_words = split_name(matter.title), split_name(matter.client_name)
-    key_words = {
-        word for party in PARTY_SEPARATOR_PATTERN.split(matter.title) for word in list_key_words(party)
-    }
-    # A client's surname identifies the matter even if it is "Church" or "King".
-    if (
-        client_words[-1:] in map(split_name, PARTY_SEPARATOR_PATTERN.split(matter.title))
-        and len("".join(client_words[-1:])) > 2
-    ):
-        key_words.add(client_words[-1])
-    if not key_words:
-        # An anonymised title such as "Re J" is recognised by its first two words together.
-        key_words = {"".join(title_words[:2])} - NON_IDENTIFYING_WORDS
+    # A qualifier such as "(Confiscation)" describes the matter, but does not name it.
+    title = QUALIFIER_PATTERN.sub("", matter.title)
+    key_words = {word for party in PARTY_SEPARATOR_PATTERN.split(title) for word in list_key_words(party)}
+    key_words = key_words or join_anonymized_title(split_name(title))
     if key_words.isdisjoint(client_words) or is_personal_name(client_words):
         key_words.update(list_key_words(matter.client_name, is_client=True))
     contact_words = {word for contact in matter.contacts for word in split_name(contact.name)}
@@ -55,6 +52,17 @@ def build_profile(matter: MatterRecord) -> MatterProfile:
     )
 
 
+def join_anonymized_title(words: tuple[str, ...]) -> set[str]:
+    """A title such as "Re K and L" or "A v B" is recognised by its words joined together."""
+    forms = [words, words[1:], words[:2]] if words[:1] == ("re",) else [words]
+    return {
+        "".join(link if word == "v" else word for word in form)
+        for form in forms
+        for link in (*VERSUS_WORDS, "and")
+        if len(form) > 1
+    } - NON_IDENTIFYING_WORDS
+
+
 def is_personal_name(words: tuple[str, ...]) -> bool:
     return len(words) > 1 and (
         ORGANIZATION_WORDS.isdisjoint(words) or (len(words) == 2 and words[0] in GIVEN_NAMES)
@@ -63,6 +71,8 @@ def is_personal_name(words: tuple[str, ...]) -> bool:
 
 def list_key_words(party: str, *, is_client: bool = False) -> list[str]:
     all_words = split_name(party)
+    if all_words and all_words[-1] in AMBIGUOUS_SURNAMES and GIVEN_NAMES.issuperset(all_words[-2:-1]):
+        return [all_words[-1]]
     words = [
         word
         for word in all_words
@@ -71,6 +81,9 @@ def list_key_words(party: str, *, is_client: bool = False) -> list[str]:
     if not words:
         return []
     is_person = words[0] in GIVEN_NAMES or (is_client and is_personal_name(all_words))
+    if not is_person and len(words[0]) <= MAX_INITIAL_COUNT:
+        # "J.J. Hanratty & Sons" is also called "Hanratty".
+        return words[:2]
     key_word = words[-1] if is_person else words[0]
     # Either half of a double-barrelled name identifies it.
     halves = next((parts for part in party.split() if key_word in (parts := split_name(part))), (key_word,))

@@ -5,20 +5,26 @@ from dataclasses import dataclass
 
 from backsheet.pipeline.stages.contracts import MatterRecord
 from backsheet.pipeline.stages.interpretation.protocol import ParsedDraft
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.word_classes import is_common_word
 from backsheet.pipeline.stages.matching.contacts import find_contact
 from backsheet.pipeline.stages.matching.evidence import (
     Evidence,
     Prominence,
     collect_evidence,
+    find_case_name_start,
     is_passing_mention,
 )
 from backsheet.pipeline.stages.matching.index import MatterIndex
-from backsheet.pipeline.stages.matching.mentions import find_mentions, find_references
+from backsheet.pipeline.stages.matching.mentions import Mention, find_mentions, find_references
 from backsheet.pipeline.stages.matching.profiles import MatterProfile
-from backsheet.pipeline.stages.tokens import Tokens
+from backsheet.pipeline.stages.tokens import Tokens, has_key
 
-NEW_MATTER_CUES = load_phrases("names.new_matter_cues")
+NEW_MATTER_CUES = load_phrases("matters.new_matter_cues")
+REPLACEMENT_CUES = load_phrases("matters.replacement_cues")
+DOUBT_WORDS = load_words("matters.doubt_words")
+MAX_REPLACEMENT_DISTANCE = 4
+MAX_CORRECTION_DISTANCE = 14
 MIN_OPENING_WORD_COUNT = 4
 MAX_OPENING_TOKEN_COUNT = 25
 MAX_CANDIDATE_COUNT = 5
@@ -43,11 +49,7 @@ def match_matter(tokens: Tokens, parsed: ParsedDraft, matter_index: MatterIndex)
             if tokens[mention.start].is_capitalized or tokens[mention.start].is_party
         )
     )
-    all_evidence = [
-        evidence
-        for profile in profiles
-        if (evidence := collect_evidence(profile, tokens, mentions, prominences))
-    ]
+    all_evidence = list_evidence(profiles, tokens, mentions, prominences)
     best_prominence = min((evidence.prominence for evidence in all_evidence), default=Prominence.BODY)
     contenders = [evidence for evidence in all_evidence if evidence.prominence == best_prominence]
 
@@ -55,10 +57,47 @@ def match_matter(tokens: Tokens, parsed: ParsedDraft, matter_index: MatterIndex)
         return create_match(referenced[0] if len(referenced) == 1 else None, referenced, is_named=True)
     names_other_matter = bool(parsed.is_matter_unknown or NEW_MATTER_CUES.find_first(tokens))
     winner = find_dominant(contenders, best_prominence) or find_dominant(contenders, Prominence.BODY)
-    is_chosen = winner and is_sufficient(winner, parsed, names_other_matter=names_other_matter)
+    is_chosen = (
+        winner
+        and is_sufficient(winner, parsed, names_other_matter=names_other_matter)
+        and not any(is_rival(tokens, evidence, winner, parsed) for evidence in all_evidence)
+    )
     candidates = [*(evidence.profile for evidence in contenders + all_evidence)] or profiles
     is_named = names_other_matter or (bool(contenders) and best_prominence < Prominence.BODY)
     return create_match(winner.profile if winner and is_chosen else None, candidates, is_named=is_named)
+
+
+def inherit_matter(match: MatterMatch, previous: MatterMatch, parsed: ParsedDraft) -> MatterMatch:
+    """A later document takes the `previous` one's matter, unless its own words point to another."""
+    if match.is_named:
+        return previous if previous.matter in match.candidates and not parsed.is_matter_unknown else match
+    if previous.matter is None:
+        return match if match.matter else previous
+    others = [match.matter] if match.matter else []
+    if not has_recipient(previous.matter, parsed):
+        others += [matter for matter in match.candidates if has_recipient(matter, parsed)]
+    if all(matter is previous.matter for matter in others):
+        return previous
+    return MatterMatch(None, [previous.matter, *others][:MAX_CANDIDATE_COUNT])
+
+
+def list_evidence(
+    profiles: list[MatterProfile], tokens: Tokens, mentions: list[Mention], prominences: list[Prominence]
+) -> list[Evidence]:
+    named = [
+        evidence
+        for profile in profiles
+        if (evidence := collect_evidence(profile, tokens, mentions, prominences))
+    ]
+    return [
+        evidence for evidence in named if not any(is_replaced(tokens, evidence, later) for later in named)
+    ]
+
+
+def is_replaced(tokens: Tokens, evidence: Evidence, later: Evidence) -> bool:
+    """Match "on Best. Actually it's the Quigg one"."""
+    cue = REPLACEMENT_CUES.match_before(tokens, find_case_name_start(tokens, later.key_indexes[0]))
+    return cue is not None and 0 < cue.start - evidence.key_indexes[-1] <= MAX_REPLACEMENT_DISTANCE
 
 
 def create_match(
@@ -124,6 +163,24 @@ def find_dominant(contenders: list[Evidence], max_prominence: Prominence) -> Evi
         if all(other is words or other < words for other in word_sets):
             return evidence
     return None
+
+
+def is_rival(tokens: Tokens, evidence: Evidence, winner: Evidence, parsed: ParsedDraft) -> bool:
+    """Return whether `evidence` casts doubt on `winner`, although it is less prominent."""
+    own_words = evidence.words.keys() - winner.words.keys()
+    if set(evidence.key_indexes) <= set(winner.key_indexes) or not own_words:
+        return False
+    if has_recipient(evidence.profile.matter, parsed) and not has_recipient(winner.profile.matter, parsed):
+        return True
+    between = tokens[winner.key_indexes[0] : evidence.key_indexes[0]]
+    if len(between) <= MAX_CORRECTION_DISTANCE and has_key(between, DOUBT_WORDS):
+        return True
+    # Being named first decides nothing unless the instruction does the naming.
+    return winner.prominence is not Prominence.INSTRUCTION and not all(map(is_common_word, own_words))
+
+
+def has_recipient(matter: MatterRecord, parsed: ParsedDraft) -> bool:
+    return any(find_contact(recipient.name, matter.contacts) for recipient in parsed.content.body.recipients)
 
 
 def is_sufficient(evidence: Evidence, parsed: ParsedDraft, *, names_other_matter: bool) -> bool:

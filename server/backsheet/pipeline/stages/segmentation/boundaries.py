@@ -7,6 +7,8 @@ from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES, NOTE_
 from backsheet.pipeline.stages.interpretation.actions.clauses import find_first_action
 from backsheet.pipeline.stages.interpretation.actions.definitions import NARRATIVE_SECTION
 from backsheet.pipeline.stages.interpretation.instruction.requests import Request, has_message
+from backsheet.pipeline.stages.interpretation.instruction.salutations import parse_salutation, parse_vocative
+from backsheet.pipeline.stages.lexicon.word_classes import SECOND_PERSON_WORDS
 from backsheet.pipeline.stages.sentences import find_sentence_end, split_sentences
 from backsheet.pipeline.stages.tokens import (
     LAYOUT_KINDS,
@@ -23,6 +25,7 @@ MIN_BRIEF_WORD_COUNT = 12
 MAX_FEE_STATEMENT_WORD_COUNT = 10
 # How far after a request its content is looked for, in tokens.
 CONTENT_DISTANCE = 40
+MAX_GREETING_DISTANCE = 8
 
 
 @dataclass(frozen=True)
@@ -32,9 +35,11 @@ class Boundary:
     tokens: Tokens
     request: Request
     current_type: DocumentType
-    # Whether a closing, or a word such as "then", comes before the request.
+    # The request for the current document, if it had one.
+    current_request: Request | None
+    # Whether an ending, or a word such as "then", comes before the request.
     is_announced: bool
-    is_after_closing: bool
+    is_after_ending: bool
 
     @property
     def content(self) -> Tokens:
@@ -42,14 +47,17 @@ class Boundary:
 
     @property
     def is_introduced(self) -> bool:
-        """As in "then a letter"."""
-        return self.is_announced and self.request.has_article
+        """As in "then a letter" and "now do the attendance."."""
+        is_set_apart = has_key(self.request.lead_in, ("the",)) and get_token(self.content, 0).ends_sentence
+        return self.is_after_ending or (self.is_announced and (self.request.has_article or is_set_apart))
 
     @property
     def is_distinguished(self) -> bool:
         """As in "a fee note in Byrne" and "another fee note"."""
-        return self.request.header.names_matter or has_key(
-            self.request.lead_in, ("another", "separate", "second")
+        return (
+            self.is_after_ending
+            or self.request.header.names_matter
+            or has_key(self.request.lead_in, ("another", "separate", "second"))
         )
 
     def is_fee_line(self, token_count: int) -> bool:
@@ -88,7 +96,7 @@ def is_own_fee_statement(boundary: Boundary) -> bool:
     is_for_work_done = any(
         token.kind is TokenKind.DURATION or token.key == "today" for token in boundary.content
     )
-    return boundary.is_after_closing or (boundary.is_announced and is_final and is_for_work_done)
+    return boundary.is_after_ending or (boundary.is_announced and is_final and is_for_work_done)
 
 
 def starts_correspondence(boundary: Boundary) -> bool:
@@ -96,16 +104,38 @@ def starts_correspondence(boundary: Boundary) -> bool:
     if not request.header.recipients:
         return False
     if boundary.is_introduced and not (
-        boundary.current_type in NOTE_TYPES and continues_task_list(boundary.content)
+        boundary.current_type in NOTE_TYPES
+        and continues_task_list(boundary.content)
+        and not boundary.is_after_ending
     ):
         return True
+    if boundary.current_type not in CORRESPONDENCE_TYPES:
+        first_sentence = boundary.content[: find_sentence_end(boundary.content, 1)]
+        speaks_to_reader = first_sentence[0].ends_sentence and has_key(
+            first_sentence, SECOND_PERSON_WORDS | {"please"}
+        )
+        return speaks_to_reader or has_message(boundary.tokens, request)
+    # After "tell Orla that …", the speaker is still talking to the typist.
+    if boundary.current_request and boundary.current_request.noun[0].key in ("tell", "let"):
+        return boundary.is_announced and request.starts_clause
     # Inside a message, "please email Tom and ask him" is said to the reader.
     is_said_to_reader = has_key(request.lead_in, ("you", "please")) or request.noun[0].key not in (
         "email",
         "letter",
     )
-    return has_message(boundary.tokens, request) and not (
-        boundary.current_type in CORRESPONDENCE_TYPES and is_said_to_reader
+    return has_message(boundary.tokens, request) and not is_said_to_reader
+
+
+def is_greeted(tokens: Tokens, start: int, recipient_name: str) -> bool:
+    """Return whether a salutation, or a sentence that opens with `recipient_name`, soon follows `start`."""
+    return any(
+        parse_salutation(tokens, index)
+        or (
+            tokens[index].text in recipient_name.split()
+            and (index == start or tokens[index - 1].ends_sentence)
+            and parse_vocative(tokens, index)
+        )
+        for index in range(start, min(len(tokens), start + MAX_GREETING_DISTANCE))
     )
 
 
@@ -125,6 +155,8 @@ def starts_brief(boundary: Boundary) -> bool:
 
 def starts_note(boundary: Boundary) -> bool:
     request = boundary.request
+    if boundary.is_after_ending:
+        return True
     if request.is_retained or not (request.is_unmistakable or boundary.is_introduced):
         return False
     if boundary.current_type not in NOTE_TYPES:

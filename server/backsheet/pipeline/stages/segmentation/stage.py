@@ -1,8 +1,12 @@
 """A request starts a new document only if that document's content follows it."""
 
+from itertools import pairwise
+from typing import NamedTuple
+
 from backsheet.core.enums import DocumentType
 from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES, NOTE_TYPES
-from backsheet.pipeline.stages.interpretation.correspondence import CLOSINGS, INFORMAL_CLOSINGS
+from backsheet.pipeline.stages.interpretation.correspondence import CLOSINGS
+from backsheet.pipeline.stages.interpretation.instruction.asides import is_aside
 from backsheet.pipeline.stages.interpretation.instruction.opening_requests import find_opening, is_restart
 from backsheet.pipeline.stages.interpretation.instruction.request_parsing import find_requests
 from backsheet.pipeline.stages.interpretation.instruction.requests import (
@@ -13,21 +17,34 @@ from backsheet.pipeline.stages.interpretation.instruction.requests import (
     is_task,
 )
 from backsheet.pipeline.stages.interpretation.instruction.salutations import find_salutation
+from backsheet.pipeline.stages.interpretation.instruction.selection import may_name_work
 from backsheet.pipeline.stages.interpretation.instruction.type_inference import infer_type
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases
-from backsheet.pipeline.stages.segmentation.boundaries import CONTENT_DISTANCE, Boundary, has_own_content
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.word_classes import has_finite_verb
+from backsheet.pipeline.stages.matching.index import MatterIndex
+from backsheet.pipeline.stages.segmentation.boundaries import (
+    CONTENT_DISTANCE,
+    Boundary,
+    has_own_content,
+    is_greeted,
+)
+from backsheet.pipeline.stages.segmentation.endings import find_start_after_ending
+from backsheet.pipeline.stages.segmentation.series import find_series
+from backsheet.pipeline.stages.sentences import find_sentence_start
 from backsheet.pipeline.stages.tokens import (
     TokenKind,
     Tokens,
     count_words,
     get_key,
-    get_preceding,
     get_token,
-    list_keys,
-    strip_boundaries,
+    has_key,
+    has_kind,
 )
 
 SEQUENCE_WORDS = load_phrases("segments.connectors")
+ADDITIONS = load_phrases("segments.additions")
+ORDINALS = load_words("segments.ordinals")
+SUCCESSION_WORDS = ORDINALS | {"next", "last", "now"}
 TYPIST_CUES = load_phrases("segments.typist_cues")
 TASK_CUES = load_phrases("segments.task_cues")
 MAX_SEGMENT_COUNT = 20
@@ -37,8 +54,25 @@ MIN_UNLABELLED_WORD_COUNT = 20
 CLOSING_DISTANCE = 400
 
 
-def segment_transcript(tokens: Tokens) -> list[Tokens]:
-    """Return one or more runs of tokens that together make up `tokens`."""
+class Segment(NamedTuple):
+    tokens: Tokens
+    # The type of a document in a series, such as "fee notes for today", which has no request of its own.
+    implied_type: DocumentType | None
+
+
+def segment_transcript(tokens: Tokens, matter_index: MatterIndex) -> list[Segment]:
+    """Return one or more segments that together make up `tokens`."""
+    implied_types: dict[int, DocumentType | None] = {}
+    for start, end in pairwise([*find_requested_starts(tokens), len(tokens)]):
+        series = find_series(tokens[start:end], matter_index)
+        implied_types |= {start + offset: series.get(offset) for offset in (0, *series)}
+    starts = list(implied_types)[:MAX_SEGMENT_COUNT]
+    return [
+        Segment(tokens[start:end], implied_types[start]) for start, end in pairwise([*starts, len(tokens)])
+    ]
+
+
+def find_requested_starts(tokens: Tokens) -> list[int]:
     requests = find_requests(tokens)
     current = find_opening(tokens, requests)
     if current and infer_unlabelled_type(tokens, current):
@@ -49,88 +83,126 @@ def segment_transcript(tokens: Tokens) -> list[Tokens]:
             continue
         if current and is_restart(tokens, current, request):
             current = request
-        elif is_candidate(tokens, request) and starts_document(tokens, request, current):
-            starts.append(request.start)
+        elif start := find_document_start(tokens, request, current):
+            starts.append(start)
             current = request
-    return [tokens[start:end] for start, end in zip(starts, [*starts[1:], len(tokens)], strict=True)]
+    return starts
+
+
+def find_document_start(tokens: Tokens, request: Request, current: Request | None) -> int | None:
+    """Return where the document that `request` asks for starts, or None if it continues `current`."""
+    current_type = current.type if current else infer_unlabelled_type(tokens, request)
+    content_start = current.end if current else 0
+    ending_start = find_start_after_ending(tokens, request.start)
+    if ending_start and ending_start <= content_start:
+        ending_start = None
+    start = ending_start or request.start
+    content = tokens[max(content_start, start - CLOSING_DISTANCE) : start]
+    if current_type is None or count_words(content[:CONTENT_DISTANCE]) < 2:
+        return None
+    is_announced = bool(ending_start) or (
+        has_connector(tokens, request) and not continues_list(content, request)
+    )
+    boundary = Boundary(
+        tokens, request, current_type, current, is_announced, is_after_ending=bool(ending_start)
+    )
+    if is_candidate(tokens, request) and starts_document(boundary):
+        return start
+    return find_billed_sentence_start(tokens, request, current) if current else None
+
+
+def find_billed_sentence_start(tokens: Tokens, request: Request, current: Request) -> int | None:
+    """Return the start of a final "That took me three hours, so raise a fee note"."""
+    is_final_fee_note = request.type is DocumentType.FEE_NOTE and is_aside(
+        tokens[request.end : request.end + CONTENT_DISTANCE]
+    )
+    if not is_final_fee_note or current.type not in (DocumentType.BRIEF, DocumentType.ATTENDANCE_NOTE):
+        return None
+    start = find_sentence_start(tokens, request.start)
+    is_billed = has_kind(tokens[start : request.start], TokenKind.DURATION) and not is_embedded(
+        tokens, request
+    )
+    return (
+        start
+        if is_billed
+        and has_finite_verb(tokens[current.end : start])
+        and not may_name_work(tokens[:start], current)
+        else None
+    )
+
+
+def has_connector(tokens: Tokens, request: Request) -> bool:
+    """Match "then a letter" and "a letter to Orla as well"."""
+    trailing = SEQUENCE_WORDS.match_before(tokens, request.end) if request.has_header else None
+    return bool(trailing or SEQUENCE_WORDS.find_first(request.lead_in))
+
+
+def continues_list(content: Tokens, request: Request) -> bool:
+    """Match "Second, an email to the council" in a document that has already said "First, …"."""
+    return has_key(request.lead_in, ORDINALS) and any(
+        token.key in ("first", "firstly") and get_key(content, index + 1) in (",", "is", "was", "a", "an")
+        for index, token in enumerate(content)
+    )
 
 
 def infer_unlabelled_type(tokens: Tokens, request: Request) -> DocumentType | None:
     """Return the type of the words before `request`, if they are a whole document with no instruction."""
+    is_after_ending = bool(find_start_after_ending(tokens, request.start))
+    if not (is_after_ending or has_connector(tokens, request)):
+        return None
     earlier = tokens[: min(request.start, CLOSING_DISTANCE)]
     if (
         find_salutation(earlier, 0, MAX_SALUTATION_DISTANCE)
         and count_words(earlier) > MAX_SALUTATION_DISTANCE // 2
     ):
-        return (
-            DocumentType.LETTER
-            if follows_closing(tokens, request) or SEQUENCE_WORDS.find_first(request.lead_in)
-            else None
-        )
-    if count_words(earlier) < MIN_UNLABELLED_WORD_COUNT or get_key(request.lead_in, 0) not in (
-        "then",
-        "and",
-        "also",
-        "next",
-        "separately",
-    ):
+        return DocumentType.LETTER
+    is_addition = (
+        is_after_ending
+        or ADDITIONS.match_at(request.lead_in, 0)
+        or ADDITIONS.match_before(tokens, request.end)
+        or has_key(request.lead_in, ("also",))
+    )
+    if count_words(earlier) < MIN_UNLABELLED_WORD_COUNT or not is_addition or request.type in NOTE_TYPES:
         return None
-    is_record = request.type not in NOTE_TYPES and infer_type(earlier) is DocumentType.ATTENDANCE_NOTE
-    return DocumentType.ATTENDANCE_NOTE if is_record else None
+    inferred_type = infer_type(earlier)
+    is_document = inferred_type in (DocumentType.ATTENDANCE_NOTE, DocumentType.BRIEF)
+    return inferred_type if is_document and inferred_type is not request.type else None
 
 
 def is_candidate(tokens: Tokens, request: Request) -> bool:
-    lead_keys = list_keys(request.lead_in)
-    names_existing_document = lead_keys[-1:] in (["the"], ["my"], ["that"], ["this"]) and not {
-        "then",
-        "now",
-        "do",
-        "finally",
-        "next",
-    } & set(lead_keys)
-    refers_back = request.is_self_referring and not {"next", "second", "third", "last", "now"} & set(
-        lead_keys
-    )
+    """A request for "the letter", or to "make that a letter", is usually about an existing document."""
+    is_next = has_key(request.lead_in, SUCCESSION_WORDS)
+    is_definite = get_key(request.lead_in, len(request.lead_in) - 1) in ("the", "my", "that", "this")
+    names_existing_document = is_definite and not (is_next or has_key(request.lead_in, ("then", "do")))
+    refers_back = request.is_self_referring and not is_next
     return not (
         names_existing_document or refers_back or is_task(tokens, request) or is_embedded(tokens, request)
     )
 
 
-def starts_document(tokens: Tokens, request: Request, current: Request | None) -> bool:
-    current_type = current.type if current else infer_unlabelled_type(tokens, request)
-    if current_type is None or (
-        current and count_words(tokens[current.end : request.start][:CONTENT_DISTANCE]) < 2
-    ):
+def starts_document(boundary: Boundary) -> bool:
+    tokens, request, current_type = boundary.tokens, boundary.request, boundary.current_type
+    is_open = not boundary.is_after_ending
+    if current_type in CORRESPONDENCE_TYPES and is_open and is_before_closing(boundary):
         return False
-    is_after_closing = follows_closing(tokens, request)
-    if current_type in CORRESPONDENCE_TYPES and not is_after_closing and is_before_closing(tokens, request):
-        return False
-    is_announced = is_after_closing or bool(SEQUENCE_WORDS.find_first(request.lead_in))
-    if request.type in CORRESPONDENCE_TYPES and find_salutation(
-        tokens, request.end, MAX_SALUTATION_DISTANCE // 2
-    ):
+    recipient_names = " ".join(recipient.name for recipient in request.header.recipients)
+    if request.type in CORRESPONDENCE_TYPES and is_greeted(tokens, request.end, recipient_names):
         return True
     # "And one in Byrne" asks for another document of the same type.
     if request.noun[0].key == "one":
-        return is_announced and current_type in (DocumentType.FEE_NOTE, DocumentType.NOTE)
-    if current_type in NOTE_TYPES and is_action_point(tokens, request):
+        return boundary.is_announced and current_type in (DocumentType.FEE_NOTE, DocumentType.NOTE)
+    if current_type in NOTE_TYPES and is_open and is_action_point(tokens, request):
         return False
-    if not (is_announced or request.starts_clause):
-        return False
-    return has_own_content(Boundary(tokens, request, current_type, is_announced, is_after_closing))
+    return (boundary.is_announced or request.starts_clause) and has_own_content(boundary)
 
 
-def follows_closing(tokens: Tokens, request: Request) -> bool:
-    earlier = strip_boundaries(get_preceding(tokens, request.start, 8))
-    return any(closings.match_before(earlier, len(earlier)) for closings in (CLOSINGS, INFORMAL_CLOSINGS))
-
-
-def is_before_closing(tokens: Tokens, request: Request) -> bool:
+def is_before_closing(boundary: Boundary) -> bool:
     """Return whether the current letter's closing is still to come."""
+    tokens, request = boundary.tokens, boundary.request
     following = tokens[request.end : request.end + CLOSING_DISTANCE]
     closing = CLOSINGS.find_first(following)
     has_own_message = (
-        request.type in CORRESPONDENCE_TYPES and request.has_article and has_message(tokens, request)
+        request.type in CORRESPONDENCE_TYPES and boundary.is_introduced and has_message(tokens, request)
     )
     return bool(closing and not has_own_message and not find_salutation(following, 0, closing.start))
 
@@ -142,10 +214,7 @@ def is_action_point(tokens: Tokens, request: Request) -> bool:
     is_verb = (
         request.type in CORRESPONDENCE_TYPES
         and not request.has_article
-        and (
-            request.noun[0].key in ("write", "reply")
-            or get_key(tokens, request.start + len(request.lead_in) + len(request.noun)) != "to"
-        )
+        and (request.noun[0].key in ("write", "reply") or get_key(tokens, request.noun_end) != "to")
     )
     return (
         is_verb

@@ -1,38 +1,47 @@
 """Words that are said to the typist and belong in no document."""
 
+from backsheet.core.enums import DocumentType
+from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
+from backsheet.pipeline.stages.interpretation.actions.lists import find_heading
+from backsheet.pipeline.stages.interpretation.instruction.requests import EMBEDDING_WORDS, MAX_EDGE_DISTANCE
+from backsheet.pipeline.stages.interpretation.instruction.salutations import is_typist_name
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, GIVEN_NAMES
-from backsheet.pipeline.stages.normalization.persons import is_name_word
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_token, has_key, list_keys
+from backsheet.pipeline.stages.sentences import Sentence, split_sentences
+from backsheet.pipeline.stages.tokens import (
+    Token,
+    TokenKind,
+    Tokens,
+    get_key,
+    get_token,
+    has_charges,
+    has_key,
+    has_kind,
+    list_keys,
+)
 
 ASIDES = load_phrases("instructions.asides")
-TYPIST_WORDS = load_words("instructions.typist_words")
-# A sentence with one of these is about the case.
-PARTICIPANT_PRONOUNS = ("i", "he", "she", "we", "they", "him", "her", "us", "them")
-ASIDE_OPENERS = load_phrases("instructions.aside_openers")
-# After another word, these end an ordinary sentence: "he was right", "I think so".
-ORDINARY_LAST_WORDS = (
-    "right",
-    "so",
-    "now",
-    "well",
-    "grand",
-    "okay",
-    "ok",
-    "alright",
-    "anyway",
-    "end",
-    "things",
-    "day",
-    "morning",
-    "afternoon",
-    "evening",
-    "do",
-    "please",
-    "etc",
-    "cetera",
-    "sorry",
-)
+INTERRUPTIONS = load_phrases("typist.interruptions", "typist.typing_directions")
+TYPING_DIRECTIONS = load_phrases("typist.typing_directions")
+FINAL_DIRECTIONS = load_phrases("typist.typing_directions", "typist.dispatch_directions")
+TYPIST_WORDS = load_words("typist.words")
+FILLER_WORDS = FUNCTION_WORDS | TYPIST_WORDS | load_words("typist.filler_words")
+PARTICIPANT_PRONOUNS = load_words("typist.participant_pronouns")
+ORDINARY_LAST_WORDS = load_words("typist.ordinary_last_words")
+READER_COURTESIES = load_words("typist.reader_courtesies")
+
+
+def remove_asides(tokens: Tokens, document_type: DocumentType) -> list[Token]:
+    tokens = tokens[: find_trailing_aside_start(tokens, document_type)]
+    sentences = split_sentences(tokens[: find_final_direction_start(tokens, document_type)])
+    if document_type not in CORRESPONDENCE_TYPES:
+        sentences = strip_typist_talk(sentences)
+    content: list[Token] = []
+    for sentence in sentences:
+        content += [sentence.layout] if sentence.layout else []
+        is_courtesy = document_type in CORRESPONDENCE_TYPES and has_key(sentence.tokens, READER_COURTESIES)
+        content += sentence.tokens[0 if is_courtesy else find_aside_end(sentence.tokens) :]
+    return content
 
 
 def is_aside(tokens: Tokens) -> bool:
@@ -40,24 +49,55 @@ def is_aside(tokens: Tokens) -> bool:
     return ASIDES.skip_forward(words, 0) == len(words)
 
 
-def find_trailing_aside_start(tokens: Tokens) -> int:
-    """Return where a closing remark such as "that's it, thanks" starts, or the length of `tokens`."""
+def has_substance(tokens: Tokens) -> bool:
+    return (
+        has_charges(tokens)
+        or has_kind(tokens, TokenKind.RATE, TokenKind.CITATION, TokenKind.PROVISION)
+        or has_key(tokens, ("vat", "rate"))
+    )
+
+
+def find_aside_end(sentence: Tokens) -> int:
+    """Return how many tokens of `sentence` are an aside. "Hang on, it was €400" keeps its second clause."""
+    interruption = INTERRUPTIONS.match_at(sentence, 0) or INTERRUPTIONS.match_at(
+        sentence, ASIDES.skip_forward(sentence, 0)
+    )
+    if interruption and has_substance(sentence):
+        clause_end = next(
+            (index for index in range(interruption.end, len(sentence)) if sentence[index].is_boundary), 0
+        )
+        return 0 if has_substance(sentence[:clause_end]) else clause_end
+    return len(sentence) if interruption or is_aside(sentence) else 0
+
+
+def find_trailing_aside_start(tokens: Tokens, document_type: DocumentType) -> int:
+    """Return where a closing remark such as "that's it, thanks, Mary" starts, or the length of `tokens`."""
     start = index = find_bracketed_request_start(tokens)
     while True:
-        while index and tokens[index - 1].is_boundary:
-            index -= 1
+        index = skip_boundaries_backward(tokens, index)
         aside = ASIDES.match_before(tokens, index)
+        if (
+            aside is None
+            and document_type not in CORRESPONDENCE_TYPES
+            and is_typist_name(get_token(tokens, index - 1))
+        ):
+            index = skip_boundaries_backward(tokens, index - 1)
+            aside = None if get_key(tokens, index - 1) == "and" else ASIDES.match_before(tokens, index)
         if aside is None:
             return start
-        previous = get_token(tokens, aside.start - 1)
-        is_linked = start < len(tokens) and start == index and tokens[index - 1].key in ("okay", "ok", "and")
-        if (
-            (tokens[index - 1].key in ORDINARY_LAST_WORDS or previous.key == "the")
-            and not previous.ends_sentence
-            and not is_linked
+        previous, last_key = get_token(tokens, aside.start - 1), tokens[index - 1].key
+        is_linked = start < len(tokens) and start == index and last_key in ("okay", "ok", "and")
+        if (last_key in ORDINARY_LAST_WORDS or previous.key == "the") and not (
+            previous.ends_sentence or is_linked
         ):
             return start
         start = index = aside.start
+
+
+def skip_boundaries_backward(tokens: Tokens, index: int) -> int:
+    while index and tokens[index - 1].is_boundary:
+        index -= 1
+    return index
 
 
 def find_bracketed_request_start(tokens: Tokens) -> int:
@@ -68,26 +108,44 @@ def find_bracketed_request_start(tokens: Tokens) -> int:
     return start if start and tokens[start - 1].key == "\n" else len(tokens)
 
 
+def find_final_direction_start(tokens: Tokens, document_type: DocumentType) -> int:
+    """Return where a final "and get that out to Orla today" starts, or the length of `tokens`."""
+    if document_type not in (DocumentType.FEE_NOTE, DocumentType.BRIEF):
+        return len(tokens)
+    for index in range(max(1, len(tokens) - MAX_EDGE_DISTANCE), len(tokens)):
+        # In a brief, "sign the deed and send it to the bank" is advice.
+        is_new_clause = document_type is DocumentType.FEE_NOTE or tokens[index - 1].ends_sentence
+        directions = FINAL_DIRECTIONS if is_new_clause else TYPING_DIRECTIONS
+        is_direction = directions.match_at(tokens, index) and tokens[index - 1].key not in EMBEDDING_WORDS
+        if is_direction and not has_substance(tokens[index:]):
+            return index
+    return len(tokens)
+
+
+def strip_typist_talk(sentences: list[Sentence]) -> list[Sentence]:
+    """At least one sentence is kept. A heading such as "Things to do" is content."""
+    start, end = 0, len(sentences)
+    while (
+        start < end - 1
+        and is_typist_talk(sentences[start].tokens, may_name_matter=True)
+        and not find_heading(sentences[start].tokens)
+    ):
+        start += 1
+    while start < end - 1 and is_typist_talk(sentences[end - 1].tokens, may_name_matter=False):
+        end -= 1
+    return sentences[start:end]
+
+
 def is_typist_talk(tokens: Tokens, *, may_name_matter: bool) -> bool:
     """Match "Pop this on the Byrne file" and "That's the end of that one, Maureen"."""
-    if has_key(tokens, PARTICIPANT_PRONOUNS):
+    if has_key(tokens, PARTICIPANT_PRONOUNS | {"i"}):
         return False
     words = [
         token
         for token in tokens
-        if not (token.is_boundary or token.key in FUNCTION_WORDS or token.kind is TokenKind.NUMBER)
+        if not (token.is_boundary or token.kind is TokenKind.NUMBER or (may_name_matter and token.is_party))
     ]
-    other_words = [token for token in words if not (may_name_matter and token.is_party)]
-    return (has_key(other_words, TYPIST_WORDS) or has_key(other_words, GIVEN_NAMES)) and all(
-        token.key in TYPIST_WORDS or is_typist_name(token) for token in other_words
-    )
-
-
-def is_typist_name(token: Token) -> bool:
-    """A lone given name that is in no matter is probably the typist's."""
-    return (
-        token.text.istitle()
-        and is_name_word(token)
-        and " " not in token.text
-        and not (token.is_contact or token.is_party)
-    )
+    # "Get this typed" is about the dictation, but "Get the file" is a task.
+    vocabulary = FILLER_WORDS if has_key(words, ("this", "that")) else FUNCTION_WORDS | TYPIST_WORDS
+    has_cue = any(token.key in (GIVEN_NAMES if is_typist_name(token) else TYPIST_WORDS) for token in words)
+    return has_cue and all(token.key in vocabulary or is_typist_name(token) for token in words)

@@ -14,7 +14,11 @@ from backsheet.pipeline.stages.interpretation.instruction.matter_names import (
     is_sentence_subject,
 )
 from backsheet.pipeline.stages.interpretation.instruction.recipients import parse_recipients
-from backsheet.pipeline.stages.interpretation.instruction.salutations import MESSAGE_OPENERS, parse_salutation
+from backsheet.pipeline.stages.interpretation.instruction.salutations import (
+    MESSAGE_OPENERS,
+    is_typist_name,
+    parse_salutation,
+)
 from backsheet.pipeline.stages.interpretation.instruction.topics import (
     COURTESIES,
     REPORTED_SPEECH,
@@ -23,9 +27,19 @@ from backsheet.pipeline.stages.interpretation.instruction.topics import (
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import PREPOSITIONS, TASK_VERBS
 from backsheet.pipeline.stages.rendering import render_name, render_phrase
-from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, skip_key
+from backsheet.pipeline.stages.tokens import (
+    TokenKind,
+    Tokens,
+    get_key,
+    get_preceding,
+    get_token,
+    has_key,
+    skip_key,
+)
 
-MATTER_CUES = load_phrases("instructions.matter_cues")
+MATTER_CUES = load_phrases(
+    "instructions.matter_cues", "matters.replacement_cues", "segments.next_matter_cues"
+)
 TOPIC_CUES = load_phrases("instructions.topic_cues")
 BRIEF_TOPICS = load_phrases("briefs.topics")
 RECIPIENT_CUES = load_phrases("correspondence.recipient_cues")
@@ -65,6 +79,7 @@ def read_header_part(tokens: Tokens, index: int, document_type: DocumentType, he
         read_directive(tokens, index, header)
         or read_recipients(tokens, index, document_type, header)
         or read_brief_topic(tokens, index, document_type, header)
+        or read_typist_name(tokens, index, document_type)
         or read_matter_name(tokens, index, header)
         or read_courtesy(tokens, index, document_type)
         or read_topic(tokens, index, document_type, header)
@@ -111,6 +126,23 @@ def read_brief_topic(tokens: Tokens, index: int, document_type: DocumentType, he
         return None
     header.title_suffix += f" {link} {render_name(tokens[index : topic.end]).partition(' ')[2]}"
     return topic.end
+
+
+def read_typist_name(tokens: Tokens, index: int, document_type: DocumentType) -> int | None:
+    """Read the name in "fee note, please, Roberta" and in "a letter, Roberta, to Orla"."""
+    if not (is_typist_name(tokens[index]) and get_token(tokens, index + 1).is_boundary):
+        return None
+    is_interjected = get_key(tokens, index - 1) == "," and (
+        get_key(tokens, index + 2) == "to"
+        if document_type in CORRESPONDENCE_TYPES
+        else get_key(tokens, index + 2) in ("in", "re")
+    )
+    follows_courtesy = has_key(get_preceding(tokens, index, 2), ("please", "you", "thanks"))
+    return (
+        index + 1
+        if is_interjected or (follows_courtesy and document_type not in CORRESPONDENCE_TYPES)
+        else None
+    )
 
 
 def read_matter_name(tokens: Tokens, index: int, header: Header) -> int | None:

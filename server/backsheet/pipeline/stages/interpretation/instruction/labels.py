@@ -18,7 +18,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import VERSUS_WORDS, WORK_WO
 from backsheet.pipeline.stages.sentences import find_sentence_start
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, count_words, get_token, has_key
 
-RECIPIENT_DIRECTIVES = load_phrases("correspondence.recipient_directives")
+RECIPIENT_DIRECTIVES = load_phrases("correspondence.recipient_directives", "segments.next_recipient_cues")
 SUBSTANTIVE_KINDS = (TokenKind.PERSON, TokenKind.MONEY, TokenKind.CITATION, TokenKind.PROVISION)
 # Words before an instruction are small talk only if this many times as many words follow it.
 MIN_CONTENT_RATIO = 1.5

@@ -11,6 +11,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     WORK_WORDS,
     is_finite_verb,
 )
+from backsheet.pipeline.stages.matching.positions import PROSECUTORS
 from backsheet.pipeline.stages.normalization.persons import is_capitalized_noun, is_name_word
 from backsheet.pipeline.stages.normalization.terms import CASED_TERMS
 from backsheet.pipeline.stages.people import is_possessive
@@ -24,7 +25,9 @@ MAX_PARTY_WORD_COUNT = 4
 
 def find_known_name_end(tokens: Tokens, start: int) -> int | None:
     """Return the end of a name such as "Gallagher and Derrymoyle Haulage" or "the scaffolding case"."""
-    parts, end = collect_party_words(tokens, skip_key(tokens, skip_key(tokens, start, "the"), "an"))
+    prosecutor = PROSECUTORS.match_at(tokens, start)
+    name_start = prosecutor.end if prosecutor else skip_key(tokens, skip_key(tokens, start, "the"), "an")
+    parts, end = collect_party_words(tokens, name_start)
     if parts and is_matter_noun(tokens, end, has_article=tokens[start].key == "the"):
         return end + 1
     if not any(part.is_capitalized or not part.key.isalpha() for part in parts):
@@ -75,7 +78,7 @@ def continues_known_name(tokens: Tokens, index: int, parts: list[Token], *, is_l
         and not (following.is_party or following.key in MATTER_NOUNS or following.is_boundary)
     ):
         return False
-    if not parts or is_linked or token.key in ORGANIZATION_WORDS:
+    if not parts or is_linked or token.key in ORGANIZATION_WORDS or token.kind is TokenKind.NUMBER:
         return True
     # With no link word, a person or a repeated word starts the first sentence.
     is_repeated = any(token.key in part.key.split() for part in parts)
@@ -105,7 +108,7 @@ def find_unknown_name_end(tokens: Tokens, start: int) -> int | None:
     has_opponent = link_key in VERSUS_WORDS or (link_key == "and" and (first.is_capitalized or is_prosecutor))
     if has_opponent and (opponent_end := find_party_end(tokens, skip_key(tokens, end + 1, "the"))):
         return skip_key(tokens, opponent_end, *CLEAR_MATTER_NOUNS)
-    if link_key in CLEAR_MATTER_NOUNS:
+    if link_key in CLEAR_MATTER_NOUNS and first.key != "pre":
         return end + 1
     return end if first.is_capitalized and not get_token(tokens, start - 1).ends_sentence else None
 

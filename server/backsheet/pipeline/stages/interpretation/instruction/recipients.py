@@ -4,7 +4,7 @@ from typing import NamedTuple
 
 from backsheet.documents.blocks import Recipient
 from backsheet.pipeline.stages.interpretation.instruction.matter_names import find_party_end
-from backsheet.pipeline.stages.lexicon.phrases import load_words
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import MATTER_NOUNS, ORGANIZATION_WORDS, VERSUS_WORDS
 from backsheet.pipeline.stages.limits import MAX_LIST_LENGTH, truncate_text
 from backsheet.pipeline.stages.matching.contacts import ROLE_PHRASES
@@ -12,6 +12,7 @@ from backsheet.pipeline.stages.people import is_possessive, remove_possessive
 from backsheet.pipeline.stages.rendering import render_name, render_phrase
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, skip_key
 
+DEPARTMENTS = load_phrases("correspondence.departments")
 ROLE_WORDS = load_words("attendance.role_words")
 
 
@@ -105,7 +106,8 @@ def find_organization_end(tokens: Tokens, start: int, *, allows_unknown: bool) -
     is_matter_name = first.is_party and first.key not in ORGANIZATION_WORDS
     if is_matter_name or not (first.is_capitalized or allows_unknown):
         return None
-    return find_party_end(tokens, name_start)
+    end = find_party_end(tokens, name_start)
+    return end and DEPARTMENTS.skip_forward(tokens, end)
 
 
 def parse_firm(tokens: Tokens, end: int) -> tuple[str, int]:

@@ -5,7 +5,7 @@ from itertools import takewhile
 from backsheet.core.enums import DocumentType
 from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES, NOTE_TYPES
 from backsheet.pipeline.stages.interpretation.instruction.directives import MARKINGS, Header
-from backsheet.pipeline.stages.interpretation.instruction.header import read_header
+from backsheet.pipeline.stages.interpretation.instruction.header import read_header, read_matter_name
 from backsheet.pipeline.stages.interpretation.instruction.recipients import parse_recipients
 from backsheet.pipeline.stages.interpretation.instruction.requests import (
     RETAINED_NOUNS,
@@ -33,6 +33,8 @@ VERBS_WITH_RECIPIENT = load_words("instructions.verbs_with_recipient")
 RECIPIENT_DEPENDENT_VERBS = load_phrases("instructions.recipient_dependent_verbs")
 INDIRECT_OBJECT_VERBS = load_words("instructions.indirect_object_verbs")
 NOUN_QUALIFIERS = load_phrases("instructions.noun_qualifiers")
+BRACKETS = (("(", ")"), ("[", "]"))
+MAX_LABEL_INDEX = 3
 MAX_LEAD_IN_TOKEN_COUNT = 24
 
 
@@ -55,6 +57,11 @@ def is_mention(tokens: Tokens, noun: PhraseMatch) -> bool:
     """Return whether `noun` is an adjective ("brief note") or another document ("the letter from")."""
     previous_key, following_key = get_key(tokens, noun.start - 1), get_key(tokens, noun.end)
     if noun.end - noun.start == 1 and NOUN_QUALIFIERS.match_at(tokens, noun.start):
+        return True
+    if (previous_key, tokens[noun.start].key) == ("the", "post"):
+        return True
+    # In "take this down as an attendance note", the second name decides.
+    if following_key == "as" and tokens[noun.end - 1].key == "down":
         return True
     if following_key == "of":
         return noun.value in CORRESPONDENCE_TYPES or tokens[noun.start].key in ("bill", "fees", "charge")
@@ -82,11 +89,15 @@ def parse_request(tokens: Tokens, noun: PhraseMatch, min_start: int) -> Request:
         end = read_header(tokens, recipients_end, DocumentType(noun.value), header)
         document_type = refine_type(tokens, noun, end, header)
     lead_in = tokens[start : noun.start]
-    # "Email this to Orla" and "email is fine" refer to the dictation too.
+    # "Email this to Orla", "email is fine" and "Orla (email)" refer to the dictation too.
     is_self_referring = (
         refers_to_dictation(lead_in)
         or object_end > noun.end
         or get_key(tokens, noun.end) in ("is", "will", "fine")
+        or (
+            (get_key(tokens, noun.start - 1), get_key(tokens, noun.end)) in BRACKETS
+            and noun.start <= MAX_LABEL_INDEX
+        )
     )
     return Request(
         document_type,
@@ -126,9 +137,9 @@ def find_request_start(tokens: Tokens, noun_start: int, min_start: int) -> tuple
     """Return where the lead-in to a document's name starts, and whether a clause starts there."""
     offset = max(min_start, noun_start - MAX_LEAD_IN_TOKEN_COUNT)
     window = tokens[offset:noun_start]
-    start = extended_start = LEAD_INS.skip_backward(window, len(window))
+    start = extended_start = skip_lead_in(window, len(window))
     while get_key(window, extended_start - 1) == ",":
-        extended_start = LEAD_INS.skip_backward(window, extended_start - 1)
+        extended_start = skip_lead_in(window, extended_start - 1)
     if get_token(tokens, offset + extended_start - 1).ends_sentence:
         return offset + extended_start, True
     if get_token(tokens, offset + start - 1).is_boundary:
@@ -137,12 +148,28 @@ def find_request_start(tokens: Tokens, noun_start: int, min_start: int) -> tuple
     return offset + (start + opener.start if opener else len(window)), False
 
 
+def skip_lead_in(tokens: Tokens, end: int) -> int:
+    """The matter's name may be inside the lead-in, as in "let's do the Byrne skeleton"."""
+    start = name_start = LEAD_INS.skip_backward(tokens, end)
+    while get_token(tokens, name_start - 1).is_party:
+        name_start -= 1
+    is_inside = name_start < start and get_key(tokens, name_start - 1) == "the"
+    return LEAD_INS.skip_backward(tokens, name_start) if is_inside else start
+
+
 def parse_lead_in(tokens: Tokens, start: int, end: int) -> Header:
     """Read the recipient of "send Heather an email" and the marking of "a without prejudice letter"."""
     header = Header(markings=[marking.value for marking in MARKINGS.find_all(tokens[start:end])])
     for index in range(start, end - 1):
-        if tokens[index].key in INDIRECT_OBJECT_VERBS and (
-            parsed := parse_recipients(tokens[index + 1 : end], 0, allows_unknown=False)
+        if tokens[index].key == "the" and get_token(tokens, index + 1).is_party:
+            read_matter_name(tokens[:end], index, header)
+        is_object = index > start and tokens[index - 1].key in INDIRECT_OBJECT_VERBS
+        # As in "Holly needs an email".
+        is_subject = tokens[index].is_contact and not tokens[index].is_party
+        if (
+            (is_object or is_subject)
+            and not header.recipients
+            and (parsed := parse_recipients(tokens[index:end], 0, allows_unknown=False))
         ):
             header.recipients = parsed.recipients
     return header

@@ -4,6 +4,7 @@ from typing import NamedTuple
 
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import DETERMINERS, FUNCTION_WORDS, SUBJECT_PRONOUNS
+from backsheet.pipeline.stages.normalization.persons import is_name_word
 from backsheet.pipeline.stages.people import is_possessive
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token, skip_key
 
@@ -30,7 +31,9 @@ def parse_salutation(tokens: Tokens, start: int) -> Salutation | None:
     first = get_token(tokens, greeting.end if greeting else start)
     if first.kind is not TokenKind.PERSON and (complete := COMPLETE_SALUTATIONS.match_at(tokens, start)):
         return Salutation(start, complete.end, [])
-    if greeting is None or get_key(tokens, start - 1) in DETERMINERS | {"oh", "very", "too"}:
+    previous_key = get_key(tokens, start - 1)
+    is_adjective = previous_key in ("very", "too") and not first.is_contact
+    if greeting is None or is_adjective or previous_key in DETERMINERS | {"oh"}:
         return None
     # "This morning Orla rang" is no greeting.
     if tokens[start].key in ("morning", "afternoon", "evening") and not (
@@ -87,3 +90,13 @@ def find_salutation(
 def has_formal_salutation(tokens: Tokens) -> bool:
     salutation = find_salutation(tokens)
     return salutation is not None and tokens[salutation.start].key == "dear"
+
+
+def is_typist_name(token: Token) -> bool:
+    """A lone name that is in no matter is probably the typist's."""
+    return (
+        token.text.istitle()
+        and is_name_word(token)
+        and " " not in token.text
+        and not (token.is_contact or token.is_party)
+    )

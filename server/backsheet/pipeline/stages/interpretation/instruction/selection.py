@@ -4,13 +4,15 @@ from backsheet.core.enums import DocumentType
 from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
 from backsheet.pipeline.stages.interpretation.instruction.later_requests import is_later_instruction
 from backsheet.pipeline.stages.interpretation.instruction.opening_requests import (
+    MAX_PREAMBLE_TOKEN_COUNT,
     find_opening,
     widen_to_opening,
 )
-from backsheet.pipeline.stages.interpretation.instruction.requests import Request
+from backsheet.pipeline.stages.interpretation.instruction.requests import Request, is_embedded, is_task
 from backsheet.pipeline.stages.interpretation.instruction.salutations import find_salutation
 from backsheet.pipeline.stages.interpretation.instruction.type_inference import (
     MAX_WORDS_PER_CHARGE,
+    infer_type,
     is_list_of_work,
 )
 from backsheet.pipeline.stages.tokens import Tokens, has_charges, has_key
@@ -21,7 +23,11 @@ def select_requests(tokens: Tokens, requests: list[Request]) -> list[Request]:
     opening = find_opening(tokens, requests)
     following = [request for request in requests if opening is None or request.start > opening.start]
     later = [request for request in following if is_later_instruction(tokens, request)]
-    deciding = choose_deciding_request(tokens, opening, later) or find_loose_opening(tokens, requests)
+    deciding = (
+        choose_deciding_request(tokens, opening, later)
+        or find_loose_opening(tokens, requests)
+        or find_confirmed_request(tokens, requests)
+    )
     if deciding is None or is_fee_description(tokens, deciding):
         return []
     # An overridden opening is still not content, unless it describes the work on a fee note.
@@ -40,6 +46,20 @@ def choose_deciding_request(tokens: Tokens, opening: Request | None, later: list
 
 def find_loose_opening(tokens: Tokens, requests: list[Request]) -> Request | None:
     return next(filter(None, (widen_to_opening(tokens, request) for request in requests)), None)
+
+
+def find_confirmed_request(tokens: Tokens, requests: list[Request]) -> Request | None:
+    """Accept an early request, however it is worded, if the content is of the type that it names."""
+    candidates = [
+        request
+        for request in requests
+        if request.start <= MAX_PREAMBLE_TOKEN_COUNT
+        and request.type in (DocumentType.FEE_NOTE, DocumentType.ATTENDANCE_NOTE)
+        and (request.is_unmistakable or request.has_article)
+        and not (request.is_retained or is_task(tokens, request) or is_embedded(tokens, request))
+    ]
+    inferred_type = infer_type(tokens) if candidates else None
+    return next((request for request in candidates if request.type is inferred_type), None)
 
 
 def is_repetition(request: Request, deciding: Request) -> bool:

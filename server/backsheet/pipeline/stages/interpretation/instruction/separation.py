@@ -4,13 +4,7 @@ from dataclasses import dataclass
 
 from backsheet.core.enums import DocumentType
 from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
-from backsheet.pipeline.stages.interpretation.actions.lists import find_heading
-from backsheet.pipeline.stages.interpretation.instruction.asides import (
-    ASIDE_OPENERS,
-    find_trailing_aside_start,
-    is_aside,
-    is_typist_talk,
-)
+from backsheet.pipeline.stages.interpretation.instruction.asides import remove_asides
 from backsheet.pipeline.stages.interpretation.instruction.directives import Header
 from backsheet.pipeline.stages.interpretation.instruction.extents import find_request_extent
 from backsheet.pipeline.stages.interpretation.instruction.labels import (
@@ -18,12 +12,12 @@ from backsheet.pipeline.stages.interpretation.instruction.labels import (
     find_leading_matter_name,
     find_preamble,
 )
+from backsheet.pipeline.stages.interpretation.instruction.remarks import find_remarks
 from backsheet.pipeline.stages.interpretation.instruction.request_parsing import find_requests
 from backsheet.pipeline.stages.interpretation.instruction.requests import Request
 from backsheet.pipeline.stages.interpretation.instruction.selection import select_requests
 from backsheet.pipeline.stages.interpretation.instruction.type_inference import infer_type
-from backsheet.pipeline.stages.sentences import Sentence, split_sentences
-from backsheet.pipeline.stages.tokens import Token, Tokens, create_sentence_end, has_key
+from backsheet.pipeline.stages.tokens import Token, Tokens, create_sentence_end
 
 
 @dataclass(frozen=True)
@@ -56,6 +50,7 @@ def separate_instruction(tokens: Tokens, hint_type: DocumentType | None) -> Sepa
     )
     if document_type in CORRESPONDENCE_TYPES:
         ranges += find_directives(tokens, collect_indexes(ranges), header)
+    ranges += list(find_remarks(tokens, collect_indexes(ranges), document_type))
     ranges += find_leading_matter_name(tokens, collect_indexes([preamble, *ranges]), document_type, header)
 
     content = remove_asides(remove_indexes(tokens, collect_indexes([preamble, *ranges])), document_type)
@@ -98,33 +93,3 @@ def remove_indexes(tokens: Tokens, indexes: set[int]) -> list[Token]:
         elif index - 1 not in indexes and content and not content[-1].ends_sentence:
             content.append(create_sentence_end(content[-1].end))
     return content
-
-
-def remove_asides(tokens: Tokens, document_type: DocumentType) -> list[Token]:
-    sentences = split_sentences(tokens[: find_trailing_aside_start(tokens)])
-    if document_type not in CORRESPONDENCE_TYPES:
-        sentences = strip_typist_talk(sentences)
-    content: list[Token] = []
-    for sentence in sentences:
-        content += [sentence.layout] if sentence.layout else []
-        # In a letter or email, "Thank you." is part of the message.
-        is_courtesy = document_type in CORRESPONDENCE_TYPES and has_key(
-            sentence.tokens, ("thank", "thanks", "things", "good", "sorry")
-        )
-        if is_courtesy or not (is_aside(sentence.tokens) or ASIDE_OPENERS.match_at(sentence.tokens, 0)):
-            content += sentence.tokens
-    return content
-
-
-def strip_typist_talk(sentences: list[Sentence]) -> list[Sentence]:
-    """At least one sentence is kept. A heading such as "Things to do" is content."""
-    start, end = 0, len(sentences)
-    while (
-        start < end - 1
-        and is_typist_talk(sentences[start].tokens, may_name_matter=True)
-        and not find_heading(sentences[start].tokens)
-    ):
-        start += 1
-    while start < end - 1 and is_typist_talk(sentences[end - 1].tokens, may_name_matter=False):
-        end -= 1
-    return sentences[start:end]

@@ -19,21 +19,27 @@ from backsheet.pipeline.stages.tokens import (
     get_token,
     has_charges,
     has_key,
+    has_kind,
 )
 
-TYPE_CUES = load_phrases("instructions.type_cues")
+STRONG_CUES = load_phrases("type_cues.strong")
+WEAK_CUES = load_phrases("type_cues.weak")
 # In a list of work done, at most this many words go with each figure.
 MAX_WORDS_PER_CHARGE = 12
 
 
 def infer_type(tokens: Tokens) -> DocumentType:
-    cue_counts = Counter(DocumentType(cue.value) for cue in TYPE_CUES.find_all(tokens))
+    cue_counts = Counter(DocumentType(cue.value) for cue in STRONG_CUES.find_all(tokens))
+    weak_counts = Counter(DocumentType(cue.value) for cue in WEAK_CUES.find_all(tokens))
+    cue_counts += Counter({document_type: count // 2 for document_type, count in weak_counts.items()})
     if correspondence_type := infer_correspondence_type(tokens, cue_counts):
         return correspondence_type
     if sum(token.kind is TokenKind.DURATION for token in tokens) > 1 and has_key(tokens, WORK_WORDS):
         cue_counts[DocumentType.FEE_NOTE] += 1
     if is_list_of_work(tokens):
         cue_counts[DocumentType.FEE_NOTE] += 2
+    elif ends_with_list_of_work(tokens):
+        cue_counts[DocumentType.FEE_NOTE] += 1
     if not has_charges(tokens):
         del cue_counts[DocumentType.FEE_NOTE]
     return max(cue_counts, key=cue_counts.__getitem__, default=DocumentType.NOTE)
@@ -69,6 +75,14 @@ def is_opening_vocative(tokens: Tokens, index: int) -> bool:
 
 def ends_informally(tokens: Tokens) -> bool:
     return has_key(tokens[-4:], ("thanks", "regards", "cheers", "best"))
+
+
+def ends_with_list_of_work(tokens: Tokens) -> bool:
+    """Return whether some narrative is followed by several charges, one of them for time."""
+    charge_indexes = [index for index, token in enumerate(tokens) if token.may_be_charge]
+    if len(charge_indexes) < 2 or not has_kind(tokens, TokenKind.DURATION):
+        return False
+    return is_list_of_work(tokens[max(0, charge_indexes[0] - MAX_WORDS_PER_CHARGE // 2) :])
 
 
 def is_list_of_work(tokens: Tokens) -> bool:

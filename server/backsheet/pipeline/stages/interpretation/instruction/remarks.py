@@ -1,0 +1,95 @@
+"""Finds the remarks that go with an instruction, such as "I nearly forgot" and "no file open yet"."""
+
+from collections.abc import Iterator
+from itertools import groupby
+
+from backsheet.core.enums import DocumentType
+from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
+from backsheet.pipeline.stages.interpretation.instruction.asides import (
+    ASIDES,
+    FILLER_WORDS,
+    PARTICIPANT_PRONOUNS,
+    is_aside,
+)
+from backsheet.pipeline.stages.interpretation.instruction.requests import EMBEDDING_WORDS, MAX_EDGE_DISTANCE
+from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    PREPOSITIONS,
+    SUBORDINATORS,
+    WORK_WORDS,
+    is_finite_verb,
+)
+from backsheet.pipeline.stages.tokens import Tokens, get_key, get_token, has_key
+
+REMARKS = load_phrases("typist.remarks")
+WHEREABOUTS = load_phrases("typist.whereabouts")
+MAX_PLACE_WORD_COUNT = 4
+# With no punctuation around it, a shorter remark may be part of a sentence.
+MIN_UNDELIMITED_WORD_COUNT = 3
+
+
+def find_remarks(
+    tokens: Tokens, instruction_indexes: set[int], document_type: DocumentType
+) -> Iterator[range]:
+    is_message = document_type in CORRESPONDENCE_TYPES
+    for remark in REMARKS.find_all(tokens):
+        indexes = range(remark.start, remark.end)
+        is_attached = touches_instruction(tokens, indexes, instruction_indexes)
+        if (is_attached or not is_message) and stands_alone(tokens, remark, is_attached=is_attached):
+            yield indexes
+    for indexes in split_clauses(tokens, instruction_indexes):
+        clause = tokens[indexes.start : indexes.stop]
+        # What follows "tell Orla" or "remind me" is content, however slight it is.
+        may_be_content = indexes.start > min(instruction_indexes, default=0) and (
+            is_message or document_type is DocumentType.NOTE
+        )
+        is_attached = touches_instruction(tokens, indexes, instruction_indexes) and not may_be_content
+        if (is_attached and is_filler(clause)) or is_whereabouts(tokens, indexes):
+            yield indexes
+
+
+def split_clauses(tokens: Tokens, excluded_indexes: set[int]) -> Iterator[range]:
+    """Yield each run of words between punctuation marks and `excluded_indexes`."""
+    runs = groupby(range(len(tokens)), lambda index: tokens[index].is_boundary or index in excluded_indexes)
+    for is_delimiter, run in runs:
+        if not is_delimiter:
+            indexes = list(run)
+            yield range(indexes[0], indexes[-1] + 1)
+
+
+def touches_instruction(tokens: Tokens, indexes: range, instruction_indexes: set[int]) -> bool:
+    before = indexes.start - 1 - (get_key(tokens, indexes.start - 1) in (",", "-", "("))
+    after = indexes.stop + (get_key(tokens, indexes.stop) in (",", "-"))
+    return before in instruction_indexes or after in instruction_indexes
+
+
+def stands_alone(tokens: Tokens, remark: PhraseMatch, *, is_attached: bool) -> bool:
+    """Tell a remark from the same words in "I asked him to note that down"."""
+    previous, following = get_token(tokens, remark.start - 1), get_token(tokens, remark.end)
+    is_distinctive = remark.end - remark.start >= MIN_UNDELIMITED_WORD_COUNT and not has_key(
+        tokens[:MAX_EDGE_DISTANCE], (",",)
+    )
+    starts_clause = (
+        previous.is_boundary
+        or is_attached
+        or (is_distinctive and not (previous.key in EMBEDDING_WORDS or is_finite_verb(previous.key)))
+    )
+    continues = following.key in PREPOSITIONS | SUBORDINATORS or is_finite_verb(following.key)
+    return starts_clause and not continues
+
+
+def is_filler(clause: Tokens) -> bool:
+    return all(token.key in FILLER_WORDS for token in clause) and not has_key(clause, PARTICIPANT_PRONOUNS)
+
+
+def is_whereabouts(tokens: Tokens, indexes: range) -> bool:
+    """Match an opening "I'm in the car"."""
+    if indexes.start > MAX_EDGE_DISTANCE or not is_aside(tokens[: indexes.start]):
+        return False
+    place = WHEREABOUTS.match_at(tokens, ASIDES.skip_forward(tokens, indexes.start))
+    if place is None:
+        return False
+    remainder = tokens[place.end : indexes.stop]
+    return len(remainder) <= MAX_PLACE_WORD_COUNT and not any(
+        token.is_party or token.key in WORK_WORDS or is_finite_verb(token.key) for token in remainder
+    )

@@ -1,0 +1,66 @@
+"""Tells a party called Price or Early from the ordinary word, in text with no capitals."""
+
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    COMMON_WORDS,
+    DETERMINERS,
+    ORGANIZATION_WORDS,
+    VERSUS_WORDS,
+    get_lemmas,
+    is_finite_verb,
+)
+from backsheet.pipeline.stages.people import is_possessive
+from backsheet.pipeline.stages.tokens import Tokens, get_key, get_token
+
+DOCUMENT_NAMES = load_phrases("instructions.nouns")
+PROSECUTORS = load_phrases("matters.prosecutors")
+OPENING_WORDS = load_phrases("matters.opening_words")
+MATTER_INTRODUCERS = load_words("matters.introducers")
+# A matter is named within this many tokens of the start, if the instruction comes first.
+MAX_INSTRUCTION_INDEX = 14
+
+
+def is_in_matter_position(tokens: Tokens, index: int) -> bool:
+    previous_key, following = get_key(tokens, index - 1), get_token(tokens, index + 1)
+    return (
+        following.key in ("case", "matter", "file", "estate")
+        or (
+            previous_key == "the"
+            and following.key in ("prosecution", "litigation", "proceedings")
+            and "ADJ" not in get_lemmas(tokens[index].key)
+        )
+        # As in "swift's phone" and "the environmental agency".
+        or (is_possessive(tokens[index]) and previous_key not in DETERMINERS)
+        or (following.key in ORGANIZATION_WORDS and following.is_party)
+        or is_introduced(tokens, index)
+        or is_opening_name(tokens, index)
+        or is_in_case_name(tokens, index)
+    )
+
+
+def is_introduced(tokens: Tokens, index: int) -> bool:
+    """Match "fee note in early", but not "come in early"."""
+    if index >= MAX_INSTRUCTION_INDEX or get_key(tokens, index - 1) not in MATTER_INTRODUCERS:
+        return False
+    is_adverb = "ADV" in get_lemmas(tokens[index].key) and tokens[index - 1].key in ("in", "on", "for")
+    governor_key = get_key(tokens, index - 2)
+    follows_clause = "VERB" in get_lemmas(governor_key) or governor_key in ("im", "it", "them", "not", "away")
+    return not (is_adverb and follows_clause) or bool(DOCUMENT_NAMES.match_before(tokens, index - 1))
+
+
+def is_opening_name(tokens: Tokens, index: int) -> bool:
+    """Match "price fee note" and "so lawless has settled", but not "long letter"."""
+    key = tokens[index].key
+    if index != OPENING_WORDS.skip_forward(tokens[:MAX_INSTRUCTION_INDEX], 0) or key in COMMON_WORDS:
+        return False
+    if DOCUMENT_NAMES.match_at(tokens, index + 1):
+        return "ADJ" not in get_lemmas(key)
+    return "ADV" not in get_lemmas(key) and is_finite_verb(get_key(tokens, index + 1))
+
+
+def is_in_case_name(tokens: Tokens, index: int) -> bool:
+    return bool(PROSECUTORS.match_before(tokens, index)) or any(
+        get_key(tokens, index + step) in VERSUS_WORDS | {"and"}
+        and get_token(tokens, index + 2 * step).is_party
+        for step in (-1, 1)
+    )
