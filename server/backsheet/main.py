@@ -6,6 +6,7 @@ celery --app backsheet.main:celery_app beat
 python -m backsheet.main OWNER_EMAIL STATUS    (sets a subscription status)
 """
 
+import gc
 import sys
 
 from backsheet.api import create_app
@@ -22,6 +23,9 @@ adapters = create_production_adapters(settings)
 
 app = create_app(settings, adapters)
 celery_app = create_celery_app(settings, adapters)
+
+# Without this, each full garbage collection pauses the process to scan every imported module.
+gc.freeze()
 
 if __name__ == "__main__":
     run_subscription_command(ServerContext(settings, adapters), sys.argv[1:])

@@ -1,10 +1,13 @@
 """Builds the Celery application that workers and the scheduler run."""
 
+import gc
 import logging
 from collections.abc import Callable
 from datetime import timedelta
 
 from celery import Celery
+from celery.signals import worker_init
+from sqlalchemy.orm import configure_mappers
 
 from backsheet.account_deletion import tasks as account_deletion_tasks
 from backsheet.adapters.celery_queue import create_celery_client
@@ -17,6 +20,7 @@ from backsheet.core.unit_of_work import JobHandlers, ServerContext
 from backsheet.dispatches import tasks as dispatches_tasks
 from backsheet.exports import tasks as exports_tasks
 from backsheet.pipeline import tasks as pipeline_tasks
+from backsheet.pipeline.stages.lexicon.word_classes import get_lemmas
 from backsheet.storage_cleanup import tasks as storage_cleanup_tasks
 
 logger = logging.getLogger(__name__)
@@ -39,6 +43,15 @@ TIME_LIMITS = {
     Queue.MAINTENANCE: timedelta(minutes=5),
     Queue.EXPORTS: timedelta(hours=6),
 }
+
+
+@worker_init.connect
+def preload_lazy_data(**_: object) -> None:
+    """Runs before the pool forks, so its processes share the data and no first job waits for it."""
+    configure_mappers()
+    # The first lookup loads the dictionary.
+    get_lemmas("adjourned")
+    gc.freeze()
 
 
 def create_celery_app(settings: Settings, adapters: Adapters) -> Celery:

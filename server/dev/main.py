@@ -1,5 +1,7 @@
 """The development entry point: `uvicorn dev.main:app` and `celery -A dev.main:celery_app`."""
 
+import gc
+
 from fastapi.middleware.cors import CORSMiddleware
 
 from backsheet.adapters.celery_queue import CeleryJobQueue
@@ -41,3 +43,6 @@ app.add_middleware(
     allow_methods=["*"],
     allow_headers=["*"],
 )
+
+# As in backsheet.main.
+gc.freeze()

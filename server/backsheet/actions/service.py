@@ -10,7 +10,7 @@ from backsheet.core.errors import ConflictError, InvalidFieldError
 from backsheet.core.pagination import PageRequest, RowPage, fetch_page
 from backsheet.core.scope import WorkspaceScope
 from backsheet.models.actions import Action
-from backsheet.models.matters import Matter
+from backsheet.models.matters import MATTER_SUMMARY_COLUMNS, Matter
 
 
 def list_actions(
@@ -23,7 +23,8 @@ def list_actions(
     due_before: date | None,
 ) -> RowPage[Action]:
     """Open actions are listed earliest first and undated last; completed ones in the reverse order."""
-    statement = scope.select_rows(Action).where(Action.done == done).options(selectinload(Action.matter))
+    statement = scope.select_rows(Action).where(Action.done == done)
+    statement = statement.options(selectinload(Action.matter).load_only(*MATTER_SUMMARY_COLUMNS))
     if matter_id:
         statement = statement.where(Action.matter_id == matter_id)
     if due_from:

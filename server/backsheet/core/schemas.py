@@ -1,6 +1,7 @@
 """The base class and field types of every request and response model."""
 
 from decimal import Decimal
+from functools import lru_cache
 from typing import Annotated, Generic, TypeVar
 
 from pydantic import (
@@ -8,11 +9,12 @@ from pydantic import (
     BaseModel,
     BeforeValidator,
     ConfigDict,
-    EmailStr,
     Field,
     PlainSerializer,
     StringConstraints,
+    WithJsonSchema,
     field_validator,
+    validate_email,
 )
 from pydantic.alias_generators import to_camel
 
@@ -26,7 +28,10 @@ def remove_null_characters(value: object) -> object:
     return value.replace("\0", "") if isinstance(value, str) else value
 
 
-def normalize_email_address(address: str) -> str:
+# Stored contacts are validated again whenever they are read, and their addresses take most of that time.
+@lru_cache(maxsize=20_000)
+def normalize_email_address(text: str) -> str:
+    _, address = validate_email(text)
     # A mail library would decode "=?...?=" as an RFC 2047 word, and so into a different address.
     if "=?" in address:
         raise ValueError("An email address cannot contain “=?”.")
@@ -73,7 +78,9 @@ Money = Annotated[
     Field(ge=0, le=Decimal("99999999.99"), decimal_places=2),
     AfterValidator(normalize_decimal),
 ]
-EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email_address)]
+EmailAddress = Annotated[
+    str, AfterValidator(normalize_email_address), WithJsonSchema({"type": "string", "format": "email"})
+]
 RequiredText = Annotated[str, StringConstraints(min_length=1, max_length=300)]
 ShortText = Annotated[str, StringConstraints(max_length=300)]
 MultilineText = Annotated[str, StringConstraints(max_length=1000)]

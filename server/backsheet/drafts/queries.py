@@ -11,13 +11,14 @@ from backsheet.core.pagination import PageRequest, RowPage, fetch_page
 from backsheet.core.scope import WorkspaceScope
 from backsheet.models.captures import Capture
 from backsheet.models.drafts import Draft, DraftSource
+from backsheet.models.matters import MATTER_SUMMARY_COLUMNS
 
 
 def select_draft_summaries(scope: WorkspaceScope) -> Select[Draft]:
     """Load what DraftSummary reads, in a constant number of queries."""
     return scope.select_rows(Draft).options(
         selectinload(Draft.capture).load_only(Capture.kind),
-        selectinload(Draft.matter),
+        selectinload(Draft.matter).load_only(*MATTER_SUMMARY_COLUMNS),
         selectinload(Draft.issued_fee_note),
     )
 

@@ -2,6 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import DateTime, func, select
+from sqlalchemy.orm import load_only
 
 from backsheet.audit.recording import record_audit_event
 from backsheet.core.advisory_locks import acquire_advisory_lock
@@ -13,7 +14,7 @@ from backsheet.core.updates import apply_update
 from backsheet.drafts.content import refresh_matter_drafts
 from backsheet.matters.folder_paths import derive_folder_path, sanitize_folder_path
 from backsheet.matters.schemas import MatterChanges, MatterCreate, MatterUpdate
-from backsheet.models.matters import Matter
+from backsheet.models.matters import MATTER_SUMMARY_COLUMNS, Matter
 
 SORT_COLUMNS = (Matter.updated_at, Matter.id)
 CHANGES_PAGE_SIZE = 1000
@@ -34,7 +35,9 @@ def list_matters(
 
 def list_matter_changes(scope: WorkspaceScope, cursor: str | None) -> MatterChanges:
     page_request = PageRequest(cursor, CHANGES_PAGE_SIZE)
-    page = fetch_page(scope.session, scope.select_rows(Matter), page_request, SORT_COLUMNS, descending=False)
+    columns = load_only(*MATTER_SUMMARY_COLUMNS, Matter.status, Matter.updated_at)
+    statement = scope.select_rows(Matter).options(columns)
+    page = fetch_page(scope.session, statement, page_request, SORT_COLUMNS, descending=False)
     return MatterChanges(
         items=page.items,
         cursor=encode_cursor(page.items[-1], SORT_COLUMNS) if page.items else cursor,

@@ -22,7 +22,10 @@ class IssuedFeeNote(WorkspaceRow):
             "workspace_id",
             "sequence_number",
             postgresql_where=text("balance > 0"),
+            # Fee totals read these from the index alone. The rows are wide because of `printed_facts`.
+            postgresql_include=["currency", "payer_name", "issued_on", "balance"],
         ),
+        Index("ix_issued_fee_notes_payer", "workspace_id", text("lower(payer_name)"), "sequence_number"),
     )
 
     draft_id: Mapped[UUID] = mapped_column(ForeignKey("drafts.id", ondelete="CASCADE"), unique=True)

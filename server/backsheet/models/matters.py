@@ -25,3 +25,7 @@ class Matter(WorkspaceRow):
     # The title, client and references after fold_text.
     search_text: Mapped[str]
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time, onupdate=get_current_time)
+
+
+# What MatterSummary reads. A list loads only these, because parsing each row's `contacts` is slow.
+MATTER_SUMMARY_COLUMNS = (Matter.title, Matter.client_name, Matter.reference)

@@ -877,6 +877,13 @@ def upgrade() -> None:
         ["workspace_id", "sequence_number"],
         unique=False,
         postgresql_where=sa.text("balance > 0"),
+        postgresql_include=["currency", "payer_name", "issued_on", "balance"],
+    )
+    op.create_index(
+        "ix_issued_fee_notes_payer",
+        "issued_fee_notes",
+        ["workspace_id", sa.literal_column("lower(payer_name)"), "sequence_number"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_issued_fee_notes_replacement_draft_id"),
@@ -933,10 +940,12 @@ def downgrade() -> None:
     op.drop_table("payments")
     op.drop_table("step_claims")
     op.drop_index(op.f("ix_issued_fee_notes_replacement_draft_id"), table_name="issued_fee_notes")
+    op.drop_index("ix_issued_fee_notes_payer", table_name="issued_fee_notes")
     op.drop_index(
         "ix_issued_fee_notes_outstanding",
         table_name="issued_fee_notes",
         postgresql_where=sa.text("balance > 0"),
+        postgresql_include=["currency", "payer_name", "issued_on", "balance"],
     )
     op.drop_table("issued_fee_notes")
     op.drop_table("fee_lines")
