@@ -21,7 +21,7 @@ def list_nets(content):
         ("Brief fee three thousand two fifty; outlay forty euro five cent", ["3250.00", "40.05"]),
         ("We agreed a flat fee of seven fifty for the motion", ["750.00"]),
         ("brief fee fifteen hundred two hours drafting", ["1500.00", "600.00"]),
-        ("Brief fee 2,500, two refreshers at 1,000 each", ["2500.00", "1000.00", "1000.00"]),
+        ("Brief fee 2,500, two refreshers at 1,000 each", ["2500.00", "2000.00"]),
         ("Refresher, €900. Second refresher, the same again.", ["900.00", "900.00"]),
         ("Reading 1h30, drafting an hour and a quarter. Both at 200 an hour.", ["300.00", "250.00"]),
         ("Opinion, €1,230 including VAT", ["1000.00"]),
@@ -29,6 +29,34 @@ def list_nets(content):
         ("Mileage 120 miles at 45c", ["54.00"]),
         ("section thirty one application three hundred euro", ["300.00"]),
         ("reading four hundred pages of discovery three hours", ["900.00"]),
+        ("Brief fee a grand and a half", ["1500.00"]),
+        ("A two-and-a-half-hour consultation", ["750.00"]),
+        ("Three refreshers, €5,250 in all", ["5250.00"]),
+        ("There were four remands, at €100 a time", ["400.00"]),
+        ("Trial, three days at €1,000 a day", ["3000.00"]),
+        ("3x mentions @ 120", ["360.00"]),
+        ("Three phone calls of half an hour each", ["450.00"]),
+        ("Mention on Monday €150. Same on Tuesday.", ["150.00", "150.00"]),
+        ("Drafting, 2 hours at half my usual rate", ["300.00"]),
+        ("Reading 2h at 250, travel 2h at half that rate", ["500.00", "250.00"]),
+        ("€250 x 3h drafting", ["750.00"]),
+        ("Drafting 3h; motion €400; reading 1h. Time at 420.", ["1260.00", "400.00", "420.00"]),
+        ("Drafting 3h; research 2h; rate: €275", ["825.00", "550.00"]),
+        ("Reading 4h. Travel 2h. Travel is at €100 an hour, the rest at the usual.", ["1200.00", "200.00"]),
+        ("Drafting 2h. My rate on this one is €520, not the usual €300.", ["1040.00"]),
+        ("Hearing, listed at 10.30, €1,350", ["1350.00"]),
+        ("Indictment number 412 of 2026. Plea €600.", ["600.00"]),
+        ("1975 Act advice €1,800", ["1800.00"]),
+        ("Rule 3(10) hearing, €1,500", ["1500.00"]),
+        ("Reviewing 250 photographs, two hours", ["600.00"]),
+        ("Redrafting the reference 30 mins", ["150.00"]),
+        ("Hearing €1,230, that's with the VAT included", ["1000.00"]),
+        ("Hearing €1,230, and that figure already has the VAT in it", ["1000.00"]),
+        ("Hearing €1,000, not including VAT", ["1000.00"]),
+        ("Opinion 1845 inc. VAT @ 23%", ["1500.00"]),
+        ("Call with the client, 1h. The call with the engineer was 2h.", ["300.00", "600.00"]),
+        ("Defence €300. Application to amend the defence, €450.", ["300.00", "450.00"]),
+        ("Motion €400. Happy Christmas to you.", ["400.00"]),
     ],
 )
 def test_clear_figures_are_charged_with_no_flag(text, expected_nets):
@@ -46,6 +74,16 @@ def test_clear_figures_are_charged_with_no_flag(text, expected_nets):
         ("Brief fee €2,000. Outlay: stamp duty €60, courier €20.", [True, False, False]),
         ("Brief fee €2,000, train €40, taxi €15, no VAT on the last two.", [True, False, False]),
         ("Opinion €900. Motion €300. No VAT, the client is abroad.", [False, False]),
+        ("Opinion €900. Motion €300. Neither attracts VAT.", [False, False]),
+        ("Opinion €900, motion €300. Outside scope of VAT, both", [False, False]),
+        ("(zero VAT throughout): opinion €900, motion €300", [False, False]),
+        ("Opinion €900. Copying €44 outlay, 0% VAT", [True, False]),
+        ("Opinion €900. Court fee €44, so leave the VAT off", [True, False]),
+        ("Opinion €900, taxi €30. VAT on the opinion only.", [True, False]),
+        ("Opinion €900, taxi €30. VAT on the opinion but not on the taxi.", [True, False]),
+        ("Opinion €900, taxi €30, courier €20. Everything plus VAT except the courier.", [True, True, False]),
+        ("Opinion €900, taxi €30, courier €20. No VAT on the expenses.", [True, False, False]),
+        ("Opinion €900, folio €12, search €9. The last two are outlay, no VAT.", [True, False, False]),
     ],
 )
 def test_vat_applies_unless_the_dictation_says_otherwise(text, expected):
@@ -56,8 +94,6 @@ def test_vat_applies_unless_the_dictation_says_otherwise(text, expected):
     "text",
     [
         "Opinion, 4 hours. Less 10% discount.",
-        "Consultation, 2 hours, but only charge for one.",
-        "Drafting, 2 hours at half my usual rate.",
         "Drafting two to three hours.",
         "Brief fee is two five, refresher a grand.",
         "Reading two hours at 250, drafting three hours.",
@@ -69,6 +105,23 @@ def test_vat_applies_unless_the_dictation_says_otherwise(text, expected):
         "Consultation one hour. And drafting the reply.",
         "Consultation from 10 to 12.30.",
         "For the consultation.",
+        "Two mentions, €300.",
+        "Reviewing four hours of CCTV took me six hours.",
+        "Defence and counterclaim, two hours each.",
+        "Mention on Monday €150. And Tuesday.",
+        "Consultation €250. Opinion €800. Consultation €300.",
+        "Consultation, an hour and a bit.",
+        "Opinion €500?",
+        "Opinion €500. Motion €300. Swap those round.",
+        "Opinion €500. Motion €300. The motion can wait.",
+        "Opinion €500. Travel 2h, courtesy.",
+        "Opinion €500. Sort out the VAT somehow.",
+        "Opinion €500. Taxi €30 and courier €20, no VAT.",
+        "Opinion €500. Mileage €80. Don't charge for the travel.",
+        "Opinion €500, motion €300, total €900.",
+        "Brief fee €3,000. Senior is marking €4,500.",
+        "The car was €4,000. Motion €400.",
+        "The judge kept us waiting two hours. Motion €400.",
     ],
 )
 def test_a_figure_that_could_be_wrong_is_flagged(text):
@@ -99,14 +152,76 @@ def test_hours_with_no_rate_have_no_net_and_are_flagged():
 
 
 @pytest.mark.parametrize(
-    ("remark", "expected_nets"),
+    ("ending", "expected_nets"),
     [
-        ("Actually make the drafting one hour.", ["300.00", "600.00"]),
-        ("On second thoughts leave out the travel.", ["900.00"]),
+        (". Actually make the drafting one hour.", ["300.00", "600.00"]),
+        (". Go back to the drafting, it was four hours.", ["1200.00", "600.00"]),
+        (", edit: drafting is 4h", ["1200.00", "600.00"]),
+        (". Make the first one four hours.", ["1200.00", "600.00"]),
+        (". Actually the drafting is a fixed fee of €1,000.", ["1000.00", "600.00"]),
+        (", but only charge for one.", ["900.00", "300.00"]),
+        (". On second thoughts leave out the travel.", ["900.00"]),
+        (". On reflection, take the drafting off, it was nothing.", ["600.00"]),
+        (". I'm not going to charge for the drafting.", ["600.00"]),
+        (" (no charge)", ["900.00"]),
+        (" but I'm waiving that", ["900.00"]),
+        (". Phone call with the client n/c", ["900.00", "600.00"]),
+        (", motion to strike the defence €400", ["900.00", "600.00", "400.00"]),
     ],
 )
-def test_a_later_change_of_mind_alters_the_line_that_it_names(remark, expected_nets):
-    assert list_nets(draft_fee_note(f"Drafting 3h, travel 2h. {remark}")) == expected_nets
+def test_a_clear_revision_or_waiver_alters_only_its_own_line(ending, expected_nets):
+    content = draft_fee_note(f"Drafting 3h, travel 2h{ending}")
+
+    assert list_nets(content) == expected_nets
+    assert "uncertain_amount" not in list_flag_codes(content)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_nets"),
+    [
+        ("It settled on the steps for €65,000. Brief fee €4,250.", ["4250.00"]),
+        ("He owes them €8,400. Civil bill €165.", ["165.00"]),
+        ("Advice on €250k Part 36 offer 2h", ["600.00"]),
+        ("Brief fee €3,000. They've paid €1,000 on account.", ["3000.00"]),
+        ("Motion €400. I'm in court in half an hour.", ["400.00"]),
+        ("Opinion €1,000 less ten percent.", ["900.00"]),
+        ("Brief fee €3,000. Knock €500 off that.", ["2500.00"]),
+        ("Drafting 3h. Consultation 1h. Add another hour to the drafting.", ["1200.00", "300.00"]),
+        ("Hearing €300 *€350", ["350.00"]),
+        ("Opinion, four hours. I've checked the diary and it was five hours.", ["1500.00"]),
+        ("3h @ 250 = 750 drafting", ["750.00"]),
+        (
+            "Advice on quantum €400. Actually there was an advice on liability too, €600.",
+            ["400.00", "600.00"],
+        ),
+        ("Two hour hearing, €500.", ["500.00"]),
+        ("Brief fee €2,400, one refresher at half the brief fee", ["2400.00", "1200.00"]),
+        ("Reading 4h, consultation 1h, charged at the legal aid rate of €150.", ["600.00", "150.00"]),
+    ],
+)
+def test_the_likelier_reading_of_a_doubtful_figure_is_charged_and_flagged(text, expected_nets):
+    content = draft_fee_note(text)
+
+    assert list_nets(content) == expected_nets
+    assert "uncertain_amount" in list_flag_codes(content)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Going through the discovery took me two hours", ["Going through the discovery"]),
+        ("Oh, I nearly forgot, drawing up the order, half an hour", ["Drawing up the order"]),
+        ("Vouching the affidavit of means, five hours", ["Vouching the affidavit of means"]),
+        ("Advice on construction of will €1,200", ["Advice on construction of will"]),
+        ("Court fee, which I paid on the client's behalf, €646", ["Court fee"]),
+        ("The trial settled, so the brief fee is still payable, that's €1,500", ["Trial settled, brief fee"]),
+        ("Brief 1.8k, chronology + cast list 90 mins", ["Brief", "Chronology + cast list"]),
+        ("€300 for the affidavit, and €70 that I laid out on stamp duty", ["Affidavit", "Stamp duty"]),
+        ("two refreshers at fifteen hundred each", ["Two refreshers at €1,500 each"]),
+    ],
+)
+def test_a_description_has_only_the_words_for_the_work(text, expected):
+    assert [line.description for line in draft_fee_note(text).fee_lines] == expected
 
 
 def test_a_line_takes_its_date_payee_and_reference_out_of_its_description():

@@ -1,12 +1,12 @@
 """Hours and minutes. A duration keeps its words, and carries its value in hours."""
 
 import re
+from dataclasses import replace
 from decimal import Decimal
 
 from backsheet.pipeline.stages.lexicon.phrases import load_words
 from backsheet.pipeline.stages.normalization.money import CURRENCY_UNITS
 from backsheet.pipeline.stages.normalization.numbers import (
-    CARDINALS,
     FRACTIONS,
     ParsedNumber,
     parse_digits,
@@ -25,17 +25,26 @@ CLOCK_PATTERN = re.compile(r"(?P<hours>[0-9]{1,2}):(?P<minutes>[0-5][0-9])")
 
 
 def read_duration(tokens: Tokens, index: int) -> Rewrite | None:
-    hours = parse_hours(tokens, index)
-    duration = (
-        add_remainder(tokens, hours)
-        if hours
-        else parse_minutes(tokens, index) or parse_part_hour(tokens, index)
-    )
+    duration = parse_duration(tokens, index) or parse_hyphenated_duration(tokens, index)
     if duration is None:
         return None
     return Rewrite(
         duration.end, [merge_tokens(tokens[index : duration.end], TokenKind.DURATION, number=duration.value)]
     )
+
+
+def parse_duration(tokens: Tokens, index: int) -> ParsedNumber | None:
+    if hours := parse_hours(tokens, index):
+        return add_remainder(tokens, hours)
+    return parse_minutes(tokens, index) or parse_part_hour(tokens, index)
+
+
+def parse_hyphenated_duration(tokens: Tokens, index: int) -> ParsedNumber | None:
+    """Parse "half-hour" and "two-and-a-half-hour" as the words that they join."""
+    token = tokens[index]
+    words = [replace(token, text=word, key=word) for word in token.key.split("-")]
+    duration = parse_duration(words, 0) if len(words) > 1 else None
+    return ParsedNumber(duration.value, index + 1) if duration and duration.end == len(words) else None
 
 
 def parse_hours(tokens: Tokens, index: int) -> ParsedNumber | None:
@@ -45,8 +54,6 @@ def parse_hours(tokens: Tokens, index: int) -> ParsedNumber | None:
         return None if hours is None else ParsedNumber(hours + Decimal(match["minutes"] or 0) / 60, index + 1)
     if next_key in HOUR_UNITS and (match := CLOCK_PATTERN.fullmatch(key)):
         return ParsedNumber(Decimal(match["hours"]) + Decimal(match["minutes"]) / 60, index + 2)
-    if key.endswith("-hour") and (count := CARDINALS.get(key.removesuffix("-hour"))):
-        return ParsedNumber(Decimal(count), index + 1)
     if key in ("an", "a", "another"):
         unit_index = skip_key(
             tokens, index + 1, "full", "further", "good", "extra", "additional", "solid", "single"
@@ -71,8 +78,6 @@ def parse_minutes(tokens: Tokens, index: int) -> ParsedNumber | None:
     key = get_key(tokens, index)
     if match := WRITTEN_MINUTES_PATTERN.fullmatch(key):
         return ParsedNumber(Decimal(match["minutes"]) / 60, index + 1)
-    if key.endswith("-minute") and (count := CARDINALS.get(key.removesuffix("-minute"))):
-        return ParsedNumber(Decimal(count) / 60, index + 1)
     number = parse_number(tokens, index)
     if number and get_key(tokens, number.end) in MINUTE_UNITS:
         return ParsedNumber(number.value / 60, number.end + 1)
@@ -80,9 +85,7 @@ def parse_minutes(tokens: Tokens, index: int) -> ParsedNumber | None:
 
 
 def parse_part_hour(tokens: Tokens, index: int) -> ParsedNumber | None:
-    """Parse "half an hour", "a half-hour" and "three quarters of an hour"."""
-    if tokens[index].key == "half-hour":
-        return ParsedNumber(Decimal("0.5"), index + 1)
+    """Parse "half an hour", "a half hour" and "three quarters of an hour"."""
     fraction = FRACTIONS.match_at(tokens, index)
     if fraction is None:
         return None

@@ -84,6 +84,9 @@ def parse_longest_number(tokens: Tokens, index: int) -> ParsedNumber | None:
         ):
             break
         total = ParsedNumber((total.value if total else 0) + group.value * scale, group.end + (scale > 1))
+        if scale > 1 and (fraction := parse_fraction(tokens, total)):
+            # "A grand and a half".
+            return ParsedNumber(total.value + (fraction.value - total.value) * scale, fraction.end)
         if scale == 1 or get_key(tokens, group.end) in ("grand", "k"):
             break
         previous_scale = scale

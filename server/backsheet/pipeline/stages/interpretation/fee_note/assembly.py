@@ -5,121 +5,83 @@ from decimal import Decimal
 
 from backsheet.documents.content import DraftContent, FlagCode, ReviewFlag
 from backsheet.documents.fees import FeeLine, FeeLineKind, compute_fee_totals
+from backsheet.documents.formatting import CURRENCY_SYMBOLS
 from backsheet.pipeline.stages.contracts import DraftingContext
 from backsheet.pipeline.stages.flags import create_flag
 from backsheet.pipeline.stages.interpretation.fee_note.clock_times import read_time_range
-from backsheet.pipeline.stages.interpretation.fee_note.descriptions import describe_work
-from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry
-from backsheet.pipeline.stages.interpretation.fee_note.figures import UNUSED_SUM, classify_figures
-from backsheet.pipeline.stages.interpretation.fee_note.items import FeeItem, split_items
-from backsheet.pipeline.stages.interpretation.fee_note.lines import build_lines
-from backsheet.pipeline.stages.interpretation.fee_note.modifiers import OUTLAY_WORDS
+from backsheet.pipeline.stages.interpretation.fee_note.descriptions import render_description, select_phrases
+from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeNoteState
+from backsheet.pipeline.stages.interpretation.fee_note.figures import classify_figures
+from backsheet.pipeline.stages.interpretation.fee_note.itemization import DEFAULT_DESCRIPTION, add_item
+from backsheet.pipeline.stages.interpretation.fee_note.items import split_items
+from backsheet.pipeline.stages.interpretation.fee_note.lines import build_line
+from backsheet.pipeline.stages.interpretation.fee_note.multiples import apply_multiple
 from backsheet.pipeline.stages.interpretation.fee_note.rates import assign_rates
-from backsheet.pipeline.stages.interpretation.fee_note.residue import has_adjustment, list_residue_warnings
-from backsheet.pipeline.stages.interpretation.fee_note.revisions import apply_removals, apply_revision
+from backsheet.pipeline.stages.interpretation.fee_note.residue import ResidueFinder, may_change_fee
 from backsheet.pipeline.stages.interpretation.fee_note.vat import assign_vat_treatments
+from backsheet.pipeline.stages.interpretation.fee_note.waivers import apply_waivers
 from backsheet.pipeline.stages.interpretation.instruction.separation import SeparatedDictation
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.limits import truncate_text
 from backsheet.pipeline.stages.normalization.rewriting import apply_rule
 from backsheet.pipeline.stages.sentences import split_sentences
 from backsheet.pipeline.stages.spans import SpanIndex
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_span, has_key, strip_boundaries
+from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_span, strip_boundaries
 
-TOTAL_CUES = load_phrases("fees.total_cues")
-DEFAULT_DESCRIPTION = "Professional fee"
-ADJUSTMENT_WARNING = "“{quote}” may change a figure, and was not applied. Check the fees."
+RESIDUE_WARNING = "“{quote}” was not applied to any line. Check whether it changes the fees."
 
 
 def interpret_fee_note(dictation: SeparatedDictation, context: DraftingContext) -> DraftContent:
-    tokens = classify_figures(apply_rule(dictation.content, read_time_range))
-    introduction, items = split_items(split_sentences(tokens))
-    entries, stated_totals = create_entries(items)
-    unused_rates = assign_rates(introduction, entries)
-    assign_vat_treatments(introduction, entries)
-
-    content = DraftContent()
-    for entry, following in zip(entries, [*entries[1:], None], strict=False):
-        lines = build_lines(entry, context)
-        warnings = [*entry.warnings, *list_residue_warnings(entry, following)]
-        content.fee_lines += lines
-        content.review_flags += [
-            create_amount_flag(warning, [entry.item.charge], lines[0]) for warning in dict.fromkeys(warnings)
-        ]
-    if not entries:
-        add_unpriced_line(content, tokens)
+    usual_rate = context.default_hourly_rate or Decimal(0)
+    tokens = classify_figures(apply_rule(dictation.content, read_time_range), usual_rate)
+    state = apply_rules(tokens, usual_rate, CURRENCY_SYMBOLS[context.currency])
+    content = build_content(state, context) if state.entries else build_unpriced_content(tokens)
     content.review_flags += list_figure_flags(dictation.content, tokens, content.fee_lines)
-    unused_figures = [
-        *unused_rates,
-        *(total for total in stated_totals if not is_correct_total(total, content.fee_lines, context)),
-    ]
-    content.review_flags += [create_amount_flag(UNUSED_SUM.message, [figure]) for figure in unused_figures]
     content.review_flags += [
-        create_amount_flag(ADJUSTMENT_WARNING, strip_boundaries(sentence))
-        for sentence in introduction
-        if has_adjustment(sentence, is_introduction=True)
+        create_amount_flag(RESIDUE_WARNING, strip_boundaries(part))
+        for part in filter(may_change_fee, dictation.instruction_parts)
     ]
     return content
 
 
-def create_entries(items: list[FeeItem]) -> tuple[list[FeeEntry], list[Token]]:
-    """Return the entries, and the figures that only restate a line's fee or the total."""
-    entries: list[FeeEntry] = []
-    stated_totals = []
+def apply_rules(tokens: Tokens, usual_rate: Decimal, currency_symbol: str) -> FeeNoteState:
+    introduction, items = split_items(split_sentences(tokens))
+    state = FeeNoteState(introduction)
+    rates = {usual_rate, *(token.number for token in tokens if token.kind is TokenKind.RATE)}
     for item in items:
-        if apply_revision(item, entries):
-            continue
-        previous = entries[-1] if entries else None
-        if (
-            previous is None
-            or item.has_description
-            or (item.context and not TOTAL_CUES.find_first(item.tokens))
-        ):
-            entries.append(FeeEntry(item, describe_item(item)))
-        elif (
-            previous.is_hourly
-            and item.charge.kind is TokenKind.MONEY
-            and has_key(item.tokens, ("fixed", "flat", "agreed"))
-        ):
-            # In "mediation, six hours, fixed fee €2,000" the hours only describe the work.
-            entries[-1] = FeeEntry(item, f"{previous.description} ({previous.item.charge.text})")
-        elif has_key(item.tokens, OUTLAY_WORDS):
-            entries.append(FeeEntry(item, "Outlay"))
-        elif TOTAL_CUES.find_first(item.tokens) or item.charge.kind is not previous.item.charge.kind:
-            stated_totals.append(item.charge)
-            previous.item.remarks += [
-                [token for token in item.tokens if token.kind is TokenKind.RATE],
-                *item.remarks,
-            ]
-        else:
-            # "Reading, two hours on Monday and three on Tuesday" is the same work on another day.
-            is_clear = previous.description == DEFAULT_DESCRIPTION or any(
-                token.dates for token in item.tokens
-            )
-            entries.append(
-                FeeEntry(
-                    item,
-                    previous.description,
-                    warnings=[] if is_clear else ["It was not clear what “{quote}” is for."],
-                )
-            )
-    return apply_removals(entries), stated_totals
+        add_item(item, state, rates)
+    apply_waivers(state)
+    assign_rates(state, usual_rate)
+    assign_vat_treatments(state)
+    for entry in state.entries:
+        apply_multiple(entry, state, currency_symbol)
+    return state
 
 
-def describe_item(item: FeeItem) -> str:
-    description = describe_work(item.before, item.after, item.context) or describe_work(item.context, [], [])
-    return description or ("Outlay" if has_key(item.tokens, OUTLAY_WORDS) else DEFAULT_DESCRIPTION)
+def build_content(state: FeeNoteState, context: DraftingContext) -> DraftContent:
+    entries = [entry for entry in state.entries if not entry.is_waived]
+    lines = [build_line(entry, context) for entry in entries]
+    flags = [
+        create_amount_flag(warning, [entry.charge], line)
+        for entry, line in zip(entries, lines, strict=True)
+        for warning in dict.fromkeys(entry.warnings)
+    ]
+    correct_totals = collect_correct_totals(lines, context)
+    state.mark_used([total for total in state.stated_totals if (total.kind, total.number) in correct_totals])
+    targets = SpanIndex(lines)
+    flags += [
+        create_flag(FlagCode.UNCERTAIN_AMOUNT, RESIDUE_WARNING, words, targets.find_id(words[0]))
+        for words in ResidueFinder(state).find_residue()
+    ]
+    return DraftContent(fee_lines=lines, review_flags=flags)
 
 
-def add_unpriced_line(content: DraftContent, tokens: Tokens) -> None:
-    description = truncate_text(describe_work(tokens, [], []) or DEFAULT_DESCRIPTION)
+def build_unpriced_content(tokens: Tokens) -> DraftContent:
+    description = truncate_text(render_description(select_phrases(tokens)) or DEFAULT_DESCRIPTION)
     line = FeeLine(
         kind=FeeLineKind.FIXED, description=description, source_span=get_span(tokens) if tokens else None
     )
-    content.fee_lines.append(line)
-    content.review_flags.append(
-        create_amount_flag("No fee or time was given. Enter one before sending.", tokens, line)
-    )
+    flag = create_amount_flag("No fee or time was given. Enter one before sending.", tokens, line)
+    return DraftContent(fee_lines=[line], review_flags=[flag])
 
 
 def list_figure_flags(original_tokens: Tokens, tokens: Tokens, lines: list[FeeLine]) -> Iterator[ReviewFlag]:
@@ -133,13 +95,12 @@ def list_figure_flags(original_tokens: Tokens, tokens: Tokens, lines: list[FeeLi
             )
 
 
-def is_correct_total(total: Token, lines: list[FeeLine], context: DraftingContext) -> bool:
-    if total.kind is TokenKind.DURATION:
-        return len(lines) > 1 and total.number == sum(
-            (line.hours or Decimal(0) for line in lines), Decimal(0)
-        )
+def collect_correct_totals(lines: list[FeeLine], context: DraftingContext) -> set[tuple[TokenKind, Decimal]]:
+    """Return the kind and number of each figure that would restate `lines` correctly."""
     totals = compute_fee_totals(lines, context.vat_rate_pct)
-    return total.number in (totals.subtotal, totals.total, *(line.net for line in lines if line.hours))
+    sums = [totals.subtotal, totals.total, *(line.net for line in lines if line.net)]
+    total_hours = sum((line.hours or Decimal(0) for line in lines), Decimal(0))
+    return {(TokenKind.DURATION, total_hours), *((TokenKind.MONEY, amount) for amount in sums)}
 
 
 def create_amount_flag(message: str, tokens: Tokens, line: FeeLine | None = None) -> ReviewFlag:

@@ -1,13 +1,23 @@
 """Decides what each number in a fee note is: a sum to charge, hours, a rate, or none of these."""
 
+import re
 from dataclasses import replace
 from decimal import Decimal
+from itertools import takewhile
 
 from backsheet.documents.content import FlagCode
+from backsheet.pipeline.stages.interpretation.fee_note.derived_figures import (
+    EarlierFigures,
+    read_derived_figure,
+)
+from backsheet.pipeline.stages.interpretation.fee_note.descriptions import BILLABLE_WORDS, is_phrase_word
+from backsheet.pipeline.stages.interpretation.fee_note.rate_figures import classify_rate
+from backsheet.pipeline.stages.interpretation.fee_note.vat_phrases import parse_vat_phrase
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import PREPOSITIONS, WORK_WORDS
 from backsheet.pipeline.stages.normalization.dates import MONTHS
-from backsheet.pipeline.stages.normalization.money import MAX_IMPLIED_RATE
+from backsheet.pipeline.stages.normalization.rewriting import Rewrite
+from backsheet.pipeline.stages.rendering import render_tokens
 from backsheet.pipeline.stages.tokens import (
     CHARGE_KINDS,
     FIGURE_KINDS,
@@ -15,197 +25,184 @@ from backsheet.pipeline.stages.tokens import (
     TokenKind,
     Tokens,
     Uncertainty,
-    count_words,
     get_key,
     get_preceding,
     get_token,
     has_key,
     list_keys,
     merge_tokens,
-    skip_key,
 )
 
-USUAL_RATES = load_phrases("fees.usual_rates")
-SAME_RATES = load_phrases("fees.same_rates")
-RATE_CUES = load_phrases("fees.rate_cues")
-REPEATS = load_phrases("fees.repeats")
+NON_FIGURE_CUES = load_phrases("fees.reference_cues", "fees.idiom_cues")
+REJECTION_CUES = load_phrases("fee_modifiers.kinds.rejection")
 NON_FEE_CUES = load_phrases("fees.non_fee_cues")
-REFERENCE_CUES = load_phrases("fees.reference_cues")
-ALL_LINES = load_phrases("fees.all_lines")
-PER_UNIT = load_phrases("fees.per_unit")
+TOPIC_CUES = load_phrases("fees.topic_cues")
+PAYMENT_CUES = load_phrases("fees.payment_cues")
+REVISION_CUES = load_phrases("fee_modifiers.kinds.revision")
+CASE_WORDS = load_words("fees.case_words")
+CHARGING_WORDS = load_words("fees.charging_words")
+FEE_EVIDENCE_WORDS = CHARGING_WORDS | BILLABLE_WORDS
 COUNT_NOUNS = load_words("fees.count_nouns")
 LABEL_WORDS = load_words("fees.label_words")
-RATE_FILLERS = load_words("fees.rate_fillers")
-NEW_ITEM_WORDS = load_words("fees.new_item_words")
-RATE_LINKS = ("at", "@", "x", "×", "times", "*")
-# The `number` of a RATE token for "my usual rate".
-USUAL_RATE = Decimal(-1)
+TIME_PREPOSITIONS = load_words("fees.time_prepositions")
+EVENT_TIME_PREFIXES = load_phrases("fees.event_time_prefixes")
+EVENT_TIME_SUFFIXES = load_words("fees.event_time_suffixes")
+TIME_OF_DAY_PATTERN = re.compile(r"(?:[1-9]|1[0-7])\.(?:00|15|30|45)")
+MULTIPLIER_PATTERN = re.compile(r"[x×]([0-9]{1,2})|([0-9]{1,2})[x×]")
+RECENT_YEAR_PATTERN = re.compile(r"20[1-3][0-9]")
 MIN_BARE_SUM = 10
-MAX_RATE = 2000
-# How far before "at 300" its hours may be, in tokens.
-MAX_RATE_DISTANCE = 12
+MAX_CLAUSE_TOKEN_COUNT = 12
 UNUSED_SUM = Uncertainty(FlagCode.UNCERTAIN_AMOUNT, "“{quote}” was mentioned but is not charged on any line.")
 ASSUMED_HOURS = Uncertainty(FlagCode.UNCERTAIN_AMOUNT, "“{quote}” had no unit, and was taken as hours.")
-ASSUMED_RATE = Uncertainty(
-    FlagCode.UNCERTAIN_AMOUNT, "“{quote}” was taken as an hourly rate, not a fixed fee."
-)
 
 
-def classify_figures(tokens: Tokens) -> list[Token]:
+def classify_figures(tokens: Tokens, usual_rate: Decimal) -> list[Token]:
     """In the result, every MONEY and DURATION token is charged, and every RATE token is an hourly rate."""
     output: list[Token] = []
-    last_charge: Token | None = None
-    last_rate = USUAL_RATE
+    earlier = EarlierFigures(usual_rate, last_rate=usual_rate)
     index = 0
     while index < len(tokens):
-        token, index = read_back_reference(tokens, index, last_charge, last_rate) or (
-            classify_token(tokens, index, last_charge),
-            index + 1,
+        index, replacement = (
+            keep_vat_phrase(tokens, index)
+            or read_derived_figure(tokens, index, earlier)
+            or split_multiplier(tokens, index)
+            or join_subsection(tokens, index)
+            or Rewrite(index + 1, [classify_token(tokens, index, earlier.last_charge)])
         )
-        last_charge = token if token.kind in CHARGE_KINDS else last_charge
-        last_rate = token.number if token.kind is TokenKind.RATE else last_rate
-        output.append(token)
+        output += replacement
+        if output[-1].kind in CHARGE_KINDS:
+            earlier.last_charge = output[-1]
+        elif output[-1].kind is TokenKind.RATE:
+            earlier.last_rate = output[-1].number
     return output
 
 
-def read_back_reference(
-    tokens: Tokens, index: int, last_charge: Token | None, last_rate: Decimal
-) -> tuple[Token, int] | None:
-    """Turn "usual rate", "same rate" or "the same again" into the figure that it stands for."""
-    usual = USUAL_RATES.match_at(tokens, index)
-    if rate := usual or SAME_RATES.match_at(tokens, index):
-        stated = get_token(tokens, skip_key(tokens, rate.end, "of", "is", "was", "("))
-        if stated.kind in (TokenKind.MONEY, TokenKind.RATE) or (
-            stated.kind is TokenKind.NUMBER and stated is not get_token(tokens, rate.end)
-        ):
-            return None
-        return merge_tokens(
-            tokens[index : rate.end], TokenKind.RATE, number=USUAL_RATE if usual else last_rate
-        ), rate.end
-    repeat = REPEATS.match_at(tokens, index)
-    if repeat is None or last_charge is None:
+def keep_vat_phrase(tokens: Tokens, index: int) -> Rewrite | None:
+    """ "Zero VAT" and "VAT at the standard rate" hold no figure."""
+    phrase = parse_vat_phrase(tokens, index)
+    return Rewrite(phrase.end, list(tokens[index : phrase.end])) if phrase else None
+
+
+def split_multiplier(tokens: Tokens, index: int) -> Rewrite | None:
+    """Turn "x2" or "2x" into a sign and a count."""
+    token = tokens[index]
+    match = MULTIPLIER_PATTERN.fullmatch(token.key)
+    if match is None:
         return None
-    following = get_token(tokens, repeat.end)
-    if tokens[repeat.end - 1].key == "same" and not (
-        following.is_boundary or following.key in ("for", "and")
+    digits = match[1] or match[2]
+    count = replace(token, kind=TokenKind.NUMBER, text=digits, key=digits, number=Decimal(digits))
+    sign = replace(token, text="x", key="x")
+    return Rewrite(index + 1, [sign, count] if match[1] else [count, sign])
+
+
+def join_subsection(tokens: Tokens, index: int) -> Rewrite | None:
+    """Keep "Rule 3(10)" as one token, so that 10 is not charged."""
+    parts = tokens[index : index + 4]
+    if (
+        tokens[index].kind is not TokenKind.PROVISION
+        or list_keys(parts[1::2]) != ["(", ")"]
+        or parts[0].end != parts[1].start
     ):
         return None
-    return merge_tokens(tokens[index : repeat.end], last_charge.kind, number=last_charge.number), repeat.end
+    return Rewrite(index + 4, [merge_tokens(parts, TokenKind.PROVISION, render_tokens(parts))])
 
 
 def classify_token(tokens: Tokens, index: int, last_charge: Token | None) -> Token:
     token = tokens[index]
-    if token.kind not in FIGURE_KINDS or token.kind is TokenKind.RATE:
+    if token.key == "a day" and get_token(tokens, index - 1).may_be_charge:
+        return replace(token, kind=TokenKind.WORD, key="each")
+    if token.kind not in FIGURE_KINDS:
         return token
-    # The second figure of "two hours, not one" is not charged.
-    if get_key(tokens, index - 1) == "not" or (get_key(tokens, index - 2), get_key(tokens, index - 1)) in (
-        ("instead", "of"),
-        ("rather", "than"),
-    ):
-        return replace(token, kind=TokenKind.PUNCTUATION, text="", key=",")
-    if token.is_party or REFERENCE_CUES.match_before(tokens, index):
-        return replace(token, kind=TokenKind.WORD)
+    if REJECTION_CUES.match_before(tokens, index):
+        return replace(token, kind=TokenKind.NUMBER)
+    if token.kind is TokenKind.RATE:
+        return token
     if token.kind is TokenKind.DURATION:
-        is_time_of_event = get_key(tokens, index - 1) == "within" or get_key(tokens, index + 1) in (
-            "ago",
-            "late",
-            "later",
-            "early",
-            "notice",
+        is_time_of_event = (
+            EVENT_TIME_PREFIXES.match_before(tokens, index)
+            or get_key(tokens, index + 1) in EVENT_TIME_SUFFIXES
         )
         return replace(token, kind=TokenKind.WORD, uncertainty=UNUSED_SUM) if is_time_of_event else token
-    if token.kind is TokenKind.NUMBER and not is_bare_sum(tokens, index):
-        return classify_small_number(tokens, index, last_charge)
-    if NON_FEE_CUES.match_before(tokens, index):
+    if token.kind is TokenKind.NUMBER and (other := classify_non_sum(tokens, index, last_charge)):
+        return other
+    if is_about_case(tokens, index) or PAYMENT_CUES.match_at(tokens, index + 1):
         return replace(token, kind=TokenKind.WORD, uncertainty=UNUSED_SUM)
     return classify_rate(tokens, index, last_charge) or replace(token, kind=TokenKind.MONEY)
 
 
-def is_bare_sum(tokens: Tokens, index: int) -> bool:
-    token, previous_key = tokens[index], get_key(tokens, index - 1)
-    is_label = previous_key in LABEL_WORDS and (token.number < 100 or previous_key not in ("day", "court"))
-    is_year = (
+def classify_non_sum(tokens: Tokens, index: int, last_charge: Token | None) -> Token | None:
+    """Return the token for a number with no unit, or None if it is a sum."""
+    token = tokens[index]
+    if token.is_party or NON_FIGURE_CUES.match_before(tokens, index):
+        return replace(token, kind=TokenKind.WORD)
+    may_be_time = get_key(tokens, index - 1) in TIME_PREPOSITIONS and not REVISION_CUES.match_before(
+        tokens, index
+    )
+    if may_be_time and (token.number <= 12 or TIME_OF_DAY_PATTERN.fullmatch(token.text)):
+        return replace(token, kind=TokenKind.TIME)
+    if is_label(tokens, index) or is_count(tokens, index) or get_key(tokens, index + 1) == "?":
+        return token
+    return classify_small_number(tokens, index, last_charge) if token.number < MIN_BARE_SUM else None
+
+
+def is_label(tokens: Tokens, index: int) -> bool:
+    """Match "day two", "bill number 412" and a year."""
+    token, previous_word = tokens[index], get_key(tokens, index - 1).rpartition(" ")[2]
+    is_year = RECENT_YEAR_PATTERN.fullmatch(token.text) or (
         token.text.isdigit()
         and 1900 < token.number < 2100
-        and (previous_key in MONTHS or previous_key in ("in", "since", "from"))
+        and previous_word in {*MONTHS, "in", "since", "from"}
     )
-    following_key = get_key(tokens, index + 1)
-    is_count = following_key in COUNT_NOUNS and (
-        token.number < 100 or following_key not in WORK_WORDS | {"x", "×", "copies"}
+    return bool(is_year) or (
+        previous_word in LABEL_WORDS
+        and (token.number < 100 or previous_word in ("number", "no", "ref", "act"))
     )
-    return token.number >= MIN_BARE_SUM and not (is_label or is_year or is_count)
+
+
+def is_count(tokens: Tokens, index: int) -> bool:
+    """Match "400 pages" and "reviewing 120 invoices", but not the sum in "brief 900 refresher 400"."""
+    previous_key, following = get_key(tokens, index - 1), get_token(tokens, index + 1)
+    if following.key in COUNT_NOUNS:
+        return tokens[index].number < 100 or following.key not in WORK_WORDS | {"x", "×", "copies"}
+    is_plural = is_phrase_word(following) and following.key.endswith("s") and following.key not in WORK_WORDS
+    return is_plural and (
+        previous_key == "the" or (previous_key.endswith("ing") and previous_key != "hearing")
+    )
+
+
+def is_about_case(tokens: Tokens, index: int) -> bool:
+    """Match "an offer of €9,000", "advice on the €9,000 offer" and "it settled today for €9,000"."""
+    following = get_token(tokens, index + 1)
+    is_topic = TOPIC_CUES.match_before(tokens, index) and is_phrase_word(following)
+    if NON_FEE_CUES.match_before(tokens, index) or (
+        is_topic and following.key not in BILLABLE_WORDS | {"fee"}
+    ):
+        return True
+    preceding = reversed(get_preceding(tokens, index, MAX_CLAUSE_TOKEN_COUNT))
+    clause = list(takewhile(lambda token: not (token.is_boundary or token.may_be_charge), preceding))
+    nearest_words = list(takewhile(lambda token: token.key not in FEE_EVIDENCE_WORDS, clause))
+    is_about_fee = len(nearest_words) < len(clause) and get_key(clause, 0) not in ("for", "at")
+    return has_key(nearest_words, CASE_WORDS) and not (
+        is_about_fee or REVISION_CUES.match_before(tokens, index)
+    )
 
 
 def classify_small_number(tokens: Tokens, index: int, last_charge: Token | None) -> Token:
-    """Read "consultation 1.5" and "two hours on Monday and three on Tuesday" as hours."""
-    token, following = tokens[index], get_token(tokens, index + 1)
+    """Read the end of "consultation 1.5", "two hours on Monday and three" and "only bill two" as hours."""
+    token, previous, following = tokens[index], get_token(tokens, index - 1), get_token(tokens, index + 1)
+    hours = replace(token, kind=TokenKind.DURATION)
+    follows_hours = last_charge is not None and last_charge.kind is TokenKind.DURATION
+    if follows_hours and REVISION_CUES.match_before(tokens, index) and not is_phrase_word(following):
+        return hours
     stands_alone = (
-        following.is_boundary or following.key in PREPOSITIONS - {"of"} or following.key.endswith("ing")
+        following.is_boundary
+        or following.key in PREPOSITIONS - {"of"} | {"not"}
+        or following.key.endswith("ing")
     )
-    previous = get_token(tokens, index - 1)
-    if (
-        token.number >= MIN_BARE_SUM
-        or not stands_alone
-        or previous.key in LABEL_WORDS
-        or previous.ends_sentence
-    ):
+    is_pronoun = token.key == "one" and previous.key not in ("and", ",")
+    if not stands_alone or previous.ends_sentence or is_pronoun or not (follows_hours or token.number % 1):
         return token
-    follows_hours = (
-        last_charge is not None
-        and last_charge.kind is TokenKind.DURATION
-        and (token.key != "one" or previous.key in ("and", ","))
+    is_certain = follows_hours and (
+        token.number % 1 or (token.number > 1 and previous.key in ("another", "and", "was"))
     )
-    if token.number % 1 or follows_hours:
-        is_certain = follows_hours and (token.number % 1 or previous.key == "another")
-        return replace(token, kind=TokenKind.DURATION, uncertainty=None if is_certain else ASSUMED_HOURS)
-    return token
-
-
-def classify_rate(tokens: Tokens, index: int, last_charge: Token | None) -> Token | None:
-    """Return the token at `index` as a RATE, or None if it is a fee."""
-    rate = replace(tokens[index], kind=TokenKind.RATE)
-    is_fee = PER_UNIT.match_at(tokens, index + 1) or get_key(tokens, index + 1) in ("fixed", "flat")
-    if is_fee or rate.number > MAX_RATE:
-        return None
-    if follows_rate_cue(tokens, index):
-        return rate
-    if get_key(tokens, index - 1) not in RATE_LINKS or (last_charge and last_charge.kind is TokenKind.MONEY):
-        return None
-    if ALL_LINES.match_before(tokens, index - 1):
-        return rate
-    earlier = get_preceding(tokens, index - 1, MAX_RATE_DISTANCE - 1)
-    return (
-        link_rate_to_hours(rate, [token for token in earlier if token.start >= last_charge.end])
-        if last_charge
-        else None
-    )
-
-
-def link_rate_to_hours(rate: Token, between: Tokens) -> Token | None:
-    """`between` holds the words from the hours to the "at" before `rate`."""
-    if RATE_FILLERS.issuperset(list_keys(between)):
-        return rate
-    # As in "nine hours. I'll charge that at two hundred".
-    if between[-1].key in ("that", "thats", "it", "those", "them") and rate.number < MAX_IMPLIED_RATE:
-        starts_new_item = has_key(between, WORK_WORDS)
-    else:
-        starts_new_item = count_words(between) < len(between) or has_key(between, NEW_ITEM_WORDS)
-    return None if starts_new_item else replace(rate, uncertainty=ASSUMED_RATE)
-
-
-def follows_rate_cue(tokens: Tokens, index: int) -> bool:
-    """Match "at a rate of" and "my rate with this firm is", but not "a flat rate of"."""
-    keys = list_keys(tokens[max(0, index - MAX_RATE_DISTANCE // 2) : index])
-    if "rate" not in keys and "hourly" not in keys:
-        return False
-    is_stated = (
-        keys[-1] in ("is", "was")
-        and "rate" in keys
-        and not {".", ",", "fee", "and"} & set(keys[keys.index("rate") :])
-    )
-    return bool(is_stated or RATE_CUES.match_before(tokens, index)) and not {
-        "flat",
-        "fixed",
-        "daily",
-        "refresher",
-    } & set(keys[-3:])
+    return hours if is_certain else replace(hours, uncertainty=ASSUMED_HOURS)

@@ -5,12 +5,16 @@ from dataclasses import dataclass, field
 
 from backsheet.pipeline.stages.interpretation.fee_note.descriptions import (
     BILLABLE_WORDS,
-    EDGE_WORDS,
     has_billable_word,
+    has_description,
+    is_edge_word,
     is_phrase_word,
-    split_clauses,
 )
-from backsheet.pipeline.stages.interpretation.fee_note.modifiers import OUTLAY_WORDS, parse_modifier
+from backsheet.pipeline.stages.interpretation.fee_note.modifiers import (
+    OUTLAY_WORDS,
+    ModifierKind,
+    parse_modifier,
+)
 from backsheet.pipeline.stages.lexicon.word_classes import (
     EXPENSE_WORDS,
     FUNCTION_WORDS,
@@ -30,7 +34,9 @@ from backsheet.pipeline.stages.tokens import (
 
 STRONG_SEPARATORS = (";", "+", "plus", "then", "also")
 CONTINUATION_WORDS = PREPOSITIONS | {"(", "which", "that", "thats", "so", "but"}
-SEPARATORS = (*STRONG_SEPARATORS, ",", "and", "&")
+SEPARATORS = (*STRONG_SEPARATORS, ",", "and", "&", "but")
+# After a separator, a modifier of one of these kinds introduces the next figure.
+LEADING_KINDS = (ModifierKind.NOISE, ModifierKind.TOTAL)
 
 
 @dataclass
@@ -41,7 +47,7 @@ class FeeItem:
     after: Tokens
     # The sentence with no figure that comes directly before the item.
     context: Tokens = ()
-    # The sentences with no figure between this item and the next.
+    # The sentences between this item and the next that add no line.
     remarks: list[Tokens] = field(default_factory=list)
 
     @property
@@ -50,7 +56,7 @@ class FeeItem:
 
     @property
     def has_description(self) -> bool:
-        return bool(split_clauses(self.before) or split_clauses(self.after))
+        return has_description(self.before) or has_description(self.after)
 
 
 def split_items(sentences: Sequence[Sentence]) -> tuple[list[Tokens], list[FeeItem]]:
@@ -96,24 +102,27 @@ def find_item_end(before: Tokens, charge: Token, gap: Tokens, next_gap: Tokens) 
         for index in range(start, len(gap))
         if gap[index].key in SEPARATORS and not parse_modifier(gap, index)
     ]
-    if strong_separators := [index for index in separators if gap[index].key in STRONG_SEPARATORS]:
-        return strong_separators[0]
-    if split_clauses(before):
+    strong_separator = next((index for index in separators if gap[index].key in STRONG_SEPARATORS), None)
+    # In "…, chronology + cast list", the comma has already started the next item.
+    if strong_separator is not None and (gap[start].key, gap[strong_separator].key) != (",", "+"):
+        return strong_separator
+    if has_description(before):
         end = find_continuation_end(gap, start, separators)
         return end + skip_modifiers(before, charge, gap[end:])
-    end = find_description_end(
-        gap, start, separators, is_next_described_after=bool(split_clauses(next_gap[:4]))
-    )
+    end = find_description_end(gap, start, separators, is_next_described_after=has_description(next_gap[:4]))
     return end + skip_modifiers(gap[:end], charge, gap[end:])
 
 
 def find_continuation_end(gap: Tokens, start: int, separators: list[int]) -> int:
     """The description came before the figure, but may go on after it: "… for the second day"."""
     key = get_key(gap, skip_key(gap, start, ","))
-    if key not in CONTINUATION_WORDS and not get_token(gap, start).dates:
+    is_punctuated = start not in separators and any(
+        gap[index].key == "," and has_description(gap[index:]) for index in separators
+    )
+    if not (key in CONTINUATION_WORDS or get_token(gap, start).dates or is_punctuated):
         return start
     # The next item needs words of its own.
-    candidates = [index for index in separators if split_clauses(gap[index:])] or separators
+    candidates = [index for index in separators if has_description(gap[index:])] or separators
     return next((index for index in candidates if index > start), start)
 
 
@@ -121,36 +130,36 @@ def find_description_end(
     gap: Tokens, start: int, separators: list[int], *, is_next_described_after: bool
 ) -> int:
     """The description comes after the figure, and the next item's may follow it in `gap`."""
-    if separators and is_next_described_after and not split_clauses(gap[separators[-1] :]):
+    if separators and is_next_described_after and not has_description(gap[separators[-1] :]):
         return separators[-1]
     if candidates := [
-        index for index in separators if split_clauses(gap[:index]) and split_clauses(gap[index:])
+        index for index in separators if has_description(gap[:index]) and has_description(gap[index:])
     ]:
         return next((index for index in candidates if gap[index].key == ","), candidates[0])
-    if separators and not split_clauses(gap[: separators[0]]):
+    if separators and (gap[separators[0]].key != "and" or not has_description(gap[: separators[0]])):
         return separators[0]
     return len(gap) if is_next_described_after else find_last_phrase_start(gap, start)
 
 
 def skip_modifiers(before: Tokens, charge: Token, gap: Tokens) -> int:
-    """Return the end of the rate, VAT and payee phrases that directly follow a figure."""
+    """Return the end of the modifiers that directly follow a figure and belong to it."""
     index = end = 0
     while index < len(gap):
-        modifier = parse_modifier(gap, index)
-        if modifier and (modifier.name != "noise" or index == end):
-            index = end = (
-                skip_vat_target(before, gap, modifier.end) if modifier.name == "vat" else modifier.end
-            )
-        elif (gap[index].key in OUTLAY_WORDS and is_trailing_outlay(before, charge, gap, index)) or (
-            gap[index].key in (")", "flat", "fixed", "agreed") and index == end
-        ):
-            index = end = index + 1
-        elif (gap[index].key in EDGE_WORDS or gap[index].is_boundary) and gap[
-            index
-        ].key not in STRONG_SEPARATORS:
+        token, modifier = gap[index], parse_modifier(gap, index)
+        if modifier is None:
+            if token.key in STRONG_SEPARATORS or not is_edge_word(token):
+                break
+            end += index == end and token.key in (")", "flat", "fixed", "agreed")
             index += 1
-        else:
+        elif (
+            modifier.kind is ModifierKind.REVISION
+            or (modifier.kind in LEADING_KINDS and index > end)
+            or (modifier.kind is ModifierKind.OUTLAY and not is_trailing_outlay(before, charge, gap, index))
+        ):
             break
+        else:
+            is_vat = modifier.kind is ModifierKind.VAT
+            index = end = skip_vat_target(before, gap, modifier.end) if is_vat else modifier.end
     return end
 
 
@@ -168,7 +177,7 @@ def skip_vat_target(before: Tokens, gap: Tokens, index: int) -> int:
 def is_trailing_outlay(before: Tokens, charge: Token, gap: Tokens, index: int) -> bool:
     """Tell "train fare €48, outlay" from "brief fee €900, outlay, stamp duty €20"."""
     if charge.kind is TokenKind.DURATION or (
-        not split_clauses(gap[index + 1 :]) and not parse_modifier(gap, skip_key(gap, index + 1, ","))
+        not has_description(gap[index + 1 :]) and not parse_modifier(gap, skip_key(gap, index + 1, ","))
     ):
         return False
     earlier_keys = {token.key for token in gap[:index]}

@@ -1,4 +1,4 @@
-"""Builds the fee lines of one entry. A figure that is out of range is kept and flagged, never clamped."""
+"""Builds the fee line of one entry. A figure that is out of range is kept and flagged, never clamped."""
 
 from datetime import date
 from decimal import Decimal
@@ -7,39 +7,42 @@ from backsheet.documents.fees import MAX_HOURS, MIN_HOURS, FeeLine, FeeLineKind,
 from backsheet.documents.formatting import CURRENCY_SYMBOLS, format_money
 from backsheet.pipeline.stages.contracts import DraftingContext
 from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry
-from backsheet.pipeline.stages.interpretation.fee_note.figures import USUAL_RATE
-from backsheet.pipeline.stages.interpretation.fee_note.modifiers import find_modifiers
-from backsheet.pipeline.stages.interpretation.fee_note.multiples import find_multiple
-from backsheet.pipeline.stages.interpretation.fee_note.vat import is_expense
+from backsheet.pipeline.stages.interpretation.fee_note.modifiers import ModifierKind, find_modifiers
+from backsheet.pipeline.stages.interpretation.fee_note.vat_phrases import VatTreatment
 from backsheet.pipeline.stages.limits import MAX_BLOCK_TEXT_LENGTH, truncate_text
 from backsheet.pipeline.stages.normalization.numbers import CARDINALS, SCALES
-from backsheet.pipeline.stages.tokens import Token, get_key, get_span
+from backsheet.pipeline.stages.tokens import Token, get_key, get_span, has_key
 
 # The largest values that a FeeLine holds.
 MAX_STORED_AMOUNT = Decimal("99999999.99")
 MAX_STORED_HOURS = Decimal("9999.99")
+MIN_USUAL_FEE = 25
+MIN_UNUSUAL_FEE = 20_000
 
 
-def build_lines(entry: FeeEntry, context: DraftingContext) -> list[FeeLine]:
+def build_line(entry: FeeEntry, context: DraftingContext) -> FeeLine:
     """Adds to `entry.warnings`."""
     item = entry.item
     details = {
-        modifier.name: modifier.value
+        modifier.kind: modifier.value
         for tokens in (*item.remarks, item.tokens)
         for modifier in find_modifiers(tokens)
     }
     line = FeeLine(
         description=truncate_text(entry.description, MAX_BLOCK_TEXT_LENGTH),
         work_date=find_work_date(entry, context.captured_on),
-        payee=details.get("payee", ""),
-        reference=truncate_text(details.get("reference", "")),
-        vat_applies=entry.vat_treatment != "exempt",
+        payee=details.get(ModifierKind.PAYEE, ""),
+        reference=truncate_text(details.get(ModifierKind.REFERENCE, "")),
+        vat_applies=entry.vat_treatment is not VatTreatment.EXEMPT,
         source_span=get_span(item.tokens),
     )
     if entry.is_hourly:
         set_hours_and_rate(line, entry, context)
-        return [line]
-    return build_fixed_lines(line, entry, context)
+    else:
+        line.kind = FeeLineKind.FIXED
+        line.amount = to_net_amount(entry.charge.number, entry, context)
+        entry.warnings += list_amount_warnings(line.amount, entry, context)
+    return line
 
 
 def find_work_date(entry: FeeEntry, today: date) -> date | None:
@@ -53,7 +56,7 @@ def find_work_date(entry: FeeEntry, today: date) -> date | None:
 
 
 def set_hours_and_rate(line: FeeLine, entry: FeeEntry, context: DraftingContext) -> None:
-    charge = entry.item.charge
+    charge = entry.charge
     hours = round_half_up(charge.number)
     line.hours = hours if hours <= MAX_STORED_HOURS else None
     if not MIN_HOURS <= hours <= MAX_HOURS:
@@ -64,37 +67,12 @@ def set_hours_and_rate(line: FeeLine, entry: FeeEntry, context: DraftingContext)
         entry.warnings.append(
             f"“{charge.text}” was rounded to {hours} hours, and the fee is worked out from that."
         )
-    if find_multiple(entry.item):
-        entry.warnings.append(f"“{charge.text}” was charged once. Check whether it applies more than once.")
 
-    rate = context.default_hourly_rate if entry.rate in (None, USUAL_RATE) else entry.rate
-    line.rate = to_net_amount(rate, entry, context) if rate else None
+    line.rate = to_net_amount(entry.rate, entry, context) if entry.rate else None
     if line.rate is None:
         entry.warnings.append("This line has no hourly rate. Enter one before sending.")
-    elif entry.vat_treatment == "inclusive":
+    elif entry.vat_treatment is VatTreatment.INCLUSIVE:
         entry.warnings.append("The rate was given with VAT included, so the VAT was taken out of it.")
-
-
-def build_fixed_lines(line: FeeLine, entry: FeeEntry, context: DraftingContext) -> list[FeeLine]:
-    charge = entry.item.charge
-    multiple = find_multiple(entry.item)
-    is_measured = multiple is not None and multiple.is_measured
-    line.kind = FeeLineKind.FIXED
-    line.amount = to_net_amount(
-        charge.number * multiple.count if multiple and is_measured else charge.number, entry, context
-    )
-    entry.warnings += list_amount_warnings(line.amount, entry, context)
-    if multiple is None:
-        return [line]
-    if not multiple.is_explicit:
-        entry.warnings.append(
-            f"“{charge.text}” was taken as the fee for each of {multiple.count_token.text}, not their total."
-        )
-    if is_measured:
-        line.description += f" at {charge.text}"
-        return [line]
-    line.description = multiple.describe_one(line.description)
-    return [FeeLine(**line.model_dump(exclude={"id", "net"})) for _ in range(int(multiple.count))]
 
 
 def to_net_amount(amount: Decimal, entry: FeeEntry, context: DraftingContext) -> Decimal | None:
@@ -102,31 +80,36 @@ def to_net_amount(amount: Decimal, entry: FeeEntry, context: DraftingContext) ->
         return None
     return (
         round_half_up(
-            amount / (1 + context.vat_rate_pct / 100) if entry.vat_treatment == "inclusive" else amount
+            amount / (1 + context.vat_rate_pct / 100)
+            if entry.vat_treatment is VatTreatment.INCLUSIVE
+            else amount
         )
         or None
     )
 
 
 def list_amount_warnings(amount: Decimal | None, entry: FeeEntry, context: DraftingContext) -> list[str]:
-    charge = entry.item.charge
+    charge = entry.charge
     if amount is None:
         return [f"“{charge.text}” cannot be charged. Enter the fee before sending."]
     warnings = []
     amount_text = format_money(amount, context.currency)
     if charge.text[0] in "€£$" and charge.text[0] != CURRENCY_SYMBOLS[context.currency]:
         warnings.append(f"“{charge.text}” was entered as {amount_text}, with no currency conversion.")
-    if is_expense(entry) and has_elided_hundred(charge):
+    if entry.is_expense and has_elided_hundred(charge):
         warnings.append(
             f"“{charge.key}” was taken as {amount_text}, not {format_money(amount / 100, context.currency)}."
         )
     if (
-        entry.vat_treatment == "inclusive"
+        entry.vat_treatment is VatTreatment.INCLUSIVE
         and round_half_up(amount * (1 + context.vat_rate_pct / 100)) != charge.number
     ):
         warnings.append(f"No fee plus VAT comes to exactly {charge.text}. The nearest is {amount_text}.")
-    if amount < 25 and charge.text[0] not in "€£$" and not is_expense(entry):
+    is_odd = charge.number % 5 and entry.vat_treatment is not VatTreatment.INCLUSIVE
+    if (amount < MIN_USUAL_FEE or is_odd) and charge.text[0] not in "€£$" and not entry.is_expense:
         warnings.append(f"“{charge.text}” had no unit, and was taken as {amount_text}.")
+    if amount >= MIN_UNUSUAL_FEE and not has_key(entry.item.tokens, {"brief"}):
+        warnings.append(f"{amount_text} is a large fee. Check that it is not a sum in the case.")
     return warnings
 
 

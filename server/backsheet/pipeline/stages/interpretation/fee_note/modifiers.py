@@ -1,24 +1,44 @@
 """The phrases that qualify a fee line and are not part of its description."""
 
 from collections.abc import Iterator
+from enum import StrEnum
 from typing import NamedTuple
 
-from backsheet.pipeline.stages.interpretation.fee_note.figures import PER_UNIT, REFERENCE_CUES
+from backsheet.pipeline.stages.interpretation.fee_note.vat_phrases import parse_vat_phrase
 from backsheet.pipeline.stages.interpretation.instruction.recipients import parse_recipient
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.matching.mentions import get_reference_text
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_token
+from backsheet.pipeline.stages.tokens import CHARGE_KINDS, Token, TokenKind, Tokens, get_key, get_token
 
-VAT_PHRASES = load_phrases("fees.vat")
+MODIFIER_PHRASES = load_phrases("fee_modifiers.kinds")
 PAYEE_CUES = load_phrases("fees.payee_cues")
-NOISE = load_phrases("fees.noise")
+REFERENCE_CUES = load_phrases("fees.reference_cues")
 OUTLAY_WORDS = load_words("fees.outlay_words")
+REMOVAL_VERBS = load_words("fee_modifiers.removal.verbs")
+PHRASAL_REMOVAL_VERBS = load_words("fee_modifiers.removal.phrasal_verbs")
+REMOVAL_PARTICLES = load_words("fee_modifiers.removal.particles")
+OBJECT_OPENERS = load_words("fee_modifiers.removal.object_openers")
 MAX_REFERENCE_TOKEN_COUNT = 6
+MAX_OBJECT_TOKEN_COUNT = 5
+
+
+class ModifierKind(StrEnum):
+    RATE = "rate"
+    VAT = "vat"
+    OUTLAY = "outlay"
+    PAYEE = "payee"
+    REFERENCE = "reference"
+    # The rest are the keys of the `kinds` table in fee_modifiers.toml.
+    NOISE = "noise"
+    PER_UNIT = "per_unit"
+    TOTAL = "total"
+    REVISION = "revision"
+    REJECTION = "rejection"
+    WAIVER = "waiver"
 
 
 class Modifier(NamedTuple):
-    # "vat", "rate", "payee", "reference" or "noise".
-    name: str
+    kind: ModifierKind
     start: int
     end: int
     value: str = ""
@@ -26,16 +46,44 @@ class Modifier(NamedTuple):
 
 def parse_modifier(tokens: Tokens, index: int) -> Modifier | None:
     if get_token(tokens, index).kind is TokenKind.RATE:
-        return Modifier("rate", index, index + 1)
-    if vat := VAT_PHRASES.match_at(tokens, index):
-        return Modifier("vat", *vat)
+        return Modifier(ModifierKind.RATE, index, index + 1)
+    if vat := parse_vat_phrase(tokens, index):
+        return Modifier(ModifierKind.VAT, *vat)
+    if get_key(tokens, index) in OUTLAY_WORDS:
+        return Modifier(ModifierKind.OUTLAY, index, index + 1)
     payee_cue = PAYEE_CUES.match_at(tokens, index)
     if payee_cue and (payee := parse_recipient(tokens, payee_cue.end, allows_unknown=True)):
-        return Modifier("payee", index, payee.end, payee.recipients[0].name)
-    if reference := parse_reference(tokens, index):
-        return reference
-    noise = NOISE.match_at(tokens, index) or PER_UNIT.match_at(tokens, index)
-    return Modifier("noise", index, noise.end) if noise else None
+        return Modifier(ModifierKind.PAYEE, index, payee.end, payee.recipients[0].name)
+    return (
+        parse_reference(tokens, index) or parse_listed_phrase(tokens, index) or parse_removal(tokens, index)
+    )
+
+
+def parse_listed_phrase(tokens: Tokens, index: int) -> Modifier | None:
+    phrase = MODIFIER_PHRASES.match_at(tokens, index)
+    # "Application to amend the defence" describes work.
+    if phrase is None or (get_key(tokens, index - 1), tokens[phrase.end - 1].key) == ("to", "the"):
+        return None
+    kind = ModifierKind(phrase.value)
+    if kind is not ModifierKind.REJECTION:
+        return Modifier(kind, index, phrase.end)
+    has_figure = get_token(tokens, phrase.end).kind in (TokenKind.NUMBER, TokenKind.RATE)
+    return Modifier(kind, index, phrase.end + 1) if has_figure else None
+
+
+def parse_removal(tokens: Tokens, index: int) -> Modifier | None:
+    """Match the verb of "scrap the travel" or "leave it out", but not of "motion to strike the defence"."""
+    verb, following_key = get_key(tokens, index), get_key(tokens, index + 1)
+    if get_key(tokens, index - 1) in ("to", "dont", "not"):
+        return None
+    removal = Modifier(ModifierKind.WAIVER, index, index + 1)
+    if verb in PHRASAL_REMOVAL_VERBS and following_key in OBJECT_OPENERS | REMOVAL_PARTICLES:
+        for token in tokens[index + 1 : index + 1 + MAX_OBJECT_TOKEN_COUNT]:
+            if token.is_boundary or token.kind in CHARGE_KINDS or token.key == "vat":
+                break
+            if token.key in REMOVAL_PARTICLES:
+                return removal
+    return removal if verb in REMOVAL_VERBS and following_key in OBJECT_OPENERS else None
 
 
 def parse_reference(tokens: Tokens, index: int) -> Modifier | None:
@@ -46,7 +94,7 @@ def parse_reference(tokens: Tokens, index: int) -> Modifier | None:
     while end - cue.end < MAX_REFERENCE_TOKEN_COUNT and is_reference_part(get_token(tokens, end)):
         end += 1
     value = "".join(get_reference_text(token) for token in tokens[cue.end : end])
-    return Modifier("reference", index, end, value) if value else None
+    return Modifier(ModifierKind.REFERENCE, index, end, value) if value else None
 
 
 def is_reference_part(token: Token) -> bool:
@@ -56,10 +104,11 @@ def is_reference_part(token: Token) -> bool:
     return (is_code and token.key not in ("i", "vat")) or token.kind is TokenKind.NUMBER or token.key == "/"
 
 
-def find_modifiers(tokens: Tokens) -> Iterator[Modifier]:
+def find_modifiers(tokens: Tokens, *kinds: ModifierKind) -> Iterator[Modifier]:
+    """Yield the modifiers of `kinds`, or of every kind if none is given."""
     index = 0
     while index < len(tokens):
         modifier = parse_modifier(tokens, index)
-        if modifier:
+        if modifier and (not kinds or modifier.kind in kinds):
             yield modifier
         index = modifier.end if modifier else index + 1

@@ -1,75 +1,93 @@
 """Fees that are charged several times: "two refreshers at €1,000 each" and "80 miles at 45p"."""
 
-from dataclasses import dataclass
-from decimal import Decimal
+from dataclasses import replace
 
-from backsheet.pipeline.stages.interpretation.fee_note.figures import (
-    COUNT_NOUNS,
-    LABEL_WORDS,
-    PER_UNIT,
-    RATE_LINKS,
-)
-from backsheet.pipeline.stages.interpretation.fee_note.items import FeeItem
+from backsheet.pipeline.stages.interpretation.fee_note.descriptions import BILLABLE_WORDS
+from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry, FeeNoteState
+from backsheet.pipeline.stages.interpretation.fee_note.figures import is_label
+from backsheet.pipeline.stages.interpretation.fee_note.modifiers import ModifierKind, find_modifiers
+from backsheet.pipeline.stages.interpretation.fee_note.rate_figures import RATE_LINKS, TIMES_SIGNS
 from backsheet.pipeline.stages.lexicon.phrases import load_words
-from backsheet.pipeline.stages.rendering import capitalize_first
-from backsheet.pipeline.stages.tokens import Token, TokenKind, get_key, get_token, has_key, skip_key
+from backsheet.pipeline.stages.normalization.money import format_sum
+from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, has_key
 
 MEASURED_NOUNS = load_words("fees.measured_nouns")
-TIMES_SIGNS = ("x", "×", "times", "*")
-MAX_REPEATED_LINE_COUNT = 20
+REPEATED_FEE_NOUNS = load_words("fees.repeated_fee_nouns")
+# How far after a count its noun may be, in tokens.
+MAX_NOUN_DISTANCE = 3
 
 
-@dataclass(frozen=True)
-class Multiple:
-    count_token: Token
-    # Whether the dictation says "each" or the like, so that the sum cannot be the total.
-    is_explicit: bool
-    has_measured_noun: bool = False
+def apply_multiple(entry: FeeEntry, state: FeeNoteState, currency_symbol: str) -> None:
+    """Multiply the figure of `entry` by its count, if it is the price or the length of one."""
+    item, tokens = entry.item, entry.item.tokens
+    indexes = [index for index in range(len(tokens)) if is_count(tokens, index)]
+    per_unit = next(find_modifiers(tokens, ModifierKind.PER_UNIT), None)
+    is_priced = not entry.is_hourly and has_key(item.before[-1:], RATE_LINKS)
+    # The count of "3 x €120" or "€120 x 3".
+    signed_indexes = [
+        index
+        for index in indexes
+        if abs(index - len(item.before)) == 2 and has_times_sign(tokens, len(item.before))
+    ]
+    counted_indexes = signed_indexes or [index for index in indexes if counts_units(tokens, index)]
+    candidates = counted_indexes or (indexes if per_unit or has_key(tokens, REPEATED_FEE_NOUNS) else [])
+    if any(find_modifiers(tokens, ModifierKind.TOTAL)) and not per_unit:
+        return
+    if not (candidates and (per_unit or signed_indexes or is_priced)):
+        if not entry.is_hourly and may_be_several(tokens, counted_indexes):
+            entry.warnings.append("“{quote}” was charged once. Check whether it is the fee for each.")
+        return
 
-    @property
-    def count(self) -> Decimal:
-        return self.count_token.number
-
-    @property
-    def is_measured(self) -> bool:
-        """A measured quantity is one line. Any other is a line each, so that each can have its date."""
-        return self.has_measured_noun or self.count > MAX_REPEATED_LINE_COUNT or bool(self.count % 1)
-
-    def describe_one(self, description: str) -> str:
-        """Turn "Two refreshers" into "Refresher"."""
-        count_word = self.count_token.key.split()[0]
-        words = [word for word in description.split() if word.lower() not in (count_word, *TIMES_SIGNS)]
-        singular_words = [
-            word.removesuffix("s") if word.lower() in COUNT_NOUNS | {"days"} else word for word in words
-        ]
-        return capitalize_first(" ".join(singular_words).strip(","))
-
-
-def find_multiple(item: FeeItem) -> Multiple | None:
-    before, after = item.before, item.after
-    if (
-        get_key(after, 0) in TIMES_SIGNS
-        and get_token(after, 1).kind in (TokenKind.NUMBER, TokenKind.PERIOD)
-        and after[1].number > 1
-    ):
-        return Multiple(after[1], is_explicit=True)
-    is_explicit = (
-        bool(PER_UNIT.match_at(after, skip_key(after, 0, ",")))
-        or get_key(after, 0) == "a day"
-        or has_key(before, ("each", *TIMES_SIGNS))
+    count = tokens[candidates[0]]
+    has_unit_price = has_key(get_nouns(tokens, candidates[0]), MEASURED_NOUNS | {"refreshers"})
+    is_explicit = per_unit or signed_indexes or has_unit_price or has_key(item.before[-1:], {"@"})
+    if len(candidates) > 1 or not is_explicit:
+        entry.warnings.append(
+            f"“{{quote}}” was taken as the fee for each of {count.text.lower()}, not their total."
+        )
+    if count.start not in state.description_offsets:
+        entry.description += f", {count.text}"
+    unit = (
+        f"of {entry.charge.text}"
+        if entry.is_hourly
+        else f"at {format_sum(entry.charge.number, currency_symbol)}"
     )
-    for tokens in (before, after if is_explicit else []):
-        for index, token in enumerate(tokens):
-            noun_keys = {following.key for following in tokens[index + 1 : index + 4]}
-            is_count = (
-                token.kind in (TokenKind.NUMBER, TokenKind.PERIOD)
-                and token.number > 1
-                and get_key(tokens, index - 1) not in LABEL_WORDS
-            )
-            is_priced = get_key(before, len(before) - 1) in RATE_LINKS and (
-                noun_keys & COUNT_NOUNS or token.key.endswith("days")
-            )
-            if is_count and (is_explicit or is_priced or "refreshers" in noun_keys):
-                has_measured_noun = bool(noun_keys & MEASURED_NOUNS)
-                return Multiple(token, is_explicit or has_measured_noun, has_measured_noun)
-    return None
+    entry.description += f" {unit} each"
+    entry.charge = replace(entry.charge, number=entry.charge.number * count.number)
+    state.mark_used([count, *(tokens[per_unit.start : per_unit.end] if per_unit else [])])
+
+
+def is_count(tokens: Tokens, index: int) -> bool:
+    token = tokens[index]
+    return (
+        token.kind in (TokenKind.NUMBER, TokenKind.PERIOD)
+        and token.number > 1
+        and not is_label(tokens, index)
+    )
+
+
+def has_times_sign(tokens: Tokens, index: int) -> bool:
+    return get_key(tokens, index - 1) in TIMES_SIGNS or get_key(tokens, index + 1) in TIMES_SIGNS
+
+
+def get_nouns(tokens: Tokens, count_index: int) -> Tokens:
+    return tokens[count_index + 1 : count_index + 1 + MAX_NOUN_DISTANCE]
+
+
+def counts_units(tokens: Tokens, index: int) -> bool:
+    """Match "three mentions", "two days" and "80 miles", but not "the two directors"."""
+    return (
+        tokens[index].key.endswith("days")
+        or has_times_sign(tokens, index)
+        or any(
+            noun.key in MEASURED_NOUNS | REPEATED_FEE_NOUNS
+            or (noun.key in BILLABLE_WORDS and noun.key.endswith("s"))
+            for noun in get_nouns(tokens, index)
+        )
+    )
+
+
+def may_be_several(tokens: Tokens, counted_indexes: list[int]) -> bool:
+    """Match "two mentions, €300", "refreshers, €900" and "Monday and Tuesday, €900"."""
+    has_count = any(not has_key(get_nouns(tokens, index), MEASURED_NOUNS) for index in counted_indexes)
+    return has_count or has_key(tokens, REPEATED_FEE_NOUNS) or sum(bool(token.dates) for token in tokens) > 1

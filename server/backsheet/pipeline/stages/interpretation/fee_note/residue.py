@@ -1,110 +1,164 @@
-"""Looks at the words that no rule used. Any that could change a fee become a warning."""
+"""Finds the words that no rule accounted for. A fee note with any is flagged.
+
+A figure, a modifier or a word of adjustment must have been used by a rule, wherever it is. After the first
+figure, so must every other word, unless it describes a line, is neutral or is in a clause of small talk.
+"""
 
 import re
 from collections.abc import Iterator
 
-from backsheet.pipeline.stages.interpretation.fee_note.descriptions import has_billable_word
-from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry
-from backsheet.pipeline.stages.interpretation.fee_note.figures import LABEL_WORDS, PER_UNIT
-from backsheet.pipeline.stages.interpretation.fee_note.modifiers import find_modifiers
-from backsheet.pipeline.stages.interpretation.fee_note.multiples import find_multiple
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
-from backsheet.pipeline.stages.lexicon.word_classes import DETERMINERS, FUNCTION_WORDS
+from backsheet.pipeline.stages.interpretation.fee_note.descriptions import (
+    BILLABLE_WORDS,
+    COMMENT_OPENERS,
+    GENERIC_DESCRIPTIONS,
+    NEUTRAL_WORDS,
+    list_narration,
+)
+from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeNoteState
+from backsheet.pipeline.stages.interpretation.fee_note.figures import is_label
+from backsheet.pipeline.stages.interpretation.fee_note.modifiers import (
+    REMOVAL_VERBS,
+    Modifier,
+    ModifierKind,
+    find_modifiers,
+)
+from backsheet.pipeline.stages.interpretation.fee_note.statements import collect_stems
+from backsheet.pipeline.stages.lexicon.phrases import PhraseSet, load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, MATTER_NOUNS, is_common_word
 from backsheet.pipeline.stages.tokens import (
+    CHARGE_KINDS,
     FIGURE_KINDS,
+    Token,
     TokenKind,
     Tokens,
-    get_key,
     get_token,
     has_key,
     has_kind,
 )
 
 ADJUSTMENT_CUES = load_phrases("fees.adjustment_cues")
-DOUBT_CUES = load_phrases("fees.doubt_cues")
-VAGUE_TIMES = load_phrases("fees.vague_times")
-FRACTION_WORDS = load_words("fees.fraction_words")
-# "1:30" and "2-3hrs".
-UNREAD_FIGURE_PATTERN = re.compile(r"[€£]?[0-9.,]+[:x-][0-9.,]+[a-z]{0,5}|[€£].+")
+HARMLESS_PHRASES = load_phrases("fees.harmless_phrases", "fee_modifiers.vat.reasons", "instructions.asides")
+HARMLESS_WORDS = NEUTRAL_WORDS | GENERIC_DESCRIPTIONS | MATTER_NOUNS - BILLABLE_WORDS
+FEE_WORDS = load_words("fees.fee_words") | BILLABLE_WORDS
+POINTER_WORDS = load_words("fees.pointer_words")
+# A modifier of one of these kinds is accounted for only if a rule marked it as used.
+APPLIED_KINDS = frozenset(
+    {ModifierKind.RATE, ModifierKind.VAT, ModifierKind.PER_UNIT, ModifierKind.REVISION, ModifierKind.WAIVER}
+)
+# "1:30", "2-3hrs" and "10%".
+UNREAD_FIGURE_PATTERN = re.compile(r"[€£]?[0-9.,]+[:x-][0-9.,]+[a-z]{0,5}|.*[€£%].*")
 
 
-def list_residue_warnings(entry: FeeEntry, following: FeeEntry | None) -> Iterator[str]:
-    item = entry.item
-    if any(
-        has_adjustment(tokens, is_introduction=False) or has_unused_number(tokens)
-        for tokens in (item.tokens, *item.remarks)
-    ):
-        yield "Something said here may change “{quote}”, and was not applied. Check this line."
-    is_plural = PER_UNIT.find_first(item.after[:2]) or has_key(item.tokens, ("refreshers", "a day"))
-    if is_plural and not find_multiple(item):
-        yield "“{quote}” was charged once. Check whether that is right."
-    if has_unpriced_work(entry, following):
-        yield "Work was mentioned here with no fee or time. Check whether a line is missing."
+class ResidueFinder:
+    def __init__(self, state: FeeNoteState) -> None:
+        self._state = state
+        self._first_figure_offset = state.entries[0].item.charge.start
+        self._description_stems = collect_stems(" ".join(entry.description for entry in state.entries))
+        self._charged_numbers = {
+            number for entry in state.entries for number in (entry.charge.number, entry.rate)
+        }
+
+    def find_residue(self) -> Iterator[Tokens]:
+        """Yield, for each passage, the words from the first that is unaccounted for to the last."""
+        passages = [
+            *self._state.introduction,
+            *(tokens for entry in self._state.entries for tokens in (entry.item.tokens, *entry.item.remarks)),
+        ]
+        for tokens in passages:
+            if indexes := self._list_unaccounted_indexes(tokens):
+                yield tokens[min(indexes) : max(indexes) + 1]
+
+    def _list_unaccounted_indexes(self, tokens: Tokens) -> list[int]:
+        significant, harmless = (
+            collect_indexes(ADJUSTMENT_CUES, tokens),
+            collect_indexes(HARMLESS_PHRASES, tokens),
+        )
+        for modifier in find_modifiers(tokens):
+            indexes = set(range(modifier.start, modifier.end))
+            significant |= indexes
+            harmless = harmless - indexes if self._needs_rule(modifier, tokens) else harmless | indexes
+        unused = [
+            index
+            for index, token in enumerate(tokens)
+            if not (index in harmless or token.uncertainty or token.start in self._state.used_offsets)
+        ]
+        unaccounted = [index for index in unused if index in significant or is_stray_figure(tokens, index)]
+        for clause in split_indexes(tokens, [index for index in unused if self._is_leftover(tokens[index])]):
+            if not self._is_small_talk([tokens[index] for index in clause], tokens):
+                unaccounted += clause
+        return unaccounted
+
+    def _needs_rule(self, modifier: Modifier, tokens: Tokens) -> bool:
+        if modifier.kind is ModifierKind.REJECTION:
+            # "Eight hundred, not seven hundred" needs no rule unless seven hundred is still charged.
+            return tokens[modifier.end - 1].number in self._charged_numbers
+        first = tokens[modifier.start]
+        is_correction = modifier.kind is ModifierKind.REVISION or first.key in REMOVAL_VERBS
+        return modifier.kind in APPLIED_KINDS and not (
+            is_correction and first.start < self._first_figure_offset
+        )
+
+    def _is_leftover(self, token: Token) -> bool:
+        return token.start > self._first_figure_offset and token.start not in self._state.description_offsets
+
+    def _is_small_talk(self, clause: Tokens, passage: Tokens) -> bool:
+        """Return whether nothing in `clause` could be about a line."""
+        if all(map(is_harmless, clause)):
+            return True
+        names_line = collect_stems(" ".join(token.text for token in clause)) & self._description_stems
+        # A few words with no verb, beside a figure, qualify that figure.
+        is_qualifier = has_kind(passage, *CHARGE_KINDS) and not any(list_narration(clause))
+        # In "leave out the travel, it was only Naas", a rule has already acted on what "it" is.
+        is_reason = any(find_modifiers(passage, ModifierKind.WAIVER, ModifierKind.REVISION))
+        return not (
+            names_line
+            or (is_qualifier and not is_reason)
+            or has_key(clause, FEE_WORDS if is_reason else FEE_WORDS | POINTER_WORDS)
+            or has_kind(clause, TokenKind.NUMBER, TokenKind.PERIOD)
+        )
 
 
-def has_unpriced_work(entry: FeeEntry, following: FeeEntry | None) -> bool:
-    item = entry.item
-    describes_following = following.item.context if following and not following.item.has_description else None
-    candidates = [remark for remark in item.remarks if remark is not describes_following]
-    if has_billable_word(item.before):
-        candidates += [
-            item.after[index:]
-            for index, token in enumerate(item.after)
-            if token.key in ("and", "plus", "+", ";")
-        ][:1]
-    has_two_fees = {"brief", "refresher"} <= {token.key for token in item.tokens}
-    is_vague = entry.is_hourly and bool(VAGUE_TIMES.find_first(item.tokens))
-    return (
-        has_two_fees
-        or is_vague
-        or any(has_billable_word(tokens) and not any(find_modifiers(tokens)) for tokens in candidates)
-    )
+def collect_indexes(phrases: PhraseSet, tokens: Tokens) -> set[int]:
+    return {index for match in phrases.find_all(tokens) for index in range(match.start, match.end)}
 
 
-def has_unused_number(tokens: Tokens) -> bool:
-    modifier_indexes = {
-        index for modifier in find_modifiers(tokens) for index in range(modifier.start, modifier.end)
-    }
-    return any(
-        is_unused_number(tokens, index) for index in range(len(tokens)) if index not in modifier_indexes
-    )
+def split_indexes(tokens: Tokens, indexes: list[int]) -> list[list[int]]:
+    """Group `indexes` by clause."""
+    clauses: list[list[int]] = [[]]
+    for index in indexes:
+        if tokens[index].is_boundary or tokens[index].key in COMMENT_OPENERS:
+            clauses.append([])
+        if not tokens[index].is_boundary:
+            clauses[-1].append(index)
+    return clauses
 
 
-def is_unused_number(tokens: Tokens, index: int) -> bool:
-    """A number is accounted for if it labels or counts something: "day two", "three folders"."""
-    token, previous, following = tokens[index], get_token(tokens, index - 1), get_token(tokens, index + 1)
+def is_harmless(token: Token) -> bool:
+    is_proper_noun = token.text.istitle() and token.kind is TokenKind.WORD and not is_common_word(token.key)
+    is_name = is_proper_noun or token.is_party or token.is_contact or token.kind is TokenKind.PERSON
+    return is_name or token.dates is not None or token.key in HARMLESS_WORDS
+
+
+def is_stray_figure(tokens: Tokens, index: int) -> bool:
+    """A number that labels or counts something is not stray: "day two", "three folders", "this one"."""
+    token, following = tokens[index], get_token(tokens, index + 1)
     if token.kind is TokenKind.WORD:
-        is_fraction = token.key in FRACTION_WORDS and following.key not in ("day", "a day")
-        return is_fraction or (
-            token.uncertainty is None and bool(UNREAD_FIGURE_PATTERN.fullmatch(token.text))
-        )
-    if (
-        token.kind is not TokenKind.NUMBER
-        or previous.key in LABEL_WORDS | {"x", "×", "last", "those"}
-        or token.number > 1900
-    ):
-        return False
-    is_pronoun = token.key == "one" and (
-        previous.key in DETERMINERS or get_key(tokens, index - 2) in DETERMINERS
-    )
-    return not is_pronoun and (
-        following.is_boundary or following.key in FUNCTION_WORDS or following.kind in FIGURE_KINDS
+        return bool(UNREAD_FIGURE_PATTERN.fullmatch(token.text))
+    if token.kind is not TokenKind.NUMBER:
+        is_query = token.key == "?" and get_token(tokens, index - 1).kind in FIGURE_KINDS
+        return token.kind in FIGURE_KINDS or is_query
+    stands_alone = following.is_boundary or following.key in FUNCTION_WORDS or following.kind in FIGURE_KINDS
+    return (
+        stands_alone
+        and token.key != "one"
+        and get_token(tokens, index - 1).key != "x"
+        and not is_label(tokens, index)
     )
 
 
-def has_adjustment(tokens: Tokens, *, is_introduction: bool) -> bool:
-    if any(token.text.endswith("%") for token in tokens) and not has_key(tokens, {"vat"}):
-        return True
-    has_rate = any(token.kind is TokenKind.RATE and token.number > 0 for token in tokens)
-    cue_keys = [
-        tokens[cue.start].key
-        for cue in ADJUSTMENT_CUES.find_all(tokens)
-        if not (has_rate and get_key(tokens, cue.end) == "rate")
-    ]
-    if is_introduction:
-        # Before the first figure, there is nothing for a correction to correct.
-        return any(
-            key.startswith(("discount", "reduc", "cap", "half", "double", "uplift")) for key in cue_keys
-        )
-    has_subject = has_billable_word(tokens) or has_kind(tokens, *FIGURE_KINDS)
-    return bool(cue_keys or (has_subject and DOUBT_CUES.find_first(tokens)))
+def may_change_fee(instruction: Tokens) -> bool:
+    """Return whether words that were taken as said to the typist have a figure, VAT or a waiver."""
+    modifiers = find_modifiers(instruction, ModifierKind.RATE, ModifierKind.VAT, ModifierKind.WAIVER)
+    return has_kind(instruction, *CHARGE_KINDS) or any(
+        instruction[modifier.start].key not in REMOVAL_VERBS for modifier in modifiers
+    )

@@ -1,49 +1,111 @@
-"""Applies a change of mind about an earlier line: "actually, make the brief fee three thousand"."""
+"""Applies a figure that changes an earlier line: "actually, make the brief fee three thousand"."""
 
 from dataclasses import replace
 
-from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry
+from backsheet.pipeline.stages.interpretation.fee_note.derived_figures import is_decrease
+from backsheet.pipeline.stages.interpretation.fee_note.descriptions import (
+    BILLABLE_WORDS,
+    find_noun_phrases,
+    has_billable_word,
+    select_description,
+)
+from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry, FeeNoteState
 from backsheet.pipeline.stages.interpretation.fee_note.items import FeeItem
-from backsheet.pipeline.stages.interpretation.fee_note.vat import find_named_entries
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases
-from backsheet.pipeline.stages.tokens import has_key
+from backsheet.pipeline.stages.interpretation.fee_note.modifiers import ModifierKind, find_modifiers
+from backsheet.pipeline.stages.interpretation.fee_note.rate_figures import FIXED_FEE_WORDS
+from backsheet.pipeline.stages.interpretation.fee_note.statements import (
+    MAX_ENTRY_DISTANCE,
+    collect_stems,
+    find_named_entries,
+    list_naming_tokens,
+)
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.rendering import render_tokens
+from backsheet.pipeline.stages.tokens import Token, Tokens, get_key, has_key
 
-REVISION_CUES = load_phrases("fees.revision_cues")
-REMOVAL_CUES = load_phrases("fees.removal_cues")
-# With one of these, a repeated kind of work is a further line.
-ADDITION_WORDS = frozenset({"another", "second", "further", "also", "add", "forgot", "more", "extra"})
+ADDITION_WORDS = load_words("fees.addition_words")
+WEAK_REVISION_WORDS = load_words("fees.weak_revision_words")
+WEAK_REVISION_PHRASES = load_phrases("fees.weak_revision_phrases")
+FIRST_LINE = load_phrases("fee_modifiers.scopes.first")
+COPULAS = load_words("fees.copulas")
+INCREASE_WORDS = load_words("fees.increase_words")
 
 
-def apply_revision(item: FeeItem, entries: list[FeeEntry]) -> bool:
-    """Give an earlier entry the figure of `item`, if `item` corrects it. Return whether it does."""
-    if not REVISION_CUES.find_first(item.tokens) or has_key(item.tokens, ADDITION_WORDS):
-        return False
-    named_entries = find_named_entries(item.before, entries)
-    if len(named_entries) != 1 or named_entries[0].item.charge.kind is not item.charge.kind:
-        return False
-    entry = named_entries[0]
-    entry.warnings.append(
-        f"You changed this from “{entry.item.charge.text}” to “{{quote}}”. Check that it is the right line."
+def apply_revision(item: FeeItem, state: FeeNoteState) -> bool:
+    """Give an earlier entry the figure of `item`, if `item` changes it. Return whether it does."""
+    previous = state.entries[-1]
+    lead_in = previous.item.remarks[-1] if previous.item.remarks else previous.item.after
+    cues = [token for token in list_cue_tokens([*lead_in, *item.tokens]) if not state.is_accounted_for(token)]
+    sign = get_adjustment_sign(item)
+    name = next(iter(select_description(item.before, item.after, [])), [])
+
+    entry = (
+        find_revised_entry(item, name, state) if cues or sign or has_key(item.before[-1:], COPULAS) else None
     )
-    entry.item = replace(entry.item, charge=item.charge)
-    entries[-1].item.remarks += item.remarks
+    if entry is None and (sign < 0 or revises_previous(item, lead_in, is_cued=bool(cues or sign))):
+        entry = previous if previous.charge.kind is item.charge.kind else None
+    if entry is None or (charge := revise_charge(entry.charge, item, sign)) is None:
+        return False
+    if sign or not cues or has_key(item.before, ADDITION_WORDS):
+        entry.warnings.append(f"“{{quote}}” was taken as a change to “{entry.charge.text}”. Check this line.")
+        state.mark_used(item.tokens)
+    entry.charge = charge
+    weak_cues = [token for token in (*lead_in, *item.before) if token.key in WEAK_REVISION_WORDS]
+    state.mark_used([item.charge, *cues, *weak_cues, *list_naming_tokens(name, [entry])])
+    entry.item.remarks.append(item.tokens)
+    previous.item.remarks += item.remarks
     return True
 
 
-def apply_removals(entries: list[FeeEntry]) -> list[FeeEntry]:
-    """Drop each entry that a later remark withdraws: "leave out the travel"."""
-    removed_entries = set()
-    for entry in entries:
-        for remark in (entry.item.after, *entry.item.remarks):
-            cue = REMOVAL_CUES.find_first(remark)
-            if cue and len(named_entries := find_named_entries(remark[cue.end : cue.end + 3], entries)) == 1:
-                removed_entries.add(named_entries[0])
-    kept_entries = [entry for entry in entries if entry not in removed_entries]
-    if not kept_entries:
-        return entries
-    kept_entries[-1].warnings += [
-        f"The line for “{entry.description}” was left out, as you asked."
-        for entry in entries
-        if entry in removed_entries
-    ]
-    return kept_entries
+def revise_charge(charge: Token, item: FeeItem, sign: int) -> Token | None:
+    """Return the figure that `item` makes of `charge`. Only a fixed fee can replace hours."""
+    if charge.kind is not item.charge.kind:
+        return item.charge if has_key(item.tokens, FIXED_FEE_WORDS) and not sign else None
+    number = charge.number + sign * item.charge.number if sign else item.charge.number
+    return replace(item.charge, number=number) if number > 0 else None
+
+
+def list_cue_tokens(tokens: Tokens) -> list[Token]:
+    modifiers = find_modifiers(tokens, ModifierKind.REVISION, ModifierKind.REJECTION)
+    return [token for modifier in modifiers for token in tokens[modifier.start : modifier.end]]
+
+
+def get_adjustment_sign(item: FeeItem) -> int:
+    """Return 1 for "add an hour to that", -1 for "less €100" and 0 for a figure that stands alone."""
+    if is_decrease(item.tokens, len(item.before)):
+        return -1
+    return int(get_key(item.after, 0) in ("to", "onto") and has_key(item.before, INCREASE_WORDS))
+
+
+def find_revised_entry(item: FeeItem, name: Tokens, state: FeeNoteState) -> FeeEntry | None:
+    """Return the one earlier entry that `name` refers to."""
+    if FIRST_LINE.find_first(item.before) and not has_billable_word(item.before):
+        return state.entries[0]
+    is_further_line = has_key(item.before, ADDITION_WORDS) and not any(
+        find_modifiers(item.before, ModifierKind.REVISION)
+    )
+    entries = find_named_entries(name, state.entries[-MAX_ENTRY_DISTANCE:])
+    if len(entries) != 1 or (is_further_line and not get_adjustment_sign(item)):
+        return None
+    return None if names_other_work(name, entries[0]) else entries[0]
+
+
+def names_other_work(name: Tokens, entry: FeeEntry) -> bool:
+    """Tell "advice on liability" from "advice on quantum", and "second refresher" from "refresher"."""
+    new_words = set(name) - set(list_naming_tokens(name, [entry]))
+    if has_key(new_words, BILLABLE_WORDS | ADDITION_WORDS) or any(token.dates for token in new_words):
+        return True
+    stems, entry_stems = collect_stems(render_tokens(name)), collect_stems(entry.description)
+    return not (stems <= entry_stems or entry_stems <= stems)
+
+
+def revises_previous(item: FeeItem, lead_in: Tokens, *, is_cued: bool) -> bool:
+    """Return whether `item` has a sign of a correction and no work of its own."""
+    if WEAK_REVISION_PHRASES.match_before(item.before, len(item.before)):
+        return not has_billable_word([*item.context, *item.tokens])
+    if is_cued:
+        # After a cue, talk such as "I'm reading the wrong line" is not work.
+        return not any(
+            phrase.is_plain for words in (item.before, item.after) for phrase in find_noun_phrases(words)
+        )
+    return has_key([*lead_in, *item.before], WEAK_REVISION_WORDS) and not item.has_description

@@ -1,174 +1,124 @@
-"""Decides which lines each remark about VAT applies to."""
+"""Decides which lines carry VAT."""
 
-from collections.abc import Iterator
+from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry, FeeNoteState
+from backsheet.pipeline.stages.interpretation.fee_note.modifiers import OUTLAY_WORDS, ModifierKind
+from backsheet.pipeline.stages.interpretation.fee_note.statements import (
+    GENERAL_TARGETS,
+    Position,
+    Statement,
+    Targets,
+    find_statements,
+    find_targets,
+    resolve_clause,
+    take_clause,
+)
+from backsheet.pipeline.stages.interpretation.fee_note.vat_phrases import NEGATED_TREATMENTS, VatTreatment
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.tokens import get_key, has_key
 
-from backsheet.pipeline.stages.interpretation.fee_note.descriptions import NON_DESCRIPTIVE_WORDS
-from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry
-from backsheet.pipeline.stages.interpretation.fee_note.figures import ALL_LINES
-from backsheet.pipeline.stages.interpretation.fee_note.modifiers import OUTLAY_WORDS, VAT_PHRASES
-from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases
-from backsheet.pipeline.stages.lexicon.word_classes import EXPENSE_WORDS, WORK_WORDS
-from backsheet.pipeline.stages.tokens import Tokens, create_key, get_key, has_key, list_keys
-
-VAT_REASONS = load_phrases("fees.vat_reasons")
-GENERAL_SCOPES = load_phrases("fees.all_lines", "fees.vat_reasons")
+VAT_REASONS = load_phrases("fee_modifiers.vat.reasons")
+EXCEPTION_CUES = load_phrases("fee_modifiers.vat.exception_cues")
 OUTLAY_HEADINGS = load_phrases("fees.outlay_headings")
-PROBABLE_OUTLAY = load_phrases("fees.probable_outlay")
-# How many lines before and after a remark its words are looked for in.
-MAX_NAMED_ENTRY_COUNT = 40
-MAX_TARGET_TOKEN_COUNT = 7
+MAX_HEADING_TOKEN_COUNT = 4
 
 
-def assign_vat_treatments(introduction: list[Tokens], entries: list[FeeEntry]) -> None:
-    for sentence in introduction:
-        for statement in VAT_PHRASES.find_all(sentence):
-            named_entries = find_named_entries(get_target(sentence, statement), entries)
-            set_treatment(named_entries or entries, statement.value)
-    for entry in entries:
-        apply_own_statements(entry, entries)
-        for remark in entry.item.remarks:
-            apply_remarked_statements(remark, entry, entries)
-    extend_outlay_heading(entries)
-    for entry in entries:
-        if not entry.vat_treatment and PROBABLE_OUTLAY.find_first(entry.item.tokens):
+def assign_vat_treatments(state: FeeNoteState) -> None:
+    # Outlay comes first, so that an explicit "plus VAT" overrides it.
+    outlay_targets = exempt_outlay(state)
+    general_treatments: list[VatTreatment] = []
+    for statement in find_statements(state, ModifierKind.VAT):
+        treatment = VatTreatment(statement.modifier.value)
+        if treatment is VatTreatment.UNSTATED:
+            continue
+        state.mark_used(statement.words)
+        targets = (
+            find_targets(statement, state)
+            or outlay_targets.get(statement.tokens[0].start)
+            or get_implied_targets(statement, treatment)
+        )
+        set_treatment(targets.entries, treatment)
+        general_treatments += [treatment] if targets.is_general else []
+        if targets.entries and has_key([*statement.preceding_clause, *statement.following_clause], {"only"}):
+            general_treatments.append(NEGATED_TREATMENTS[treatment])
+        apply_exception(statement, state)
+
+    for entry in state.entries:
+        if entry.vat_treatment is None and general_treatments:
+            entry.vat_treatment = general_treatments[-1]
+            if len(set(general_treatments)) > 1:
+                entry.warnings.append("You said different things about VAT. Check whether this line has it.")
+        elif entry.vat_treatment is None and entry.is_probable_outlay:
             entry.warnings.append("VAT was added to this line. Turn it off if this is outlay.")
 
 
-def apply_own_statements(entry: FeeEntry, entries: list[FeeEntry]) -> None:
-    tokens = entry.item.tokens
-    for statement in find_statements(tokens):
-        target = get_target(tokens, statement)
-        named_entries = find_named_entries(target, entries)
-        if get_key(target, 0) in ("that", "it", "this"):
-            entry.vat_treatment = statement.value
-        elif is_about_several_lines(entry, statement):
-            apply_general_statement(statement, entry, entries, set(list_keys(tokens)))
-        elif statement.value == "inclusive" or entry in named_entries:
-            entry.vat_treatment = statement.value
-        else:
-            apply_statement(statement, named_entries, entry, entries)
-
-
-def is_about_several_lines(entry: FeeEntry, statement: PhraseMatch) -> bool:
-    """Match "all plus VAT" and "no VAT on either", but not "all in plus VAT"."""
-    tokens = entry.item.tokens
-    start = max(len(entry.item.before) + 1, statement.start - 3)
-    scope = ALL_LINES.find_first([*tokens[start : statement.start], *get_target(tokens, statement)])
-    return bool(
-        VAT_REASONS.find_first(tokens[statement.end :])
-        or (scope and get_key(tokens, statement.start - 1) != "in")
-    )
-
-
-def apply_remarked_statements(remark: Tokens, previous: FeeEntry, entries: list[FeeEntry]) -> None:
-    # A bare "Outlays." is the heading of the lines after it.
-    if OUTLAY_HEADINGS.match_at(remark, 0):
-        return
-    for statement in find_statements(remark):
-        named_entries = find_named_entries(get_target(remark, statement), entries) or find_named_entries(
-            remark[: statement.start], entries
-        )
-        if not named_entries and GENERAL_SCOPES.find_first(remark):
-            apply_general_statement(statement, previous, entries, set(list_keys(remark)))
-        else:
-            apply_statement(statement, named_entries, previous, entries)
+def exempt_outlay(state: FeeNoteState) -> dict[int, Targets]:
+    """Return the lines that each sentence calls outlay, by the offset of the sentence."""
+    extend_outlay_heading(state.entries)
+    targets_by_offset = {}
+    for statement in find_statements(state, ModifierKind.OUTLAY):
+        is_heading = OUTLAY_HEADINGS.match_at(statement.tokens, 0) or statement.position is Position.OPENING
+        targets = None if is_heading else find_targets(statement, state)
+        if targets and targets.is_general:
+            targets = Targets([entry for entry in statement.earlier_entries if not entry.is_work])
+        if not is_heading:
+            targets = targets_by_offset[statement.tokens[0].start] = targets or Targets(
+                statement.earlier_entries[-1:]
+            )
+            set_treatment(targets.entries, VatTreatment.EXEMPT)
+    return targets_by_offset
 
 
 def extend_outlay_heading(entries: list[FeeEntry]) -> None:
-    """In "Outlay: stamp duty €60, courier €20", the courier is outlay too."""
+    """In "Outlay: stamp duty €60, courier €20", both lines are outlay."""
     is_under_heading = False
     for entry in entries:
-        has_heading = any(
-            token.key in OUTLAY_WORDS for token in (*entry.item.context[-2:], *entry.item.before[:4])
-        )
-        is_under_heading = not is_work(entry) and (
-            is_under_heading or (has_heading and len(entry.item.context) <= 4)
-        )
-        if is_under_heading and not entry.vat_treatment:
-            entry.vat_treatment = "exempt"
+        context = entry.item.context if len(entry.item.context) <= MAX_HEADING_TOKEN_COUNT else []
+        has_heading = has_key([*context, *entry.item.before[:MAX_HEADING_TOKEN_COUNT]], OUTLAY_WORDS)
+        is_under_heading = not entry.is_work and (is_under_heading or has_heading)
+        if is_under_heading:
+            entry.vat_treatment = VatTreatment.EXEMPT
 
 
-def find_statements(tokens: Tokens) -> Iterator[PhraseMatch]:
-    """Outlay comes first, so that an explicit "plus VAT" overrides it."""
-    yield from (
-        PhraseMatch(index, index + 1, "exempt")
-        for index, token in enumerate(tokens)
-        if token.key in OUTLAY_WORDS
+def get_implied_targets(statement: Statement, treatment: VatTreatment) -> Targets:
+    """Return the lines of a statement that points to none. After the last line, it could mean one or all."""
+    if statement.position is Position.OPENING or VAT_REASONS.find_first(statement.tokens):
+        return GENERAL_TARGETS
+    *previous_entries, current = statement.earlier_entries
+    is_listed_expense = current.is_expense and get_key(current.item.before, 0) == "and"
+    if (
+        is_listed_expense
+        and previous_entries
+        and previous_entries[-1].is_expense
+        and previous_entries[-1].vat_treatment is None
+    ):
+        current.warnings.append("What you said about VAT was applied to the expense before this one too.")
+        return Targets([previous_entries[-1], current])
+    is_remark = statement.position is Position.REMARK
+    may_cover_all = (
+        (treatment is VatTreatment.EXEMPT or (treatment is VatTreatment.INCLUSIVE and is_remark))
+        and current.is_work
+        and not statement.later_entries
+        and any(entry.vat_treatment is None for entry in previous_entries[:1])
     )
-    yield from VAT_PHRASES.find_all(tokens)
+    if not may_cover_all:
+        return Targets([current])
+    if is_remark:
+        current.warnings.append("What you said about VAT was applied to every line. Check each one.")
+        return GENERAL_TARGETS
+    current.warnings.append("What you said about VAT was applied to this line only. Check the others.")
+    return Targets([current])
 
 
-def get_target(tokens: Tokens, statement: PhraseMatch) -> Tokens:
-    """Return "the parking" from "no VAT on the parking"."""
-    if get_key(tokens, statement.end) not in ("on", "for", "to", "at"):
-        return []
-    target = tokens[statement.end + 1 : statement.end + 1 + MAX_TARGET_TOKEN_COUNT]
-    return target[
-        : next(
-            (
-                index
-                for index, token in enumerate(target)
-                if token.is_boundary or token.key in ("but", "as", "because")
-            ),
-            len(target),
-        )
-    ]
+def apply_exception(statement: Statement, state: FeeNoteState) -> None:
+    """Apply the end of "VAT on everything except the stamp duty"."""
+    rest = statement.tokens[statement.modifier.end :]
+    cue = EXCEPTION_CUES.find_first(rest)
+    targets = cue and resolve_clause(take_clause(rest[cue.end :]), statement, state)
+    if cue and targets and targets.entries:
+        set_treatment(targets.entries, NEGATED_TREATMENTS[statement.modifier.value])
+        state.mark_used(rest[cue.start : cue.end])
 
 
-def find_named_entries(tokens: Tokens, entries: list[FeeEntry]) -> list[FeeEntry]:
-    """Return the entries whose descriptions share the most words with `tokens`."""
-    keys = {
-        token.key.removesuffix("s")
-        for token in tokens
-        if not token.is_boundary and token.key not in NON_DESCRIPTIVE_WORDS
-    }
-    if not keys or len(entries) > MAX_NAMED_ENTRY_COUNT:
-        return []
-    shared_words = [
-        keys & {word.strip(",").removesuffix("s") for word in create_key(entry.description).split()}
-        for entry in entries
-    ]
-    return [
-        entry
-        for entry, words in zip(entries, shared_words, strict=True)
-        if words and not any(words < other for other in shared_words)
-    ]
-
-
-def apply_statement(
-    statement: PhraseMatch, named_entries: list[FeeEntry], current: FeeEntry, entries: list[FeeEntry]
-) -> None:
-    set_treatment(named_entries or [current], statement.value)
-    may_cover_all = current is entries[-1] and is_work(current) and not entries[0].vat_treatment
-    if may_cover_all and not named_entries and statement.value != "standard":
-        current.warnings.append("What you said about VAT was applied to this line only. Check the others.")
-
-
-def apply_general_statement(
-    statement: PhraseMatch, current: FeeEntry, entries: list[FeeEntry], keys: set[str]
-) -> None:
-    recent_entries = entries[: entries.index(current) + 1][-MAX_NAMED_ENTRY_COUNT:]
-    if keys & {"both", "either", "neither", "two"}:
-        set_treatment(recent_entries[-2:], statement.value)
-    elif keys & {"those", "these", "them"} and is_expense(current):
-        set_treatment(list(filter(is_expense, recent_entries)), statement.value)
-    else:
-        set_treatment([entry for entry in entries if not entry.vat_treatment], statement.value)
-    if keys & {"except", "apart", "other", "bar", "save", "none", "neither"}:
-        current.warnings.append("Check which lines carry VAT.")
-
-
-def set_treatment(entries: list[FeeEntry], treatment: str) -> None:
+def set_treatment(entries: list[FeeEntry], treatment: VatTreatment) -> None:
     for entry in entries:
         entry.vat_treatment = treatment
-
-
-def is_expense(entry: FeeEntry) -> bool:
-    tokens = entry.item.tokens
-    return not entry.is_hourly and (
-        has_key(tokens, EXPENSE_WORDS) or bool(PROBABLE_OUTLAY.find_first(tokens))
-    )
-
-
-def is_work(entry: FeeEntry) -> bool:
-    return entry.is_hourly or (not is_expense(entry) and has_key(entry.item.tokens, WORK_WORDS))

@@ -1,0 +1,99 @@
+"""Tells an hourly rate with no "an hour" from a fixed fee."""
+
+from dataclasses import replace
+
+from backsheet.documents.content import FlagCode
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.word_classes import WORK_WORDS
+from backsheet.pipeline.stages.normalization.money import MAX_IMPLIED_RATE
+from backsheet.pipeline.stages.tokens import (
+    Token,
+    TokenKind,
+    Tokens,
+    Uncertainty,
+    count_words,
+    get_key,
+    get_preceding,
+    get_token,
+    has_key,
+    list_keys,
+)
+
+RATE_CUES = load_phrases("fees.rate_cues")
+PER_UNIT = load_phrases("fee_modifiers.kinds.per_unit")
+SEVERAL_LINES = load_phrases(
+    "fee_modifiers.scopes.all", "fee_modifiers.scopes.last", "fee_modifiers.scopes.recent"
+)
+RATE_LINKS = load_words("fees.rate_links")
+RATE_VERBS = load_words("fees.rate_verbs")
+TIMES_SIGNS = load_words("fees.times_signs")
+RATE_FILLERS = load_words("fees.rate_fillers")
+NEW_ITEM_WORDS = load_words("fees.new_item_words")
+FIXED_FEE_WORDS = load_words("fees.fixed_fee_words")
+MAX_RATE = 2000
+# How far before "at 300" its hours may be, in tokens.
+MAX_RATE_DISTANCE = 12
+ASSUMED_RATE = Uncertainty(
+    FlagCode.UNCERTAIN_AMOUNT, "“{quote}” was taken as an hourly rate, not a fixed fee."
+)
+
+
+def classify_rate(tokens: Tokens, index: int, last_charge: Token | None) -> Token | None:
+    """Return the token at `index` as a RATE, or None if it is a fee."""
+    rate = replace(tokens[index], kind=TokenKind.RATE)
+    is_fee = PER_UNIT.match_at(tokens, index + 1) or get_key(tokens, index + 1) in FIXED_FEE_WORDS
+    if is_fee or rate.number > MAX_RATE:
+        return None
+    if follows_rate_cue(tokens, index):
+        return rate
+    precedes_hours = get_token(tokens, index + 2).kind is TokenKind.DURATION
+    if precedes_hours and get_key(tokens, index + 1) in TIMES_SIGNS:
+        return rate
+    if get_key(tokens, index - 1) not in RATE_LINKS:
+        return None
+    if precedes_hours and get_key(tokens, index + 1) == "for":
+        return replace(rate, uncertainty=ASSUMED_RATE)
+    is_time_heading = get_key(tokens, index - 2) == "time" and get_token(tokens, index - 3).is_boundary
+    if SEVERAL_LINES.match_before(tokens, index - 1) or is_time_heading:
+        return rate
+    earlier = get_preceding(tokens, index - 1, MAX_RATE_DISTANCE - 1)
+    return (
+        link_rate_to_hours(
+            rate, tokens[index - 1], [token for token in earlier if token.start >= last_charge.end]
+        )
+        if last_charge and last_charge.kind is TokenKind.DURATION
+        else None
+    )
+
+
+def link_rate_to_hours(rate: Token, link: Token, between: Tokens) -> Token | None:
+    """`between` holds the words from the hours to `link`, the "at" before `rate`."""
+    if all(token.is_boundary or token.key in RATE_FILLERS for token in between):
+        return rate
+    # As in "nine hours. I'll charge that at two hundred".
+    if between[-1].key in ("that", "thats", "it", "those", "them") and rate.number < MAX_IMPLIED_RATE:
+        starts_new_item = has_key(between, WORK_WORDS)
+    else:
+        starts_new_item = count_words(between) < len(between) or has_key(between, NEW_ITEM_WORDS)
+    if starts_new_item:
+        return None
+    return rate if link.key == "@" else replace(rate, uncertainty=ASSUMED_RATE)
+
+
+def follows_rate_cue(tokens: Tokens, index: int) -> bool:
+    """Match "at a rate of" and "my rate with this firm is", but not "a flat rate of"."""
+    preceding = get_preceding(tokens, index, MAX_RATE_DISTANCE)
+    keys = list_keys(preceding)
+    if "rate" not in keys:
+        return bool(RATE_CUES.match_before(tokens, index))
+    rate_index = len(keys) - 1 - keys[::-1].index("rate")
+    between = preceding[rate_index + 1 :]
+    is_stated = keys[-1] in RATE_VERBS and not any(
+        token.is_boundary
+        or token.may_be_charge
+        or token.kind is TokenKind.RATE
+        or token.key in ("and", "fee")
+        for token in between
+    )
+    is_hourly = get_key(preceding, rate_index - 1) not in FIXED_FEE_WORDS | {"refresher", "day"}
+    return is_hourly and (is_stated or bool(RATE_CUES.match_before(tokens, index)))

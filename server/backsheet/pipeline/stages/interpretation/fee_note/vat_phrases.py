@@ -1,0 +1,48 @@
+"""Reads a statement about VAT: "plus VAT", "neither attracts VAT", "with the VAT included"."""
+
+from enum import StrEnum
+
+from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases, load_words
+from backsheet.pipeline.stages.tokens import Tokens, get_key
+
+VAT_WORDS = load_phrases("fee_modifiers.vat.words")
+PREFIXES = load_phrases("fee_modifiers.vat.prefixes")
+SUFFIXES = load_phrases("fee_modifiers.vat.suffixes")
+NEGATORS = load_words("fee_modifiers.vat.negators")
+LINKS = load_phrases("fee_modifiers.vat.links")
+
+
+class VatTreatment(StrEnum):
+    """In order of precedence: "including VAT at 23%" is inclusive."""
+
+    EXEMPT = "exempt"
+    INCLUSIVE = "inclusive"
+    STANDARD = "standard"
+    # VAT was mentioned in words that no phrase covers.
+    UNSTATED = "unstated"
+
+
+NEGATED_TREATMENTS: dict[str, VatTreatment] = {
+    VatTreatment.STANDARD: VatTreatment.EXEMPT,
+    VatTreatment.UNSTATED: VatTreatment.EXEMPT,
+    VatTreatment.EXEMPT: VatTreatment.STANDARD,
+    VatTreatment.INCLUSIVE: VatTreatment.STANDARD,
+}
+
+
+def parse_vat_phrase(tokens: Tokens, index: int) -> PhraseMatch | None:
+    """The value of the match is a VatTreatment."""
+    is_negated = get_key(tokens, index) in NEGATORS
+    start = LINKS.skip_forward(tokens, index + 1) if is_negated else index
+    prefix = PREFIXES.match_at(tokens, start)
+    word = VAT_WORDS.match_at(tokens, prefix.end if prefix else start)
+    if word is None:
+        return None
+    suffix = SUFFIXES.match_at(tokens, word.end)
+    stated = {part.value for part in (prefix, word, suffix) if part}
+    if get_key(tokens, word.end) == "on":
+        stated.add(VatTreatment.STANDARD)
+    treatment = next(treatment for treatment in VatTreatment if treatment in stated)
+    return PhraseMatch(
+        index, (suffix or word).end, NEGATED_TREATMENTS[treatment] if is_negated else treatment
+    )
