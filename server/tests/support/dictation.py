@@ -4,6 +4,8 @@ from dataclasses import replace
 
 from backsheet.pipeline.stages.drafting import draft_documents
 from backsheet.pipeline.stages.interpretation.rule_based import RuleBasedInterpreter
+from backsheet.pipeline.stages.normalization.stage import normalize_transcript
+from backsheet.pipeline.stages.rendering import render_tokens
 from benchmarks.dictation_cases import load_practice
 
 PRACTICE = load_practice("ie")
@@ -12,6 +14,12 @@ CONTEXT = PRACTICE.build_context("2026-11-10T12:00:00Z")
 
 def get_matter(reference):
     return next(matter for matter in PRACTICE.matters.values() if matter.reference == reference)
+
+
+def normalize_text(text, **context_fields):
+    return render_tokens(
+        normalize_transcript(text, replace(CONTEXT, **context_fields), PRACTICE.matter_index)
+    )
 
 
 def draft_all(text, interpreter=None, **context_fields):

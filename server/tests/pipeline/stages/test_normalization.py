@@ -1,18 +1,8 @@
-from dataclasses import replace
-
 import pytest
 
 from backsheet.pipeline.stages.contracts import VocabularyEntry
 from backsheet.pipeline.stages.lexicon.speech_terms import list_speech_terms
-from backsheet.pipeline.stages.normalization.stage import normalize_transcript
-from backsheet.pipeline.stages.rendering import render_tokens
-from tests.support.dictation import CONTEXT, PRACTICE
-
-
-def normalize_text(text, **context_fields):
-    return render_tokens(
-        normalize_transcript(text, replace(CONTEXT, **context_fields), PRACTICE.matter_index)
-    )
+from tests.support.dictation import normalize_text
 
 
 @pytest.mark.parametrize(
@@ -22,6 +12,8 @@ def normalize_text(text, **context_fields):
         ("the carer open bracket who is neutral close bracket agrees", "the carer (who is neutral) agrees"),
         ("he said quote never unquote", "he said “never”"),
         ("cross hyphen examine and stroke or object", "cross-examine and/or object"),
+        ("It is late. Stop. We object.", "It is late. We object."),
+        ("he called it inverted commas a loan close inverted commas", "he called it “a loan”"),
         ("it is late stop we object stop", "it is late. we object."),
         ("Has the limitation period expired? Question mark.", "Has the limitation period expired?"),
     ],
@@ -42,33 +34,20 @@ def test_spoken_punctuation_becomes_one_mark(text, expected):
         "I am sorry that the report is late",
         "I cannot do Tuesday. No, Wednesday is no good either.",
         "the second may be worse",
+        "There is a big question mark over his evidence.",
+        "They will slash prices.",
+        "The gap was 5 mm wide.",
+        "Exhibit A, a letter, is missing.",
+        "Please let me see 2 of the photographs.",
+        "Let me check tomorrow.",
+        "He works at Ah Fong Ltd.",
+        "It rests on (i) delay and (ii) waiver.",
+        "H.P.2024.0001234 and 2015 No. 734 JR are listed.",
         "he was out of work for six months",
     ],
 )
 def test_a_command_word_in_its_ordinary_sense_is_unchanged(text):
     assert normalize_text(text) == text
-
-
-@pytest.mark.parametrize(
-    ("text", "expected"),
-    [
-        ("they offered €42,000, sorry, €45,000 plus costs", "they offered €45,000 plus costs"),
-        ("a delay of fourteen months sorry sixteen months", "a delay of sixteen months"),
-        ("serve it by tuesday no wait by monday", "serve it by Monday"),
-        ("on the 12th of January, sorry, the 14th", "on 14 January"),
-        ("it took three hours, no, it ran over, call it four", "it took four hours"),
-        ("in the Circuit Court, sorry, High Court", "in the High Court"),
-        ("her left, no, right knee", "her right knee"),
-        ("We met. She was furious. Scratch that. She was upset.", "We met. She was upset."),
-        (
-            "It is open, and I think it hopeless. Scratch that last bit, say, and I think it weak.",
-            "It is open, and I think it weak.",
-        ),
-        ("I advised her, um, I advised her to wait", "I advised her to wait"),
-    ],
-)
-def test_a_correction_replaces_only_the_corrected_words(text, expected):
-    assert normalize_text(text) == expected
 
 
 @pytest.mark.parametrize(
@@ -93,6 +72,16 @@ def test_a_correction_replaces_only_the_corrected_words(text, expected):
         ("the defense favors the gardai", "the defence favours the Gardaí"),
         ("tadhg o suilleabhain and sean d'arcy", "Tadhg Ó Súilleabháin and Seán D'Arcy"),
         ("mr kyo that's k e o g h rang", "Mr Keogh rang"),
+        ("I saw Mr Dillon, that's D-H-I-double L-O-N.", "I saw Mr Dhillon."),
+        ("the third and fourth of march", "3 and 4 March"),
+        ("twenty twenty four number one two three four p", "2024 No. 1234 P"),
+        ("twenty twenty four stroke one two three four p", "2024/1234 P"),
+        ("twenty twenty one i see a forty five", "[2021] IECA 45"),
+        ("nineteen ninety two in square brackets one irish reports two ten", "[1992] 1 IR 210"),
+        ("c p r three point nine", "CPR 3.9"),
+        ("sections eleven and twelve", "sections 11 and 12"),
+        ("section thirty three a of the act", "section 33A of the act"),
+        ("the guardian ad litem brian tully", "the guardian ad litem Brian Tully"),
     ],
 )
 def test_spoken_forms_are_rewritten_as_a_typist_would(text, expected):

@@ -5,7 +5,6 @@ from decimal import Decimal
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_entry, load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import AUXILIARY_VERBS, DETERMINERS, SUBJECT_PRONOUNS
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
-from backsheet.pipeline.stages.sentences import is_punctuated
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, create_key, get_key, get_token, has_key
 
 MARKS = load_phrases("commands.marks")
@@ -49,20 +48,10 @@ def apply_commands(tokens: Tokens) -> list[Token]:
 
 def find_commands(tokens: Tokens) -> list[PhraseMatch]:
     commands = [match for match in MARKS.find_all(tokens) if not is_literal(tokens, match)]
-    if len(commands) == 1 and is_inside_written_sentence(tokens, commands[0]):
-        commands = []
     spoken_stop_ends = {match.end for match in commands if match.value == "."}
     if spoken_stop_ends or has_key(tokens, {"."}):
         return sorted(commands + find_opening_commands(tokens, spoken_stop_ends))
     return sorted(commands + find_bare_stops(tokens))
-
-
-def is_inside_written_sentence(tokens: Tokens, match: PhraseMatch) -> bool:
-    return (
-        not get_token(tokens, match.start - 1).is_boundary
-        and get_token(tokens, match.end).text.islower()
-        and is_punctuated(tokens, match.start)
-    )
 
 
 def find_opening_commands(tokens: Tokens, spoken_stop_ends: set[int]) -> list[PhraseMatch]:

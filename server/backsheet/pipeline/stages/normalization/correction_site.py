@@ -44,18 +44,19 @@ class CorrectionSite:
 
     def remove_with_flag(self, index: int, resume_index: int) -> int:
         """Use this where the extent of the correction is a guess."""
-        uncertainty = describe_removal(self.output[self.offset + index :])
+        removed = self.output[self.offset + index :]
         self.output[self.offset + index :] = self.tokens[resume_index : resume_index + 1]
         if not self.output:
             self.output.append(create_sentence_end(self.tokens[-1].end))
-        self.output[-1] = replace(self.output[-1], uncertainty=uncertainty)
+        self.flag_removal(removed)
         return resume_index + 1
 
-
-def describe_removal(removed: Tokens) -> Uncertainty:
-    has_amount = has_charges(removed) or has_kind(removed, TokenKind.RATE)
-    text = truncate_text(render_tokens(strip_boundaries(removed)))
-    return Uncertainty(
-        FlagCode.UNCERTAIN_AMOUNT if has_amount else FlagCode.UNCERTAIN_TEXT,
-        f"“{text}” was taken out as a correction. Check that the right words went.",
-    )
+    def flag_removal(self, removed: Tokens) -> None:
+        """Quote `removed` in a flag on the last token of `output`."""
+        has_amount = has_charges(removed) or has_kind(removed, TokenKind.RATE)
+        text = truncate_text(render_tokens(strip_boundaries(removed)))
+        uncertainty = Uncertainty(
+            FlagCode.UNCERTAIN_AMOUNT if has_amount else FlagCode.UNCERTAIN_TEXT,
+            f"“{text}” was taken out as a correction. Check that the right words went.",
+        )
+        self.output[-1] = replace(self.output[-1], uncertainty=uncertainty)

@@ -99,7 +99,12 @@ def restate_nearby_words(site: CorrectionSite) -> int | None:
     is_one_word = following.is_boundary or (
         not cue.follows_sentence_end and following.key in FUNCTION_WORDS and not is_finite_verb(following.key)
     )
-    if is_one_word and has_same_part_of_speech(site.before[-1], get_token(tokens, cue.end)):
+    # "Make it" is as likely to start a clause: "make it clear that".
+    if (
+        is_one_word
+        and tokens[cue.end - 1].key != "it"
+        and has_same_part_of_speech(site.before[-1], get_token(tokens, cue.end))
+    ):
         return site.remove_with_flag(len(site.before) - 1, cue.end)
     return None
 
@@ -119,6 +124,18 @@ def remove_restated(site: CorrectionSite, start: int, max_distance: int) -> int 
     removed = site.before[restart:]
     lost_kinds = {token.kind for token in removed} - {token.kind for token in after}
     is_loose_match = removed[0].key in FUNCTION_WORDS and list_keys(removed[:2]) != list_keys(after[:2])
-    is_guess = is_loose_match and (len(removed) >= NEAR_DISTANCE or site.cue.strength < CueStrength.STRONG)
+    is_new_sentence = site.cue.follows_sentence_end and has_finite_verb(after[: find_sentence_end(after, 0)])
+    is_tentative = site.cue.strength < CueStrength.STRONG
+    if is_loose_match and ((is_new_sentence and restart > 0) or (is_tentative and has_finite_verb(removed))):
+        return None
+    is_guess = is_loose_match and (is_tentative or len(removed) >= NEAR_DISTANCE)
     remove = site.remove_with_flag if is_guess or lost_kinds & VALUE_KINDS else site.remove_from
-    return remove(restart, start)
+    return skip_closing_comma(site, remove(restart, start), start + len(removed))
+
+
+def skip_closing_comma(site: CorrectionSite, resume_index: int, comma_index: int) -> int:
+    """The last comma of "Mr Walsh, sorry, Mr Welsh, agreed" only closes the correction."""
+    if get_key(site.tokens, comma_index) != "," or not is_finite_verb(get_key(site.tokens, comma_index + 1)):
+        return resume_index
+    site.output += site.tokens[resume_index:comma_index]
+    return comma_index + 1

@@ -3,9 +3,9 @@
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS
 from backsheet.pipeline.stages.normalization.numbers import CARDINALS
+from backsheet.pipeline.stages.normalization.repairs import VALUE_KINDS
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite, apply_rule
 from backsheet.pipeline.stages.tokens import (
-    FIGURE_KINDS,
     Token,
     TokenKind,
     Tokens,
@@ -17,7 +17,6 @@ from backsheet.pipeline.stages.tokens import (
 
 FILLERS = load_words("commands.fillers")
 HESITATIONS = load_phrases("commands.hesitations")
-VALUE_KINDS = FIGURE_KINDS | {TokenKind.DATE}
 MAX_FALSE_START_LENGTH = 4
 STUTTERS = load_phrases("commands.stutters")
 
@@ -32,11 +31,12 @@ def remove_fillers(tokens: Tokens) -> list[Token]:
 
 
 def is_filler(tokens: Tokens, index: int) -> bool:
-    """Exclude the "ER" of a citation, "5 mm", and a typed "em Orla" that is short for email."""
+    """Exclude the "ER" of a citation, "5 mm", "Mr Ah Fong" and a typed "em Orla" that is short for email."""
     previous_key = get_key(tokens, index - 1)
     is_abbreviation = index == 0 and tokens[0].text == "em" and get_token(tokens, 1).is_capitalized
     is_unit = tokens[index].key == "mm" and (previous_key[-1:].isdigit() or previous_key in CARDINALS)
-    return not (is_abbreviation or is_unit or tokens[index].text.isupper())
+    is_name = tokens[index].is_capitalized and not get_token(tokens, index - 1).is_boundary
+    return not (is_abbreviation or is_unit or is_name or tokens[index].text.isupper())
 
 
 def remove_hesitations(tokens: Tokens) -> list[Token]:
@@ -52,7 +52,9 @@ def is_hesitation(tokens: Tokens, match: PhraseMatch) -> bool:
         outer_kinds = {get_token(tokens, index).kind for index in (match.start - 2, match.end + 1)}
         return not (match.value == "interrupting" and outer_kinds <= VALUE_KINDS)
     is_request = previous.key in ("please", "you", "to") or get_key(tokens, match.end + 1) == "of"
-    return match.value == "searching" and following.kind in VALUE_KINDS and not is_request
+    # As in "let me check tomorrow".
+    is_promise = following.dates is not None and not following.dates.has_month
+    return match.value == "searching" and following.kind in VALUE_KINDS and not (is_request or is_promise)
 
 
 def remove_ranges(tokens: Tokens, ranges: list[tuple[int, int]]) -> list[Token]:

@@ -32,11 +32,12 @@ TITLES = load_phrases("names.titles")
 AMBIGUOUS_TITLES = load_phrases("names.ambiguous_titles")
 PERSON_INTRODUCERS = load_words("names.person_introducers", "attendance.role_words")
 ROLE_WORDS = load_words("attendance.role_words", "attendance.party_words")
-PERSON_FOLLOWERS = load_words("names.person_followers")
+ADVOCATE_FOLLOWERS = load_words("names.advocate_followers")
+PERSON_FOLLOWERS = ADVOCATE_FOLLOWERS | load_words("names.person_followers")
 AMBIGUOUS_GIVEN_NAMES = load_words("names.ambiguous_given_names")
 AMBIGUOUS_SURNAMES = load_words("names.ambiguous_surnames")
 FIXED_TERMS = load_phrases("terms.latin", "terms.legal", "terms.proper_nouns", "terms.capitalized")
-MAX_NAME_WORD_COUNT = 3
+MAX_NAME_WORD_COUNT = 4
 
 
 def read_person(tokens: Tokens, index: int, *, is_cased: bool) -> Rewrite | None:
@@ -58,7 +59,10 @@ def read_person(tokens: Tokens, index: int, *, is_cased: bool) -> Rewrite | None
     if not is_name:
         return None
     end = find_name_end(tokens, start, is_cased=is_cased)
-    words = [*([match.value] if match else []), *(capitalize_name(token.text) for token in tokens[start:end])]
+    words = [match.value] if match else []
+    for token in tokens[start:end]:
+        keeps_case = is_cased and token.key in SURNAME_PREFIXES
+        words.append(token.text if keeps_case else capitalize_name(token.text))
     return Rewrite(end, [merge_tokens(tokens[index:end], TokenKind.PERSON, " ".join(words))])
 
 
@@ -76,7 +80,9 @@ def is_name_word(token: Token) -> bool:
 
 def starts_untitled_name(tokens: Tokens, index: int) -> bool:
     token, previous, following = (tokens[index], get_token(tokens, index - 1), get_token(tokens, index + 1))
-    if token.kind is TokenKind.PERSON or (token.kind is TokenKind.WORD and token.key in GIVEN_NAMES):
+    if token.kind is TokenKind.PERSON or (
+        token.kind is TokenKind.WORD and token.key.partition("-")[0] in GIVEN_NAMES
+    ):
         return previous.key not in ("st", "saint")
     if token.is_party or following.kind not in NAME_KINDS or " " in following.key:
         return False
@@ -110,8 +116,14 @@ def is_other_proper_noun(tokens: Tokens, index: int) -> bool:
 def precedes_surname(tokens: Tokens, index: int) -> bool:
     following = tokens[index + 1]
     if not tokens[index].is_capitalized:
-        is_surname = following.text.lower().startswith(("mc", "o'", "o’"))
-        return is_unknown_name(following) and (is_surname or is_person_context(tokens, index))
+        if following.text.lower().startswith(("mc", "o'", "o’")):
+            return is_unknown_name(following)
+        is_surname = (
+            is_unknown_name(following)
+            or following.key in AMBIGUOUS_SURNAMES
+            or (following.key not in COMMON_WORDS and get_key(tokens, index + 2) in ADVOCATE_FOLLOWERS)
+        )
+        return is_surname and is_person_context(tokens, index)
     # A sentence's first word is capitalised anyway, so it is not the given name of a known person.
     if get_token(tokens, index - 1).ends_sentence and (
         following.kind is TokenKind.PERSON or following.key in GIVEN_NAMES
@@ -158,6 +170,8 @@ def continues_name(tokens: Tokens, start: int, index: int, *, is_cased: bool) ->
         return is_name_word(token)
     if index > start + 1:
         return False
+    if token.key in SURNAME_PREFIXES and is_name_word(get_token(tokens, index + 1)):
+        return True
     is_capitalized = is_cased and token.is_capitalized
     if previous.is_party and previous.key not in GIVEN_NAMES:
         return is_capitalized and is_unknown_name(token)
@@ -171,7 +185,8 @@ def continues_name(tokens: Tokens, start: int, index: int, *, is_cased: bool) ->
 def is_spoken_surname(tokens: Tokens, index: int) -> bool:
     """Return whether a word after a given name is its surname, where letter case says nothing."""
     given_name, token, following = (tokens[index - 1], get_token(tokens, index), get_token(tokens, index + 1))
-    if token.key in AMBIGUOUS_SURNAMES and given_name.key in GIVEN_NAMES and not given_name.is_contact:
+    is_listed = not AMBIGUOUS_SURNAMES.isdisjoint((token.key, token.key.removesuffix("s")))
+    if is_listed and given_name.key in GIVEN_NAMES and not given_name.is_contact:
         return True
     if token.kind not in NAME_KINDS or token.key in COMMON_WORDS or token.key in PERSON_FOLLOWERS:
         return False

@@ -36,8 +36,9 @@ def retract_words(site: CorrectionSite) -> int | None:
     )
     if restart is not None:
         return site.remove_from(restart, resume_index)
-    is_certain = site.cue.strength is CueStrength.RETRACTION
-    if not is_certain and DOCUMENT_PARTS.find_first(site.before):
+    names_document = DOCUMENT_PARTS.find_first(site.before) is not None
+    is_certain = site.cue.strength is CueStrength.RETRACTION and not names_document
+    if names_document and site.cue.strength is CueStrength.POSSIBLE_RETRACTION:
         return None
     if (
         not site.cue.follows_sentence_end

@@ -9,7 +9,7 @@ from backsheet.pipeline.stages.lexicon.phrases import PhraseSet, load_entry, loa
 from backsheet.pipeline.stages.lexicon.word_classes import COMMON_WORDS
 from backsheet.pipeline.stages.normalization.tokenizer import tokenize_text
 from backsheet.pipeline.stages.rendering import capitalize_first
-from backsheet.pipeline.stages.tokens import Token, Tokens, create_key
+from backsheet.pipeline.stages.tokens import Token, Tokens, create_key, get_key
 
 BRITISH_SPELLINGS: dict[str, str] = load_entry("terms.british_spellings")
 REPLACEMENTS = load_phrases("terms.mishearings", "terms.abbreviations")
@@ -43,7 +43,8 @@ def replace_phrases(tokens: Tokens, phrases: PhraseSet) -> list[Token]:
     index = 0
     for match in phrases.find_all(tokens):
         first, last = tokens[match.start], tokens[match.end - 1]
-        if first.text.lower() in CONTRACTION_HOMOGRAPHS:
+        is_list_label = first.key == "i" and get_key(tokens, match.end) == ")"
+        if is_list_label or first.text.lower() in CONTRACTION_HOMOGRAPHS:
             continue
         text = capitalize_first(match.value) if first.text.istitle() else match.value
         output.extend(tokens[index : match.start])

@@ -22,7 +22,7 @@ from backsheet.pipeline.stages.tokens import (
 LETTERS = r"[\w\u0300-\u036f]+"
 # The first pattern that matches wins.
 TOKEN_PATTERNS = {
-    "list_item": r"(?:^|(?<=\n))[ \t]{0,8}(?:[-*•–☐]|\[ ?\]|\d{1,2}[.)]|\(?(?:[a-h]|[ivx]{1,4}|\d)\))(?=[ \t])",
+    "list_item": r"(?:^|(?<=\n))[ \t]{0,8}(?:[-*•–☐]|\d{1,2}[.)]|\(?(?:[a-h]|[ivx]{1,4}|\d)\))(?=[ \t])",
     "paragraph_break": r"\n(?:[ \t]{0,80}\n)+",
     "line_break": r"\n",
     "address": r"[\w.+-]{1,64}@[^\W\d][\w-]*(?:\.[\w-]+)+|https?://\S*[\w/]",

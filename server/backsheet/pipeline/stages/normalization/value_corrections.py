@@ -1,7 +1,5 @@
 """Applies a correction to a sum, duration, date or other value."""
 
-from dataclasses import replace
-
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import (
     FUNCTION_WORDS,
@@ -14,7 +12,6 @@ from backsheet.pipeline.stages.normalization.correction_site import (
     FAR_DISTANCE,
     MAX_RETRACTED_TOKEN_COUNT,
     CorrectionSite,
-    describe_removal,
 )
 from backsheet.pipeline.stages.normalization.repairs import (
     VALUE_KINDS,
@@ -26,6 +23,7 @@ from backsheet.pipeline.stages.normalization.repairs import (
 from backsheet.pipeline.stages.sentences import is_punctuated
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, has_key, skip_key
 
+QUOTED_DOCUMENTS = load_phrases("commands.correction_context.quoted_documents")
 RESTATEMENT_LEAD_INS = load_phrases("commands.correction_context.lead_ins")
 
 
@@ -41,10 +39,13 @@ def replace_value(site: CorrectionSite) -> int | None:
         repair = find_repair(site, start)
     if repair is None or is_new_statement(site, start + repair.consumed_count):
         return None
+    end = start + repair.consumed_count
     site.output[site.offset :] = repair.tokens
-    if explanation and not site.output[-1].uncertainty:
-        site.output[-1] = replace(site.output[-1], uncertainty=describe_removal(explanation))
-    return skip_rejected_value(site, start + repair.consumed_count)
+    if is_doubtful(site, end):
+        site.flag_removal([token for token in site.before if token not in repair.tokens])
+    elif explanation and not site.output[-1].uncertainty:
+        site.flag_removal(explanation)
+    return skip_rejected_value(site, end)
 
 
 def find_repair(site: CorrectionSite, start: int) -> Repair | None:
@@ -97,8 +98,8 @@ def is_new_statement(site: CorrectionSite, value_end: int) -> bool:
         return False
     is_weak, following = cue.strength is CueStrength.WEAK, get_token(tokens, value_end)
     # As in "the invoice says €500. That should be €550".
-    if is_weak and has_key(tokens[cue.start : cue.end], {"should"}):
-        return has_key(site.before, REPORTING_VERBS)
+    if is_separate_remark(site) and QUOTED_DOCUMENTS.find_first(site.before):
+        return True
     if not is_punctuated(tokens, cue.start):
         return is_weak and is_finite_verb(following.key)
     # As in "we claimed €10,000, actually €8,000 was awarded".
@@ -107,6 +108,18 @@ def is_new_statement(site: CorrectionSite, value_end: int) -> bool:
     # As in "Flat 2, No 14 Main Street" and "no €300 receipt".
     is_modifier = tokens[value_end - 1].kind is TokenKind.NUMBER or following.key not in FUNCTION_WORDS
     return is_weak and tokens[cue.end - 1].key == "no" and is_modifier and not following.is_boundary
+
+
+def is_separate_remark(site: CorrectionSite) -> bool:
+    """Return whether the cue opens a sentence with no apology, so that it could be meant for the reader."""
+    cue = site.cue
+    is_apology = has_key(site.tokens[cue.start : cue.end], ("sorry", "i", "my"))
+    return cue.follows_sentence_end and cue.strength < CueStrength.STRONG and not is_apology
+
+
+def is_doubtful(site: CorrectionSite, value_end: int) -> bool:
+    """Match "They offer €9,000. Make it €12,000 and we have a deal"."""
+    return is_separate_remark(site) and not get_token(site.tokens, value_end).is_boundary
 
 
 def ends_with_complete_clause(tokens: Tokens) -> bool:

@@ -101,12 +101,10 @@ def is_used(token: Token, used_offsets: set[int], used_words: set[str]) -> bool:
 
 def list_content_indexes(tokens: Tokens, document_type: DocumentType) -> list[int]:
     is_fee_note = document_type is DocumentType.FEE_NOTE
-    matches = (
-        [*FEE_PHRASES.find_all(tokens), *find_modifiers(tokens)]
-        if is_fee_note
-        else STRUCTURAL_PHRASES.find_all(tokens)
-    )
-    structural_indexes = {index for match in matches for index in range(match.start, match.end)}
+    phrases = (FEE_PHRASES if is_fee_note else STRUCTURAL_PHRASES).find_all(tokens)
+    structural_indexes = {index for match in phrases for index in range(match.start, match.end)}
+    for modifier in find_modifiers(tokens) if is_fee_note else ():
+        structural_indexes.update(range(modifier.start, modifier.end))
     is_content = is_fee_note_content if is_fee_note else is_prose_content
     return [
         index for index, token in enumerate(tokens) if index not in structural_indexes and is_content(token)

@@ -96,7 +96,9 @@ def find_later_action(
         return None
     if current is None and is_hypothetical(tokens, index) and not has_nearby_deadline(tokens, index):
         return None
-    return ActionStart(CONNECTORS.skip_backward(tokens, index), index, verb_index)
+    adverbial_start = ADVERBIALS.skip_backward(tokens, index)
+    start = adverbial_start if get_key(tokens, adverbial_start - 1) in ("and", "so", "then") else index
+    return ActionStart(CONNECTORS.skip_backward(tokens, start), start, verb_index)
 
 
 def may_start_clause(tokens: Tokens, index: int, current: ActionStart | None) -> bool:
@@ -121,7 +123,7 @@ def find_later_verb(
     key = tokens[index].key
     if verb_index := find_own_verb(tokens, index):
         return verb_index if starts_own_action(tokens, index, verb_index, current) else None
-    if key == "by" and has_key(get_preceding(tokens, index, 2), {"and"}):
+    if ADVERBIALS.match_at(tokens, index) and has_key(get_preceding(tokens, index, 2), {"and"}):
         dated = find_first_action(tokens[index:], section)
         return index + dated.verb_index if dated else None
     if key in TASK_VERBS or (current and is_coordinated_verb(tokens, index)):

@@ -56,10 +56,16 @@ def find_own_verb(tokens: Tokens, index: int) -> int | None:
         return verb_index if may_be_verb(verb) and not is_stative else None
     if intention := INTENTIONS.match_at(tokens, index):
         verb_index = skip_key(tokens, intention.end, *ADVERBS)
-        is_task = get_key(tokens, verb_index) in DYNAMIC_TASK_VERBS or has_nearby_deadline(tokens, verb_index)
+        is_task = is_task_verb(tokens, verb_index) or has_nearby_deadline(tokens, verb_index)
         return verb_index if is_task else None
     is_agreed = list_keys(get_preceding(tokens, index + 2, 3)) == ["that", "i", "would"]
     return index + 2 if is_agreed and get_key(tokens, index + 2) in TASK_VERBS else None
+
+
+def is_task_verb(tokens: Tokens, index: int) -> bool:
+    """A phrasal verb such as "write up" counts even if it is not listed."""
+    key = get_key(tokens, index)
+    return key in DYNAMIC_TASK_VERBS or (is_action_verb(key) and get_key(tokens, index + 1) in ("up", "out"))
 
 
 def may_be_verb(token: Token) -> bool:
@@ -143,7 +149,11 @@ def is_promise(subject: Token, link: Token, predicate: Tokens) -> bool:
         verb in PREDICTED_VERBS and get_key(predicate, 1) not in ("up", "instructions")
     )
     is_delivery = subject.key in ("he", "she") and verb in DELIVERY_VERBS
-    return (is_delivery or (verb in DYNAMIC_TASK_VERBS and is_named(subject))) and not is_prediction
+    # A solicitor or an expert is not a party, so what they will do is no prediction about the case.
+    is_task = verb in DYNAMIC_TASK_VERBS or (
+        subject.is_contact and not subject.is_party and is_action_verb(verb)
+    )
+    return (is_delivery or (is_task and is_named(subject))) and not is_prediction
 
 
 def is_duty(subject: Token, link: Token, predicate: Tokens) -> bool:

@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from backsheet.pipeline.stages.interpretation.actions.definitions import (
     CONNECTORS,
     CONTACT_VERBS,
+    CONTINUATIONS,
     MIN_ACTION_WORD_COUNT,
     PHRASE_CONTINUERS,
     ActionStart,
@@ -40,6 +41,7 @@ DEADLINE_OBLIGATIONS = load_phrases("actions.deadline_obligations")
 PERSONAL_SUBJECTS = load_words("actions.personal_subjects")
 OBLIGATION_VERBS = load_words("actions.obligation_verbs")
 NON_COMMITTAL_WORDS = load_words("actions.non_committal_words")
+NOUN_PHRASE_OPENERS = DETERMINERS | {"→", ":"}
 MAX_DATED_CLAUSE_LENGTH = 14
 # A name after one of these is an object, not the subject of a new clause.
 OBJECT_INTRODUCERS = PHRASE_CONTINUERS - {"and"} | CONTACT_VERBS | load_words("actions.verbs_with_person")
@@ -60,7 +62,8 @@ def find_dated_obligation(tokens: Tokens, start: int) -> int | None:
 
 
 def is_verb_at(tokens: Tokens, index: int) -> bool:
-    return is_finite_verb(tokens[index].key) and get_key(tokens, index - 1) not in DETERMINERS
+    """Exclude the adjective of "the updated skeleton" and "Me → updated skeleton"."""
+    return is_finite_verb(tokens[index].key) and get_key(tokens, index - 1) not in NOUN_PHRASE_OPENERS
 
 
 def find_dated_clause(tokens: Tokens) -> ActionStart | None:
@@ -96,6 +99,8 @@ def starts_dated_item(tokens: Tokens, index: int) -> bool:
     if tokens[index - 1].key not in (",", ";") or not ends_with_deadline(tokens, previous_end):
         return False
     item = tokens[index : index + MAX_SUBJECT_TOKEN_COUNT]
+    if CONTINUATIONS.match_at(tokens, index):
+        return False
     is_noun_phrase = item[0].key in DETERMINERS or item[0].key not in FUNCTION_WORDS
     return is_noun_phrase and (has_deadline(item[1:]) or has_kind(item[1:], TokenKind.DATE))
 

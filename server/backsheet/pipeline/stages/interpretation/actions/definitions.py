@@ -12,6 +12,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
 
 CONNECTORS = load_phrases("actions.connectors")
 STRONG_CONNECTORS = load_phrases("actions.strong_connectors")
+CONTINUATIONS = load_phrases("actions.continuations")
 CONTACT_VERBS = load_words("actions.contact_verbs")
 STATIVE_VERBS = load_words("actions.stative_verbs")
 AMBIGUOUS_VERBS = load_words("actions.ambiguous_verbs")

@@ -9,7 +9,12 @@ from backsheet.documents.blocks import Block, BlockType
 from backsheet.documents.content import FlagCode, ReviewFlag
 from backsheet.pipeline.stages.flags import create_flag
 from backsheet.pipeline.stages.interpretation.actions.clauses import find_action_starts, find_first_action
-from backsheet.pipeline.stages.interpretation.actions.definitions import CONNECTORS, ActionStart, SectionKind
+from backsheet.pipeline.stages.interpretation.actions.definitions import (
+    CONNECTORS,
+    CONTINUATIONS,
+    ActionStart,
+    SectionKind,
+)
 from backsheet.pipeline.stages.interpretation.actions.due_dates import (
     find_due_date,
     has_deadline,
@@ -22,7 +27,6 @@ from backsheet.pipeline.stages.lexicon.word_classes import SUBJECT_PRONOUNS, is_
 from backsheet.pipeline.stages.sentences import Sentence
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, count_words, skip_key
 
-CONTINUATIONS = load_phrases("actions.continuations")
 REMINDERS = load_phrases("actions.reminders")
 MAX_CONTINUATION_WORD_COUNT = 12
 
@@ -101,7 +105,7 @@ def is_continuation(sentence: Sentence, action: list[Sentence]) -> bool:
     continuation = CONTINUATIONS.match_at(tokens, CONNECTORS.skip_forward(tokens, 0))
     if continuation is None:
         return False
-    return continuation.value == "undated" or (has_deadline(tokens) and not has_deadline(action[0].tokens))
+    return continuation.value == "always" or (has_deadline(tokens) and not has_deadline(action[0].tokens))
 
 
 def tidy_opening(tokens: Tokens) -> Tokens:

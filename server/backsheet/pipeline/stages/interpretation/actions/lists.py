@@ -19,7 +19,6 @@ from backsheet.pipeline.stages.tokens import TokenKind, Tokens, count_words, get
 HEADINGS = load_phrases("actions.headings")
 UNPUNCTUATED_HEADINGS = load_phrases("actions.unpunctuated_headings")
 NO_ACTION_CUES = load_phrases("actions.no_action_cues")
-HEADING_LAST_WORDS = ("points", "actions", "steps", "do", "things", "jobs")
 
 
 def mark_list_sentences(
@@ -61,7 +60,8 @@ def is_enumerator(tokens: Tokens, index: int) -> bool:
     previous = get_token(tokens, index - 1)
     is_at_break = (
         previous.is_boundary
-        or previous.key in (*HEADING_LAST_WORDS, "and")
+        or previous.key == "and"
+        or HEADINGS.match_before(tokens, index) is not None
         or ends_with_deadline(tokens, index)
     )
     action = find_first_action(tokens[index + 1 :], NARRATIVE_SECTION) if is_at_break else None

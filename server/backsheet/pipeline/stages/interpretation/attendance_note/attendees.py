@@ -75,8 +75,8 @@ def list_present_people(tokens: Tokens, *, is_opening: bool) -> list[int]:
 def find_reported_speech(tokens: Tokens) -> int:
     """Return where someone's account starts. The people in it were not at this meeting."""
     for index, token in enumerate(tokens):
-        is_own_remark = get_key(tokens, index - 1) == "have"
-        if token.key in REPORTING_VERBS and not is_own_remark and is_punctuated(tokens, index):
+        is_aside = get_key(tokens, index - 1) in ("i", "have", "who")
+        if token.key in REPORTING_VERBS and not is_aside and is_punctuated(tokens, index):
             return index
     return len(tokens)
 
@@ -96,7 +96,8 @@ def introduces_people(tokens: Tokens, person_indexes: list[int]) -> bool:
     if NARRATIVE_OPENERS.match_at(tokens, 0):
         return False
     full_name_count = sum(len(list_name_words(tokens[index].text)) > 1 for index in person_indexes)
-    is_bare_list = not has_finite_verb(tokens) and (len(person_indexes) > 1 or full_name_count > 0)
+    has_surname = any(" " in tokens[index].text for index in person_indexes)
+    is_bare_list = not has_finite_verb(tokens) and (len(person_indexes) > 1 or has_surname)
     return full_name_count > 1 or is_bare_list or OPENING_PRESENCE_CUES.find_first(tokens) is not None
 
 

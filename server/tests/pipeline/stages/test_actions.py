@@ -1,0 +1,79 @@
+import pytest
+
+from tests.support.dictation import draft_one, list_block_texts, list_flag_codes
+
+
+def list_actions(text):
+    return list_block_texts(draft_one(text).content, "action")
+
+
+@pytest.mark.parametrize(
+    "sentence",
+    [
+        "Once the report is in, draft the reply.",
+        "At some stage look at the law on waiver.",
+        "Remind me on Friday to chase the report.",
+        "Have a word with Barry about costs.",
+        "Will ring Emer tomorrow.",
+        "Clear out the back office.",
+        "What I need to do is get the folio.",
+        "Ring Emer and ask for the folio.",
+        "Ask Emer to get the folio and send me the map.",
+        "Chase the report. Friday at the latest.",
+    ],
+)
+def test_one_task_is_one_action_with_all_its_words(sentence):
+    assert list_actions(f"Note on Nguyen. {sentence}") == [sentence]
+
+
+@pytest.mark.parametrize(
+    ("first", "second"),
+    [
+        ("dictate the advice by Friday", "dust off the precedent"),
+        ("ask Emer for the folio", "check the map"),
+        ("I've to return the deeds by Monday", "I've to ask about the certificate"),
+        ("outline the submissions by Friday", "whenever I get a minute reread the code"),
+        ("Emer is getting the folio by Friday", "I'm drafting the reply"),
+        ("Emer would get the folio by Friday", "I would draft the reply"),
+        ("Emer will total the specials", "she will send the receipts"),
+    ],
+)
+def test_two_joined_tasks_are_two_actions(first, second):
+    actions = list_actions(f"Note on Nguyen. {first} and {second}.")
+
+    assert [action.lower() for action in actions] == [f"{first}.".lower(), f"{second}.".lower()]
+
+
+@pytest.mark.parametrize(
+    "sentence",
+    [
+        "The survey predates the sale by two years.",
+        "Return date, before Judge Walsh.",
+        "The report, to follow.",
+        "Linh will lose the shop.",
+    ],
+)
+def test_a_record_of_events_has_no_action(sentence):
+    assert list_actions(f"Attendance note in Nguyen. We met. {sentence}") == []
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected_date"),
+    [
+        ("Send the draft within 48 hours.", "2026-11-12"),
+        ("We have 14 days to file submissions.", "2026-11-24"),
+        ("Read the policy by the weekend, say by Saturday.", "2026-11-14"),
+        ("First thing Monday, lodge the papers.", "2026-11-16"),
+        ("Me -> updated skeleton by 22 Dec", "2026-12-22"),
+    ],
+)
+def test_a_deadline_is_read_wherever_it_is_in_the_action(sentence, expected_date):
+    (action,) = draft_one(f"Note on Nguyen. {sentence}").content.body.blocks
+
+    assert action.due_date.isoformat() == expected_date
+
+
+def test_a_note_that_mentions_billing_a_sum_is_flagged():
+    content = draft_one("Note on Nguyen. It went well. My fee was €800.").content
+
+    assert list_flag_codes(content) == ["uncertain_amount"]

@@ -1,0 +1,47 @@
+import pytest
+
+from tests.support.dictation import draft_one
+
+
+def list_attendees(text):
+    blocks = draft_one(f"Attendance note in Nguyen. We met at ten. {text}").content.body.blocks
+    return [block for block in blocks if block.type == "attendee"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_names"),
+    [
+        ("Stuart Hanna instructed.", ["Stuart Hanna"]),
+        ("The husband, Tom Burke, was in person.", ["Tom Burke"]),
+        ("Present: Okafor, Brannigan.", ["Okafor", "Brannigan"]),
+        ("present were tom baker and peter green", ["Tom Baker", "Peter Green"]),
+        ("with me and thaddeus quill appeared for the bank", ["Thaddeus Quill"]),
+        ("Ms Daly was there. So was Dr Okafor.", ["Ms Daly", "Dr Okafor"]),
+        ("Present were Mr Lohan, who said little, and Ms Daly.", ["Mr Lohan", "Ms Daly"]),
+        ("Present: Anne-Marie van der Berg.", ["Anne-Marie van der Berg"]),
+        ("Out at Ann Daly's house with herself and Tom Burke.", ["Ann Daly", "Tom Burke"]),
+    ],
+)
+def test_everyone_who_was_there_is_an_attendee(text, expected_names):
+    assert [attendee.text for attendee in list_attendees(text)] == expected_names
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "She says that Tom Burke and Ann Daly saw the fall.",
+        "She had a row with Tom Burke last year.",
+        "She attended Dr Walsh in May.",
+        "Neither Tom Burke nor Ann Daly attended.",
+        "Apologies: Tom Burke and Ann Daly.",
+        "Tom Burke and Ann Daly could not come.",
+    ],
+)
+def test_someone_who_is_absent_or_only_mentioned_is_not_an_attendee(text):
+    assert list_attendees(text) == []
+
+
+def test_a_role_between_two_names_is_given_to_neither():
+    attendees = list_attendees("present kevin arkins our engineer ann daly")
+
+    assert [attendee.label for attendee in attendees] == ["", ""]

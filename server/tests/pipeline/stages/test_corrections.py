@@ -1,0 +1,81 @@
+import pytest
+
+from tests.support.dictation import draft_one, normalize_text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("they offered €42,000, sorry, €45,000 plus costs", "they offered €45,000 plus costs"),
+        ("a delay of fourteen months sorry sixteen months", "a delay of sixteen months"),
+        ("serve it by tuesday no wait by monday", "serve it by Monday"),
+        ("on the 12th of January, sorry, the 14th", "on 14 January"),
+        ("it took three hours, no, it ran over, call it four", "it took four hours"),
+        ("in the Circuit Court, sorry, High Court", "in the High Court"),
+        ("her left, no, right knee", "her right knee"),
+        ("We met. She was furious. Scratch that. She was upset.", "We met. She was upset."),
+        (
+            "It is open, and I think it hopeless. Scratch that last bit, say, and I think it weak.",
+            "It is open, and I think it weak.",
+        ),
+        ("It is on Tuesday, no, not Tuesday, Wednesday.", "It is on Wednesday."),
+        ("It is on Tuesday, sorry, Wednesday, not Tuesday.", "It is on Wednesday."),
+        ("Do it by Thursday. No, I'm in court Thursday. By the 24th of November.", "Do it by 24 November."),
+        ("eighteen hundred euro hang on we said nineteen hundred", "€1,900"),
+        ("They offered €40,000, excuse me, €45,000.", "They offered €45,000."),
+        ("The loss is, hold on till I find it, €34,700.", "The loss is €34,700."),
+        ("Mr Walsh, sorry, Mr Welsh, gave evidence.", "Mr Welsh gave evidence."),
+        ("Yours faithfully. Sorry, sincerely.", "Yours sincerely."),
+        ("We met. He lied. No, I can't say that. He erred.", "We met. He erred."),
+        ("We met. It is disgraceful, scratch that, regrettable.", "We met. It is regrettable."),
+        ("We met. He lied. He stole. Scratch that. Scratch that. He erred.", "We met. He erred."),
+        ("it was it was never served", "it was never served"),
+        ("I advised her, um, I advised her to wait", "I advised her to wait"),
+    ],
+)
+def test_a_correction_replaces_only_the_corrected_words(text, expected):
+    assert normalize_text(text) == expected
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "There is actually no evidence of loss.",
+        "there is actually no evidence of loss",
+        "We must wait no longer.",
+        "The surgical correction failed.",
+        "He had a scratch that became infected.",
+        "They sold it for scrap that year.",
+        "By the contract I mean the lease.",
+        "She said, no, she had not seen the sign.",
+        "We claimed €10,000, actually €8,000 was awarded.",
+        "He paid €300. No €300 receipt was issued.",
+        "Flat 2, No 14 Main Street.",
+        "The hearing is Monday and I can make it Tuesday too.",
+        "We could meet on Monday. Actually, Tuesday suits me too.",
+        "The invoice says €500. That should be €550.",
+        "The draft says 14 days. Change that to 21 days.",
+        "Paragraph 4 is hearsay. Take that out.",
+        "It is hopeless. Delete the last sentence of paragraph 3.",
+        "If they plead fraud, strike that from the list.",
+        "I sent the wrong draft. My apologies. The right one is attached.",
+    ],
+)
+def test_prose_that_contains_a_cue_is_unchanged(text):
+    assert normalize_text(text) == text
+
+
+@pytest.mark.parametrize(
+    ("text", "removed_text"),
+    [
+        ("He called them cranks. Delete that. It was heated.", "He called them cranks"),
+        ("He broke his wrist, I mean ankle, in the fall.", "wrist"),
+        ("They offer €9,000. Make it €12,000 and we have a deal.", "€9,000"),
+        ("They offer €9,000, no, that is the old figure, €12,000.", "that is the old figure"),
+        ("He asked for the keys, no, he demanded them.", "He asked for the keys"),
+    ],
+)
+def test_a_guessed_correction_is_flagged_with_the_removed_words(text, removed_text):
+    (flag,) = draft_one(f"Note on Nguyen. We met. {text}").content.review_flags
+
+    assert flag.message.startswith(f"“{removed_text}” was taken out")
