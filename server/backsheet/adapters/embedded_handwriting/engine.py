@@ -1,15 +1,14 @@
 """Runs RapidOCR's detection and recognition models."""
 
-import os
-from importlib.resources import files
-
 import numpy as np
 from numpy.typing import NDArray
 from PIL import Image, ImageOps
 
 from backsheet.adapters.embedded_handwriting.beam_search import SYMBOLS
+from backsheet.adapters.embedded_handwriting.ocr_models import MIN_DETECTION_SIDE_PIXELS, load_ocr_models
 
-DETECTION_SIDE_PIXELS = 1280
+# The detector's time and memory grow with the square of this, and a larger value reads no better.
+DETECTION_SIDE_PIXELS = 960
 CROP_HEIGHT_PIXELS = 48
 MAX_CROP_WIDTH_PIXELS = 4000
 # Handwritten letters are narrower than the characters that the model was trained on.
@@ -20,26 +19,7 @@ FloatArray = NDArray[np.float32]
 
 class OcrEngine:
     def __init__(self) -> None:
-        # onnxruntime reads this when it is imported. Without it, it sends telemetry to Microsoft.
-        os.environ["ORT_DISABLE_TELEMETRY"] = "1"
-        from rapidocr import RapidOCR
-
-        model_directory = files("rapidocr") / "models"
-        models = RapidOCR(
-            params={
-                # Without explicit paths, RapidOCR may download a model.
-                "Det.model_path": str(model_directory / "ch_PP-OCRv4_det_mobile.onnx"),
-                "Cls.model_path": str(model_directory / "ch_ppocr_mobile_v2.0_cls_mobile.onnx"),
-                "Rec.model_path": str(model_directory / "ch_PP-OCRv4_rec_mobile.onnx"),
-                # Pen strokes are fainter than print, so both thresholds are below the defaults.
-                "Det.thresh": 0.2,
-                "Det.box_thresh": 0.3,
-                "Det.limit_side_len": CROP_HEIGHT_PIXELS,
-                # Pages run in parallel in separate workers.
-                "EngineConfig.onnxruntime.intra_op_num_threads": 1,
-                "Global.log_level": "error",
-            }
-        )
+        models = load_ocr_models()
         self._detector = models.text_det
         self._recognizer = models.text_rec
         # Index 0 is the model's "no character".
@@ -49,7 +29,7 @@ class OcrEngine:
     def detect_boxes(self, page: Image.Image) -> FloatArray:
         """Return the four corners of each box of text, clockwise from top left, in the page's pixels."""
         scale = DETECTION_SIDE_PIXELS / max(page.size)
-        if min(page.size) * scale < CROP_HEIGHT_PIXELS:
+        if min(page.size) * scale < MIN_DETECTION_SIDE_PIXELS:
             return np.empty((0, 4, 2), np.float32)
         boxes = self._detector(convert_to_bgr(ImageOps.scale(page, scale))).boxes
         return np.asarray([] if boxes is None else boxes / scale, np.float32).reshape(-1, 4, 2)

@@ -73,6 +73,8 @@ def compute_phrase_weight(phone_count: int) -> float:
 @lru_cache(maxsize=1)
 def load_decoder(names: frozenset[str]) -> PhraseDecoder:
     """A decoder cannot forget a word, so each set of names has its own."""
+    # The cache would otherwise keep the previous decoder while this one is built.
+    load_decoder.cache_clear()
     name_words = {word for name in names for word in name.split() if not word.islower()}
     # "Byrne" alone loses to "burn", but "Byrne matter" is long enough to win.
     matter_phrases = {f"{name.split()[-1]} matter" for name in names}
