@@ -55,6 +55,7 @@ def test_a_correction_replaces_only_the_corrected_words(text, expected):
         "We could meet on Monday. Actually, Tuesday suits me too.",
         "The invoice says €500. That should be €550.",
         "The draft says 14 days. Change that to 21 days.",
+        "The advice was €400. Sorry, I also did the reply, €600.",
         "Paragraph 4 is hearsay. Take that out.",
         "It is hopeless. Delete the last sentence of paragraph 3.",
         "If they plead fraud, strike that from the list.",
@@ -71,7 +72,7 @@ def test_prose_that_contains_a_cue_is_unchanged(text):
         ("He called them cranks. Delete that. It was heated.", "He called them cranks"),
         ("He broke his wrist, I mean ankle, in the fall.", "wrist"),
         ("They offer €9,000. Make it €12,000 and we have a deal.", "€9,000"),
-        ("They offer €9,000, no, that is the old figure, €12,000.", "that is the old figure"),
+        ("They offer €9,000, no, that is the old figure, €12,000.", "€9,000, no, that is the old figure"),
         ("He asked for the keys, no, he demanded them.", "He asked for the keys"),
     ],
 )

@@ -167,7 +167,7 @@ def continues_name(tokens: Tokens, start: int, index: int, *, is_cased: bool) ->
     if is_possessive(previous) or " " in previous.key + token.key or token.key == previous.key:
         return False
     if previous.key in SURNAME_PREFIXES:
-        return is_name_word(token)
+        return is_name_word(token) or is_capitalized_noun(token)
     if index > start + 1:
         return False
     if token.key in SURNAME_PREFIXES and is_name_word(get_token(tokens, index + 1)):
@@ -200,9 +200,8 @@ def is_spoken_surname(tokens: Tokens, index: int) -> bool:
             return is_followed or (is_introduced and following.is_boundary)
         return is_followed and following.key not in FUNCTION_WORDS | {"dear"} and not token.is_capitalized
     is_verb = is_finite_verb(token.key) or token.key.endswith("ing")
-    return is_name_word(token) or (
-        given_name.key in GIVEN_NAMES and is_introduced and is_followed and not is_verb
-    )
+    is_expected = following.key in ADVOCATE_FOLLOWERS or (given_name.key in GIVEN_NAMES and is_introduced)
+    return is_name_word(token) or (is_expected and is_followed and not is_verb)
 
 
 def read_case_name(tokens: Tokens, index: int) -> Rewrite | None:

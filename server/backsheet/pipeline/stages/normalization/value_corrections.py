@@ -1,6 +1,6 @@
 """Applies a correction to a sum, duration, date or other value."""
 
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     FUNCTION_WORDS,
     REPORTING_VERBS,
@@ -23,6 +23,7 @@ from backsheet.pipeline.stages.normalization.repairs import (
 from backsheet.pipeline.stages.sentences import is_punctuated
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, has_key, skip_key
 
+ADDITION_WORDS = load_words("commands.correction_context.addition_words")
 QUOTED_DOCUMENTS = load_phrases("commands.correction_context.quoted_documents")
 RESTATEMENT_LEAD_INS = load_phrases("commands.correction_context.lead_ins")
 
@@ -34,17 +35,15 @@ def replace_value(site: CorrectionSite) -> int | None:
     explanation: Tokens = []
     repair = find_repair(site, start)
     if repair is None and (explanation_end := find_explanation_end(site)):
-        explanation = tokens[cue.end : explanation_end]
+        explanation = tokens[cue.start - tokens[cue.start - 1].is_boundary : explanation_end]
         start = RESTATEMENT_LEAD_INS.skip_forward(tokens, explanation_end)
         repair = find_repair(site, start)
     if repair is None or is_new_statement(site, start + repair.consumed_count):
         return None
     end = start + repair.consumed_count
     site.output[site.offset :] = repair.tokens
-    if is_doubtful(site, end):
-        site.flag_removal([token for token in site.before if token not in repair.tokens])
-    elif explanation and not site.output[-1].uncertainty:
-        site.flag_removal(explanation)
+    if explanation or is_doubtful(site, end):
+        site.flag_removal([*(token for token in site.before if token not in repair.tokens), *explanation])
     return skip_rejected_value(site, end)
 
 
@@ -78,6 +77,8 @@ def find_explanation_end(site: CorrectionSite) -> int | None:
         return None
     has_sentence_end = False
     for index in range(cue.end + 1, min(len(tokens), cue.end + FAR_DISTANCE)):
+        if tokens[index - 1].key in ADDITION_WORDS:
+            return None
         has_sentence_end |= tokens[index - 1].ends_sentence
         lead_in = RESTATEMENT_LEAD_INS.match_at(tokens, index)
         value_index = skip_key(tokens, lead_in.end if lead_in else index, *VALUE_QUALIFIERS)

@@ -32,7 +32,16 @@ STRUCTURAL_PHRASES = load_phrases(
     "correspondence.enclosure_cues",
     "grammar.discourse_markers",
 )
-FEE_PHRASES = load_phrases("instructions.asides", "names.title_words")
+FEE_PHRASES = load_phrases(
+    "instructions.asides",
+    "names.title_words",
+    "fees.usual_rates",
+    "fees.same_rates",
+    "fees.repeats",
+    "fees.factors",
+    "fee_modifiers.scopes",
+    "fee_modifiers.vat.reasons",
+)
 
 
 def find_omissions(
