@@ -3,10 +3,11 @@
 from dataclasses import dataclass, field
 from decimal import Decimal
 
+from backsheet.pipeline.stages.interpretation.fee_note.descriptions import has_billable_word
 from backsheet.pipeline.stages.interpretation.fee_note.items import FeeItem
 from backsheet.pipeline.stages.interpretation.fee_note.vat_phrases import VatTreatment
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
-from backsheet.pipeline.stages.lexicon.word_classes import EXPENSE_WORDS, WORK_WORDS
+from backsheet.pipeline.stages.lexicon.word_classes import EXPENSE_WORDS
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, has_key
 
 PROBABLE_OUTLAY = load_phrases("fees.probable_outlay")
@@ -38,7 +39,7 @@ class FeeEntry:
 
     @property
     def is_work(self) -> bool:
-        return self.is_hourly or (not self.is_expense and has_key(self.item.tokens, WORK_WORDS))
+        return self.is_hourly or (not self.is_expense and has_billable_word(self.item.tokens))
 
 
 @dataclass

@@ -51,7 +51,7 @@ TIME_OF_DAY_PATTERN = re.compile(r"(?:[1-9]|1[0-7])\.(?:00|15|30|45)")
 MULTIPLIER_PATTERN = re.compile(r"[x×]([0-9]{1,2})|([0-9]{1,2})[x×]")
 RECENT_YEAR_PATTERN = re.compile(r"20[1-3][0-9]")
 MIN_BARE_SUM = 10
-MAX_CLAUSE_TOKEN_COUNT = 12
+MAX_CASE_WORD_DISTANCE = 12
 UNUSED_SUM = Uncertainty(FlagCode.UNCERTAIN_AMOUNT, "“{quote}” was mentioned but is not charged on any line.")
 ASSUMED_HOURS = Uncertainty(FlagCode.UNCERTAIN_AMOUNT, "“{quote}” had no unit, and was taken as hours.")
 
@@ -78,7 +78,7 @@ def classify_figures(tokens: Tokens, usual_rate: Decimal) -> list[Token]:
 
 
 def keep_vat_phrase(tokens: Tokens, index: int) -> Rewrite | None:
-    """ "Zero VAT" and "VAT at the standard rate" hold no figure."""
+    """Pass over "zero VAT" and "VAT at the standard rate", which hold no figure."""
     phrase = parse_vat_phrase(tokens, index)
     return Rewrite(phrase.end, list(tokens[index : phrase.end])) if phrase else None
 
@@ -178,7 +178,7 @@ def is_about_case(tokens: Tokens, index: int) -> bool:
         is_topic and following.key not in BILLABLE_WORDS | {"fee"}
     ):
         return True
-    preceding = reversed(get_preceding(tokens, index, MAX_CLAUSE_TOKEN_COUNT))
+    preceding = reversed(get_preceding(tokens, index, MAX_CASE_WORD_DISTANCE))
     clause = list(takewhile(lambda token: not (token.is_boundary or token.may_be_charge), preceding))
     nearest_words = list(takewhile(lambda token: token.key not in FEE_EVIDENCE_WORDS, clause))
     is_about_fee = len(nearest_words) < len(clause) and get_key(clause, 0) not in ("for", "at")

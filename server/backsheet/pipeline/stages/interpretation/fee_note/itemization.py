@@ -126,7 +126,7 @@ def replace_hours_with_fee(item: FeeItem, entry: FeeEntry, state: FeeNoteState) 
 
 
 def add_repeated_entry(item: FeeItem, previous: FeeEntry, state: FeeNoteState) -> None:
-    """ "Reading, two hours on Monday and three on Tuesday" is the same work on another day."""
+    """Give the last figure of "reading, two hours on Monday and three on Tuesday" the same work."""
     entry = FeeEntry(item, item.charge, previous.description)
     if previous.description != DEFAULT_DESCRIPTION and not any(token.dates for token in item.tokens):
         entry.warnings.append(UNCLEAR_WORK)

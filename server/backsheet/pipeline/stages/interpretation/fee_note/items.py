@@ -109,7 +109,8 @@ def find_item_end(before: Tokens, charge: Token, gap: Tokens, next_gap: Tokens) 
     if has_description(before):
         end = find_continuation_end(gap, start, separators)
         return end + skip_modifiers(before, charge, gap[end:])
-    end = find_description_end(gap, start, separators, is_next_described_after=has_description(next_gap[:4]))
+    is_next_described_after = get_key(next_gap, 0) == "for" or has_description(next_gap[:4])
+    end = find_description_end(gap, start, separators, is_next_described_after=is_next_described_after)
     return end + skip_modifiers(gap[:end], charge, gap[end:])
 
 

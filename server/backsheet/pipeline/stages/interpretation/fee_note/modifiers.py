@@ -2,13 +2,14 @@
 
 from collections.abc import Iterator
 from enum import StrEnum
+from itertools import takewhile
 from typing import NamedTuple
 
 from backsheet.pipeline.stages.interpretation.fee_note.vat_phrases import parse_vat_phrase
 from backsheet.pipeline.stages.interpretation.instruction.recipients import parse_recipient
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.matching.mentions import get_reference_text
-from backsheet.pipeline.stages.tokens import CHARGE_KINDS, Token, TokenKind, Tokens, get_key, get_token
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token, has_key
 
 MODIFIER_PHRASES = load_phrases("fee_modifiers.kinds")
 PAYEE_CUES = load_phrases("fees.payee_cues")
@@ -73,17 +74,23 @@ def parse_listed_phrase(tokens: Tokens, index: int) -> Modifier | None:
 
 def parse_removal(tokens: Tokens, index: int) -> Modifier | None:
     """Match the verb of "scrap the travel" or "leave it out", but not of "motion to strike the defence"."""
-    verb, following_key = get_key(tokens, index), get_key(tokens, index + 1)
-    if get_key(tokens, index - 1) in ("to", "dont", "not"):
+    verb = get_key(tokens, index)
+    if verb in REMOVAL_VERBS:
+        is_removal = get_key(tokens, index + 1) in OBJECT_OPENERS
+    else:
+        is_removal = verb in PHRASAL_REMOVAL_VERBS and has_removal_particle(tokens[index + 1 :])
+    if not is_removal or get_key(tokens, index - 1) in ("to", "dont", "not"):
         return None
-    removal = Modifier(ModifierKind.WAIVER, index, index + 1)
-    if verb in PHRASAL_REMOVAL_VERBS and following_key in OBJECT_OPENERS | REMOVAL_PARTICLES:
-        for token in tokens[index + 1 : index + 1 + MAX_OBJECT_TOKEN_COUNT]:
-            if token.is_boundary or token.kind in CHARGE_KINDS or token.key == "vat":
-                break
-            if token.key in REMOVAL_PARTICLES:
-                return removal
-    return removal if verb in REMOVAL_VERBS and following_key in OBJECT_OPENERS else None
+    return Modifier(ModifierKind.WAIVER, index, index + 1)
+
+
+def has_removal_particle(following: Tokens) -> bool:
+    """Match "out the travel" and "the travel off", but not "€100 off" or "the VAT off"."""
+    words = takewhile(
+        lambda token: not (token.is_boundary or token.may_be_charge or token.key == "vat"),
+        following[:MAX_OBJECT_TOKEN_COUNT],
+    )
+    return get_key(following, 0) in OBJECT_OPENERS | REMOVAL_PARTICLES and has_key(words, REMOVAL_PARTICLES)
 
 
 def parse_reference(tokens: Tokens, index: int) -> Modifier | None:

@@ -20,7 +20,7 @@ MAX_NOUN_DISTANCE = 3
 def apply_multiple(entry: FeeEntry, state: FeeNoteState, currency_symbol: str) -> None:
     """Multiply the figure of `entry` by its count, if it is the price or the length of one."""
     item, tokens = entry.item, entry.item.tokens
-    indexes = [index for index in range(len(tokens)) if is_count(tokens, index)]
+    indexes = [index for index in range(len(tokens)) if may_be_multiplier(tokens, index)]
     per_unit = next(find_modifiers(tokens, ModifierKind.PER_UNIT), None)
     is_priced = not entry.is_hourly and has_key(item.before[-1:], RATE_LINKS)
     # The count of "3 x €120" or "€120 x 3".
@@ -57,7 +57,7 @@ def apply_multiple(entry: FeeEntry, state: FeeNoteState, currency_symbol: str) -
     state.mark_used([count, *(tokens[per_unit.start : per_unit.end] if per_unit else [])])
 
 
-def is_count(tokens: Tokens, index: int) -> bool:
+def may_be_multiplier(tokens: Tokens, index: int) -> bool:
     token = tokens[index]
     return (
         token.kind in (TokenKind.NUMBER, TokenKind.PERIOD)

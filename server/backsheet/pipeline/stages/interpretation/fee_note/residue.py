@@ -6,6 +6,7 @@ figure, so must every other word, unless it describes a line, is neutral or is i
 
 import re
 from collections.abc import Iterator
+from itertools import pairwise
 
 from backsheet.pipeline.stages.interpretation.fee_note.descriptions import (
     BILLABLE_WORDS,
@@ -25,6 +26,7 @@ from backsheet.pipeline.stages.interpretation.fee_note.modifiers import (
 from backsheet.pipeline.stages.interpretation.fee_note.statements import collect_stems
 from backsheet.pipeline.stages.lexicon.phrases import PhraseSet, load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, MATTER_NOUNS, is_common_word
+from backsheet.pipeline.stages.rendering import render_tokens
 from backsheet.pipeline.stages.tokens import (
     CHARGE_KINDS,
     FIGURE_KINDS,
@@ -83,9 +85,11 @@ class ResidueFinder:
             if not (index in harmless or token.uncertainty or token.start in self._state.used_offsets)
         ]
         unaccounted = [index for index in unused if index in significant or is_stray_figure(tokens, index)]
-        for clause in split_indexes(tokens, [index for index in unused if self._is_leftover(tokens[index])]):
-            if not self._is_small_talk([tokens[index] for index in clause], tokens):
-                unaccounted += clause
+        leftover = {index for index in unused if self._is_leftover(tokens[index])}
+        for clause in list_clause_ranges(tokens):
+            words = [tokens[index] for index in clause if index in leftover]
+            if not self._is_small_talk(words, tokens[clause.start : clause.stop], tokens):
+                unaccounted += leftover.intersection(clause)
         return unaccounted
 
     def _needs_rule(self, modifier: Modifier, tokens: Tokens) -> bool:
@@ -99,38 +103,37 @@ class ResidueFinder:
         )
 
     def _is_leftover(self, token: Token) -> bool:
-        return token.start > self._first_figure_offset and token.start not in self._state.description_offsets
+        is_late = token.start > self._first_figure_offset
+        return is_late and not (token.is_boundary or token.start in self._state.description_offsets)
 
-    def _is_small_talk(self, clause: Tokens, passage: Tokens) -> bool:
-        """Return whether nothing in `clause` could be about a line."""
-        if all(map(is_harmless, clause)):
+    def _is_small_talk(self, words: Tokens, clause: Tokens, passage: Tokens) -> bool:
+        """Return whether none of `words`, which are left over from `clause`, could be about a line."""
+        if all(map(is_harmless, words)):
             return True
-        names_line = collect_stems(" ".join(token.text for token in clause)) & self._description_stems
+        if has_kind(clause, *CHARGE_KINDS) or any(
+            find_modifiers(clause, ModifierKind.RATE, ModifierKind.VAT)
+        ):
+            return False
+        names_line = collect_stems(render_tokens(words)) & self._description_stems
+        if names_line or has_key(words, FEE_WORDS) or has_kind(words, TokenKind.NUMBER, TokenKind.PERIOD):
+            return False
+        # In "leave out the travel, it was only Naas", the clause is the reason for what a rule did.
+        if any(find_modifiers(passage, ModifierKind.WAIVER, ModifierKind.REVISION)):
+            return True
         # A few words with no verb, beside a figure, qualify that figure.
-        is_qualifier = has_kind(passage, *CHARGE_KINDS) and not any(list_narration(clause))
-        # In "leave out the travel, it was only Naas", a rule has already acted on what "it" is.
-        is_reason = any(find_modifiers(passage, ModifierKind.WAIVER, ModifierKind.REVISION))
-        return not (
-            names_line
-            or (is_qualifier and not is_reason)
-            or has_key(clause, FEE_WORDS if is_reason else FEE_WORDS | POINTER_WORDS)
-            or has_kind(clause, TokenKind.NUMBER, TokenKind.PERIOD)
-        )
+        is_qualifier = has_kind(passage, *CHARGE_KINDS) and not any(list_narration(words))
+        return not (is_qualifier or has_key(words, POINTER_WORDS))
 
 
 def collect_indexes(phrases: PhraseSet, tokens: Tokens) -> set[int]:
     return {index for match in phrases.find_all(tokens) for index in range(match.start, match.end)}
 
 
-def split_indexes(tokens: Tokens, indexes: list[int]) -> list[list[int]]:
-    """Group `indexes` by clause."""
-    clauses: list[list[int]] = [[]]
-    for index in indexes:
-        if tokens[index].is_boundary or tokens[index].key in COMMENT_OPENERS:
-            clauses.append([])
-        if not tokens[index].is_boundary:
-            clauses[-1].append(index)
-    return clauses
+def list_clause_ranges(tokens: Tokens) -> list[range]:
+    starts = [
+        index for index, token in enumerate(tokens) if token.is_boundary or token.key in COMMENT_OPENERS
+    ]
+    return [range(start, end) for start, end in pairwise([0, *starts, len(tokens)])]
 
 
 def is_harmless(token: Token) -> bool:

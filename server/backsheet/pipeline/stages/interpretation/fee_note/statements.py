@@ -215,7 +215,7 @@ def list_naming_tokens(tokens: Tokens, entries: list[FeeEntry]) -> Tokens:
 
 @lru_cache(maxsize=1024)
 def collect_stems(text: str) -> frozenset[str]:
-    """ "Travel" and "travelling" have one stem, and so have "consult" and "consultation"."""
+    """Return the stems of the content words, so that "consult" matches "consultations"."""
     return frozenset(
         INFLECTION_PATTERN.sub("", word)[:STEM_LENGTH]
         for word in WORD_PATTERN.findall(create_key(text))

@@ -13,17 +13,21 @@ from backsheet.pipeline.stages.interpretation.fee_note.statements import (
     take_clause,
 )
 from backsheet.pipeline.stages.interpretation.fee_note.vat_phrases import NEGATED_TREATMENTS, VatTreatment
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.word_classes import WORK_WORDS
 from backsheet.pipeline.stages.tokens import get_key, has_key
 
 VAT_REASONS = load_phrases("fee_modifiers.vat.reasons")
 EXCEPTION_CUES = load_phrases("fee_modifiers.vat.exception_cues")
+REMAINDER_WORDS = load_words("fee_modifiers.vat.remainder_words")
 OUTLAY_HEADINGS = load_phrases("fees.outlay_headings")
 MAX_HEADING_TOKEN_COUNT = 4
+CONTRADICTION = "You said different things about VAT. Check whether this line has it."
 
 
 def assign_vat_treatments(state: FeeNoteState) -> None:
     # Outlay comes first, so that an explicit "plus VAT" overrides it.
+    extend_outlay_heading(state.entries)
     outlay_targets = exempt_outlay(state)
     general_treatments: list[VatTreatment] = []
     for statement in find_statements(state, ModifierKind.VAT):
@@ -37,34 +41,53 @@ def assign_vat_treatments(state: FeeNoteState) -> None:
             or get_implied_targets(statement, treatment)
         )
         set_treatment(targets.entries, treatment)
-        general_treatments += [treatment] if targets.is_general else []
-        if targets.entries and has_key([*statement.preceding_clause, *statement.following_clause], {"only"}):
+        if targets.is_general:
+            general_treatments.append(treatment)
+            warn_of_contradiction(statement, treatment)
+        elif is_exclusive(statement):
             general_treatments.append(NEGATED_TREATMENTS[treatment])
         apply_exception(statement, state)
-
     for entry in state.entries:
-        if entry.vat_treatment is None and general_treatments:
-            entry.vat_treatment = general_treatments[-1]
-            if len(set(general_treatments)) > 1:
-                entry.warnings.append("You said different things about VAT. Check whether this line has it.")
-        elif entry.vat_treatment is None and entry.is_probable_outlay:
-            entry.warnings.append("VAT was added to this line. Turn it off if this is outlay.")
+        if entry.vat_treatment is None:
+            apply_general_treatment(entry, general_treatments)
+
+
+def apply_general_treatment(entry: FeeEntry, treatments: list[VatTreatment]) -> None:
+    entry.vat_treatment = treatments[-1] if treatments else VatTreatment.STANDARD
+    if treatments and treatments[0] is not treatments[-1]:
+        entry.warnings.append(CONTRADICTION)
+    elif not treatments and entry.is_probable_outlay:
+        entry.warnings.append("VAT was added to this line. Turn it off if this is outlay.")
+
+
+def warn_of_contradiction(statement: Statement, treatment: VatTreatment) -> None:
+    """Match "€500 plus VAT" followed by "no VAT on any of it". An exempt line is an ordinary exception."""
+    if has_key(statement.tokens, REMAINDER_WORDS):
+        return
+    for entry in statement.earlier_entries:
+        if entry.vat_treatment not in (None, VatTreatment.EXEMPT, treatment):
+            entry.warnings.append(CONTRADICTION)
+
+
+def is_exclusive(statement: Statement) -> bool:
+    """Match "VAT on the opinion only" and "only the opinion carries VAT"."""
+    following = statement.following_clause
+    if statement.position is Position.REMARK and get_key(statement.preceding_clause, 0) == "only":
+        return True
+    return get_key(following, 0) == "on" and has_key(following, {"only"})
 
 
 def exempt_outlay(state: FeeNoteState) -> dict[int, Targets]:
     """Return the lines that each sentence calls outlay, by the offset of the sentence."""
-    extend_outlay_heading(state.entries)
     targets_by_offset = {}
     for statement in find_statements(state, ModifierKind.OUTLAY):
-        is_heading = OUTLAY_HEADINGS.match_at(statement.tokens, 0) or statement.position is Position.OPENING
-        targets = None if is_heading else find_targets(statement, state)
-        if targets and targets.is_general:
+        if OUTLAY_HEADINGS.match_at(statement.tokens, 0) or statement.position is Position.OPENING:
+            continue
+        targets = find_targets(statement, state) or Targets(statement.earlier_entries[-1:])
+        if targets.is_general:
             targets = Targets([entry for entry in statement.earlier_entries if not entry.is_work])
-        if not is_heading:
-            targets = targets_by_offset[statement.tokens[0].start] = targets or Targets(
-                statement.earlier_entries[-1:]
-            )
-            set_treatment(targets.entries, VatTreatment.EXEMPT)
+        set_treatment(targets.entries, VatTreatment.EXEMPT)
+        targets_by_offset[statement.tokens[0].start] = targets
     return targets_by_offset
 
 
@@ -77,6 +100,8 @@ def extend_outlay_heading(entries: list[FeeEntry]) -> None:
         is_under_heading = not entry.is_work and (is_under_heading or has_heading)
         if is_under_heading:
             entry.vat_treatment = VatTreatment.EXEMPT
+        if is_under_heading and not (has_heading or entry.is_expense):
+            entry.warnings.append("This line was taken as outlay, with no VAT. Check that it is.")
 
 
 def get_implied_targets(statement: Statement, treatment: VatTreatment) -> Targets:
@@ -84,19 +109,14 @@ def get_implied_targets(statement: Statement, treatment: VatTreatment) -> Target
     if statement.position is Position.OPENING or VAT_REASONS.find_first(statement.tokens):
         return GENERAL_TARGETS
     *previous_entries, current = statement.earlier_entries
-    is_listed_expense = current.is_expense and get_key(current.item.before, 0) == "and"
-    if (
-        is_listed_expense
-        and previous_entries
-        and previous_entries[-1].is_expense
-        and previous_entries[-1].vat_treatment is None
-    ):
+    pair = [entry for entry in statement.earlier_entries[-2:] if entry.is_expense and not entry.vat_treatment]
+    if len(pair) == 2 and get_key(current.item.before, 0) == "and":
         current.warnings.append("What you said about VAT was applied to the expense before this one too.")
-        return Targets([previous_entries[-1], current])
+        return Targets(pair)
     is_remark = statement.position is Position.REMARK
     may_cover_all = (
         (treatment is VatTreatment.EXEMPT or (treatment is VatTreatment.INCLUSIVE and is_remark))
-        and current.is_work
+        and (current.is_hourly or (current.is_work and has_key(current.item.tokens, WORK_WORDS)))
         and not statement.later_entries
         and any(entry.vat_treatment is None for entry in previous_entries[:1])
     )

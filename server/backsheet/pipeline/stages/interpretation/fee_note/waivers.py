@@ -33,7 +33,7 @@ def apply_waiver(statement: Statement, state: FeeNoteState) -> None:
         if not (state.is_accounted_for(token) or token in cue_words)
     ]
     if has_description(other_words):
-        if is_unpriced_work(statement):
+        if targets is None and is_unpriced_work(statement):
             state.mark_used([*cue_words, *other_words])
         return
     entries = targets.entries if targets else statement.earlier_entries[-1:]
