@@ -7,7 +7,10 @@ import { IconTile } from './IconTile';
 import { ItemHeading } from './ItemHeading';
 import { Touchable } from './Touchable';
 
-/** A row of a RowGroup. `trailing` replaces the chevron that a pressable row has by default. */
+/**
+ * A row of a RowGroup. `trailing` is an icon or a switch, in place of the chevron that a pressable
+ * row has by default. An element with text goes in `accessory`, as in ItemHeading.
+ */
 export function ListRow({
   icon,
   tone = 'accent',

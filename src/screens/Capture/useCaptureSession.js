@@ -15,12 +15,7 @@ const canResumeItem = (item, fields) =>
   ['userId', 'workspaceId', 'kind', 'appendToDraftId'].every(key => item[key] === fields[key]) &&
   (fields.matterId === null || item.matterId === fields.matterId);
 
-function useEditorFactory({
-  matterId = null,
-
-  appendToDraftId = null,
-  outboxItemId,
-}) {
+function useEditorFactory({ matterId = null, appendToDraftId = null, outboxItemId }) {
   const services = useServices();
   const { store } = useOutbox();
   const owner = { userId: useSession().user.id, workspaceId: useWorkspace().workspace.id };

@@ -26,7 +26,6 @@ export function RegenerateModal({ draft, commands, onClose }) {
         value={chosenType ?? draft.type}
         onChange={setChosenType}
       />
-
       <Button label={t('menu.regenerate')} icon={RefreshCw} onPress={confirmRegeneration} />
     </ModalCard>
   );

@@ -64,7 +64,6 @@ export function SubscriptionDetails({ subscription }) {
   return (
     <>
       <StatusCard status={subscription.status} trialEndsAt={subscription.trialEndsAt} />
-
       <RowGroup label={t('plan.label')}>
         {Object.entries(FEATURE_ICONS).map(([feature, icon]) => (
           <ListRow

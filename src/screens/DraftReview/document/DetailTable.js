@@ -44,7 +44,6 @@ export function DetailTable({ details }) {
 
 const styles = StyleSheet.create({
   table: { paddingVertical: SPACING.sm },
-
   label: { width: 96 },
   value: { flex: 1 },
 });

@@ -45,7 +45,7 @@ export function buildDraftUpdate(base, content) {
   };
 }
 
-/** Return `{ itemId, fieldName, message }` for the first of `fieldErrors` that is in a recipient, or null. */
+/** Return `{ itemId, fieldName, message }` for the first recipient in `fieldErrors`, or null. */
 export function findRecipientError(content, fieldErrors = {}) {
   const path = Object.keys(fieldErrors).find(key => RECIPIENT_PATH_PATTERN.test(key));
   if (!path) {

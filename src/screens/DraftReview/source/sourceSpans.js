@@ -23,7 +23,7 @@ export function extractExcerpt(text, span) {
   ];
 }
 
-/** Return the text that Regenerate drafts from: the user's correction, or this draft's part of the transcript. */
+/** Return what Regenerate drafts from: the correction, or this draft's part of the transcript. */
 export const getDraftedText = ({ correctedText, transcript, segmentSpan }) =>
   correctedText ?? (segmentSpan ? splitAtSpan(transcript, segmentSpan)[1] : transcript);
 
