@@ -1,5 +1,8 @@
 """The passage that a search result shows."""
 
+import re
+import string
+
 from backsheet.drafts.content_text import truncate_text
 from backsheet.drafts.schemas import SnippetSegment
 from backsheet.drafts.search_terms import WORD_PATTERN, list_word_terms, stem_term
@@ -15,12 +18,13 @@ class SnippetBuilder:
         self._stems = {stem_term(term) for term in terms}
         self._longest_stem = max(map(stem_term, terms), key=len)
         self._prefix = terms[-1]
+        self._candidate_pattern = compile_candidate_pattern(self._longest_stem[0])
         self._matched_stems_by_word: dict[str, set[str]] = {}
 
     def build_snippet(self, texts: list[str]) -> list[SnippetSegment]:
         """Quote `texts` around the longest term, which is usually the most specific."""
         for text in texts:
-            for match in WORD_PATTERN.finditer(text):
+            for match in self._candidate_pattern.finditer(text):
                 if self._longest_stem in self._find_matched_stems(match[0]):
                     return self._split_at_matches(extract_passage(text, match.start()))
         return []
@@ -44,6 +48,12 @@ class SnippetBuilder:
                 offset = match.end()
         segments.append(SnippetSegment(text=passage[offset:], is_match=False))
         return [segment for segment in segments if segment.text]
+
+
+def compile_candidate_pattern(initial: str) -> re.Pattern[str]:
+    """Match words, but skip those that start with an ASCII letter other than `initial`."""
+    other_letters = string.ascii_lowercase.replace(initial, "")
+    return re.compile(rf"(?<![^\W_])(?![{other_letters}{other_letters.upper()}])(?:{WORD_PATTERN.pattern})")
 
 
 def extract_passage(text: str, match_offset: int) -> str:

@@ -141,6 +141,15 @@ def test_snippet_marks_the_matches_as_they_are_written(owner):
     assert get_marked_snippet(owner, "suilleabhain off") == "Ó [Súilleabháin] refused the [offer]."
 
 
+@pytest.mark.parametrize(
+    ("query", "word"), [("eamon", "Éamon"), ("brien", "O’Brien"), ("obrien", "O’Brien"), ("500", "500")]
+)
+def test_snippet_reaches_a_late_match_however_it_starts(owner, query, word):
+    insert_draft(owner, text="Costs of €1,500 were reserved. " * 20 + f"See {word} below.")
+
+    assert get_marked_snippet(owner, query).endswith(f"See [{word}] below.")
+
+
 def test_snippet_of_a_long_draft_is_cut_around_the_match(owner):
     insert_draft(owner, text="Costs were reserved. " * 50 + "Estoppel arose. " + "Liberty to apply. " * 50)
 
