@@ -25,7 +25,8 @@ def create_celery_client(settings: Settings) -> Celery:
             "ack_emulation": False,
         },
         task_ignore_result=True,
-        task_publish_retry_policy={"max_retries": 1, "interval_start": 0},
+        # After retrying a queue declaration, Kombu publishes on the channel that it has just closed.
+        task_publish_retry=False,
     )
     if settings.redis_url.startswith("rediss://"):
         # Kombu's default is to accept any certificate.

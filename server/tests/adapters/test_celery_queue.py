@@ -2,8 +2,10 @@ import socket
 import ssl
 from contextlib import suppress
 from threading import Thread
+from unittest.mock import Mock
 
 import pytest
+import redis
 import trustme
 
 from backsheet.adapters.celery_queue import CeleryJobQueue
@@ -49,3 +51,10 @@ def test_broker_with_an_untrusted_certificate_is_refused(listener):
         enqueue_job("rediss://{}:{}".format(*listener.getsockname()))
 
     assert "CERTIFICATE_VERIFY_FAILED" in str(error.value.__cause__)
+
+
+def test_refused_queue_declaration_raises_broker_error(settings, monkeypatch):
+    monkeypatch.setattr(redis.Redis, "sadd", Mock(side_effect=[redis.OutOfMemoryError(), 1, 1]))
+
+    with pytest.raises(BrokerError):
+        CeleryJobQueue(settings).enqueue_job(DELETE_STORED_OBJECTS, {})
