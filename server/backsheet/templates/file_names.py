@@ -2,7 +2,7 @@
 
 import re
 
-from pathvalidate import sanitize_filename
+from pathvalidate import FileNameSanitizer
 
 from backsheet.documents.formatting import to_single_line
 from backsheet.documents.labels import DOCUMENT_TYPE_LABELS
@@ -15,6 +15,7 @@ REPEATED_SEPARATOR_PATTERN = re.compile(r"( -|[-_ ])\1+")
 # Leaves room for ".docx" within the limits of 120 characters and 255 bytes.
 MAX_STEM_LENGTH = 115
 MAX_STEM_BYTES = 250
+STEM_SANITIZER = FileNameSanitizer(max_len=MAX_STEM_BYTES)
 
 
 def normalize_token(match: re.Match[str]) -> str:
@@ -43,6 +44,6 @@ def build_file_name(pattern: str, draft: Draft) -> str:
         "type": DOCUMENT_TYPE_LABELS[draft.type],
     }
     name = to_single_line(TOKEN_PATTERN.sub(lambda match: token_values[match[1]], pattern))
-    legal_name = REPEATED_SEPARATOR_PATTERN.sub(r"\1", sanitize_filename(name, max_len=MAX_STEM_BYTES))
+    legal_name = REPEATED_SEPARATOR_PATTERN.sub(r"\1", STEM_SANITIZER.sanitize(name))
     # Stripping can expose a name that Windows reserves, so the result is sanitised again.
-    return sanitize_filename(legal_name[:MAX_STEM_LENGTH].strip("-_. ")) or token_values["type"]
+    return STEM_SANITIZER.sanitize(legal_name[:MAX_STEM_LENGTH].strip("-_. ")) or token_values["type"]

@@ -8,6 +8,7 @@ from backsheet.core.enums import DocumentType
 from backsheet.core.scope import WorkspaceScope
 from backsheet.core.updates import apply_update
 from backsheet.models.drafts import Draft
+from backsheet.models.matters import MATTER_SUMMARY_COLUMNS
 from backsheet.models.templates import Template
 from backsheet.templates.file_names import build_file_name
 from backsheet.templates.schemas import TemplateResponse, TemplateUpdate
@@ -60,7 +61,10 @@ def rename_unsent_drafts(scope: WorkspaceScope, template: Template) -> None:
     statement = (
         scope.select_rows(Draft)
         .where(Draft.template_id == template.id, Draft.sent_at.is_(None))
-        .options(load_only(Draft.type, Draft.document_date, Draft.matter_id), selectinload(Draft.matter))
+        .options(
+            load_only(Draft.type, Draft.document_date, Draft.matter_id),
+            selectinload(Draft.matter).load_only(*MATTER_SUMMARY_COLUMNS),
+        )
         # A dispatch locks its draft before the template, so waiting here could deadlock.
         .with_for_update(of=Draft, key_share=True, skip_locked=True)
     )
