@@ -11,7 +11,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     PERSONAL_TITLES,
     VERSUS_WORDS,
 )
-from backsheet.pipeline.stages.matching.conflicts import has_conflict
+from backsheet.pipeline.stages.matching.conflicts import has_conflict, has_other_profession
 from backsheet.pipeline.stages.matching.mentions import Mention
 from backsheet.pipeline.stages.matching.name_words import split_name
 from backsheet.pipeline.stages.matching.profiles import MatterProfile
@@ -36,6 +36,7 @@ class Evidence:
     prominence: Prominence
     # Each of the matter's words that was said, and the most prominent position where it was.
     words: dict[str, Prominence]
+    # Whether a key word was said as the matter has it, and not only something like it.
     is_exact: bool
     # The token index of each mention of a key word.
     key_indexes: list[int]
@@ -66,7 +67,12 @@ def collect_evidence(
     for mention in (*key_mentions, *personal_mentions, *descriptive_mentions):
         words[mention.word] = min(prominences[mention.start], words.get(mention.word, Prominence.BODY))
     prominence = min(prominences[index] for index in key_indexes)
-    is_exact = any(mention.is_exact and mention.word in profile.key_words for mention in key_mentions)
+    is_exact = any(
+        mention.is_exact
+        and mention.word in profile.key_words
+        and not has_other_profession(profile, tokens[mention.start])
+        for mention in key_mentions
+    )
     return Evidence(profile, prominence, words, is_exact, key_indexes)
 
 

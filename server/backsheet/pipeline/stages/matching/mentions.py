@@ -47,13 +47,16 @@ def find_mentions(tokens: Tokens, matter_index: MatterIndex) -> list[Mention]:
 
 
 def find_named_profiles(tokens: Tokens, matter_index: MatterIndex) -> set[MatterProfile]:
-    """Return each matter that has a key word among the capitalised words of `tokens`."""
+    """Return the matters with the most key words among the capitalised words of `tokens`."""
     words = {
         mention.word
         for mention in find_mentions(tokens, matter_index)
         if tokens[mention.start].is_capitalized
     }
-    return {profile for profile in matter_index.find_by_words(sorted(words)) if profile.key_words & words}
+    counts = {
+        profile: len(profile.key_words & words) for profile in matter_index.find_by_words(sorted(words))
+    }
+    return {profile for profile, count in counts.items() if count == max(1, *counts.values())}
 
 
 def read_mentions(tokens: Tokens, index: int, matter_index: MatterIndex) -> Iterator[Mention]:

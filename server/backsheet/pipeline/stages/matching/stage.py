@@ -1,30 +1,31 @@
 """Chooses a matter only when the dictation supports it and no other."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from backsheet.pipeline.stages.contracts import MatterRecord
 from backsheet.pipeline.stages.interpretation.protocol import ParsedDraft
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
-from backsheet.pipeline.stages.lexicon.word_classes import is_common_word
-from backsheet.pipeline.stages.matching.contacts import find_contact
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.matching.evidence import (
     Evidence,
     Prominence,
     collect_evidence,
-    find_case_name_start,
     is_passing_mention,
 )
 from backsheet.pipeline.stages.matching.index import MatterIndex
 from backsheet.pipeline.stages.matching.mentions import Mention, find_mentions, find_references
 from backsheet.pipeline.stages.matching.profiles import MatterProfile
-from backsheet.pipeline.stages.tokens import Tokens, has_key
+from backsheet.pipeline.stages.matching.safeguards import (
+    excludes_matter,
+    has_recipient,
+    introduces_unknown_name,
+    is_replaced,
+    is_rival,
+    is_sufficient,
+)
+from backsheet.pipeline.stages.tokens import Tokens
 
 NEW_MATTER_CUES = load_phrases("matters.new_matter_cues")
-REPLACEMENT_CUES = load_phrases("matters.replacement_cues")
-DOUBT_WORDS = load_words("matters.doubt_words")
-MAX_REPLACEMENT_DISTANCE = 4
-MAX_CORRECTION_DISTANCE = 14
 MIN_OPENING_WORD_COUNT = 4
 MAX_OPENING_TOKEN_COUNT = 25
 MAX_CANDIDATE_COUNT = 5
@@ -37,6 +38,8 @@ class MatterMatch:
     candidates: Sequence[MatterRecord] = ()
     # Whether the dictation says which matter it is about, even one that is unknown or ambiguous.
     is_named: bool = False
+    # Whether it says that the matter is none of the known ones.
+    names_other_matter: bool = False
 
 
 def match_matter(tokens: Tokens, parsed: ParsedDraft, matter_index: MatterIndex) -> MatterMatch:
@@ -55,22 +58,26 @@ def match_matter(tokens: Tokens, parsed: ParsedDraft, matter_index: MatterIndex)
 
     if referenced := find_referenced_profiles(tokens, prominences, contenders, matter_index):
         return create_match(referenced[0] if len(referenced) == 1 else None, referenced, is_named=True)
-    names_other_matter = bool(parsed.is_matter_unknown or NEW_MATTER_CUES.find_first(tokens))
+    names_other_matter = bool(parsed.is_matter_unknown or NEW_MATTER_CUES.find_first(tokens)) or (
+        (not contenders and excludes_matter(tokens, mentions, prominences))
+        or (best_prominence is not Prominence.INSTRUCTION and introduces_unknown_name(tokens, prominences))
+    )
     winner = find_dominant(contenders, best_prominence) or find_dominant(contenders, Prominence.BODY)
     is_chosen = (
         winner
         and is_sufficient(winner, parsed, names_other_matter=names_other_matter)
         and not any(is_rival(tokens, evidence, winner, parsed) for evidence in all_evidence)
     )
-    candidates = [*(evidence.profile for evidence in contenders + all_evidence)] or profiles
+    candidates = [evidence.profile for evidence in contenders + all_evidence] or profiles
     is_named = names_other_matter or (bool(contenders) and best_prominence < Prominence.BODY)
-    return create_match(winner.profile if winner and is_chosen else None, candidates, is_named=is_named)
+    match = create_match(winner.profile if winner and is_chosen else None, candidates, is_named=is_named)
+    return replace(match, names_other_matter=names_other_matter)
 
 
 def inherit_matter(match: MatterMatch, previous: MatterMatch, parsed: ParsedDraft) -> MatterMatch:
     """A later document takes the `previous` one's matter, unless its own words point to another."""
     if match.is_named:
-        return previous if previous.matter in match.candidates and not parsed.is_matter_unknown else match
+        return previous if previous.matter in match.candidates and not match.names_other_matter else match
     if previous.matter is None:
         return match if match.matter else previous
     others = [match.matter] if match.matter else []
@@ -92,12 +99,6 @@ def list_evidence(
     return [
         evidence for evidence in named if not any(is_replaced(tokens, evidence, later) for later in named)
     ]
-
-
-def is_replaced(tokens: Tokens, evidence: Evidence, later: Evidence) -> bool:
-    """Match "on Best. Actually it's the Quigg one"."""
-    cue = REPLACEMENT_CUES.match_before(tokens, find_case_name_start(tokens, later.key_indexes[0]))
-    return cue is not None and 0 < cue.start - evidence.key_indexes[-1] <= MAX_REPLACEMENT_DISTANCE
 
 
 def create_match(
@@ -163,37 +164,3 @@ def find_dominant(contenders: list[Evidence], max_prominence: Prominence) -> Evi
         if all(other is words or other < words for other in word_sets):
             return evidence
     return None
-
-
-def is_rival(tokens: Tokens, evidence: Evidence, winner: Evidence, parsed: ParsedDraft) -> bool:
-    """Return whether `evidence` casts doubt on `winner`, although it is less prominent."""
-    own_words = evidence.words.keys() - winner.words.keys()
-    if set(evidence.key_indexes) <= set(winner.key_indexes) or not own_words:
-        return False
-    if has_recipient(evidence.profile.matter, parsed) and not has_recipient(winner.profile.matter, parsed):
-        return True
-    between = tokens[winner.key_indexes[0] : evidence.key_indexes[0]]
-    if len(between) <= MAX_CORRECTION_DISTANCE and has_key(between, DOUBT_WORDS):
-        return True
-    # Being named first decides nothing unless the instruction does the naming.
-    return winner.prominence is not Prominence.INSTRUCTION and not all(map(is_common_word, own_words))
-
-
-def has_recipient(matter: MatterRecord, parsed: ParsedDraft) -> bool:
-    return any(find_contact(recipient.name, matter.contacts) for recipient in parsed.content.body.recipients)
-
-
-def is_sufficient(evidence: Evidence, parsed: ParsedDraft, *, names_other_matter: bool) -> bool:
-    party_word_count = len(evidence.words.keys() & evidence.profile.party_words)
-    if names_other_matter and (evidence.prominence is Prominence.BODY or party_word_count <= 1):
-        return False
-    if len(evidence.words) > 1:
-        return True
-    if evidence.prominence is Prominence.BODY:
-        contacts = evidence.profile.matter.contacts
-        is_to_outsider = any(
-            find_contact(recipient.name, contacts) is None and recipient.name.istitle()
-            for recipient in parsed.content.body.recipients
-        )
-        return evidence.is_exact and not is_to_outsider
-    return evidence.is_exact or evidence.prominence is Prominence.INSTRUCTION

@@ -8,13 +8,13 @@ from backsheet.pipeline.stages.interpretation.instruction.matter_names import (
     find_known_name_end,
     is_sentence_subject,
 )
-from backsheet.pipeline.stages.interpretation.instruction.salutations import parse_salutation
+from backsheet.pipeline.stages.interpretation.instruction.salutations import is_greeted, parse_salutation
 from backsheet.pipeline.stages.interpretation.instruction.separation import separate_instruction
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.matching.index import MatterIndex
 from backsheet.pipeline.stages.matching.mentions import find_named_profiles
-from backsheet.pipeline.stages.segmentation.boundaries import CONTENT_DISTANCE, is_greeted
-from backsheet.pipeline.stages.segmentation.endings import find_start_after_ending
+from backsheet.pipeline.stages.segmentation.boundaries import CONTENT_DISTANCE
+from backsheet.pipeline.stages.segmentation.endings import find_start_after_ending, follows_sign_off
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_token, has_charges, skip_key
 
 NEXT_MATTER_CUES = load_phrases("segments.next_matter_cues")
@@ -55,9 +55,11 @@ def find_matter_label_end(tokens: Tokens, index: int) -> int | None:
     """Return the end of "same again for Byrne", or of a "Byrne," that starts a sentence."""
     if cue := NEXT_MATTER_CUES.match_at(tokens, index):
         return find_known_name_end(tokens, cue.end)
-    if not (tokens[index - 1].ends_sentence or tokens[index - 1].may_be_charge):
+    previous = tokens[index - 1]
+    if not (previous.ends_sentence or previous.may_be_charge):
         return None
-    end = find_known_name_end(tokens, skip_key(tokens, index, "and"))
+    introducers = ("and", "in", "re") if previous.ends_sentence else ("and",)
+    end = find_known_name_end(tokens, skip_key(tokens, index, *introducers))
     return None if end is None or is_sentence_subject(tokens, end) else end
 
 
@@ -65,19 +67,21 @@ def find_message_starts(tokens: Tokens) -> Iterator[int]:
     """A salutation starts another message if a closing, or "another one to Orla", comes before it."""
     previous_start = 0
     for index in range(MIN_MESSAGE_TOKEN_COUNT, len(tokens)):
-        start = index if is_readdressed(tokens, index) else None
-        if parse_salutation(tokens, index):
-            start = find_start_after_ending(tokens, index)
-        if (
-            start
-            and start - previous_start >= MIN_MESSAGE_TOKEN_COUNT
-            and has_opening(tokens[previous_start:start])
-        ):
+        start = find_message_start(tokens, index)
+        if start is None or start - previous_start < MIN_MESSAGE_TOKEN_COUNT:
+            continue
+        if previous_start or is_message(tokens[:start]):
             previous_start = start
             yield start
 
 
-def has_opening(tokens: Tokens) -> bool:
+def find_message_start(tokens: Tokens, index: int) -> int | None:
+    if parse_salutation(tokens, index):
+        return index if follows_sign_off(tokens, index) else find_start_after_ending(tokens, index)
+    return index if is_readdressed(tokens, index) else None
+
+
+def is_message(tokens: Tokens) -> bool:
     """Return whether `tokens` are a message, and not small talk that ends in "thanks"."""
     return separate_instruction(tokens[:CONTENT_DISTANCE], None).type in CORRESPONDENCE_TYPES
 
@@ -86,4 +90,6 @@ def is_readdressed(tokens: Tokens, index: int) -> bool:
     cue = NEXT_RECIPIENT_CUES.match_at(tokens, index)
     if cue is None or get_token(tokens, cue.end).kind is not TokenKind.PERSON:
         return False
-    return is_greeted(tokens, cue.end + 1, tokens[cue.end].text)
+    name_end = find_known_name_end(tokens, cue.end + 2) if tokens[index - 1].ends_sentence else None
+    is_labelled = name_end is not None and get_token(tokens, name_end).is_boundary
+    return is_labelled or is_greeted(tokens, cue.end + 1, tokens[cue.end].text.split())

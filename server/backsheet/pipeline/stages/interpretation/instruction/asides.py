@@ -1,17 +1,18 @@
 """Words that are said to the typist and belong in no document."""
 
 from backsheet.core.enums import DocumentType
-from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
+from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES, NOTE_TYPES
 from backsheet.pipeline.stages.interpretation.actions.lists import find_heading
 from backsheet.pipeline.stages.interpretation.instruction.requests import EMBEDDING_WORDS, MAX_EDGE_DISTANCE
 from backsheet.pipeline.stages.interpretation.instruction.salutations import is_typist_name
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.phrases import PhraseSet, load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, GIVEN_NAMES
 from backsheet.pipeline.stages.sentences import Sentence, split_sentences
 from backsheet.pipeline.stages.tokens import (
     Token,
     TokenKind,
     Tokens,
+    count_words,
     get_key,
     get_token,
     has_charges,
@@ -21,7 +22,9 @@ from backsheet.pipeline.stages.tokens import (
 )
 
 ASIDES = load_phrases("instructions.asides")
-INTERRUPTIONS = load_phrases("typist.interruptions", "typist.typing_directions")
+INTERRUPTIONS = load_phrases("typist.interruptions")
+ASIDE_OPENERS = load_phrases("typist.interruptions", "typist.typing_directions")
+FILING_DIRECTIONS = load_phrases("typist.filing_directions")
 TYPING_DIRECTIONS = load_phrases("typist.typing_directions")
 FINAL_DIRECTIONS = load_phrases("typist.typing_directions", "typist.dispatch_directions")
 TYPIST_WORDS = load_words("typist.words")
@@ -29,18 +32,19 @@ FILLER_WORDS = FUNCTION_WORDS | TYPIST_WORDS | load_words("typist.filler_words")
 PARTICIPANT_PRONOUNS = load_words("typist.participant_pronouns")
 ORDINARY_LAST_WORDS = load_words("typist.ordinary_last_words")
 READER_COURTESIES = load_words("typist.reader_courtesies")
+MAX_DIRECTION_TAIL_COUNT = 2
 
 
 def remove_asides(tokens: Tokens, document_type: DocumentType) -> list[Token]:
     tokens = tokens[: find_trailing_aside_start(tokens, document_type)]
     sentences = split_sentences(tokens[: find_final_direction_start(tokens, document_type)])
-    if document_type not in CORRESPONDENCE_TYPES:
-        sentences = strip_typist_talk(sentences)
+    is_message = document_type in CORRESPONDENCE_TYPES
     content: list[Token] = []
-    for sentence in sentences:
+    for sentence in sentences if is_message else strip_typist_talk(sentences):
+        openers = INTERRUPTIONS if is_message and content else ASIDE_OPENERS
+        is_courtesy = is_message and has_key(sentence.tokens, READER_COURTESIES)
         content += [sentence.layout] if sentence.layout else []
-        is_courtesy = document_type in CORRESPONDENCE_TYPES and has_key(sentence.tokens, READER_COURTESIES)
-        content += sentence.tokens[0 if is_courtesy else find_aside_end(sentence.tokens) :]
+        content += sentence.tokens[0 if is_courtesy else find_aside_end(sentence.tokens, openers) :]
     return content
 
 
@@ -57,14 +61,14 @@ def has_substance(tokens: Tokens) -> bool:
     )
 
 
-def find_aside_end(sentence: Tokens) -> int:
+def find_aside_end(sentence: Tokens, openers: PhraseSet) -> int:
     """Return how many tokens of `sentence` are an aside. "Hang on, it was €400" keeps its second clause."""
-    interruption = INTERRUPTIONS.match_at(sentence, 0) or INTERRUPTIONS.match_at(
+    interruption = openers.match_at(sentence, 0) or openers.match_at(
         sentence, ASIDES.skip_forward(sentence, 0)
     )
     if interruption and has_substance(sentence):
         clause_end = next(
-            (index for index in range(interruption.end, len(sentence)) if sentence[index].is_boundary), 0
+            (index for index in range(interruption.end - 1, len(sentence)) if sentence[index].is_boundary), 0
         )
         return 0 if has_substance(sentence[:clause_end]) else clause_end
     return len(sentence) if interruption or is_aside(sentence) else 0
@@ -110,16 +114,29 @@ def find_bracketed_request_start(tokens: Tokens) -> int:
 
 def find_final_direction_start(tokens: Tokens, document_type: DocumentType) -> int:
     """Return where a final "and get that out to Orla today" starts, or the length of `tokens`."""
-    if document_type not in (DocumentType.FEE_NOTE, DocumentType.BRIEF):
-        return len(tokens)
-    for index in range(max(1, len(tokens) - MAX_EDGE_DISTANCE), len(tokens)):
-        # In a brief, "sign the deed and send it to the bank" is advice.
-        is_new_clause = document_type is DocumentType.FEE_NOTE or tokens[index - 1].ends_sentence
-        directions = FINAL_DIRECTIONS if is_new_clause else TYPING_DIRECTIONS
-        is_direction = directions.match_at(tokens, index) and tokens[index - 1].key not in EMBEDDING_WORDS
-        if is_direction and not has_substance(tokens[index:]):
-            return index
-    return len(tokens)
+    indexes = range(max(1, len(tokens) - MAX_EDGE_DISTANCE), len(tokens))
+    return next((index for index in indexes if is_final_direction(tokens, index, document_type)), len(tokens))
+
+
+def is_final_direction(tokens: Tokens, index: int, document_type: DocumentType) -> bool:
+    previous, remainder = tokens[index - 1], tokens[index:]
+    if previous.key in EMBEDDING_WORDS or has_substance(remainder):
+        return False
+    # In a brief, "sign the deed and send it to the bank" is advice.
+    if document_type is DocumentType.FEE_NOTE or (
+        document_type is DocumentType.BRIEF and previous.ends_sentence
+    ):
+        return bool(FINAL_DIRECTIONS.match_at(tokens, index)) and len(split_sentences(remainder)) == 1
+    if document_type in NOTE_TYPES:
+        return bool(FILING_DIRECTIONS.match_at(tokens, index)) and is_typist_talk(
+            remainder, may_name_matter=True
+        )
+    direction = TYPING_DIRECTIONS.match_at(tokens, index)
+    return (
+        direction is not None
+        and count_words(tokens[direction.end :]) <= MAX_DIRECTION_TAIL_COUNT
+        and not has_key(remainder, ("please", "you"))
+    )
 
 
 def strip_typist_talk(sentences: list[Sentence]) -> list[Sentence]:
@@ -140,12 +157,17 @@ def is_typist_talk(tokens: Tokens, *, may_name_matter: bool) -> bool:
     """Match "Pop this on the Byrne file" and "That's the end of that one, Maureen"."""
     if has_key(tokens, PARTICIPANT_PRONOUNS | {"i"}):
         return False
-    words = [
-        token
-        for token in tokens
-        if not (token.is_boundary or token.kind is TokenKind.NUMBER or (may_name_matter and token.is_party))
-    ]
-    # "Get this typed" is about the dictation, but "Get the file" is a task.
-    vocabulary = FILLER_WORDS if has_key(words, ("this", "that")) else FUNCTION_WORDS | TYPIST_WORDS
-    has_cue = any(token.key in (GIVEN_NAMES if is_typist_name(token) else TYPIST_WORDS) for token in words)
-    return has_cue and all(token.key in vocabulary or is_typist_name(token) for token in words)
+    # "Get this typed" is about the dictation, but "Get that file" is a task.
+    is_self_referring = any(
+        token.key in ("this", "that") and get_key(tokens, index + 1) not in ("file", "number", "record")
+        for index, token in enumerate(tokens)
+    )
+    words = [token for token in tokens if not (token.is_boundary or token.kind is TokenKind.NUMBER)]
+    if may_name_matter or is_self_referring:
+        words = [token for token in words if not token.is_party]
+    has_typist_word = has_key(words, TYPIST_WORDS)
+    is_addressed = has_key(tokens, (",",)) and has_key(words, GIVEN_NAMES)
+    vocabulary = FILLER_WORDS if is_self_referring and has_typist_word else FUNCTION_WORDS | TYPIST_WORDS
+    return (has_typist_word or is_addressed) and all(
+        token.key in vocabulary or is_typist_name(token) for token in words
+    )

@@ -17,11 +17,13 @@ from backsheet.pipeline.stages.interpretation.instruction.salutations import fin
 from backsheet.pipeline.stages.interpretation.instruction.topics import REPORTED_SPEECH
 from backsheet.pipeline.stages.lexicon.word_classes import (
     FUNCTION_WORDS,
+    PERSONAL_TITLES,
     SUBJECT_PRONOUNS,
     WORK_WORDS,
     is_finite_verb,
 )
 from backsheet.pipeline.stages.limits import truncate_text
+from backsheet.pipeline.stages.matching.name_words import split_name
 from backsheet.pipeline.stages.sentences import find_sentence_end
 from backsheet.pipeline.stages.tokens import (
     Token,
@@ -134,7 +136,11 @@ def find_message_start(tokens: Tokens, start: int, header: Header) -> int | None
 
 
 def is_possible_recipient(token: Token, header: Header) -> bool:
-    if any(recipient.name.istitle() for recipient in header.recipients):
+    # "Ms Toner" may be greeted by a given name that the instruction lacks.
+    if any(
+        recipient.name.istitle() and PERSONAL_TITLES.isdisjoint(split_name(recipient.name))
+        for recipient in header.recipients
+    ):
         return header.has_recipient(token)
     return header.has_recipient(token) or (token.is_contact and not token.is_party and " " not in token.text)
 

@@ -65,15 +65,7 @@ def read_header(tokens: Tokens, start: int, document_type: DocumentType, header:
 def read_header_part(tokens: Tokens, index: int, document_type: DocumentType, header: Header) -> int | None:
     if document_type in CORRESPONDENCE_TYPES and starts_message(tokens, index):
         return None
-    # In "con note, Lewis Thackeray by video link" the client is an attendee, not only the matter's name.
-    is_attendee = tokens[index].kind is TokenKind.PERSON and get_key(tokens, index + 1) in (
-        "by",
-        "via",
-        "present",
-        "attending",
-        "+",
-    )
-    if document_type is DocumentType.ATTENDANCE_NOTE and is_attendee and " " in tokens[index].text:
+    if document_type is DocumentType.ATTENDANCE_NOTE and is_attendee(tokens, index):
         return None
     return (
         read_directive(tokens, index, header)
@@ -84,6 +76,14 @@ def read_header_part(tokens: Tokens, index: int, document_type: DocumentType, he
         or read_courtesy(tokens, index, document_type)
         or read_topic(tokens, index, document_type, header)
     )
+
+
+def is_attendee(tokens: Tokens, index: int) -> bool:
+    """In "con note, Lewis Thackeray by video link" the client is an attendee, not only the matter's name."""
+    is_full_name = tokens[index].kind is TokenKind.PERSON and " " in tokens[index].text
+    link_key, companion = get_key(tokens, index + 1), get_token(tokens, index + 2)
+    is_accompanied = link_key == "and" and companion.is_contact and not companion.is_party
+    return is_full_name and (is_accompanied or link_key in ("by", "via", "present", "attending", "+"))
 
 
 def starts_message(tokens: Tokens, index: int) -> bool:
@@ -104,11 +104,20 @@ def read_recipients(tokens: Tokens, index: int, document_type: DocumentType, hea
         parsed = parse_recipients(tokens, cue.end, allows_unknown=document_type is not DocumentType.NOTE)
     elif tokens[index].key == "for" and is_recipient_after_for(tokens, index + 1, document_type):
         parsed = parse_recipients(tokens, index + 1, allows_unknown=False)
+    elif document_type in CORRESPONDENCE_TYPES and is_bare_recipient(tokens, index):
+        parsed = parse_recipients(tokens, index, allows_unknown=False)
     else:
         return None
     if parsed:
         header.recipients = parsed.recipients
     return parsed.end if parsed else None
+
+
+def is_bare_recipient(tokens: Tokens, index: int) -> bool:
+    """Match the name in "Letter, Orla Keane, Byrne"."""
+    following = get_token(tokens, index + 1)
+    is_set_apart = following.is_boundary or following.is_party or following.key == "re"
+    return tokens[index].is_contact and not tokens[index].is_party and is_set_apart
 
 
 def is_recipient_after_for(tokens: Tokens, index: int, document_type: DocumentType) -> bool:
@@ -195,7 +204,7 @@ def is_complete_courtesy(tokens: Tokens, end: int, document_type: DocumentType) 
         return following.key in PREPOSITIONS
     if last_key == "please" and document_type in CORRESPONDENCE_TYPES:
         return following.key in PREPOSITIONS or following.kind is TokenKind.PERSON
-    return last_key not in ("thanks", "you", "think", "only", "too", "there")
+    return last_key not in ("thanks", "you", "think", "only", "too", "there", "back", "again")
 
 
 def read_topic(tokens: Tokens, index: int, document_type: DocumentType, header: Header) -> int | None:

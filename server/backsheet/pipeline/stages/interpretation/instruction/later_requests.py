@@ -2,6 +2,7 @@
 
 from backsheet.core.enums import DocumentType
 from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
+from backsheet.pipeline.stages.interpretation.instruction.opening_requests import is_statement
 from backsheet.pipeline.stages.interpretation.instruction.requests import (
     MAX_EDGE_DISTANCE,
     REMARK_OPENERS,
@@ -23,6 +24,7 @@ def is_later_instruction(tokens: Tokens, request: Request) -> bool:
         or request.is_task_list
         or is_embedded(tokens, request)
         or is_task(tokens, request)
+        or is_statement(tokens, request)
     ):
         return False
     if not (request.has_header or is_complete(tokens, request)):

@@ -15,11 +15,18 @@ from backsheet.pipeline.stages.interpretation.instruction.requests import (
 from backsheet.pipeline.stages.interpretation.instruction.salutations import (
     find_salutation,
     has_formal_salutation,
+    is_greeted,
     parse_vocative,
 )
 from backsheet.pipeline.stages.interpretation.instruction.type_inference import is_list_of_work
-from backsheet.pipeline.stages.lexicon.word_classes import SECOND_PERSON_WORDS, WORK_WORDS, has_finite_verb
-from backsheet.pipeline.stages.normalization.correction_cues import CORRECTION_CUES
+from backsheet.pipeline.stages.lexicon.phrases import load_words
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    SECOND_PERSON_WORDS,
+    WORK_WORDS,
+    has_finite_verb,
+    is_finite_verb,
+)
+from backsheet.pipeline.stages.normalization.correction_cues import CueStrength, read_cue
 from backsheet.pipeline.stages.people import is_possessive
 from backsheet.pipeline.stages.tokens import (
     TokenKind,
@@ -34,6 +41,8 @@ from backsheet.pipeline.stages.tokens import (
     skip_key,
 )
 
+REQUEST_VERBS = load_words("instructions.request_verbs")
+OBLIGATION_VERBS = load_words("instructions.obligation_verbs")
 MAX_PREAMBLE_TOKEN_COUNT = 55
 MAX_RESTART_DISTANCE = 14
 
@@ -51,7 +60,7 @@ def find_opening(tokens: Tokens, requests: list[Request]) -> Request | None:
 
 def is_opening(tokens: Tokens, request: Request) -> bool:
     preamble = tokens[: request.start]
-    if is_task(tokens, request):
+    if is_task(tokens, request) or is_statement(tokens, request):
         return False
     if is_aside([token for token in preamble if not (token.is_party or token.key == "v")]):
         return request.is_unmistakable or list_keys(request.lead_in) != ["the"]
@@ -68,6 +77,18 @@ def is_opening(tokens: Tokens, request: Request) -> bool:
     ):
         return False
     return is_clear_request(tokens, request)
+
+
+def is_statement(tokens: Tokens, request: Request) -> bool:
+    """Match "the defence submissions in Byrne are weak", and "Orla wants an opinion" with none after it."""
+    first = get_token(request.lead_in, 0)
+    if first.kind is TokenKind.PERSON and request.type in (DocumentType.BRIEF, DocumentType.FEE_NOTE):
+        return not (has_charges(tokens) or has_expected_content(tokens, request))
+    return (
+        first.key == "the"
+        and request.type is DocumentType.BRIEF
+        and is_finite_verb(get_key(tokens, request.end))
+    )
 
 
 def is_clear_request(tokens: Tokens, request: Request) -> bool:
@@ -107,18 +128,22 @@ def is_restart(tokens: Tokens, first: Request, second: Request) -> bool:
     if second.start - first.end > MAX_RESTART_DISTANCE:
         return False
     between = tokens[first.end : second.noun_start]
-    if find_salutation(between) or has_charges(between):
+    if is_greeted(between, 0, first.recipient_words) or has_charges(between):
         return False
-    shares_recipient = bool(collect_recipient_words(first) & collect_recipient_words(second))
-    is_repeated = first.type is second.type and (shares_recipient or not count_words(between))
-    return is_repeated or any(
-        cue.value != "weak" or get_token(between, cue.end).is_boundary or between[cue.start].key == "make"
-        for cue in CORRECTION_CUES.find_all(between)
+    is_adjacent = not count_words(tokens[first.end : second.start])
+    if first.type is second.type and (
+        first.recipient_words & second.recipient_words or not count_words(between)
+    ):
+        return True
+    # As in "For the file, a record of the consultation".
+    if is_adjacent and (first.type, second.type) == (DocumentType.NOTE, DocumentType.ATTENDANCE_NOTE):
+        return True
+    cues = filter(None, (read_cue(tokens, index) for index in range(first.end, second.noun_start)))
+    return any(
+        cue.strength > CueStrength.WEAK
+        or (cue.strength is CueStrength.WEAK and tokens[cue.end - 1].is_boundary)
+        for cue in cues
     )
-
-
-def collect_recipient_words(request: Request) -> set[str]:
-    return {word for recipient in request.header.recipients for word in recipient.name.split()}
 
 
 def widen_to_opening(tokens: Tokens, request: Request) -> Request | None:
@@ -132,14 +157,17 @@ def widen_to_opening(tokens: Tokens, request: Request) -> Request | None:
     is_content = (
         is_task(tokens, request)
         or find_salutation(tokens[: request.noun_start])
-        or refers_to_other_document(widened.lead_in)
+        or refers_to_other_document(tokens, widened)
     )
     return widened if not is_content and has_expected_content(tokens, widened) else None
 
 
-def refers_to_other_document(lead_in: Tokens) -> bool:
-    """Match "they sent an" and "check the", but not "add this to the"."""
-    if has_finite_verb([token for token in lead_in if token.key not in ("can", "could", "would", "goes")]):
+def refers_to_other_document(tokens: Tokens, request: Request) -> bool:
+    """Match the lead-ins "they sent an" and "check the", but not "add this to the"."""
+    lead_in = request.lead_in
+    is_dictated_now = request.is_unmistakable and len(tokens) - request.end > MAX_EDGE_DISTANCE
+    allowed_verbs = REQUEST_VERBS | OBLIGATION_VERBS if is_dictated_now else REQUEST_VERBS
+    if has_finite_verb([token for token in lead_in if token.key not in allowed_verbs]):
         return True
     is_definite = has_key(lead_in[-2:], ("the", "his", "her", "their", "no", "not")) or any(
         map(is_possessive, lead_in[-2:])

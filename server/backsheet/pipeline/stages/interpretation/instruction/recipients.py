@@ -106,8 +106,8 @@ def find_organization_end(tokens: Tokens, start: int, *, allows_unknown: bool) -
     is_matter_name = first.is_party and first.key not in ORGANIZATION_WORDS
     if is_matter_name or not (first.is_capitalized or allows_unknown):
         return None
-    end = find_party_end(tokens, name_start)
-    return end and DEPARTMENTS.skip_forward(tokens, end)
+    end = DEPARTMENTS.skip_forward(tokens, find_party_end(tokens, name_start) or name_start)
+    return end if end > name_start else None
 
 
 def parse_firm(tokens: Tokens, end: int) -> tuple[str, int]:

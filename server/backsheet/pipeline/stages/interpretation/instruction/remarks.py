@@ -11,6 +11,7 @@ from backsheet.pipeline.stages.interpretation.instruction.asides import (
     PARTICIPANT_PRONOUNS,
     is_aside,
 )
+from backsheet.pipeline.stages.interpretation.instruction.opening_requests import MAX_PREAMBLE_TOKEN_COUNT
 from backsheet.pipeline.stages.interpretation.instruction.requests import EMBEDDING_WORDS, MAX_EDGE_DISTANCE
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import (
@@ -19,6 +20,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     WORK_WORDS,
     is_finite_verb,
 )
+from backsheet.pipeline.stages.sentences import is_punctuated
 from backsheet.pipeline.stages.tokens import Tokens, get_key, get_token, has_key
 
 REMARKS = load_phrases("typist.remarks")
@@ -35,7 +37,11 @@ def find_remarks(
     for remark in REMARKS.find_all(tokens):
         indexes = range(remark.start, remark.end)
         is_attached = touches_instruction(tokens, indexes, instruction_indexes)
-        if (is_attached or not is_message) and stands_alone(tokens, remark, is_attached=is_attached):
+        is_in_place = is_attached or not (
+            is_message
+            or (remark.value == "opening" and follows_content(tokens, remark.start, instruction_indexes))
+        )
+        if is_in_place and stands_alone(tokens, remark, is_attached=is_attached):
             yield indexes
     for indexes in split_clauses(tokens, instruction_indexes):
         clause = tokens[indexes.start : indexes.stop]
@@ -63,11 +69,17 @@ def touches_instruction(tokens: Tokens, indexes: range, instruction_indexes: set
     return before in instruction_indexes or after in instruction_indexes
 
 
+def follows_content(tokens: Tokens, index: int, instruction_indexes: set[int]) -> bool:
+    return index > MAX_PREAMBLE_TOKEN_COUNT or any(
+        is_finite_verb(tokens[earlier].key) for earlier in range(index) if earlier not in instruction_indexes
+    )
+
+
 def stands_alone(tokens: Tokens, remark: PhraseMatch, *, is_attached: bool) -> bool:
     """Tell a remark from the same words in "I asked him to note that down"."""
     previous, following = get_token(tokens, remark.start - 1), get_token(tokens, remark.end)
-    is_distinctive = remark.end - remark.start >= MIN_UNDELIMITED_WORD_COUNT and not has_key(
-        tokens[:MAX_EDGE_DISTANCE], (",",)
+    is_distinctive = remark.end - remark.start >= MIN_UNDELIMITED_WORD_COUNT and not is_punctuated(
+        tokens, remark.start
     )
     starts_clause = (
         previous.is_boundary
@@ -79,7 +91,9 @@ def stands_alone(tokens: Tokens, remark: PhraseMatch, *, is_attached: bool) -> b
 
 
 def is_filler(clause: Tokens) -> bool:
-    return all(token.key in FILLER_WORDS for token in clause) and not has_key(clause, PARTICIPANT_PRONOUNS)
+    return all(token.key in FILLER_WORDS for token in clause) and not has_key(
+        clause, PARTICIPANT_PRONOUNS | {"no", "not"}
+    )
 
 
 def is_whereabouts(tokens: Tokens, indexes: range) -> bool:

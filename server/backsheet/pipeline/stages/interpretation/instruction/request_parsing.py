@@ -21,7 +21,15 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     SECOND_PERSON_WORDS,
     SUBJECT_PRONOUNS,
 )
-from backsheet.pipeline.stages.tokens import Tokens, get_key, get_preceding, get_token, has_key, skip_key
+from backsheet.pipeline.stages.tokens import (
+    Tokens,
+    get_key,
+    get_preceding,
+    get_token,
+    has_key,
+    skip_key,
+    strip_boundaries,
+)
 
 NOUNS = load_phrases("instructions.nouns")
 ATTENDANCE_EVENTS = load_words("instructions.attendance_events")
@@ -45,7 +53,7 @@ def find_requests(tokens: Tokens) -> list[Request]:
         if noun.start < earlier_end or is_mention(tokens, noun):
             continue
         request = parse_request(tokens, noun, earlier_end)
-        if has_required_header(request):
+        if has_required_header(tokens, request):
             requests.append(request)
             # A doubtful request, as in "the note on costs", must not hide one that follows it.
             is_likely = request.starts_clause or request.lead_in or request.is_unmistakable
@@ -94,10 +102,7 @@ def parse_request(tokens: Tokens, noun: PhraseMatch, min_start: int) -> Request:
         refers_to_dictation(lead_in)
         or object_end > noun.end
         or get_key(tokens, noun.end) in ("is", "will", "fine")
-        or (
-            (get_key(tokens, noun.start - 1), get_key(tokens, noun.end)) in BRACKETS
-            and noun.start <= MAX_LABEL_INDEX
-        )
+        or is_bracketed_label(tokens, noun)
     )
     return Request(
         document_type,
@@ -111,20 +116,30 @@ def parse_request(tokens: Tokens, noun: PhraseMatch, min_start: int) -> Request:
     )
 
 
-def has_required_header(request: Request) -> bool:
-    """A bare "tell" needs a recipient, and "one for" needs a matter."""
+def has_required_header(tokens: Tokens, request: Request) -> bool:
+    """A bare "tell" needs a recipient and a message, and "one for" needs a matter."""
     if RECIPIENT_DEPENDENT_VERBS.get_value(request.noun) is not None:
-        return bool(request.header.recipients)
+        return bool(request.header.recipients) and len(tokens) - request.end > 1
     return request.header.names_matter or request.noun[0].key != "one"
+
+
+def is_bracketed_label(tokens: Tokens, noun: PhraseMatch) -> bool:
+    return (
+        noun.start <= MAX_LABEL_INDEX
+        and (get_key(tokens, noun.start - 1), get_key(tokens, noun.end)) in BRACKETS
+    )
 
 
 def refers_to_dictation(lead_in: Tokens) -> bool:
     """Tell "keep this as a letter" from "keep this letter", which is said to the reader."""
-    return bool(SELF_REFERENCES.find_first(lead_in)) and lead_in[-1].key not in ("this", "that")
+    last_clause = list(takewhile(lambda token: token.key != ",", reversed(strip_boundaries(lead_in))))[::-1]
+    return bool(SELF_REFERENCES.find_first(last_clause)) and lead_in[-1].key not in ("this", "that")
 
 
 def is_note_of_event(tokens: Tokens, noun: PhraseMatch) -> bool:
-    if tokens[noun.start].key not in ("note", "notes") or get_key(tokens, noun.end) not in ("of", "from"):
+    if tokens[noun.start].key not in ("note", "notes", "memo", "memorandum") or get_key(
+        tokens, noun.end
+    ) not in ("of", "from"):
         return False
     description = takewhile(
         lambda token: not token.is_boundary and token.key not in ("for", "before"),
@@ -142,7 +157,7 @@ def find_request_start(tokens: Tokens, noun_start: int, min_start: int) -> tuple
         extended_start = skip_lead_in(window, extended_start - 1)
     if get_token(tokens, offset + extended_start - 1).ends_sentence:
         return offset + extended_start, True
-    if get_token(tokens, offset + start - 1).is_boundary:
+    if get_token(tokens, offset + start - 1).is_boundary or offset + start == min_start:
         return offset + start, True
     opener = CLAUSE_OPENERS.find_first(window[start:])
     return offset + (start + opener.start if opener else len(window)), False
@@ -153,7 +168,7 @@ def skip_lead_in(tokens: Tokens, end: int) -> int:
     start = name_start = LEAD_INS.skip_backward(tokens, end)
     while get_token(tokens, name_start - 1).is_party:
         name_start -= 1
-    is_inside = name_start < start and get_key(tokens, name_start - 1) == "the"
+    is_inside = name_start < start and get_key(tokens, name_start - 1) in ("the", "on", "for", "re")
     return LEAD_INS.skip_backward(tokens, name_start) if is_inside else start
 
 

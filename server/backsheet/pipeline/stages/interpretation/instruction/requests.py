@@ -70,6 +70,10 @@ class Request:
         return self.noun_start + len(self.noun)
 
     @property
+    def recipient_words(self) -> set[str]:
+        return {word for recipient in self.header.recipients for word in recipient.name.split()}
+
+    @property
     def has_header(self) -> bool:
         return self.end > self.noun_end
 

@@ -1,5 +1,6 @@
 """Finds the greeting that opens a letter or an email."""
 
+from collections.abc import Container
 from typing import NamedTuple
 
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
@@ -17,6 +18,7 @@ MESSAGE_OPENERS = (
 )
 # How far into a dictation its salutation may be, in tokens.
 MAX_SALUTATION_INDEX = 70
+MAX_GREETING_DISTANCE = 8
 
 
 class Salutation(NamedTuple):
@@ -85,6 +87,19 @@ def find_salutation(
 ) -> Salutation | None:
     indexes = range(start, min(len(tokens), start + max_distance))
     return next(filter(None, (parse_salutation(tokens, index) for index in indexes)), None)
+
+
+def is_greeted(tokens: Tokens, start: int, recipient_words: Container[str]) -> bool:
+    """Return whether a salutation, or a sentence that opens with the recipient's name, follows `start`."""
+    return any(
+        parse_salutation(tokens, index)
+        or (
+            tokens[index].text in recipient_words
+            and (index == start or tokens[index - 1].ends_sentence)
+            and parse_vocative(tokens, index)
+        )
+        for index in range(start, min(len(tokens), start + MAX_GREETING_DISTANCE))
+    )
 
 
 def has_formal_salutation(tokens: Tokens) -> bool:

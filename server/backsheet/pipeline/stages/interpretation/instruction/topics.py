@@ -14,13 +14,16 @@ from backsheet.pipeline.stages.tokens import Tokens, get_key, get_token
 COURTESIES = load_phrases("instructions.courtesies")
 REPORTED_SPEECH = load_phrases("correspondence.reported_speech")
 MAX_TOPIC_TOKEN_COUNT = 14
+# A topic that starts before this index has no content before it.
+MAX_OPENING_INDEX = 6
 
 
 def find_topic_end(tokens: Tokens, start: int, *, is_subject_line: bool) -> int | None:
     """Return None if nothing shows where the topic stops and the content starts."""
     for end in range(start + 1, min(len(tokens), start + MAX_TOPIC_TOKEN_COUNT) + 1):
         if get_token(tokens, end).ends_sentence or parse_salutation(tokens, end):
-            return end
+            is_all_content = start < MAX_OPENING_INDEX and len(tokens) - end <= 1
+            return None if is_all_content else end
         if tokens[end - 1].key in FUNCTION_WORDS:
             continue
         if starts_sentence(tokens, end) or (not is_subject_line and continues_instruction(tokens, end)):
