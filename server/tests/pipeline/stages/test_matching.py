@@ -22,6 +22,9 @@ from tests.support.dictation import CONTEXT, PRACTICE, draft_one
         ("note on o suilleabhain papers lodged", "OSU/2025/044"),
         ("Note on Nguyen. It is like the point that came up in Fennelly.", "NGU/2026/030"),
         ("Note on Glenfarran, the Nolan one, not Coolflow. Papers lodged.", "GLE/2026/019"),
+        ("Note on the scaffolding case. Papers lodged.", "WIS/2026/024"),
+        ("Note on Kinsella. Actually it's the Nguyen one. Papers lodged.", "NGU/2026/030"),
+        ("note on kinsella no wrong case on nguyen papers lodged", "NGU/2026/030"),
     ],
 )
 def test_a_draft_is_filed_by_reference_client_or_title(text, expected_reference):
@@ -39,6 +42,17 @@ def test_a_draft_is_filed_by_reference_client_or_title(text, expected_reference)
         "Note. The dinner is at Nolan Park.",
         "Email Fergal Dunphy. Can we move lunch?",
         "Note. The new practice direction affects both Nguyen and Fennelly.",
+        "Fee note, Nolan and Tesco. Motion, €400.",
+        "Fee note, Murphy against Ballyvane Scaffolding. Motion, €400.",
+        "Fee note in the DPP against Nolan. Plea, €400.",
+        "Fee note for Kinsella's other case. Opinion, €400.",
+        "fee note for hegarty consultation one hour held after the kinsella hearing",
+        "Note. Met a Mrs Kinsella at the clinic.",
+        "Attendance note. Mr Nolan BL appeared for the bank.",
+        "Remind me to ring Dr Nguyen about my knee.",
+        "Email Orla. Kinsella is running over, so I will be late.",
+        "Kinsella can wait until it settles. It's Nguyen I want billed. Motion, €400.",
+        "Note on Kinsella. The notice under the lease was served late. Wrong file, put that on Nguyen.",
     ],
 )
 def test_a_name_that_may_mean_something_else_files_nothing(text):
@@ -66,14 +80,48 @@ def test_a_client_is_found_among_hundreds_with_the_same_surname():
     assert draft.matter_id == expected.id
 
 
-@pytest.mark.parametrize(
-    ("surname", "text"),
-    [("Church", "R v Church. Papers lodged."), ("Swift", "the guards say swift's phone was off")],
-)
-def test_a_surname_that_is_an_ordinary_word_still_names_its_matter(surname, text):
-    matter = MatterRecord(uuid4(), f"R v {surname}", f"Jordan {surname}", "")
+def match_title(text, titles):
+    matters = {(matter_id := uuid4()): MatterRecord(matter_id, title, "", "") for title in titles}
+    draft = draft_single_document(text, CONTEXT, MatterIndex(matters.values()), RuleBasedInterpreter())
+    return matters[draft.matter_id].title if draft.matter_id else None
 
-    assert (
-        draft_single_document(text, CONTEXT, MatterIndex([matter]), RuleBasedInterpreter()).matter_id
-        == matter.id
-    )
+
+@pytest.mark.parametrize(
+    ("title", "text"),
+    [
+        ("R v Church", "R v Church. Papers lodged."),
+        ("R v Swift", "the guards say swift's phone was off"),
+        ("R v Day", "crown against day fee note plea four fifty"),
+        ("DPP v Early", "note on early papers lodged"),
+        ("Re Estate of Arthur Church", "Note on the Church estate. Papers lodged."),
+        ("de Búrca v Knockreagh Wind DAC", "Note on De Búrca. Papers lodged."),
+        ("Re J.J. Hanratty & Sons Ltd", "Note on Hanratty. Papers lodged."),
+        ("Child and Family Agency v N.O.", "Note on the N.O. case. Papers lodged."),
+        ("Re K and L (Children)", "Note for K and L. Papers lodged."),
+    ],
+)
+def test_a_title_of_ordinary_words_or_initials_names_its_matter(title, text):
+    assert match_title(text, [title]) == title
+
+
+@pytest.mark.parametrize(
+    ("title", "text"),
+    [
+        ("DPP v Early", "remind me to come in early on wednesday"),
+        ("Child and Family Agency v N.O.", "Note. No papers were lodged."),
+        ("R v K", "Note on R v Murphy. Papers lodged."),
+    ],
+)
+def test_an_ordinary_use_of_a_word_in_the_title_files_nothing(title, text):
+    assert match_title(text, [title]) is None
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_title", "other_title"),
+    [
+        ("Note on Moran and Moran. Papers lodged.", "Moran v Moran", "Moran v Inishbeg Ferries Ltd"),
+        ("Note for the confiscation hearing in Daly. Papers lodged.", "R v Daly (Confiscation)", "R v Daly"),
+    ],
+)
+def test_a_further_word_chooses_between_matters_of_one_name(text, expected_title, other_title):
+    assert match_title(text, [expected_title, other_title]) == expected_title

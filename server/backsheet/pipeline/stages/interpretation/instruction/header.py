@@ -200,6 +200,13 @@ def is_complete_courtesy(tokens: Tokens, end: int, document_type: DocumentType) 
         or parse_salutation(tokens, end)
     ):
         return not (last_key == "you" and get_key(tokens, end + 1) in TASK_VERBS)
+    name = get_token(tokens, end + 1)
+    if (
+        following.key in PREPOSITIONS
+        and (name.is_party or name.is_contact)
+        and last_key not in ("thanks", "you")
+    ):
+        return True
     if last_key in ("this", "that", "it"):
         return following.key in PREPOSITIONS
     if last_key == "please" and document_type in CORRESPONDENCE_TYPES:

@@ -108,6 +108,7 @@ def find_unknown_name_end(tokens: Tokens, start: int) -> int | None:
     has_opponent = link_key in VERSUS_WORDS or (link_key == "and" and (first.is_capitalized or is_prosecutor))
     if has_opponent and (opponent_end := find_party_end(tokens, skip_key(tokens, end + 1, "the"))):
         return skip_key(tokens, opponent_end, *CLEAR_MATTER_NOUNS)
+    # "The pre action letter" names no action.
     if link_key in CLEAR_MATTER_NOUNS and first.key != "pre":
         return end + 1
     return end if first.is_capitalized and not get_token(tokens, start - 1).ends_sentence else None

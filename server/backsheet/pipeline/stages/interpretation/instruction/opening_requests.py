@@ -24,6 +24,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     SECOND_PERSON_WORDS,
     WORK_WORDS,
     has_finite_verb,
+    is_base_verb,
     is_finite_verb,
 )
 from backsheet.pipeline.stages.normalization.correction_cues import CueStrength, read_cue
@@ -82,7 +83,8 @@ def is_opening(tokens: Tokens, request: Request) -> bool:
 def is_statement(tokens: Tokens, request: Request) -> bool:
     """Match "the defence submissions in Byrne are weak", and "Orla wants an opinion" with none after it."""
     first = get_token(request.lead_in, 0)
-    if first.kind is TokenKind.PERSON and request.type in (DocumentType.BRIEF, DocumentType.FEE_NOTE):
+    is_third_party_request = first.kind is TokenKind.PERSON or has_key(request.lead_in, ("asked",))
+    if is_third_party_request and request.type in (DocumentType.BRIEF, DocumentType.FEE_NOTE):
         return not (has_charges(tokens) or has_expected_content(tokens, request))
     return (
         first.key == "the"
@@ -193,7 +195,14 @@ def has_expected_content(tokens: Tokens, request: Request) -> bool:
 def is_for_a_reader(tokens: Tokens, request: Request) -> bool:
     # As in "to Fergal by email".
     names_channel = get_key(request.lead_in, 0) in ("to", "for") and request.lead_in[-1].key == "by"
-    if names_channel or request.is_self_referring or (request.has_article and request.header.recipients):
+    # As in "heads-up email for Fergal".
+    is_qualified = (
+        request.noun_start == 1
+        and not is_base_verb(tokens[0].key)
+        and get_key(tokens, request.noun_end) in ("to", "for")
+    )
+    is_noun = request.has_article or is_qualified
+    if names_channel or request.is_self_referring or (is_noun and request.header.recipients):
         return True
     message = tokens[request.end :]
     has_vocative = any(

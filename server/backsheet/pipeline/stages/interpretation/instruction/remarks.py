@@ -34,23 +34,28 @@ def find_remarks(
     tokens: Tokens, instruction_indexes: set[int], document_type: DocumentType
 ) -> Iterator[range]:
     is_message = document_type in CORRESPONDENCE_TYPES
+    yield from find_listed_remarks(tokens, instruction_indexes, is_message=is_message)
+    # What follows "tell Orla" or "remind me" is content, however short it is.
+    may_be_short = is_message or document_type is DocumentType.NOTE
+    max_start = min(instruction_indexes, default=0) if may_be_short else len(tokens)
+    for indexes in split_clauses(tokens, instruction_indexes):
+        is_attached = indexes.start <= max_start and is_adjacent(tokens, indexes, instruction_indexes)
+        if (is_attached and is_filler(tokens[indexes.start : indexes.stop])) or is_whereabouts(
+            tokens, indexes
+        ):
+            yield indexes
+
+
+def find_listed_remarks(
+    tokens: Tokens, instruction_indexes: set[int], *, is_message: bool
+) -> Iterator[range]:
     for remark in REMARKS.find_all(tokens):
         indexes = range(remark.start, remark.end)
-        is_attached = touches_instruction(tokens, indexes, instruction_indexes)
-        is_in_place = is_attached or not (
-            is_message
-            or (remark.value == "opening" and follows_content(tokens, remark.start, instruction_indexes))
+        is_attached = is_adjacent(tokens, indexes, instruction_indexes)
+        may_be_content = is_message or (
+            remark.value == "opening" and follows_content(tokens, remark.start, instruction_indexes)
         )
-        if is_in_place and stands_alone(tokens, remark, is_attached=is_attached):
-            yield indexes
-    for indexes in split_clauses(tokens, instruction_indexes):
-        clause = tokens[indexes.start : indexes.stop]
-        # What follows "tell Orla" or "remind me" is content, however slight it is.
-        may_be_content = indexes.start > min(instruction_indexes, default=0) and (
-            is_message or document_type is DocumentType.NOTE
-        )
-        is_attached = touches_instruction(tokens, indexes, instruction_indexes) and not may_be_content
-        if (is_attached and is_filler(clause)) or is_whereabouts(tokens, indexes):
+        if (is_attached or not may_be_content) and is_standalone(tokens, remark, is_attached=is_attached):
             yield indexes
 
 
@@ -63,7 +68,7 @@ def split_clauses(tokens: Tokens, excluded_indexes: set[int]) -> Iterator[range]
             yield range(indexes[0], indexes[-1] + 1)
 
 
-def touches_instruction(tokens: Tokens, indexes: range, instruction_indexes: set[int]) -> bool:
+def is_adjacent(tokens: Tokens, indexes: range, instruction_indexes: set[int]) -> bool:
     before = indexes.start - 1 - (get_key(tokens, indexes.start - 1) in (",", "-", "("))
     after = indexes.stop + (get_key(tokens, indexes.stop) in (",", "-"))
     return before in instruction_indexes or after in instruction_indexes
@@ -75,7 +80,7 @@ def follows_content(tokens: Tokens, index: int, instruction_indexes: set[int]) -
     )
 
 
-def stands_alone(tokens: Tokens, remark: PhraseMatch, *, is_attached: bool) -> bool:
+def is_standalone(tokens: Tokens, remark: PhraseMatch, *, is_attached: bool) -> bool:
     """Tell a remark from the same words in "I asked him to note that down"."""
     previous, following = get_token(tokens, remark.start - 1), get_token(tokens, remark.end)
     is_distinctive = remark.end - remark.start >= MIN_UNDELIMITED_WORD_COUNT and not is_punctuated(
@@ -91,9 +96,10 @@ def stands_alone(tokens: Tokens, remark: PhraseMatch, *, is_attached: bool) -> b
 
 
 def is_filler(clause: Tokens) -> bool:
-    return all(token.key in FILLER_WORDS for token in clause) and not has_key(
-        clause, PARTICIPANT_PRONOUNS | {"no", "not"}
-    )
+    """Match "I nearly forgot" and "that was Byrne"."""
+    may_name_matter = clause[0].key in ("that", "thats", "this")
+    is_empty = all(token.key in FILLER_WORDS or (may_name_matter and token.is_party) for token in clause)
+    return is_empty and not has_key(clause, PARTICIPANT_PRONOUNS | {"no", "not"})
 
 
 def is_whereabouts(tokens: Tokens, indexes: range) -> bool:

@@ -28,7 +28,6 @@ from backsheet.pipeline.stages.tokens import (
     get_token,
     has_key,
     skip_key,
-    strip_boundaries,
 )
 
 NOUNS = load_phrases("instructions.nouns")
@@ -132,7 +131,7 @@ def is_bracketed_label(tokens: Tokens, noun: PhraseMatch) -> bool:
 
 def refers_to_dictation(lead_in: Tokens) -> bool:
     """Tell "keep this as a letter" from "keep this letter", which is said to the reader."""
-    last_clause = list(takewhile(lambda token: token.key != ",", reversed(strip_boundaries(lead_in))))[::-1]
+    last_clause = list(takewhile(lambda token: token.key != ",", reversed(lead_in)))[::-1]
     return bool(SELF_REFERENCES.find_first(last_clause)) and lead_in[-1].key not in ("this", "that")
 
 

@@ -64,7 +64,13 @@ def find_confirmed_request(tokens: Tokens, requests: list[Request]) -> Request |
 
 def is_repetition(request: Request, deciding: Request) -> bool:
     is_clear = request.is_self_referring or request.is_unmistakable or request.type is DocumentType.FEE_NOTE
-    return is_clear and request.type is deciding.type and request is not deciding
+    # In an email to Orla, "send it to Tom by email" is said to her.
+    has_other_recipient = (
+        bool(request.recipient_words and deciding.recipient_words)
+        and request.type in CORRESPONDENCE_TYPES
+        and request.recipient_words.isdisjoint(deciding.recipient_words)
+    )
+    return is_clear and request.type is deciding.type and request is not deciding and not has_other_recipient
 
 
 def overrides_opening(tokens: Tokens, opening: Request, later: Request) -> bool:

@@ -1,0 +1,63 @@
+import pytest
+
+from tests.support.dictation import draft_one, list_block_texts
+
+CONTENT = "The warrant is bad."
+
+
+@pytest.mark.parametrize(
+    "template",
+    [
+        "Pop this on the Kinsella file, Maureen. {} That's the end of that one, Maureen.",
+        "I'm in the car, so this is only a memo for my own use on Kinsella. {}",
+        "Keep this with the Kinsella papers. {}",
+        "{} Stick that on the Kinsella file.",
+        "Note on Kinsella, nothing to type up formally. {}",
+        "Opinion of counsel, Assumpta, in the matter of Kinsella, wide margins. {}",
+        "Let's try and get the Kinsella skeleton done. {}",
+        "{} I nearly forgot, this is an advice in Kinsella.",
+        "Opinion in Kinsella. {} Usual numbering and my name at the bottom.",
+        "Opinion in Kinsella. {} Get that out to Fergal today.",
+        "Opinion in Kinsella. {} End of opinion, thanks, Roberta.",
+        "Email to the Commercial Court registrar's office, no particular case: {}",
+        "Letter, Fergal Dunphy, Kinsella. {} Usual sign-off.",
+    ],
+)
+def test_words_said_to_the_typist_are_left_out(template):
+    assert list_block_texts(draft_one(template.format(CONTENT)).content) == [CONTENT]
+
+
+@pytest.mark.parametrize(
+    ("instruction", "sentence"),
+    [
+        ("Note on Kinsella", "Get that file"),
+        ("Note on Kinsella", "Hold on to the originals"),
+        ("Note on Kinsella", "Nothing on the system"),
+        ("Note on Kinsella", "The guard refused to note that down"),
+        ("Attendance note in Kinsella", "It's not set up yet"),
+        ("Attendance note in Kinsella", "That was Mary"),
+        ("Letter to Fergal", "Please sign it in the presence of a solicitor"),
+        ("Letter to Fergal", "Please tidy it up and serve it"),
+        ("Email Fergal", "Let me check with the client"),
+        ("Email Fergal", "Don't send it until I've seen it"),
+        ("Email Fergal", "Please send it to Miriam by email"),
+        ("Opinion in Kinsella", "Send it to the landlord by registered post"),
+    ],
+)
+def test_content_that_resembles_an_aside_is_kept(instruction, sentence):
+    draft = draft_one(f"{instruction}. {CONTENT} {sentence}.")
+
+    assert sentence in " ".join(list_block_texts(draft.content))
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_words"),
+    [
+        ("Attendance note Kinsella, not ready. Adjourned to Friday.", "Not ready"),
+        ("email fergal re kinsella back in court on monday", "Back in court"),
+        ("note on file KIN/2026/032 lodge the submissions", "Lodge the submissions"),
+        ("phone attendance darren kinsella and fergal dunphy he will plead", "Darren Kinsella"),
+    ],
+)
+def test_the_instruction_stops_before_the_content(text, expected_words):
+    assert expected_words in " ".join(list_block_texts(draft_one(text).content))
