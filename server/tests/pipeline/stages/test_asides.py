@@ -41,6 +41,8 @@ def test_words_said_to_the_typist_are_left_out(template):
         ("Email Fergal", "Let me check with the client"),
         ("Email Fergal", "Don't send it until I've seen it"),
         ("Email Fergal", "Please send it to Miriam by email"),
+        ("Opinion in Kinsella", "Paragraph 32, the last of them, is wrong"),
+        ("Attendance note in Kinsella", "There is a manuscript note on the attendance note, in red"),
         ("Opinion in Kinsella", "Send it to the landlord by registered post"),
     ],
 )

@@ -1,7 +1,7 @@
 import pytest
 
 from backsheet.core.enums import DocumentType
-from tests.support.dictation import draft_one, get_matter, list_block_texts
+from tests.support.dictation import draft_one, get_matter, list_block_texts, list_flag_codes
 
 
 @pytest.mark.parametrize(
@@ -68,3 +68,9 @@ def test_the_chosen_matter_wins_over_the_named_one():
 )
 def test_the_type_does_not_depend_on_a_set_form_of_words(text, expected_type):
     assert draft_one(text).type == expected_type
+
+
+def test_a_pronoun_that_may_mean_the_recipient_is_flagged():
+    draft = draft_one("Tell Emer that her Nguyen papers have arrived and that she should ring me.")
+
+    assert list_flag_codes(draft.content) == ["uncertain_text"]

@@ -63,3 +63,12 @@ def test_the_users_own_recipient_salutation_and_subject_stay():
     body.salutation, body.subject = "Dear Registrar", "Listing"
 
     assert refile_draft(draft, "FEN/2026/015").body == body
+
+
+def test_a_letter_to_the_other_side_is_never_readdressed_to_our_solicitor():
+    draft = draft_one("Letter to the other side in Kinsella, without prejudice. He would plead.")
+
+    content = refile_draft(draft, "FEN/2026/015")
+
+    assert content.body.recipients == [Recipient(name="The opposing counsel")]
+    assert list_flag_codes(content) == ["uncertain_recipient"]

@@ -51,6 +51,7 @@ def test_a_further_document_gets_its_own_draft(first_text, second_text, expected
         f"{EMAIL} Many thanks. Ask Miriam for the maps. Note that we need three.",
         f"{LETTER} PS, my fee for the mention is €200.",
         f"{LETTER} Enclosures, fee note for €750 and the opinion.",
+        f"{OPINION} The next note to which I refer is of the meeting in March.",
         f"{FEE_NOTE} Reading the Nguyen transcript, one hour.",
         f"{OPINION} The first is a letter to the council. The second is an email to Fergal asking him to go.",
         "Letter to Fergal. Dear Fergal, we won. Also, a fee note for €750 is enclosed. Yours sincerely.",

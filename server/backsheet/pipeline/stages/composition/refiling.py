@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from backsheet.core.enums import DocumentType
+from backsheet.core.enums import ContactRole, DocumentType
 from backsheet.documents.blocks import DraftBody, Recipient
 from backsheet.documents.contacts import Contact
 from backsheet.documents.content import DraftContent, FlagCode
@@ -18,6 +18,14 @@ from backsheet.pipeline.stages.composition.stage import address_content
 from backsheet.pipeline.stages.contracts import MatterRecord
 from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
 from backsheet.pipeline.stages.matching.contacts import list_name_words
+
+ROLE_NAMES = {
+    ContactRole.CLIENT: "The client",
+    ContactRole.EXPERT: "The expert",
+    ContactRole.OPPOSING_COUNSEL: "The opposing counsel",
+    ContactRole.OPPOSING_SOLICITOR: "The opposing solicitor",
+    ContactRole.OTHER: "The addressee",
+}
 
 
 def apply_matter(
@@ -50,6 +58,7 @@ def apply_matter(
             for recipient in (*body.recipients, *body.copy_recipients)
             if recipient not in earlier_recipients
         ]
+        body.recipients = body.recipients or list_vacant_roles(content.body.recipients, previous_contacts)
     address_content(refiled, document_type, matter, style_rules)
     return refiled
 
@@ -80,6 +89,14 @@ def transfer_recipients(
         elif len(counterparts := [contact for contact in contacts if contact.role is previous.role]) == 1:
             transferred.append(counterparts[0].to_recipient())
     return transferred
+
+
+def list_vacant_roles(
+    recipients: Sequence[Recipient], previous_contacts: Sequence[Contact]
+) -> list[Recipient]:
+    """A role with no address stops a letter to the other side from defaulting to the solicitor."""
+    contacts = filter(None, (find_same_person(recipient, previous_contacts) for recipient in recipients))
+    return [Recipient(name=ROLE_NAMES[contact.role]) for contact in contacts if contact.role in ROLE_NAMES]
 
 
 def find_same_person(recipient: Recipient, contacts: Sequence[Contact]) -> Contact | None:

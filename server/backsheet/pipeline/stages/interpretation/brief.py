@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
+from decimal import Decimal
 from itertools import pairwise
 
 from backsheet.documents.blocks import BlockType, DraftBody
@@ -50,21 +51,28 @@ def create_layout(kind: TokenKind, tokens: Tokens) -> Token:
 def mark_spoken_numbers(sentences: Sequence[Sentence]) -> Iterator[Sentence]:
     """Replace "Two." and "paragraph two" with a paragraph break, because numbers are added at render time."""
     pending_break = None
+    paragraph_count = 1
     for sentence in sentences:
-        remainder = sentence.tokens[find_spoken_number_end(sentence.tokens) :]
-        if len(remainder) < len(sentence.tokens):
+        remainder = sentence.tokens[find_spoken_number_end(sentence.tokens, paragraph_count + 1) :]
+        is_numbered = len(remainder) < len(sentence.tokens)
+        paragraph_count += is_numbered or sentence.layout is not None
+        if is_numbered:
             pending_break = create_layout(TokenKind.PARAGRAPH_BREAK, sentence.tokens)
         if count_words(remainder):
             yield Sentence(remainder, pending_break or sentence.layout)
             pending_break = None
 
 
-def find_spoken_number_end(tokens: Tokens) -> int:
+def find_spoken_number_end(tokens: Tokens, max_number: int) -> int:
+    """A number above `max_number` is out of sequence, so it refers to something else."""
     index = skip_key(tokens, 0, "number", "para", "point")
     number, following = get_token(tokens, index), get_token(tokens, index + 1)
-    is_label = (number.kind is TokenKind.NUMBER and number.number < 100) or (
-        number.kind is TokenKind.PROVISION and number.key.startswith("paragraph")
+    label = (
+        str(number.number)
+        if number.kind is TokenKind.NUMBER
+        else number.text.lower().removeprefix("paragraph ")
     )
+    is_label = label.isdecimal() and Decimal(label) <= max_number
     starts_text = (
         following.is_boundary
         or following.key in DETERMINERS | SUBJECT_PRONOUNS

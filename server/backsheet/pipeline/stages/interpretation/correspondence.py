@@ -14,7 +14,11 @@ from backsheet.pipeline.stages.interpretation.instruction.salutations import (
 )
 from backsheet.pipeline.stages.interpretation.instruction.separation import SeparatedDictation
 from backsheet.pipeline.stages.interpretation.paragraphs import build_paragraphs
-from backsheet.pipeline.stages.interpretation.reported_speech import convert_reported_speech
+from backsheet.pipeline.stages.interpretation.reported_speech import (
+    convert_reported_speech,
+    is_reported_speech,
+    list_pronoun_flags,
+)
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import DETERMINERS, PREPOSITIONS
 from backsheet.pipeline.stages.limits import MAX_LIST_LENGTH, truncate_text
@@ -44,6 +48,7 @@ def interpret_correspondence(dictation: SeparatedDictation, context: DraftingCon
     )
     salutation = find_salutation(tokens) or parse_vocative(tokens, first_word_index)
     body = DraftBody()
+    flags = []
     if salutation:
         body.salutation = truncate_text(render_salutation(tokens, salutation))
         if is_best_source_of_recipients(salutation, dictation):
@@ -52,7 +57,10 @@ def interpret_correspondence(dictation: SeparatedDictation, context: DraftingCon
             ]
         tokens = tokens[salutation.end :]
     else:
-        tokens = convert_reported_speech(tokens[first_word_index:], get_key(dictation.noun, 0))
+        tokens, instruction_verb = tokens[first_word_index:], get_key(dictation.noun, 0)
+        if is_reported_speech(tokens, instruction_verb):
+            tokens = convert_reported_speech(tokens, instruction_verb)
+            flags = list_pronoun_flags(tokens)
         if (
             first_word_index == 0
             and dictation.instruction_parts
@@ -65,7 +73,7 @@ def interpret_correspondence(dictation: SeparatedDictation, context: DraftingCon
     if closing:
         body.closing = closing.value if dictation.type is DocumentType.LETTER else ""
         add_endnotes(body, tokens[closing.end :])
-    return DraftContent(body=body)
+    return DraftContent(body=body, review_flags=flags)
 
 
 def remove_first_question_mark(tokens: Tokens) -> Tokens:

@@ -2,12 +2,15 @@
 
 from dataclasses import replace
 
+from backsheet.documents.content import FlagCode, ReviewFlag
+from backsheet.pipeline.stages.flags import create_flag
 from backsheet.pipeline.stages.interpretation.instruction.topics import REPORTED_SPEECH
-from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_entry
+from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_entry, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import FINITE_VERBS, get_lemmas
 from backsheet.pipeline.stages.tokens import (
     Token,
     Tokens,
+    create_key,
     create_sentence_end,
     get_key,
     get_token,
@@ -15,6 +18,8 @@ from backsheet.pipeline.stages.tokens import (
 )
 
 SECOND_PERSON_VERBS: dict[str, str] = load_entry("correspondence.second_person_verbs")
+THIRD_PERSON_PRONOUNS = load_words("correspondence.third_person_pronouns")
+DOUBTFUL_PRONOUN = "If “{quote}” means the person you are writing to, change it to “you” or “your”."
 QUESTION_OPENER = "please let me know whether"
 # What replaces the first word of the message after "Ask Orla" or "Tell Orla".
 OPENERS_BY_VERB = {
@@ -23,11 +28,12 @@ OPENERS_BY_VERB = {
 }
 
 
+def is_reported_speech(tokens: Tokens, instruction_verb: str) -> bool:
+    return instruction_verb in ("tell", "let", "ask") or find_opener(tokens, instruction_verb) is not None
+
+
 def convert_reported_speech(tokens: Tokens, instruction_verb: str) -> list[Token]:
-    """Leave `tokens` unchanged unless the message opens in reported speech."""
     opener = find_opener(tokens, instruction_verb)
-    if opener is None and instruction_verb not in ("tell", "let", "ask"):
-        return list(tokens)
     later_openers = [
         match
         for match in REPORTED_SPEECH.find_all(tokens)
@@ -52,6 +58,12 @@ def convert_reported_speech(tokens: Tokens, instruction_verb: str) -> list[Token
             output.append(replace(tokens[index], text="you are"))
             index += 1
     return remove_repeated_that([*output, *tokens[index:]])
+
+
+def list_pronoun_flags(converted: Tokens) -> list[ReviewFlag]:
+    """In "tell Orla that she should ring", "she" may be Orla or the client, so only the user can say."""
+    pronouns = [token for token in converted if create_key(token.text) in THIRD_PERSON_PRONOUNS]
+    return [create_flag(FlagCode.UNCERTAIN_TEXT, DOUBTFUL_PRONOUN, pronouns[:1])] if pronouns else []
 
 
 def remove_repeated_that(tokens: Tokens) -> list[Token]:

@@ -7,7 +7,7 @@ from backsheet.pipeline.stages.interpretation.actions.definitions import NARRATI
 from backsheet.pipeline.stages.interpretation.instruction.requests import has_message
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.segmentation.boundaries import Boundary
-from backsheet.pipeline.stages.sentences import find_sentence_end, split_sentences
+from backsheet.pipeline.stages.sentences import find_sentence_end, is_punctuated, split_sentences
 from backsheet.pipeline.stages.tokens import (
     LAYOUT_KINDS,
     TokenKind,
@@ -41,6 +41,8 @@ def has_own_content(boundary: Boundary) -> bool:
             boundary.is_after_ending and request.header.names_matter
         )
         return is_addressed and starts_correspondence(boundary)
+    if is_part_of_sentence(boundary):
+        return False
     return starts_brief(boundary) if request.type is DocumentType.BRIEF else starts_note(boundary)
 
 
@@ -111,6 +113,21 @@ def continues_task_list(content: Tokens) -> bool:
         return False
     sentences = split_sentences(content[find_sentence_end(content, 0) :])
     return not sentences or find_first_action(sentences[0].tokens, NARRATIVE_SECTION) is not None
+
+
+def is_part_of_sentence(boundary: Boundary) -> bool:
+    """Match "the next note I have is of a meeting", where punctuation shows that nothing is asked for."""
+    request = boundary.request
+    if (
+        boundary.is_after_ending
+        or request.is_unmistakable
+        or not is_punctuated(boundary.tokens, request.start)
+    ):
+        return False
+    is_complete = request.header.names_matter or boundary.content[0].is_boundary
+    if has_key(request.lead_in, ("the",)):
+        return not (request.starts_clause and is_complete)
+    return request.is_task_list and not request.starts_clause
 
 
 def starts_brief(boundary: Boundary) -> bool:

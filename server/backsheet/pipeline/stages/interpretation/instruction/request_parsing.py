@@ -156,7 +156,8 @@ def find_request_start(tokens: Tokens, noun_start: int, min_start: int) -> tuple
         extended_start = skip_lead_in(window, extended_start - 1)
     if get_token(tokens, offset + extended_start - 1).ends_sentence:
         return offset + extended_start, True
-    if get_token(tokens, offset + start - 1).is_boundary or offset + start == min_start:
+    follows_request = offset + start == min_start and get_key(window, start) not in PREPOSITIONS
+    if follows_request or get_token(tokens, offset + start - 1).is_boundary:
         return offset + start, True
     opener = CLAUSE_OPENERS.find_first(window[start:])
     return offset + (start + opener.start if opener else len(window)), False
