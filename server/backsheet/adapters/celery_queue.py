@@ -3,11 +3,12 @@
 import ssl
 from collections.abc import Mapping
 
+import kombu
 from celery import Celery
 from kombu.exceptions import OperationalError
 
 from backsheet.adapters.protocols import BrokerError
-from backsheet.core.jobs import Job, JobArgument
+from backsheet.core.jobs import Job, JobArgument, Queue
 from backsheet.core.settings import Settings
 
 
@@ -24,8 +25,10 @@ def create_celery_client(settings: Settings) -> Celery:
             # Recovery jobs replace redelivery. Its record of each message stops a worker if Redis is full.
             "ack_emulation": False,
         },
+        # A Redis list needs no declaration, and a worker exits if Redis refuses one.
+        task_queues=[kombu.Queue(queue.value, no_declare=True) for queue in Queue],
         task_ignore_result=True,
-        # After retrying a queue declaration, Kombu publishes on the channel that it has just closed.
+        # Recovery jobs requeue a lost message, so a request need not wait for a second attempt.
         task_publish_retry=False,
     )
     if settings.redis_url.startswith("rediss://"):
