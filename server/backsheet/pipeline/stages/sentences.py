@@ -59,11 +59,13 @@ def is_last_in_sentence(tokens: Tokens, index: int) -> bool:
         following.start == token.end or following.text in ("”", ")")
     ):
         return False
+    if token.key in SENTENCE_END_KEYS:
+        return True
     previous = get_token(tokens, index - 1)
-    closes_sentence = previous.key in SENTENCE_END_KEYS and (
-        previous.end == token.start or token.text in ("”", ")")
-    )
-    return token.key in SENTENCE_END_KEYS or closes_sentence
+    if previous.key not in SENTENCE_END_KEYS:
+        return False
+    # As in `he shouted "Stop!" and ran`.
+    return not following.text[:1].islower() if previous.end == token.start else token.text in ("”", ")")
 
 
 def find_sentence_start(tokens: Tokens, index: int) -> int:

@@ -80,6 +80,8 @@ class Token:
     is_party: bool = False
     # Whether it is in the name of one of that matter's contacts.
     is_contact: bool = False
+    # Whether it is between written quotation marks, where no rule changes the wording.
+    is_quoted: bool = False
     uncertainty: Uncertainty | None = None
 
     @property
@@ -175,5 +177,6 @@ def merge_tokens(
         number=number,
         is_party=any(token.is_party for token in tokens),
         is_contact=tokens[-1].is_contact,
+        is_quoted=tokens[0].is_quoted,
         uncertainty=next((token.uncertainty for token in tokens if token.uncertainty), None),
     )

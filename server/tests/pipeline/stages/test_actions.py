@@ -1,3 +1,5 @@
+from datetime import date
+
 import pytest
 
 from tests.support.dictation import draft_one, list_block_texts, list_flag_codes
@@ -11,6 +13,8 @@ def list_actions(text):
     "sentence",
     [
         "Once the report is in, draft the reply.",
+        "If they refuse, issue the motion by Friday.",
+        "On that basis, I will draft the reply.",
         "At some stage look at the law on waiver.",
         "Remind me on Friday to chase the report.",
         "Have a word with Barry about costs.",
@@ -50,6 +54,10 @@ def test_two_joined_tasks_are_two_actions(first, second):
         "The survey predates the sale by two years.",
         "Return date, before Judge Walsh.",
         "The report, to follow.",
+        "No need to file by Friday.",
+        "I will not file the reply by Friday.",
+        "The defence does not need to be filed by Friday.",
+        "We don't have to serve it by Friday.",
         "Linh will lose the shop.",
     ],
 )
@@ -71,6 +79,23 @@ def test_a_deadline_is_read_wherever_it_is_in_the_action(sentence, expected_date
     (action,) = draft_one(f"Note on Nguyen. {sentence}").content.body.blocks
 
     assert action.due_date.isoformat() == expected_date
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_date"),
+    [
+        ("The claim was served on 4 November. Defence due 28 days from service.", date(2026, 12, 2)),
+        ("Served on 4 November, defence due 28 days from service.", date(2026, 12, 2)),
+        ("The trial is on 15 December. Lodge the books 7 days before the trial.", date(2026, 12, 8)),
+        ("One was served on 2 November and one served on 4 November. Reply within 7 days of service.", None),
+        ("The accident was on 4 November. Defence due 28 days from service.", None),
+    ],
+)
+def test_a_period_counts_from_the_only_date_given_for_its_event_and_is_flagged(text, expected_date):
+    content = draft_one(f"Attendance note in Nguyen. {text}").content
+
+    assert content.body.blocks[-1].due_date == expected_date
+    assert list_flag_codes(content) == ["uncertain_date"]
 
 
 def test_a_note_that_mentions_billing_a_sum_is_flagged():

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.dictation import draft_one
+from tests.support.dictation import draft_one, list_block_texts
 
 
 def list_attendees(text):
@@ -31,6 +31,8 @@ def test_everyone_who_was_there_is_an_attendee(text, expected_names):
     [
         "She says that Tom Burke and Ann Daly saw the fall.",
         "She had a row with Tom Burke last year.",
+        "It is clear that Tom Burke met Ann Daly.",
+        "The returns were filed with the accounts and later checked by Ms Daly.",
         "She attended Dr Walsh in May.",
         "Neither Tom Burke nor Ann Daly attended.",
         "Apologies: Tom Burke and Ann Daly.",
@@ -39,6 +41,22 @@ def test_everyone_who_was_there_is_an_attendee(text, expected_names):
 )
 def test_someone_who_is_absent_or_only_mentioned_is_not_an_attendee(text):
     assert list_attendees(text) == []
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_details"),
+    [
+        ("Hearing on 4 November before Judge Walsh.", ["4 November 2026", "Judge Walsh"]),
+        ("We discussed what Judge Walsh had held.", []),
+        ("Accident on 4 November at the depot.", []),
+        ("Served on 4 November.", []),
+        ("Consultation about the fall on 4 November.", []),
+    ],
+)
+def test_only_the_date_and_judge_of_the_attendance_are_details(text, expected_details):
+    content = draft_one(f"Attendance note in Nguyen. {text}").content
+
+    assert list_block_texts(content, "detail") == expected_details
 
 
 def test_a_role_between_two_names_is_given_to_neither():

@@ -29,6 +29,8 @@ from tests.support.dictation import draft_one, normalize_text
         ("We met. He lied. No, I can't say that. He erred.", "We met. He erred."),
         ("We met. It is disgraceful, scratch that, regrettable.", "We met. It is regrettable."),
         ("We met. He lied. He stole. Scratch that. Scratch that. He erred.", "We met. He erred."),
+        ("It is on Tuesday, Wednesday I mean.", "It is on Wednesday."),
+        ("They offered €5,000, €6,000 rather, at noon.", "They offered €6,000, at noon."),
         ("it was it was never served", "it was never served"),
         ("I advised her, um, I advised her to wait", "I advised her to wait"),
     ],

@@ -37,6 +37,7 @@ YEAR_OPENERS = load_phrases("citations.year_openers")
 YEAR_CLOSERS = load_phrases("citations.year_closers")
 CODE_SYNONYMS: dict[str, str] = load_entry("citations.code_synonyms")
 PROVISIONS: dict[str, str] = load_entry("citations.provisions")
+NON_PROVISIONS = load_phrases("citations.non_provisions")
 # After an article these are ordinary nouns, as in "drafting the order two hundred".
 NOUN_PROVISIONS = ("order", "schedule", "part", "rule")
 YEAR_PREFIXES = ("1", "2", "twenty", "nineteen", "eighteen", "two")
@@ -52,6 +53,9 @@ def read_citation(tokens: Tokens, index: int) -> Rewrite | None:
     source = parse_source(tokens, YEAR_CLOSERS.skip_forward(tokens, year.end)) if year else None
     number = parse_digit_string(tokens, skip_key(tokens, source[1], "number", ",")) if source else None
     if year is None or source is None or number is None:
+        return None
+    # As in "in 2020, IR 35 applied".
+    if not opener and get_key(tokens, index - 1) == "in" and source[0] in REPORT_SERIES.values():
         return None
     text, end = f"[{int(year.value)}] {source[0]} {number[0]}", number[1]
     division_index = skip_key(tokens, end, "(", ",")
@@ -88,7 +92,11 @@ def read_provision(tokens: Tokens, index: int) -> Rewrite | None:
     """Rewrite "section eleven subsection two b" as "section 11(2)(b)"."""
     token = tokens[index]
     number = parse_digit_string(tokens, index + 1) if token.key in PROVISIONS else None
-    if number is None or is_quantity(tokens, index, number[0]):
+    if (
+        number is None
+        or is_quantity(tokens, index, number[0])
+        or NON_PROVISIONS.match_before(tokens, index + 1)
+    ):
         return None
     digits, end = number
     text = f"{token.text if token.is_capitalized else PROVISIONS[token.key]} {digits}"
@@ -99,14 +107,14 @@ def read_provision(tokens: Tokens, index: int) -> Rewrite | None:
         ("sub-section", "({})"),
         ("sub", "({})"),
     ):
-        word_index = skip_key(tokens, end, ",")
+        word_index = end if word == "point" else skip_key(tokens, end, ",")
         if get_key(tokens, word_index) == word and (
             part := parse_digit_string(tokens, skip_key(tokens, word_index + 1, "section"))
         ):
             text, end = text + template.format(part[0]), part[1]
     if text.endswith(")") and (letter_index := find_paragraph_letter(tokens, end)):
         text, end = f"{text}({tokens[letter_index].key})", letter_index + 1
-    elif is_letter(get_key(tokens, end)) and get_key(tokens, end + 1) == "of":
+    elif is_letter(get_key(tokens, end)) and tokens[end].key != "i" and get_key(tokens, end + 1) == "of":
         text, end = text + tokens[end].key.upper(), end + 1
     is_range = token.key.endswith("s") and get_key(tokens, end) in ("and", "to")
     if is_range and (last := parse_digit_string(tokens, end + 1)):

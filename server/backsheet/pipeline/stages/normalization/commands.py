@@ -1,10 +1,12 @@
 """Spoken punctuation and layout."""
 
+from dataclasses import replace
 from decimal import Decimal
 
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_entry, load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import AUXILIARY_VERBS, DETERMINERS, SUBJECT_PRONOUNS
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
+from backsheet.pipeline.stages.sentences import is_punctuated
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, create_key, get_key, get_token, has_key
 
 MARKS = load_phrases("commands.marks")
@@ -24,6 +26,14 @@ LITERAL_STOP_BEFORE = load_words("commands.literal_stop_before")
 CLAUSE_FINAL_WORDS = load_words("commands.clause_final_words")
 ENGINE_MARKS = frozenset(".,?!:;")
 SENTENCE_OPENERS = ENGINE_MARKS | DETERMINERS | SUBJECT_PRONOUNS
+# The names of these marks are ordinary nouns too.
+AMBIGUOUS_MARKS = frozenset({":", "–", "<heading>", "<item>", "<subitem>"})
+CLOSERS_BY_OPENER = {"(": ")", "[": "]", "“": "”"}
+CAPITALS_STARTS = load_phrases("commands.capitals_starts")
+CAPITALS_ENDS = load_phrases("commands.capitals_ends")
+LITERAL_CAPITALS_AFTER = load_words("commands.literal_capitals_after")
+LITERAL_CAPITALS_BEFORE = load_words("commands.literal_capitals_before")
+MAX_CAPITALS_WORD_COUNT = 3
 MAX_QUOTATION_TOKEN_COUNT = 80
 
 
@@ -48,10 +58,17 @@ def apply_commands(tokens: Tokens) -> list[Token]:
 
 def find_commands(tokens: Tokens) -> list[PhraseMatch]:
     commands = [match for match in MARKS.find_all(tokens) if not is_literal(tokens, match)]
+    if all(match.value in AMBIGUOUS_MARKS for match in commands):
+        commands = [match for match in commands if not is_inside_written_sentence(tokens, match)]
     spoken_stop_ends = {match.end for match in commands if match.value == "."}
     if spoken_stop_ends or has_key(tokens, {"."}):
         return sorted(commands + find_opening_commands(tokens, spoken_stop_ends))
     return sorted(commands + find_bare_stops(tokens))
+
+
+def is_inside_written_sentence(tokens: Tokens, match: PhraseMatch) -> bool:
+    """Match "tariff heading" or "inflamed colon" in punctuated text."""
+    return not get_token(tokens, match.start - 1).is_boundary and is_punctuated(tokens, match.start)
 
 
 def find_opening_commands(tokens: Tokens, spoken_stop_ends: set[int]) -> list[PhraseMatch]:
@@ -78,15 +95,26 @@ def find_bare_stops(tokens: Tokens) -> list[PhraseMatch]:
 
 def is_literal(tokens: Tokens, match: PhraseMatch) -> bool:
     previous_key = get_key(tokens, match.start - 1)
+    first_key = tokens[match.start].key
+    if first_key == "close" or (first_key == "open" and is_closed(tokens, match)):
+        return False
     if previous_key in LITERAL_AFTER and not ends_with_label(tokens, match):
         return True
-    if tokens[match.start].key in ("quote", "inverted"):
-        following = tokens[match.end : match.end + MAX_QUOTATION_TOKEN_COUNT]
-        if not any(mark.value == "”" for mark in MARKS.find_all(following)):
-            return True
+    # As in "we need new paragraph 5".
+    is_reference = match.value == "<paragraph>" and get_key(tokens, match.end)[:1].isdigit()
+    if is_reference and is_inside_written_sentence(tokens, match):
+        return True
+    if first_key in ("quote", "inverted") and not is_closed(tokens, match):
+        return True
     return previous_key in LITERAL_AFTER_BY_MARK.get(match.value, ()) or get_key(
         tokens, match.end
     ) in LITERAL_BEFORE_BY_MARK.get(match.value, ())
+
+
+def is_closed(tokens: Tokens, opener: PhraseMatch) -> bool:
+    closer = CLOSERS_BY_OPENER[opener.value]
+    marks = MARKS.find_all(tokens[opener.end : opener.end + MAX_QUOTATION_TOKEN_COUNT])
+    return next((mark.value for mark in marks if mark.value in (opener.value, closer)), None) == closer
 
 
 def ends_with_label(tokens: Tokens, match: PhraseMatch) -> bool:
@@ -123,3 +151,18 @@ def join_words(tokens: Tokens, index: int) -> Rewrite | None:
     if end == index + 1:
         return None
     return Rewrite(end, [Token(text, create_key(text), tokens[index].start, tokens[end - 1].end)])
+
+
+def apply_capitals(tokens: Tokens, index: int) -> Rewrite | None:
+    """Rewrite "all caps very urgent end caps" as "VERY URGENT"."""
+    command = CAPITALS_STARTS.match_at(tokens, index)
+    if command is None or get_key(tokens, index - 1) in LITERAL_CAPITALS_AFTER:
+        return None
+    following = tokens[command.end : command.end + MAX_QUOTATION_TOKEN_COUNT]
+    if get_token(following, 0).is_boundary or following[0].key in LITERAL_CAPITALS_BEFORE:
+        return None
+    counts = range(1, MAX_CAPITALS_WORD_COUNT + 1)
+    word_count = next((count for count in counts if get_token(following, count).is_boundary), 1)
+    closer = CAPITALS_ENDS.find_first(following) or PhraseMatch(word_count, word_count, "")
+    words = [replace(token, text=token.text.upper()) for token in following[: closer.start]]
+    return Rewrite(command.end + closer.end, words)

@@ -52,7 +52,7 @@ class Cue:
 
 def read_cue(tokens: Tokens, start: int) -> Cue | None:
     phrases = list_cue_phrases(tokens, start)
-    if not phrases:
+    if not phrases or is_content(tokens, start):
         return None
     end = phrases[-1].end
     strength = max(CueStrength[phrase.value.upper()] for phrase in phrases)
@@ -62,6 +62,14 @@ def read_cue(tokens: Tokens, start: int) -> Cue | None:
         is_reinforced = len(phrases) > 1 and has_key(tokens[start:end], (*INTERJECTIONS, "make"))
         strength = rate_correction(tokens, start, end, CueStrength.STRONG if is_reinforced else strength)
     return Cue(start, skip_pauses(tokens, end), strength, get_token(tokens, start - 1).ends_sentence)
+
+
+def is_content(tokens: Tokens, index: int) -> bool:
+    """Match a cue in someone else's words, and the "No" of "SI 2018 No 1334"."""
+    token, previous = tokens[index], get_token(tokens, index - 1)
+    if token.text == "No" and not previous.is_boundary:
+        return get_token(tokens, index + 1).kind is TokenKind.NUMBER
+    return token.is_quoted or previous.key in ("“", "‘") or (previous.key, token.key) == (":", "no")
 
 
 def list_cue_phrases(tokens: Tokens, index: int) -> list[PhraseMatch]:

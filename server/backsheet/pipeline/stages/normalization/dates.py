@@ -12,11 +12,12 @@ from backsheet.documents.content import FlagCode
 from backsheet.documents.formatting import format_date
 from backsheet.documents.style import DateFormat
 from backsheet.pipeline.stages.lexicon.phrases import load_entry, load_words
-from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS
+from backsheet.pipeline.stages.lexicon.word_classes import DETERMINERS, FUNCTION_WORDS, is_base_verb
 from backsheet.pipeline.stages.normalization.durations import HOUR_UNITS, MINUTE_UNITS
 from backsheet.pipeline.stages.normalization.money import CURRENCY_UNITS, PERIOD_UNITS
 from backsheet.pipeline.stages.normalization.numbers import parse_below_hundred, parse_year
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
+from backsheet.pipeline.stages.rendering import capitalize_first, render_tokens
 from backsheet.pipeline.stages.tokens import (
     DateReadings,
     Token,
@@ -43,13 +44,18 @@ ORDINALS = (
 )
 AMBIGUOUS_WORDS = load_words("dates.ambiguous_words")
 DATE_CUES = load_words("dates.cues")
+CLEAR_DATE_CUES = load_words("dates.clear_cues")
+NON_DATES = load_words("dates.non_dates")
 MONTH_CUES = load_words("dates.month_cues")
+MODAL_FOLLOWERS = load_words("dates.modal_followers")
 DAY_PATTERN = re.compile(r"(?P<day>[0-3]?[0-9])(?P<suffix>st|nd|rd|th)?")
 NUMERIC_DATE_PATTERNS = (
     re.compile(r"(?P<day>[0-9]{1,2})([/.-])(?P<month>[0-9]{1,2})\2(?P<year>(?:19|20)?[0-9]{2})"),
     re.compile(r"(?P<year>[0-9]{4})-(?P<month>[0-9]{2})-(?P<day>[0-9]{2})"),
     re.compile(r"(?P<day>[0-9]{1,2})/(?P<month>[0-9]{1,2})(?P<year>)"),
 )
+# The century of a two-digit year is certain within these offsets from the current year.
+CERTAIN_YEAR_OFFSETS = range(-30, 4)
 IMPOSSIBLE_DATE = Uncertainty(FlagCode.UNCERTAIN_DATE, "There is no such date.")
 
 
@@ -78,12 +84,25 @@ def read_calendar_date(tokens: Tokens, index: int, today: date) -> Rewrite | Non
             or read_day_of_month(tokens, index, today)
             or read_month(tokens, index)
         )
+    keeps_text = tokens[index].is_quoted or is_ambiguous_date(tokens, index, parsed, today)
     text = f"{parsed.day} {MONTH_NAMES[parsed.month - 1]} {parsed.year or ''}".strip()
-    token = merge_tokens(tokens[index : parsed.end], TokenKind.DATE, text)
+    source = tokens[index : parsed.end]
+    token = merge_tokens(source, TokenKind.DATE, render_tokens(source) if keeps_text else text)
     readings = resolve_date(parsed, today)
     return Rewrite(
         parsed.end, [replace(token, dates=readings, uncertainty=None if readings else IMPOSSIBLE_DATE)]
     )
+
+
+def is_ambiguous_date(tokens: Tokens, index: int, parsed: ParsedDate, today: date) -> bool:
+    """Match "1/3", which may be a fraction, "5.1.12", a clause, and "20-11-26", a sort code."""
+    key = tokens[index].key
+    if parsed.end > index + 1 or str(parsed.year) in key:
+        return False
+    is_introduced = get_key(tokens, index - 1) in CLEAR_DATE_CUES
+    if parsed.year is None:
+        return not (is_introduced or parsed.day > max(parsed.month, 10))
+    return parsed.year - today.year not in CERTAIN_YEAR_OFFSETS or not (is_introduced or "/" in key)
 
 
 def resolve_date(parsed: ParsedDate, today: date) -> DateReadings | None:
@@ -105,7 +124,11 @@ def choose_readings(candidates: list[date], today: date) -> DateReadings:
 def parse_numeric_date(tokens: Tokens, index: int, today: date) -> ParsedDate | None:
     key = tokens[index].key
     match = next(filter(None, (pattern.fullmatch(key) for pattern in NUMERIC_DATE_PATTERNS)), None)
-    if match is None or not (1 <= int(match["month"]) <= 12 and 1 <= int(match["day"]) <= 31):
+    if (
+        match is None
+        or key in NON_DATES
+        or not (1 <= int(match["month"]) <= 12 and 1 <= int(match["day"]) <= 31)
+    ):
         return None
     if not match["year"] and (
         get_key(tokens, index - 1) not in DATE_CUES
@@ -155,14 +178,19 @@ def parse_day_then_month(tokens: Tokens, index: int) -> ParsedDate | None:
     if month.key not in MONTHS:
         return None
     parsed = add_year(tokens, ParsedDate(day.day, MONTHS[month.key], None, month_index + 1))
-    # "The second may be" is not a date.
-    is_clear = (
-        month.is_capitalized
-        or month_index > day.end
-        or parsed.year
-        or get_key(tokens, index - 1) in DATE_CUES
+    if month_index > day.end or parsed.year:
+        return parsed
+    following = get_token(tokens, parsed.end)
+    is_introduced = get_key(tokens, index - 1) in DATE_CUES
+    if month.text == "may":
+        return parsed if is_introduced and following.key not in MODAL_FOLLOWERS else None
+    # As in "a second March hearing".
+    is_count = (
+        tokens[day_index].key in ("first", "second", "third")
+        and get_key(tokens, day_index - 1) in DETERMINERS
+        and not (following.is_boundary or following.key in FUNCTION_WORDS)
     )
-    return parsed if is_clear or month.key != "may" else None
+    return parsed if is_introduced or not is_count else None
 
 
 def parse_month_then_day(tokens: Tokens, index: int) -> ParsedDate | None:
@@ -173,7 +201,7 @@ def parse_month_then_day(tokens: Tokens, index: int) -> ParsedDate | None:
         return None
     day_index = skip_key(tokens, index + 1, "the")
     day = parse_day(tokens, day_index)
-    if day is None or precedes_unit(tokens, day.end) or get_key(tokens, index - 1) == "in":
+    if day is None or precedes_unit(tokens, day.end) or get_key(tokens, index - 1) in ("in", "the"):
         return None
     if not (day.is_ordinal or tokens[day_index].key.isdigit()):
         return None
@@ -193,7 +221,8 @@ def read_first_of_two_days(tokens: Tokens, index: int) -> Rewrite | None:
     day = parse_day(tokens, skip_key(tokens, index, "the"))
     if day is None or not day.is_ordinal or get_key(tokens, day.end) not in ("and", "or", "to"):
         return None
-    if parse_day_then_month(tokens, day.end + 1) is None:
+    is_introduced = tokens[index].key not in ORDINALS or get_key(tokens, index - 1) in DATE_CUES
+    if not is_introduced or parse_day_then_month(tokens, day.end + 1) is None:
         return None
     return Rewrite(day.end, [merge_tokens(tokens[index : day.end], TokenKind.DATE, str(day.day))])
 
@@ -224,12 +253,16 @@ def read_day_of_month(tokens: Tokens, index: int, today: date) -> Rewrite | None
 def read_month(tokens: Tokens, index: int) -> Rewrite | None:
     """Spell out and capitalise a month that has no day."""
     token = tokens[index]
-    if token.key not in MONTHS:
+    if token.key not in MONTHS or token.is_quoted:
         return None
-    is_introduced = get_key(tokens, index - 1) in MONTH_CUES
-    if token.key in AMBIGUOUS_WORDS and not (is_introduced or parse_year(tokens, index + 1)):
+    if token.key not in AMBIGUOUS_WORDS or parse_year(tokens, index + 1):
+        return Rewrite(index + 1, [replace(token, text=MONTH_NAMES[MONTHS[token.key] - 1])])
+    following_key = get_key(tokens, index + 1)
+    is_modal = token.key == "may" and (following_key in MODAL_FOLLOWERS or is_base_verb(following_key))
+    if is_modal or get_key(tokens, index - 1) not in MONTH_CUES:
         return None
-    return Rewrite(index + 1, [replace(token, text=MONTH_NAMES[MONTHS[token.key] - 1])])
+    # "From Jan" may name a person, so it is not spelled out.
+    return Rewrite(index + 1, [replace(token, text=capitalize_first(token.text))])
 
 
 def restyle_dates(tokens: Tokens, date_format: DateFormat) -> list[Token]:

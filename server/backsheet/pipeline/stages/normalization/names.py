@@ -165,12 +165,20 @@ def create_name_token(tokens: Tokens, group: list[Mention], names: KnownNames) -
     source = tokens[group[0].start : group[-1].end]
     words = [mention.word for mention in group]
     is_person = names.person_words.issuperset(words)
-    token = merge_tokens(
-        source, TokenKind.PERSON if is_person else TokenKind.WORD, choose_spelling(source, words, names)
-    )
+    is_namesake = len(source) == 1 and is_in_other_name(tokens, group[0].start, names)
+    text = source[0].text if is_namesake else choose_spelling(source, words, names)
+    token = merge_tokens(source, TokenKind.PERSON if is_person else TokenKind.WORD, text)
     # With a capital in its key, "Will" or "Bill" no longer matches the ordinary word in any phrase.
     key = token.key.title() if token.key in COMMON_WORDS else token.key
     return replace(token, key=key, is_contact=is_person, is_party=names.party_words.issuperset(words))
+
+
+def is_in_other_name(tokens: Tokens, index: int, names: KnownNames) -> bool:
+    """Match the known word of "Shane Darcy" or "Sean Darby", when a matter has only Seán D'Arcy."""
+    token, previous, following = tokens[index], get_token(tokens, index - 1), get_token(tokens, index + 1)
+    other = following if token.key in GIVEN_NAMES else previous
+    is_name = not is_common_word(other.key) if other is following else other.key in GIVEN_NAMES
+    return token.is_capitalized and other.text.istitle() and is_name and other.key not in names.spellings
 
 
 def choose_spelling(source: Tokens, words: list[str], names: KnownNames) -> str:
@@ -185,7 +193,9 @@ def choose_spelling(source: Tokens, words: list[str], names: KnownNames) -> str:
     is_misheard_given_name = (
         words[0] in GIVEN_NAMES and spoken_key not in GIVEN_NAMES and spoken_key.isalpha()
     )
-    if known_text and (has_same_letters or is_full_name or is_misheard_given_name):
+    # A matter may have been typed without the accents that the transcript has.
+    loses_accents = known_text.isascii() and not keep_letters(spoken_text).isascii()
+    if known_text and not loses_accents and (has_same_letters or is_full_name or is_misheard_given_name):
         return known_text + (source[-1].text[-2:] if is_possessive(source[-1]) else "")
     return " ".join(token.text[:1].upper() + token.text[1:] for token in source)
 

@@ -18,11 +18,13 @@ from backsheet.pipeline.stages.matching.profiles import NON_IDENTIFYING_WORDS
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
 from backsheet.pipeline.stages.normalization.spelling import capitalize_name
 from backsheet.pipeline.stages.people import is_possessive
+from backsheet.pipeline.stages.sentences import find_sentence_start
 from backsheet.pipeline.stages.tokens import (
     Token,
     TokenKind,
     Tokens,
     get_key,
+    get_preceding,
     get_token,
     has_key,
     merge_tokens,
@@ -37,7 +39,10 @@ PERSON_FOLLOWERS = ADVOCATE_FOLLOWERS | load_words("names.person_followers")
 AMBIGUOUS_GIVEN_NAMES = load_words("names.ambiguous_given_names")
 AMBIGUOUS_SURNAMES = load_words("names.ambiguous_surnames")
 FIXED_TERMS = load_phrases("terms.latin", "terms.legal", "terms.proper_nouns", "terms.capitalized")
+NON_TITLE_INTRODUCERS = load_words("names.non_title_introducers")
+NON_VERSUS_WORDS = load_words("citations.non_versus_words")
 MAX_NAME_WORD_COUNT = 4
+MAX_PARTY_TOKEN_COUNT = 10
 
 
 def read_person(tokens: Tokens, index: int, *, is_cased: bool) -> Rewrite | None:
@@ -48,8 +53,11 @@ def read_person(tokens: Tokens, index: int, *, is_cased: bool) -> Rewrite | None
     first = get_token(tokens, start)
     is_possible_surname = first.kind is TokenKind.WORD and first.key not in FUNCTION_WORDS
     if title:
-        is_name = is_possible_surname or is_name_word(first)
+        is_name = is_name_word(first) or (is_possible_surname and not is_abbreviation(tokens, index, first))
     elif ambiguous_title:
+        # As in "I miss Orla" and "the doctor Tom saw".
+        if not tokens[index].is_capitalized and get_key(tokens, index - 1) in NON_TITLE_INTRODUCERS:
+            return None
         is_announced = first.is_capitalized or (
             get_key(tokens, index - 1) in ("before", "dear") and first.key not in COMMON_WORDS
         )
@@ -66,16 +74,26 @@ def read_person(tokens: Tokens, index: int, *, is_cased: bool) -> Rewrite | None
     return Rewrite(end, [merge_tokens(tokens[index:end], TokenKind.PERSON, " ".join(words))])
 
 
+def is_abbreviation(tokens: Tokens, index: int, following: Token) -> bool:
+    """Return whether the title at `index` means something else, as in "an MR scan" and "Denning MR said"."""
+    previous = get_token(tokens, index - 1)
+    return not following.is_capitalized and (
+        tokens[index].is_capitalized
+        or previous.key in ("a", "an", "the")
+        or previous.kind is TokenKind.NUMBER
+        or is_finite_verb(following.key)
+    )
+
+
 def is_name_word(token: Token) -> bool:
     if token.kind is not TokenKind.WORD:
         return token.kind is TokenKind.PERSON
     is_acronym = token.text.isupper() and len(token.text) > 1
     has_name_prefix = token.text.lower().startswith(("o'", "o’")) and token.key != "oclock"
-    return (
-        token.key.replace("-", "").isalpha()
-        and not is_acronym
-        and (has_name_prefix or not is_common_word(token.key))
-    )
+    # "Third-party" is as ordinary as its parts.
+    parts = [token.key] if token.is_capitalized else token.key.split("-")
+    is_ordinary = is_common_word(token.key) or all(map(is_common_word, parts))
+    return token.key.replace("-", "").isalpha() and not is_acronym and (has_name_prefix or not is_ordinary)
 
 
 def starts_untitled_name(tokens: Tokens, index: int) -> bool:
@@ -208,6 +226,9 @@ def read_case_name(tokens: Tokens, index: int) -> Rewrite | None:
     """Rewrite the spoken "and" or "against" of a case name as "v" directly before a citation."""
     first, link, second = (tokens[index], get_token(tokens, index + 1), get_token(tokens, index + 2))
     if (link.key != "and" and link.key not in VERSUS_WORDS) or not all(map(may_be_party, (first, second))):
+        return None
+    nearby = [*get_preceding(tokens, index, MAX_PARTY_TOKEN_COUNT), second]
+    if link.key == "and" and has_key(nearby[find_sentence_start(nearby, len(nearby)) :], NON_VERSUS_WORDS):
         return None
     end = index + 3
     while end < index + 8 and (

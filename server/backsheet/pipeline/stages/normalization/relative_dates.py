@@ -5,6 +5,7 @@ from datetime import date, timedelta
 
 from backsheet.documents.content import FlagCode
 from backsheet.pipeline.stages.lexicon.phrases import load_entry, load_phrases
+from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS
 from backsheet.pipeline.stages.normalization.dates import (
     AMBIGUOUS_WORDS,
     MONTHS,
@@ -20,6 +21,7 @@ from backsheet.pipeline.stages.tokens import (
     Tokens,
     Uncertainty,
     get_key,
+    get_token,
     merge_tokens,
     skip_key,
 )
@@ -56,10 +58,7 @@ def read_weekday(tokens: Tokens, index: int, today: date) -> Rewrite | None:
     prefix = WEEKDAY_PREFIXES.match_at(tokens, index)
     day_index = prefix.end if prefix else index
     key = get_key(tokens, day_index)
-    if key not in WEEKDAYS or (
-        key in AMBIGUOUS_WORDS
-        and get_key(tokens, day_index - 1) not in ("by", "on", "next", "before", "until")
-    ):
+    if key not in WEEKDAYS or is_other_word(tokens, day_index):
         return None
     full_name = WEEKDAY_NAMES[WEEKDAYS[key]]
     name = replace(tokens[day_index], text=full_name, key=full_name.lower())
@@ -70,6 +69,17 @@ def read_weekday(tokens: Tokens, index: int, today: date) -> Rewrite | None:
     modifier = (suffix.value if suffix else "") or (prefix.value if prefix else "")
     token = merge_tokens([*tokens[index:day_index], name, *tokens[day_index + 1 : end]], TokenKind.DATE)
     return Rewrite(end, [replace(token, dates=resolve_weekday(WEEKDAYS[key], modifier, today))])
+
+
+def is_other_word(tokens: Tokens, index: int) -> bool:
+    """Match the short form of a weekday in "the court sat", "by Sun Alliance" and "Thu Nguyen"."""
+    token, following = tokens[index], get_token(tokens, index + 1)
+    if token.key == "sun" and following.key.isalpha() and following.key not in FUNCTION_WORDS:
+        return True
+    if token.key.endswith("day") or get_key(tokens, index - 1) in ("by", "on", "next", "before", "until"):
+        return False
+    precedes_surname = following.is_capitalized and following.key not in MONTHS and len(following.key) > 2
+    return token.key in AMBIGUOUS_WORDS or (token.is_capitalized and precedes_surname)
 
 
 def resolve_weekday(weekday: int, modifier: str, today: date) -> DateReadings:

@@ -6,6 +6,7 @@ from dataclasses import replace
 from rapidfuzz import fuzz
 
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
 from backsheet.pipeline.stages.tokens import Token, Tokens, get_key, skip_key
 
@@ -92,8 +93,10 @@ def match_spelling(
         return None
     best = max(pairs, key=lambda pair: fuzz.ratio(pair[0].key, pair[1]))
     similarity = fuzz.ratio(best[0].key, best[1])
+    if has_cue and similarity >= MIN_NAME_SIMILARITY:
+        return best
     if has_cue:
-        return best if similarity >= MIN_NAME_SIMILARITY else pairs[0]
+        return None if pairs[0][0].key in FUNCTION_WORDS else pairs[0]
     return best if best[0] is pairs[0][0] and similarity > MIN_NAME_SIMILARITY else None
 
 

@@ -7,7 +7,7 @@ from backsheet.documents.formatting import CURRENCY_SYMBOLS
 from backsheet.pipeline.stages.contracts import DraftingContext
 from backsheet.pipeline.stages.matching.index import MatterIndex
 from backsheet.pipeline.stages.normalization.citations import read_citation, read_provision, read_reference
-from backsheet.pipeline.stages.normalization.commands import apply_commands, join_words
+from backsheet.pipeline.stages.normalization.commands import apply_capitals, apply_commands, join_words
 from backsheet.pipeline.stages.normalization.corrections import apply_corrections
 from backsheet.pipeline.stages.normalization.disfluencies import remove_fillers, remove_hesitations
 from backsheet.pipeline.stages.normalization.headings import close_heading
@@ -20,6 +20,7 @@ from backsheet.pipeline.stages.normalization.rewriting import apply_rule
 from backsheet.pipeline.stages.normalization.spelling import apply_spellings, join_initials
 from backsheet.pipeline.stages.normalization.terms import apply_terms
 from backsheet.pipeline.stages.normalization.tokenizer import join_wrapped_line, tokenize_text
+from backsheet.pipeline.stages.normalization.value_corrections import apply_trailing_correction
 from backsheet.pipeline.stages.tokens import Token, Tokens
 
 
@@ -30,8 +31,8 @@ def normalize_transcript(transcript: str, context: DraftingContext, matter_index
     tokens = apply_rule(tokens, partial(read_person, is_cased=not transcript.islower()))
     tokens = apply_rule(tokens, read_case_name)
     # Corrections come late, so that a whole sum, date or name replaces another.
-    tokens = apply_corrections(remove_hesitations(tokens))
-    return apply_rule(tokens, close_heading)
+    tokens = apply_corrections(apply_rule(remove_hesitations(tokens), apply_trailing_correction))
+    return apply_rule(apply_rule(tokens, apply_capitals), close_heading)
 
 
 def normalize_words(tokens: Tokens, context: DraftingContext) -> list[Token]:

@@ -18,14 +18,33 @@ from backsheet.pipeline.stages.normalization.repairs import (
     VALUE_QUALIFIERS,
     Repair,
     find_restart,
+    inherit_unit,
     repair_value,
 )
+from backsheet.pipeline.stages.normalization.rewriting import Rewrite
 from backsheet.pipeline.stages.sentences import is_punctuated
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, has_key, skip_key
 
 ADDITION_WORDS = load_words("commands.correction_context.addition_words")
 QUOTED_DOCUMENTS = load_phrases("commands.correction_context.quoted_documents")
+TRAILING_CUES = load_phrases("commands.correction_context.trailing_cues")
 RESTATEMENT_LEAD_INS = load_phrases("commands.correction_context.lead_ins")
+
+
+def apply_trailing_correction(tokens: Tokens, index: int) -> Rewrite | None:
+    """Rewrite "Tuesday, Wednesday I mean" as "Wednesday"."""
+    old = tokens[index]
+    if old.kind not in VALUE_KINDS or old.is_quoted:
+        return None
+    new_index = skip_key(tokens, index + 1, ",", "-")
+    cue = TRAILING_CUES.match_at(tokens, new_index + 1)
+    if cue is None or tokens[new_index].kind is not old.kind:
+        return None
+    following = get_token(tokens, cue.end)
+    precedes_value = get_token(tokens, skip_key(tokens, cue.end, ",")).kind is old.kind
+    if precedes_value or not (following.is_boundary or following.key in ("and", "but", "at", "so")):
+        return None
+    return Rewrite(cue.end, [inherit_unit(old, tokens[new_index])])
 
 
 def replace_value(site: CorrectionSite) -> int | None:
@@ -98,6 +117,9 @@ def is_new_statement(site: CorrectionSite, value_end: int) -> bool:
     if cue.strength >= CueStrength.STRONG and not tokens[cue.start + 1].is_boundary:
         return False
     is_weak, following = cue.strength is CueStrength.WEAK, get_token(tokens, value_end)
+    # As in "3 hours, rather 2 than none" and "Monday no Tuesday yes".
+    if following.key == "than" or (is_weak and following.key == "yes"):
+        return True
     # As in "the invoice says €500. That should be €550".
     if is_separate_remark(site) and QUOTED_DOCUMENTS.find_first(site.before):
         return True
@@ -106,9 +128,15 @@ def is_new_statement(site: CorrectionSite, value_end: int) -> bool:
     # As in "we claimed €10,000, actually €8,000 was awarded".
     if is_finite_verb(following.key):
         return cue.follows_sentence_end or ends_with_complete_clause(site.before)
+    if not is_weak or following.is_boundary:
+        return False
+    is_number = tokens[value_end - 1].kind is TokenKind.NUMBER
+    precedes_noun = following.key not in FUNCTION_WORDS
     # As in "Flat 2, No 14 Main Street" and "no €300 receipt".
-    is_modifier = tokens[value_end - 1].kind is TokenKind.NUMBER or following.key not in FUNCTION_WORDS
-    return is_weak and tokens[cue.end - 1].key == "no" and is_modifier and not following.is_boundary
+    if tokens[cue.end - 1].key == "no":
+        return is_number or precedes_noun
+    # As in "we waited 2 hours, actually 3 people were ahead".
+    return is_number and precedes_noun
 
 
 def is_separate_remark(site: CorrectionSite) -> bool:

@@ -7,10 +7,13 @@ from backsheet.pipeline.stages.tokens import create_key
 
 # A number keeps its separators, so that 1,500 does not match 500.
 WORD_PATTERN = re.compile(r"[0-9]+(?:[.,][0-9]+)*|[a-z]+")
+# Folding would turn these into letters, as in "§7" and "50°C".
+SYMBOL_PATTERN = re.compile(r"[^\w\x00-\x7f’]")
 
 
 def list_words(text: str) -> list[str]:
-    return WORD_PATTERN.findall(" ".join(map(create_key, text.split())).replace("'", ""))
+    words = SYMBOL_PATTERN.sub(" ", text).split()
+    return WORD_PATTERN.findall(" ".join(map(create_key, words)).replace("'", ""))
 
 
 def list_header_texts(content: DraftContent) -> list[str]:

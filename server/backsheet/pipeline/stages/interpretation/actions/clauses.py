@@ -25,6 +25,11 @@ from backsheet.pipeline.stages.interpretation.actions.imperatives import (
     is_coordinated_verb,
     starts_imperative,
 )
+from backsheet.pipeline.stages.interpretation.actions.narrative import (
+    depends_on_action,
+    is_negated,
+    splits_clause,
+)
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     DETERMINERS,
@@ -47,6 +52,8 @@ MAX_ADVERBIAL_LENGTH = 12
 def find_first_action(tokens: Tokens, section: SectionKind) -> ActionStart | None:
     start = CONNECTORS.skip_forward(tokens, 0)
     index = skip_adverbials(tokens, start)
+    if is_negated(tokens, index):
+        return None
     verb_indexes = (
         find_own_verb(tokens, index),
         find_imperative_verb(tokens, index, section),
@@ -73,7 +80,10 @@ def find_action_starts(tokens: Tokens, first: ActionStart | None, section: Secti
     for index in range(1, len(tokens)):
         if action := find_later_action(tokens, index, starts[-1] if starts else None, section):
             starts.append(action)
-    if not first and (dated := find_dated_clause(tokens[: starts[0].previous_end] if starts else tokens)):
+    if starts and depends_on_action(tokens[: starts[0].start]):
+        starts[0] = ActionStart(0, 0, starts[0].verb_index)
+    dated = None if first else find_dated_clause(tokens[: starts[0].previous_end] if starts else tokens)
+    if dated and not is_negated(tokens, dated.start):
         return find_action_starts(tokens, dated, section)
     ends = [*(start.previous_end for start in starts[1:]), len(tokens)]
     return [
@@ -90,7 +100,7 @@ def find_later_action(
     verb_index = (
         find_later_verb(tokens, index, current, section) if may_start_clause(tokens, index, current) else None
     )
-    if verb_index is None:
+    if verb_index is None or is_negated(tokens, index):
         return None
     if current and tokens[verb_index].key == "do" and get_key(tokens, verb_index + 1) in ("so", "that", "it"):
         return None
@@ -98,11 +108,12 @@ def find_later_action(
         return None
     adverbial_start = ADVERBIALS.skip_backward(tokens, index)
     start = adverbial_start if get_key(tokens, adverbial_start - 1) in ("and", "so", "then") else index
-    return ActionStart(CONNECTORS.skip_backward(tokens, start), start, verb_index)
+    action = ActionStart(CONNECTORS.skip_backward(tokens, start), start, verb_index)
+    return None if current is None and not section.is_in_list and splits_clause(tokens, action) else action
 
 
 def may_start_clause(tokens: Tokens, index: int, current: ActionStart | None) -> bool:
-    if tokens[index].is_boundary or CONNECTORS.match_at(tokens, index):
+    if tokens[index].is_boundary or tokens[index].is_quoted or CONNECTORS.match_at(tokens, index):
         return False
     if current and index < current.verb_index + MIN_ACTION_WORD_COUNT:
         return False
@@ -125,7 +136,9 @@ def find_later_verb(
         return verb_index if starts_own_action(tokens, index, verb_index, current) else None
     if ADVERBIALS.match_at(tokens, index) and has_key(get_preceding(tokens, index, 2), {"and"}):
         dated = find_first_action(tokens[index:], section)
-        return index + dated.verb_index if dated else None
+        # As in "we met on 5 and 8 September to discuss it".
+        is_purpose = current is None and get_key(tokens, index + 1) == "to"
+        return index + dated.verb_index if dated and not is_purpose else None
     if key in TASK_VERBS or (current and is_coordinated_verb(tokens, index)):
         return (
             find_imperative_verb(tokens, index, section)
@@ -160,6 +173,8 @@ def find_verb_after_break(
     token, follows_and = tokens[index], tokens[index - 1].key == "and"
     if current and starts_dated_item(tokens, index):
         return index
+    if not current and tokens[index - 1].key == "," and has_key(tokens[index + 1 : index + 4], {"due"}):
+        return find_dated_obligation(tokens, index) if token.key not in SUBORDINATORS else None
     if current and (verb_index := find_further_promise(tokens, index)):
         return verb_index
     # "And the letter to go" may be an object.

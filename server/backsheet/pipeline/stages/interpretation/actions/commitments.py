@@ -41,6 +41,7 @@ INTENTIONS = load_phrases("actions.intentions", "actions.requests")
 ASSIGNMENTS = load_phrases("actions.assignments")
 PREDICTIONS = load_phrases("actions.predictions")
 CONTRACTED_PREDICTIONS = load_phrases("actions.contracted_predictions")
+SIGNPOSTS = load_phrases("actions.signposts")
 DELIVERY_VERBS = load_words("actions.delivery_verbs")
 PREDICTED_VERBS = load_words("actions.predicted_verbs")
 
@@ -53,11 +54,12 @@ def find_own_verb(tokens: Tokens, index: int) -> int | None:
         is_stative = verb.key in STATIVE_VERBS or (
             verb.key == "think" and get_key(tokens, verb_index + 1) != "about"
         )
-        return verb_index if may_be_verb(verb) and not is_stative else None
+        is_task = may_be_verb(verb) and not is_stative
+        return verb_index if is_task and not SIGNPOSTS.match_at(tokens, verb_index) else None
     if intention := INTENTIONS.match_at(tokens, index):
         verb_index = skip_key(tokens, intention.end, *ADVERBS)
         is_task = is_task_verb(tokens, verb_index) or has_nearby_deadline(tokens, verb_index)
-        return verb_index if is_task else None
+        return verb_index if is_task and not SIGNPOSTS.match_at(tokens, verb_index) else None
     is_agreed = list_keys(get_preceding(tokens, index + 2, 3)) == ["that", "i", "would"]
     return index + 2 if is_agreed and get_key(tokens, index + 2) in TASK_VERBS else None
 

@@ -12,6 +12,7 @@ from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS
 from backsheet.pipeline.stages.normalization.dates import MONTHS
 from backsheet.pipeline.stages.tokens import (
+    DateReadings,
     Token,
     TokenKind,
     Tokens,
@@ -131,17 +132,18 @@ def parse_period(tokens: Tokens, index: int, today: date) -> DueDate:
         return DueDate(add_period(today, tokens[index], 1), index, index + 1)
     for event_index in range(index + 2, min(len(tokens), index + 2 + MAX_EVENT_DISTANCE)):
         if dates := tokens[event_index].dates:
-            nearest = min(dates.future, dates.past, key=lambda reading: abs(reading - today))
-            due = (
-                add_period(dates.future, tokens[index], -1)
-                if link_key == "before"
-                else add_period(nearest, tokens[index], 1)
-            )
-            return DueDate(due, index, event_index + 1)
+            return DueDate(count_from_event(tokens, index, dates, today), index, event_index + 1)
     end = min(len(tokens), index + 3 + (get_key(tokens, index + 2) == "the"))
     return DueDate(
         None, index, end, "“{quote}” counts from a date that was not given, so this action has no due date."
     )
+
+
+def count_from_event(tokens: Tokens, period_index: int, dates: DateReadings, today: date) -> date | None:
+    if tokens[period_index + 1].key == "before":
+        return add_period(dates.future, tokens[period_index], -1)
+    nearest = min(dates.future, dates.past, key=lambda reading: abs(reading - today))
+    return add_period(nearest, tokens[period_index], 1)
 
 
 def add_period(origin: date, period: Token, direction: int) -> date | None:

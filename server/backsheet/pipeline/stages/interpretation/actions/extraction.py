@@ -1,6 +1,6 @@
 """Separates the action points of a note from its narrative."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field, replace
 from datetime import date
 from itertools import pairwise
@@ -20,12 +20,14 @@ from backsheet.pipeline.stages.interpretation.actions.due_dates import (
     has_deadline,
     has_nearby_deadline,
 )
+from backsheet.pipeline.stages.interpretation.actions.event_dates import collect_event_dates, resolve_event
 from backsheet.pipeline.stages.interpretation.actions.lists import NO_ACTION_CUES, mark_list_sentences
+from backsheet.pipeline.stages.interpretation.actions.narrative import is_negated
 from backsheet.pipeline.stages.interpretation.paragraphs import create_block, join_sentences
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import SUBJECT_PRONOUNS, is_finite_verb
 from backsheet.pipeline.stages.sentences import Sentence
-from backsheet.pipeline.stages.tokens import TokenKind, Tokens, count_words, skip_key
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, count_words, skip_key
 
 REMINDERS = load_phrases("actions.reminders")
 MAX_CONTINUATION_WORD_COUNT = 12
@@ -67,10 +69,10 @@ def extract_actions(sentences: Sequence[Sentence], today: date, section: Section
             for start, end in zip(starts, ends, strict=False)
         ]
         follows_action = bool(starts)
+    event_dates = collect_event_dates(sentences)
     for action in actions:
-        block, flags = build_action(
-            join_sentences(action), [token for part in action for token in part.tokens], today
-        )
+        tokens = [token for sentence in action for token in sentence.tokens]
+        block, flags = build_action(join_sentences(action), tokens, today, event_dates)
         extracted.blocks.append(block)
         extracted.flags += flags
     return extracted
@@ -79,10 +81,14 @@ def extract_actions(sentences: Sequence[Sentence], today: date, section: Section
 def list_action_starts(sentence: Sentence, section: SectionKind) -> list[ActionStart]:
     tokens = sentence.tokens
     start = CONNECTORS.skip_forward(tokens, 0)
-    if start >= len(tokens) or (tokens[-1].key == "?" and not section.is_in_list):
+    if start >= len(tokens) or tokens[start].is_quoted or (tokens[-1].key == "?" and not section.is_in_list):
         return []
     first = find_first_action(tokens, section)
-    if first is None and section.is_in_list and not NO_ACTION_CUES.match_at(tokens, start):
+    if (
+        first is None
+        and section.is_in_list
+        and not (NO_ACTION_CUES.match_at(tokens, start) or is_negated(tokens, start))
+    ):
         # Under a heading, an item needs no verb: "Schedule of loss, 24 November".
         is_fragment = not any(
             is_finite_verb(token.key) or token.key in SUBJECT_PRONOUNS or token.kind is TokenKind.DURATION
@@ -116,10 +122,13 @@ def tidy_opening(tokens: Tokens) -> Tokens:
     return tokens[reminder.end if reminder else skip_key(tokens, 0, "to") :] or tokens
 
 
-def build_action(text: str, tokens: Tokens, today: date) -> tuple[Block, list[ReviewFlag]]:
+def build_action(
+    text: str, tokens: Tokens, today: date, event_dates: Mapping[str, Token] | None = None
+) -> tuple[Block, list[ReviewFlag]]:
     block = create_block(BlockType.ACTION, text, tokens)
-    due_date = find_due_date(tokens, today)
-    block.due_date = due_date.value if due_date else None
+    if due_date := find_due_date(tokens, today):
+        due_date = resolve_event(due_date, tokens, event_dates or {}, today)
+        block.due_date = due_date.value
     if due_date is None or not due_date.warning:
         return block, []
     return block, [

@@ -11,9 +11,10 @@ from backsheet.pipeline.stages.interpretation.actions.definitions import (
     NARRATIVE_SECTION,
     PHRASE_CONTINUERS,
 )
-from backsheet.pipeline.stages.interpretation.actions.due_dates import ends_with_deadline
+from backsheet.pipeline.stages.interpretation.actions.due_dates import ends_with_deadline, has_deadline
+from backsheet.pipeline.stages.interpretation.actions.imperatives import has_object
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases
-from backsheet.pipeline.stages.sentences import Sentence
+from backsheet.pipeline.stages.sentences import Sentence, is_punctuated
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, count_words, get_token
 
 HEADINGS = load_phrases("actions.headings")
@@ -79,8 +80,14 @@ def find_heading(tokens: Tokens) -> range | None:
 
 
 def is_leading_heading(tokens: Tokens, match: PhraseMatch) -> bool:
-    is_punctuated = get_token(tokens, match.end).is_boundary or tokens[match.end - 1].is_boundary
-    return is_punctuated or find_first_action(tokens[match.end :], LIST_SECTION) is not None
+    if get_token(tokens, match.end).is_boundary or tokens[match.end - 1].is_boundary:
+        return True
+    item = tokens[match.end :]
+    action = find_first_action(item, LIST_SECTION)
+    # The heading may be the verb's subject, as in "Two things worry me."
+    if action and action.verb_index == 0 and is_punctuated(item, 0):
+        return has_object(item, 0) or has_deadline(item)
+    return action is not None
 
 
 def is_inner_heading(tokens: Tokens, start: int, match: PhraseMatch) -> bool:
@@ -91,5 +98,7 @@ def is_inner_heading(tokens: Tokens, start: int, match: PhraseMatch) -> bool:
     following = get_token(tokens, match.end)
     if following.key == ":" or (following.is_boundary and is_counted and is_connected):
         return True
+    if following.key == "and":
+        return False
     is_distinctive = is_counted or UNPUNCTUATED_HEADINGS.find_first(tokens[match.start : match.end])
     return bool(is_distinctive and find_first_action(tokens[match.end :], LIST_SECTION))

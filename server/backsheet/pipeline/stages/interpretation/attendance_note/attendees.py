@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from backsheet.documents.blocks import Block, BlockType
 from backsheet.pipeline.stages.interpretation.attendance_note.roles import POST_NOMINALS, find_role
 from backsheet.pipeline.stages.interpretation.paragraphs import create_block
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     DETERMINERS,
     MATTER_NOUNS,
@@ -26,6 +26,7 @@ from backsheet.pipeline.stages.tokens import (
     get_key,
     get_token,
     has_key,
+    has_kind,
     skip_key,
     strip_boundaries,
 )
@@ -37,10 +38,11 @@ ABSENCE_BEFORE = load_phrases("attendance.absence_before")
 ABSENCE_AFTER = load_phrases("attendance.absence_after")
 UNNAMED_CLIENT = load_phrases("attendance.unnamed_client")
 NARRATIVE_OPENERS = load_phrases("attendance.narrative_openers")
+ACCOUNT_OPENERS = REPORTING_VERBS | load_words("attendance.account_openers")
 NAME_LINKS = ("and", "+", "&", "nor", "or")
 LIST_WORDS = DETERMINERS | {"and", "me", "myself", "self", "i", "also", *POST_NOMINALS}
 OPENING_SENTENCE_COUNT = 4
-MAX_ROLE_TOKEN_COUNT = 8
+MAX_CUE_DISTANCE = 4
 
 
 def find_attendees(sentences: Sequence[Sentence]) -> tuple[list[Block], list[Sentence]]:
@@ -66,6 +68,8 @@ def find_attendees(sentences: Sequence[Sentence]) -> tuple[list[Block], list[Sen
 
 
 def list_present_people(tokens: Tokens, *, is_opening: bool) -> list[int]:
+    if has_kind(tokens, TokenKind.CITATION) and is_punctuated(tokens, 0):
+        return []
     tokens = tokens[: find_reported_speech(tokens)]
     indexes = [index for index in range(len(tokens)) if is_person(tokens, index)]
     is_present = PRESENCE_CUES.find_first(tokens) or (is_opening and introduces_people(tokens, indexes))
@@ -76,7 +80,7 @@ def find_reported_speech(tokens: Tokens) -> int:
     """Return where someone's account starts. The people in it were not at this meeting."""
     for index, token in enumerate(tokens):
         is_aside = get_key(tokens, index - 1) in ("i", "have", "who")
-        if token.key in REPORTING_VERBS and not is_aside and is_punctuated(tokens, index):
+        if token.key in ACCOUNT_OPENERS and not is_aside and is_punctuated(tokens, index):
             return index
     return len(tokens)
 
@@ -98,7 +102,12 @@ def introduces_people(tokens: Tokens, person_indexes: list[int]) -> bool:
     full_name_count = sum(len(list_name_words(tokens[index].text)) > 1 for index in person_indexes)
     has_surname = any(" " in tokens[index].text for index in person_indexes)
     is_bare_list = not has_finite_verb(tokens) and (len(person_indexes) > 1 or has_surname)
-    return full_name_count > 1 or is_bare_list or OPENING_PRESENCE_CUES.find_first(tokens) is not None
+    has_nearby_cue = any(
+        cue.start - MAX_CUE_DISTANCE <= index < cue.end + MAX_CUE_DISTANCE
+        for cue in OPENING_PRESENCE_CUES.find_all(tokens)
+        for index in person_indexes
+    )
+    return full_name_count > 1 or is_bare_list or has_nearby_cue
 
 
 def find_unnamed_client(tokens: Tokens, person_indexes: list[int]) -> Block | None:
@@ -132,7 +141,7 @@ def is_attendee(tokens: Tokens, index: int) -> bool:
     is_judicial = is_judge(token) or get_token(tokens, index + 1).text in ("J", "LJ")
     # As in "at Ann Daly's house with herself".
     is_only_owner = is_possessive(token) and not has_key(tokens, ("herself", "himself"))
-    return not (is_judicial or is_only_owner or names_matter or is_absent(tokens, index))
+    return not (token.is_quoted or is_judicial or is_only_owner or names_matter or is_absent(tokens, index))
 
 
 def is_absent(tokens: Tokens, index: int) -> bool:

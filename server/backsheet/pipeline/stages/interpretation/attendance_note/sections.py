@@ -12,14 +12,16 @@ from backsheet.pipeline.stages.interpretation.actions.extraction import extract_
 from backsheet.pipeline.stages.interpretation.attendance_note.attendees import find_attendees
 from backsheet.pipeline.stages.interpretation.instruction.separation import SeparatedDictation
 from backsheet.pipeline.stages.interpretation.paragraphs import build_paragraphs, create_block
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases
-from backsheet.pipeline.stages.lexicon.word_classes import WORK_WORDS, is_finite_verb
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, is_common_word, is_finite_verb
 from backsheet.pipeline.stages.people import is_judge, is_possessive
 from backsheet.pipeline.stages.rendering import capitalize_first
-from backsheet.pipeline.stages.sentences import Sentence, split_sentences
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, count_words, get_key, skip_key
+from backsheet.pipeline.stages.sentences import Sentence, find_sentence_start, split_sentences
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, count_words, get_key, has_key, skip_key
 
 SECTION_OPENERS = load_phrases("attendance.section_openers")
+SITTING_CUES = load_phrases("attendance.sitting_cues")
+MEETING_WORDS = load_words("attendance.meeting_words")
 FIRST_SECTION = "Discussion"
 # The particulars of a meeting are given in its first words.
 OPENING_TOKEN_COUNT = 30
@@ -53,14 +55,14 @@ def list_details(tokens: Tokens, today: date) -> Iterator[Block]:
         )
     ]
     for index, token in enumerate(particulars):
-        is_event_date = get_key(particulars, index - 1) in WORK_WORDS | {"on", ","} or token.key.startswith(
-            "yesterday"
-        )
-        if token.dates and is_event_date and 0 < (today - token.dates.past).days < 60:
+        if token.dates and is_meeting_date(particulars, index) and 0 < (today - token.dates.past).days < 60:
             yield create_detail("Attended on", format_date(token.dates.past), token)
             break
-    if judge := next((token for token in opening if is_judge(token) and not is_possessive(token)), None):
-        yield create_detail("Before", judge.text, judge)
+    for index, token in enumerate(opening):
+        is_sitting = index < len(particulars) or SITTING_CUES.match_before(opening, index)
+        if is_judge(token) and is_sitting and not is_possessive(token):
+            yield create_detail("Before", token.text, token)
+            break
     if duration := next((token for token in particulars if token.kind is TokenKind.DURATION), None):
         qualifier = (
             "about "
@@ -68,6 +70,18 @@ def list_details(tokens: Tokens, today: date) -> Iterator[Block]:
             else ""
         )
         yield create_detail("Duration", capitalize_first(qualifier + duration.text), duration)
+
+
+def is_meeting_date(tokens: Tokens, index: int) -> bool:
+    """Tell "consultation on 4 January" from "accident on 4 January"."""
+    earlier = tokens[find_sentence_start(tokens, index) : index]
+    subjects = [
+        token.key for token in earlier if token.key not in FUNCTION_WORDS and is_common_word(token.key)
+    ]
+    is_introduced = get_key(tokens, index - 1) in MEETING_WORDS | {"on", ","}
+    names_meeting = not subjects or not MEETING_WORDS.isdisjoint(subjects)
+    is_topic = has_key(earlier, ("about", "re", "regarding"))
+    return names_meeting and not is_topic and (is_introduced or tokens[index].key.startswith("yesterday"))
 
 
 def create_detail(label: str, text: str, source: Token) -> Block:
