@@ -12,6 +12,7 @@ from aiosmtpd.smtp import SMTP, Envelope, Session
 
 from dev.settings import DevSettings
 
+ACCOUNT_LINK_PATTERN = re.compile(r"/links/[\w-]+\?token=")
 CODE_OR_LINK_PATTERN = re.compile(r"\S+[?&]token=\S+|\bcode\b\D{0,40}\d{6,}", re.IGNORECASE)
 
 
@@ -29,9 +30,12 @@ class EmlFileHandler:
         temporary_path.rename(path)
 
         message = message_from_bytes(envelope.original_content, policy=policy.default)
-        print(f"To {message['To']}: {message['Subject']} ({path.name})", flush=True)
-        for match in CODE_OR_LINK_PATTERN.findall(message.get_body(("plain",)).get_content()):
-            print(f"    {' '.join(match.split())}", flush=True)
+        print(f"To {message['To']} ({path.name})", flush=True)
+        text = message.get_body(("plain",)).get_content()
+        # Any other message is a document, whose words must not reach the output.
+        if ACCOUNT_LINK_PATTERN.search(text):
+            for match in CODE_OR_LINK_PATTERN.findall(text):
+                print(f"    {' '.join(match.split())}", flush=True)
         return "250 OK"
 
 
