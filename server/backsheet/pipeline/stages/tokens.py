@@ -109,7 +109,7 @@ OUT_OF_RANGE_TOKEN = Token("", "", 0, 0, TokenKind.OUT_OF_RANGE)
 @lru_cache(maxsize=65_536)
 def create_key(text: str) -> str:
     lower_text = text.lower().replace("’", "'")
-    return lower_text if lower_text in AMBIGUOUS_CONTRACTIONS else fold_text(text)
+    return lower_text if lower_text in AMBIGUOUS_CONTRACTIONS or text == "→" else fold_text(text)
 
 
 def get_token(tokens: Tokens, index: int) -> Token:

@@ -13,6 +13,9 @@ def list_attendees(text):
     [
         ("Stuart Hanna instructed.", ["Stuart Hanna"]),
         ("The husband, Tom Burke, was in person.", ["Tom Burke"]),
+        ("Mediator: Gordon Pell.", ["Gordon Pell"]),
+        ("Tom Burke was produced on the link.", ["Tom Burke"]),
+        ("Cllr Brenda Whiteley attended at Hatton Cross.", ["Cllr Brenda Whiteley"]),
         ("Present: Okafor, Brannigan.", ["Okafor", "Brannigan"]),
         ("present were tom baker and peter green", ["Tom Baker", "Peter Green"]),
         ("with me and thaddeus quill appeared for the bank", ["Thaddeus Quill"]),

@@ -31,6 +31,12 @@ from tests.support.dictation import draft_one, normalize_text
         ("We met. He lied. He stole. Scratch that. Scratch that. He erred.", "We met. He erred."),
         ("It is on Tuesday, Wednesday I mean.", "It is on Wednesday."),
         ("They offered €5,000, €6,000 rather, at noon.", "They offered €6,000, at noon."),
+        ("she broke her left wrist sorry her right wrist", "she broke her right wrist"),
+        ("It is about three days, I'm sorry, four days.", "It is about four days."),
+        ("They offer €20,000, sorry, I'm misreading, €25,000.", "They offer €25,000."),
+        ("The rent is €36,000, no, go to €37,500.", "The rent is €37,500."),
+        ("Are you free on Monday? Sorry, on Tuesday?", "Are you free on Tuesday?"),
+        ("put back to the first sorry the eighth of march", "put back to 8 March"),
         ("it was it was never served", "it was never served"),
         ("I advised her, um, I advised her to wait", "I advised her to wait"),
     ],
@@ -44,6 +50,11 @@ def test_a_correction_replaces_only_the_corrected_words(text, expected):
     [
         "There is actually no evidence of loss.",
         "there is actually no evidence of loss",
+        "Was it Monday? No, Tuesday.",
+        "Can you do Monday? Sorry, Tuesday is out.",
+        "It is on Monday. I'm sorry, Tuesday was never offered.",
+        "We lost the motion. Never mind.",
+        "guidance note 2013 no 1 on anonymity",
         "We must wait no longer.",
         "The surgical correction failed.",
         "He had a scratch that became infected.",
@@ -82,3 +93,17 @@ def test_a_guessed_correction_is_flagged_with_the_removed_words(text, removed_te
     (flag,) = draft_one(f"Note on Nguyen. We met. {text}").content.review_flags
 
     assert flag.message.startswith(f"“{removed_text}” was taken out")
+
+
+@pytest.mark.parametrize("correction", ["40 mins... actually 45 mins", "an hour, no, be fair, 45 minutes"])
+def test_a_plain_correction_of_a_fee_raises_no_flag(correction):
+    content = draft_one(f"Fee note for Nguyen. Telephone advice {correction}.").content
+
+    assert content.review_flags == []
+
+
+def test_never_mind_withdraws_the_fee_before_it_with_a_flag():
+    content = draft_one("Fee note for Nguyen. Opinion €500. Travel 2h. Never mind.").content
+
+    assert [line.description for line in content.fee_lines] == ["Opinion"]
+    assert [flag.code for flag in content.review_flags] == ["uncertain_amount"]

@@ -5,6 +5,7 @@ from decimal import Decimal
 
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_entry, load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import AUXILIARY_VERBS, DETERMINERS, SUBJECT_PRONOUNS
+from backsheet.pipeline.stages.normalization.numbers import CARDINALS
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
 from backsheet.pipeline.stages.sentences import is_punctuated
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, create_key, get_key, get_token, has_key
@@ -28,7 +29,6 @@ ENGINE_MARKS = frozenset(".,?!:;")
 SENTENCE_OPENERS = ENGINE_MARKS | DETERMINERS | SUBJECT_PRONOUNS
 # The names of these marks are ordinary nouns too.
 AMBIGUOUS_MARKS = frozenset({":", "–", "<heading>", "<item>", "<subitem>"})
-CLOSERS_BY_OPENER = {"(": ")", "[": "]", "“": "”"}
 CAPITALS_STARTS = load_phrases("commands.capitals_starts")
 CAPITALS_ENDS = load_phrases("commands.capitals_ends")
 LITERAL_CAPITALS_AFTER = load_words("commands.literal_capitals_after")
@@ -96,7 +96,7 @@ def find_bare_stops(tokens: Tokens) -> list[PhraseMatch]:
 def is_literal(tokens: Tokens, match: PhraseMatch) -> bool:
     previous_key = get_key(tokens, match.start - 1)
     first_key = tokens[match.start].key
-    if first_key == "close" or (first_key == "open" and is_closed(tokens, match)):
+    if first_key in ("open", "close"):
         return False
     if previous_key in LITERAL_AFTER and not ends_with_label(tokens, match):
         return True
@@ -104,17 +104,16 @@ def is_literal(tokens: Tokens, match: PhraseMatch) -> bool:
     is_reference = match.value == "<paragraph>" and get_key(tokens, match.end)[:1].isdigit()
     if is_reference and is_inside_written_sentence(tokens, match):
         return True
-    if first_key in ("quote", "inverted") and not is_closed(tokens, match):
+    if first_key in ("quote", "inverted") and not is_closed_quotation(tokens, match):
         return True
     return previous_key in LITERAL_AFTER_BY_MARK.get(match.value, ()) or get_key(
         tokens, match.end
     ) in LITERAL_BEFORE_BY_MARK.get(match.value, ())
 
 
-def is_closed(tokens: Tokens, opener: PhraseMatch) -> bool:
-    closer = CLOSERS_BY_OPENER[opener.value]
+def is_closed_quotation(tokens: Tokens, opener: PhraseMatch) -> bool:
     marks = MARKS.find_all(tokens[opener.end : opener.end + MAX_QUOTATION_TOKEN_COUNT])
-    return next((mark.value for mark in marks if mark.value in (opener.value, closer)), None) == closer
+    return next((mark.value for mark in marks if mark.value in ("“", "”")), None) == "”"
 
 
 def ends_with_label(tokens: Tokens, match: PhraseMatch) -> bool:
@@ -136,6 +135,9 @@ def create_mark(command: Tokens, value: str) -> Token:
 
 def join_words(tokens: Tokens, index: int) -> Rewrite | None:
     """Rewrite "cross hyphen examine" and "and stroke or" as one word."""
+    # Joining the last word of "twenty twenty six slash" would change the number.
+    if tokens[index].key in CARDINALS and get_key(tokens, index - 1) in CARDINALS:
+        return None
     text = tokens[index].text
     end = index + 1
     while (match := JOINERS.match_at(tokens, end)) and not get_token(tokens, match.end).is_boundary:

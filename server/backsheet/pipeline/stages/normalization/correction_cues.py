@@ -11,7 +11,16 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     SUBJECT_PRONOUNS,
 )
 from backsheet.pipeline.stages.sentences import is_punctuated
-from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, has_key, list_keys
+from backsheet.pipeline.stages.tokens import (
+    TokenKind,
+    Tokens,
+    get_key,
+    get_preceding,
+    get_token,
+    has_charges,
+    has_key,
+    list_keys,
+)
 
 CORRECTION_CUES = load_phrases("commands.corrections")
 APOLOGY_BEFORE = load_words("commands.correction_context.apology_before")
@@ -67,8 +76,12 @@ def read_cue(tokens: Tokens, start: int) -> Cue | None:
 def is_content(tokens: Tokens, index: int) -> bool:
     """Match a cue in someone else's words, and the "No" of "SI 2018 No 1334"."""
     token, previous = tokens[index], get_token(tokens, index - 1)
-    if token.text == "No" and not previous.is_boundary:
-        return get_token(tokens, index + 1).kind is TokenKind.NUMBER
+    is_number_sign = (token.text == "No" and not previous.is_boundary) or (previous.key, token.key) == (
+        "(",
+        "no",
+    )
+    if is_number_sign and get_token(tokens, index + 1).kind is TokenKind.NUMBER:
+        return True
     return token.is_quoted or previous.key in ("“", "‘") or (previous.key, token.key) == (":", "no")
 
 
@@ -102,6 +115,9 @@ def rate_retraction(tokens: Tokens, phrases: list[PhraseMatch], strength: CueStr
     previous, following = get_token(tokens, start - 1), get_token(tokens, end)
     if is_repeated_retraction(tokens, phrases[0]):
         return CueStrength.POSSIBLE_RETRACTION
+    # "Never mind" withdraws a fee, but after anything else it is only resignation.
+    if tokens[start].key == "never":
+        return strength if has_charges(get_preceding(tokens, start, 2)) else CueStrength.LITERAL
     if has_key(tokens[start:end], {"scratch"}) or previous.may_be_charge:
         return strength
     if is_punctuated(tokens, start):

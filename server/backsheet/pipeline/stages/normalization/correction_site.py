@@ -31,7 +31,9 @@ class CorrectionSite:
     def __init__(self, output: list[Token], tokens: Tokens, cue: Cue) -> None:
         self.output, self.tokens, self.cue = output, tokens, cue
         end = len(output)
-        while end and output[end - 1].key in PAUSE_KEYS:
+        # After a question, "sorry" may correct it, but "no" answers it.
+        pause_keys = PAUSE_KEYS | {"?"} if tokens[cue.start].key == "sorry" else PAUSE_KEYS
+        while end and output[end - 1].key in pause_keys:
             end -= 1
         # `before` is the sentence that is being corrected, and starts at `offset` in `output`.
         self.offset = max(find_sentence_start(output, end), end - MAX_RETRACTED_TOKEN_COUNT)

@@ -26,7 +26,6 @@ from backsheet.pipeline.stages.tokens import (
     Uncertainty,
     get_key,
     get_token,
-    list_keys,
 )
 
 UNRESOLVED_CORRECTION = Uncertainty(
@@ -123,7 +122,8 @@ def remove_restated(site: CorrectionSite, start: int, max_distance: int) -> int 
         return None
     removed = site.before[restart:]
     lost_kinds = {token.kind for token in removed} - {token.kind for token in after}
-    is_loose_match = removed[0].key in FUNCTION_WORDS and list_keys(removed[:2]) != list_keys(after[:2])
+    repeats_later_word = any(old.key == new.key for old, new in zip(removed[1:3], after[1:3], strict=False))
+    is_loose_match = removed[0].key in FUNCTION_WORDS and not repeats_later_word
     is_new_sentence = site.cue.follows_sentence_end and has_finite_verb(after[: find_sentence_end(after, 0)])
     is_tentative = site.cue.strength < CueStrength.STRONG
     if is_loose_match and ((is_new_sentence and restart > 0) or (is_tentative and has_finite_verb(removed))):

@@ -6,18 +6,16 @@ from dataclasses import replace
 from datetime import date
 from typing import NamedTuple
 
-from dateutil.relativedelta import relativedelta
-
 from backsheet.documents.content import FlagCode
 from backsheet.documents.formatting import format_date
 from backsheet.documents.style import DateFormat
 from backsheet.pipeline.stages.lexicon.phrases import load_entry, load_words
-from backsheet.pipeline.stages.lexicon.word_classes import DETERMINERS, FUNCTION_WORDS, is_base_verb
+from backsheet.pipeline.stages.lexicon.word_classes import DETERMINERS, FUNCTION_WORDS
 from backsheet.pipeline.stages.normalization.durations import HOUR_UNITS, MINUTE_UNITS
 from backsheet.pipeline.stages.normalization.money import CURRENCY_UNITS, PERIOD_UNITS
 from backsheet.pipeline.stages.normalization.numbers import parse_below_hundred, parse_year
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
-from backsheet.pipeline.stages.rendering import capitalize_first, render_tokens
+from backsheet.pipeline.stages.rendering import render_tokens
 from backsheet.pipeline.stages.tokens import (
     DateReadings,
     Token,
@@ -46,7 +44,6 @@ AMBIGUOUS_WORDS = load_words("dates.ambiguous_words")
 DATE_CUES = load_words("dates.cues")
 CLEAR_DATE_CUES = load_words("dates.clear_cues")
 NON_DATES = load_words("dates.non_dates")
-MONTH_CUES = load_words("dates.month_cues")
 MODAL_FOLLOWERS = load_words("dates.modal_followers")
 DAY_PATTERN = re.compile(r"(?P<day>[0-3]?[0-9])(?P<suffix>st|nd|rd|th)?")
 NUMERIC_DATE_PATTERNS = (
@@ -79,11 +76,7 @@ def read_calendar_date(tokens: Tokens, index: int, today: date) -> Rewrite | Non
         or parse_month_then_day(tokens, index)
     )
     if parsed is None:
-        return (
-            read_first_of_two_days(tokens, index)
-            or read_day_of_month(tokens, index, today)
-            or read_month(tokens, index)
-        )
+        return None
     keeps_text = tokens[index].is_quoted or is_ambiguous_date(tokens, index, parsed, today)
     text = f"{parsed.day} {MONTH_NAMES[parsed.month - 1]} {parsed.year or ''}".strip()
     source = tokens[index : parsed.end]
@@ -214,55 +207,6 @@ def add_year(tokens: Tokens, parsed: ParsedDate) -> ParsedDate:
     if year is None or precedes_unit(tokens, year.end) or (year_index > parsed.end and year.value % 50 == 0):
         return parsed
     return parsed._replace(year=int(year.value), end=year.end)
-
-
-def read_first_of_two_days(tokens: Tokens, index: int) -> Rewrite | None:
-    """Rewrite the start of "the third and fourth of March", so that it reads "3 and 4 March"."""
-    day = parse_day(tokens, skip_key(tokens, index, "the"))
-    if day is None or not day.is_ordinal or get_key(tokens, day.end) not in ("and", "or", "to"):
-        return None
-    is_introduced = tokens[index].key not in ORDINALS or get_key(tokens, index - 1) in DATE_CUES
-    if not is_introduced or parse_day_then_month(tokens, day.end + 1) is None:
-        return None
-    return Rewrite(day.end, [merge_tokens(tokens[index : day.end], TokenKind.DATE, str(day.day))])
-
-
-def read_day_of_month(tokens: Tokens, index: int, today: date) -> Rewrite | None:
-    """Read "by the 12th", but not "on the second day"."""
-    day = parse_day(tokens, index + 1) if tokens[index].key == "the" else None
-    if day is None or not day.is_ordinal:
-        return None
-    following = get_token(tokens, day.end)
-    is_numeral = tokens[index + 1].key[0].isdigit()
-    is_introduced = is_numeral or day.day > 3 or get_key(tokens, index - 1) in ("by", "until")
-    if (
-        not is_introduced
-        or following.key == "of"
-        or not (
-            following.is_boundary
-            or following.key in FUNCTION_WORDS
-            or following.key in ("make", "scratch", "correction")
-        )
-    ):
-        return None
-    months = (today + relativedelta(months=offset, day=day.day) for offset in range(-2, 3))
-    readings = choose_readings([candidate for candidate in months if candidate.day == day.day], today)
-    return Rewrite(day.end, [replace(merge_tokens(tokens[index : day.end], TokenKind.DATE), dates=readings)])
-
-
-def read_month(tokens: Tokens, index: int) -> Rewrite | None:
-    """Spell out and capitalise a month that has no day."""
-    token = tokens[index]
-    if token.key not in MONTHS or token.is_quoted:
-        return None
-    if token.key not in AMBIGUOUS_WORDS or parse_year(tokens, index + 1):
-        return Rewrite(index + 1, [replace(token, text=MONTH_NAMES[MONTHS[token.key] - 1])])
-    following_key = get_key(tokens, index + 1)
-    is_modal = token.key == "may" and (following_key in MODAL_FOLLOWERS or is_base_verb(following_key))
-    if is_modal or get_key(tokens, index - 1) not in MONTH_CUES:
-        return None
-    # "From Jan" may name a person, so it is not spelled out.
-    return Rewrite(index + 1, [replace(token, text=capitalize_first(token.text))])
 
 
 def restyle_dates(tokens: Tokens, date_format: DateFormat) -> list[Token]:

@@ -13,6 +13,7 @@ from backsheet.pipeline.stages.normalization.dates import (
     read_calendar_date,
 )
 from backsheet.pipeline.stages.normalization.numbers import CARDINALS
+from backsheet.pipeline.stages.normalization.partial_dates import read_partial_date
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
 from backsheet.pipeline.stages.tokens import (
     DateReadings,
@@ -50,8 +51,12 @@ def read_date(tokens: Tokens, index: int, today: date) -> Rewrite | None:
             [replace(merge_tokens(tokens[index : match.end], TokenKind.DATE), dates=DateReadings(day, day))],
         )
     if token.key in CALENDAR_FIRST_WORDS or token.key[:1].isdigit():
-        return read_calendar_date(tokens, index, today)
+        return read_absolute_date(tokens, index, today)
     return read_weekday(tokens, index, today)
+
+
+def read_absolute_date(tokens: Tokens, index: int, today: date) -> Rewrite | None:
+    return read_calendar_date(tokens, index, today) or read_partial_date(tokens, index, today)
 
 
 def read_weekday(tokens: Tokens, index: int, today: date) -> Rewrite | None:
@@ -97,7 +102,7 @@ def resolve_weekday(weekday: int, modifier: str, today: date) -> DateReadings:
 def read_dated_weekday(tokens: Tokens, day_index: int, name: Token, today: date) -> Rewrite | None:
     """Read "Friday the 13th of November" as one date, and check that its two parts agree."""
     date_index = skip_key(tokens, day_index + 1, ",")
-    rewrite = read_calendar_date(tokens, date_index, today) if date_index < len(tokens) else None
+    rewrite = read_absolute_date(tokens, date_index, today) if date_index < len(tokens) else None
     if rewrite is None or (readings := rewrite.replacement[0].dates) is None:
         return None
     is_consistent = WEEKDAYS[name.key] in (readings.future.weekday(), readings.past.weekday())

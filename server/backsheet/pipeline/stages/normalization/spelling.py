@@ -8,7 +8,7 @@ from rapidfuzz import fuzz
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
-from backsheet.pipeline.stages.tokens import Token, Tokens, get_key, skip_key
+from backsheet.pipeline.stages.tokens import Token, Tokens, get_key, has_key, skip_key
 
 SPELLING_CUES = load_phrases("commands.spelling_cues")
 ACRONYMS = load_words("terms.acronyms")
@@ -105,7 +105,9 @@ def join_initials(tokens: Tokens, index: int) -> Rewrite | None:
     end = index
     while is_letter(get_key(tokens, end)) and end - index < MAX_SPELLED_LENGTH:
         end += 1
-    if end - index <= 1:
+    # As in "2.5 h x 200".
+    is_product = get_key(tokens, index - 1)[-1:].isdigit() and has_key(tokens[index:end], {"x"})
+    if end - index <= 1 or is_product:
         return None
     letters = "".join(token.key for token in tokens[index:end])
     initials = next(

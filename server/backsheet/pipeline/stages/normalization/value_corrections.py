@@ -27,6 +27,7 @@ from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_tok
 
 ADDITION_WORDS = load_words("commands.correction_context.addition_words")
 QUOTED_DOCUMENTS = load_phrases("commands.correction_context.quoted_documents")
+MAX_CORRECTION_RATIO = 100
 TRAILING_CUES = load_phrases("commands.correction_context.trailing_cues")
 RESTATEMENT_LEAD_INS = load_phrases("commands.correction_context.lead_ins")
 
@@ -124,7 +125,10 @@ def is_new_statement(site: CorrectionSite, value_end: int) -> bool:
     if is_separate_remark(site) and QUOTED_DOCUMENTS.find_first(site.before):
         return True
     if not is_punctuated(tokens, cue.start):
-        return is_weak and is_finite_verb(following.key)
+        # As in "guidance note 2013 no 1".
+        old, new = site.before[-1], tokens[value_end - 1]
+        is_label = old.kind is new.kind is TokenKind.NUMBER and new.number * MAX_CORRECTION_RATIO < old.number
+        return is_weak and (is_label or is_finite_verb(following.key))
     # As in "we claimed €10,000, actually €8,000 was awarded".
     if is_finite_verb(following.key):
         return cue.follows_sentence_end or ends_with_complete_clause(site.before)

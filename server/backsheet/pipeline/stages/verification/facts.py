@@ -9,6 +9,7 @@ from backsheet.documents.formatting import format_date
 from backsheet.pipeline.stages.contracts import DraftingContext, MatterRecord
 from backsheet.pipeline.stages.lexicon.phrases import load_words
 from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS
+from backsheet.pipeline.stages.normalization.money import format_sum
 from backsheet.pipeline.stages.tokens import Tokens
 from backsheet.pipeline.stages.verification.content_words import list_header_texts, list_words
 
@@ -22,6 +23,7 @@ def collect_source_words(
 ) -> set[str]:
     texts = [
         *(f"{token.text} {token.number or ''}" for token in tokens),
+        *(format_sum(token.number, "") for token in tokens if token.number),
         *(f"{token.dates.future:%d %m} {format_date(token.dates.past)}" for token in tokens if token.dates),
         *(f"{matter.title} {matter.client_name}" for matter in matters),
         *(f"{contact.name} {contact.firm}" for matter in matters for contact in matter.contacts),

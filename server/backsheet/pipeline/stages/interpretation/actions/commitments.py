@@ -24,6 +24,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     is_base_verb,
     is_finite_verb,
 )
+from backsheet.pipeline.stages.normalization.persons import is_unknown_name
 from backsheet.pipeline.stages.people import is_judge
 from backsheet.pipeline.stages.tokens import (
     Token,
@@ -124,10 +125,9 @@ def is_assignment(
     if section.is_in_list and link.key != ",":
         return is_named(subject) or link.key != "to" or verb.key == "be" or is_base_verb(verb.key)
     if link.is_boundary:
-        has_task = (
-            verb.key in DYNAMIC_TASK_VERBS and find_imperative_verb(tokens, verb_index, section) is not None
-        )
-        return is_named(subject) and (has_task or link.key == "→")
+        is_dated = link.key != "," and has_nearby_deadline(tokens, verb_index)
+        is_task = is_dated or find_imperative_verb(tokens, verb_index, section) is not None
+        return is_named(subject) and verb.key in DYNAMIC_TASK_VERBS and is_task
     is_commitment = is_promise if PREDICTIONS.match_at(tokens, link_index) else is_duty
     return is_commitment(subject, link, tokens[verb_index : verb_index + MAX_ACTION_TOKEN_COUNT])
 
@@ -160,7 +160,8 @@ def is_promise(subject: Token, link: Token, predicate: Tokens) -> bool:
 
 def is_duty(subject: Token, link: Token, predicate: Tokens) -> bool:
     """Tell "the landlord is to serve a reply" from "the landlord must serve a notice"."""
-    is_actor = is_person(subject) or subject.key in ("they", "side", "parties") or subject.text.isupper()
+    is_name = subject.text.isupper() or (subject.is_capitalized and is_unknown_name(subject))
+    is_actor = is_person(subject) or is_name or subject.key in ("they", "side", "parties")
     is_legal_rule = link.key in ("must", "has", "have", "need", "needs") and not is_named(subject)
     is_task = predicate[0].key in DYNAMIC_TASK_VERBS or (
         is_named(subject) and is_action_verb(predicate[0].key)

@@ -14,8 +14,9 @@ from backsheet.pipeline.stages.interpretation.actions.definitions import (
 from backsheet.pipeline.stages.interpretation.actions.due_dates import ends_with_deadline, has_deadline
 from backsheet.pipeline.stages.interpretation.actions.imperatives import has_object
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases
+from backsheet.pipeline.stages.lexicon.word_classes import DETERMINERS
 from backsheet.pipeline.stages.sentences import Sentence, is_punctuated
-from backsheet.pipeline.stages.tokens import TokenKind, Tokens, count_words, get_token
+from backsheet.pipeline.stages.tokens import TokenKind, Tokens, count_words, get_key, get_token, list_keys
 
 HEADINGS = load_phrases("actions.headings")
 UNPUNCTUATED_HEADINGS = load_phrases("actions.unpunctuated_headings")
@@ -93,7 +94,11 @@ def is_leading_heading(tokens: Tokens, match: PhraseMatch) -> bool:
 def is_inner_heading(tokens: Tokens, start: int, match: PhraseMatch) -> bool:
     """`start` is the index of any connecting words before the heading."""
     is_connected, is_counted = start < match.start, tokens[match.start].kind is TokenKind.NUMBER
-    if not is_connected and tokens[start - 1].key in PHRASE_CONTINUERS:
+    # As in "an ordinary action: see below".
+    is_in_phrase = tokens[start - 1].key in PHRASE_CONTINUERS or (
+        get_key(tokens, start - 2) in DETERMINERS and list_keys(tokens[start : match.end]) == ["action"]
+    )
+    if not is_connected and is_in_phrase:
         return False
     following = get_token(tokens, match.end)
     if following.key == ":" or (following.is_boundary and is_counted and is_connected):

@@ -42,7 +42,7 @@ ACCOUNT_OPENERS = REPORTING_VERBS | load_words("attendance.account_openers")
 NAME_LINKS = ("and", "+", "&", "nor", "or")
 LIST_WORDS = DETERMINERS | {"and", "me", "myself", "self", "i", "also", *POST_NOMINALS}
 OPENING_SENTENCE_COUNT = 4
-MAX_CUE_DISTANCE = 4
+MAX_CUE_DISTANCE = 6
 
 
 def find_attendees(sentences: Sequence[Sentence]) -> tuple[list[Block], list[Sentence]]:
@@ -141,7 +141,15 @@ def is_attendee(tokens: Tokens, index: int) -> bool:
     is_judicial = is_judge(token) or get_token(tokens, index + 1).text in ("J", "LJ")
     # As in "at Ann Daly's house with herself".
     is_only_owner = is_possessive(token) and not has_key(tokens, ("herself", "himself"))
-    return not (token.is_quoted or is_judicial or is_only_owner or names_matter or is_absent(tokens, index))
+    is_location = get_key(tokens, index - 1) == "at" and not is_possessive(token)
+    return not (
+        token.is_quoted
+        or is_location
+        or is_judicial
+        or is_only_owner
+        or names_matter
+        or is_absent(tokens, index)
+    )
 
 
 def is_absent(tokens: Tokens, index: int) -> bool:
