@@ -32,9 +32,9 @@ def list_drafts(
     matter_id: UUID | None,
     capture_id: UUID | None,
 ) -> RowPage[Draft]:
-    """List the most recently changed first, or in dictated order if `capture_id` is given."""
+    """List the most recently changed first, or all drafts of `capture_id` in dictated order."""
     statement = select_draft_summaries(scope).options(defer(Draft.body))
-    if DraftStatus.ARCHIVED not in statuses:
+    if DraftStatus.ARCHIVED not in statuses and capture_id is None:
         statement = statement.where(Draft.deleted_at.is_(None))
     if statuses:
         statement = statement.where(Draft.status.in_(statuses))

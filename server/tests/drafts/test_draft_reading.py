@@ -62,6 +62,13 @@ def test_drafts_of_a_capture_are_listed_in_dictated_order(owner):
     assert list_draft_ids(owner, captureId=get_draft(owner, first_id)["captureId"]) == [first_id, second_id]
 
 
+def test_capture_filter_includes_archived_drafts(owner):
+    draft_id = insert_draft(owner)
+    archive_draft(owner, draft_id)
+
+    assert list_draft_ids(owner, captureId=get_draft(owner, draft_id)["captureId"]) == [draft_id]
+
+
 def test_fee_note_has_totals_at_the_workspace_vat_rate(owner):
     lines = [FeeLine(hours="2.5", rate=200), FeeLine(hours=1, rate=100, vat_applies=False)]
 
