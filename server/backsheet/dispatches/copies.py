@@ -3,14 +3,17 @@
 from email import message_from_bytes, policy
 from email.message import EmailMessage
 from io import BytesIO
+from uuid import UUID
 
 from backsheet.adapters.protocols import read_object
 from backsheet.core.enums import DispatchChannel
 from backsheet.core.errors import NotFoundError
+from backsheet.core.scope import WorkspaceScope
 from backsheet.core.unit_of_work import UnitOfWork
-from backsheet.dispatches.files import FileFormat, NamedFile, render_file
+from backsheet.dispatches.files import FileFormat, NamedFile, render_draft, render_file
 from backsheet.dispatches.messages import compose_message
 from backsheet.models.dispatches import Dispatch
+from backsheet.models.fee_notes import IssuedFeeNote
 
 FILE_EXTENSIONS = {DispatchChannel.EMAIL: "eml", DispatchChannel.PDF: "pdf", DispatchChannel.DOCX: "docx"}
 
@@ -43,6 +46,25 @@ def read_copy(unit: UnitOfWork, dispatch: Dispatch) -> NamedFile:
         raise NotFoundError("There is no copy, because nothing has been sent.")
     unit.commit()
     return NamedFile(dispatch.file_name, read_object(unit.adapters.storage, dispatch.copy_key))
+
+
+def load_draft_file(scope: WorkspaceScope, draft_id: UUID, file_format: FileFormat) -> NamedFile:
+    """An issued fee note's file is the first one sent in `file_format`. Any other draft is rendered."""
+    first_dispatch = scope.session.scalar(
+        scope.select_rows(Dispatch)
+        .join(IssuedFeeNote, IssuedFeeNote.draft_id == Dispatch.draft_id)
+        .where(
+            Dispatch.draft_id == draft_id,
+            Dispatch.channel == DispatchChannel(file_format),
+            Dispatch.copy_key.is_not(None),
+            IssuedFeeNote.cancelled_at.is_(None),
+        )
+        .order_by(Dispatch.created_at)
+        .limit(1)
+    )
+    if first_dispatch:
+        return read_copy(scope.unit, first_dispatch)
+    return render_draft(scope, draft_id, file_format)
 
 
 def build_outgoing_message(unit: UnitOfWork, dispatch: Dispatch, copy: NamedFile) -> EmailMessage:

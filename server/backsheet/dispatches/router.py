@@ -5,10 +5,10 @@ from fastapi import APIRouter, Query, Response
 
 from backsheet.core.schemas import Page
 from backsheet.dispatches import service
-from backsheet.dispatches.copies import read_copy, read_message_text
+from backsheet.dispatches.copies import load_draft_file, read_copy, read_message_text
 from backsheet.dispatches.defaults import build_dispatch_defaults
 from backsheet.dispatches.downloads import FILE_RESPONSES, build_download_response
-from backsheet.dispatches.files import FileFormat, render_draft
+from backsheet.dispatches.files import FileFormat
 from backsheet.dispatches.schemas import (
     DispatchCreate,
     DispatchDefaults,
@@ -29,7 +29,7 @@ def download_draft_file(
     draft_id: UUID,
     file_format: Annotated[FileFormat, Query(alias="format")] = FileFormat.PDF,
 ) -> Response:
-    return build_download_response(render_draft(scope, draft_id, file_format))
+    return build_download_response(load_draft_file(scope, draft_id, file_format))
 
 
 @router.get("/dispatch-defaults")

@@ -108,6 +108,7 @@ def test_later_changes_alter_neither_an_issued_fee_note_nor_its_sent_copy(owner,
     draft_id = insert_fee_note(owner, matter)
     dispatch = share_draft(owner, draft_id)
     sent_copy = download_sent_copy(owner, dispatch)
+    issued_word_text = read_draft_text(owner, draft_id, "docx")
 
     read_json(owner.patch("", json={"vatRatePct": "21", "bankDetails": "New bank", "postNominals": "SC"}))
     read_json(owner.patch(f"matters/{matter['id']}", json={"title": "Renamed", "contacts": []}))
@@ -116,7 +117,14 @@ def test_later_changes_alter_neither_an_issued_fee_note_nor_its_sent_copy(owner,
     run_jobs()
 
     assert download_sent_copy(owner, dispatch) == sent_copy
-    assert read_draft_text(owner, draft_id) == read_pdf_text(sent_copy)
+    assert read_draft_text(owner, draft_id, "docx") == issued_word_text
+
+
+def test_file_of_an_issued_fee_note_is_the_one_that_was_sent(owner, matter):
+    draft_id = insert_fee_note(owner, matter)
+    sent_copy = download_sent_copy(owner, share_draft(owner, draft_id))
+
+    assert owner.get(f"drafts/{draft_id}/file?format=pdf").content == sent_copy
 
 
 def test_an_issued_fee_note_cannot_be_edited(owner, issued_draft_id):
