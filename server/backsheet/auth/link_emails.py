@@ -15,6 +15,7 @@ from backsheet.models.users import EmailLink, LinkPurpose
 from backsheet.models.workspaces import Member
 from backsheet.workspaces.service import get_owner_member
 
+MAX_SMTP_LINE_LENGTH = 998
 TEXT_TEMPLATE = """{introduction}
 
 Open this link on your phone:
@@ -73,6 +74,12 @@ def build_invitation_wording(session: Session, member: Member) -> EmailWording:
     )
 
 
+def choose_transfer_encoding(body: str) -> str:
+    """Quoted-printable wraps and escapes the link, so it is used only where it is needed."""
+    is_plain = body.isascii() and max(map(len, body.splitlines())) <= MAX_SMTP_LINE_LENGTH
+    return "7bit" if is_plain else "quoted-printable"
+
+
 def compose_link_email(unit: UnitOfWork, link: EmailLink, *, token: str, code: str) -> EmailMessage:
     if link.purpose is LinkPurpose.INVITATION:
         wording = build_invitation_wording(unit.session, unit.session.get_one(Member, link.member_id))
@@ -80,6 +87,7 @@ def compose_link_email(unit: UnitOfWork, link: EmailLink, *, token: str, code: s
         wording = ACCOUNT_WORDINGS[link.purpose]
     url = f"{unit.settings.public_base_url.rstrip('/')}/links/{link.purpose}?token={token}"
     values = {**asdict(wording), "url": url, "code": code}
+    text, html = TEXT_TEMPLATE.format(**values), render_html_template("link_email.html", **values)
     sender = Address("Backsheet", addr_spec=unit.settings.mail_from_address)
 
     message = EmailMessage()
@@ -89,6 +97,6 @@ def compose_link_email(unit: UnitOfWork, link: EmailLink, *, token: str, code: s
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = make_msgid(domain=sender.domain)
     message["Auto-Submitted"] = "auto-generated"
-    message.set_content(TEXT_TEMPLATE.format(**values))
-    message.add_alternative(render_html_template("link_email.html", **values), subtype="html")
+    message.set_content(text, cte=choose_transfer_encoding(text))
+    message.add_alternative(html, subtype="html", cte=choose_transfer_encoding(html))
     return message

@@ -148,3 +148,7 @@ def test_link_page_forbids_caching_and_referrers(client, link):
 
 def test_markup_in_a_token_does_not_reach_the_link_page(client):
     assert "<b>" not in client.get("/links/sign-in", params={"token": '"><b>'}).text
+
+
+def test_link_is_not_wrapped_or_escaped_in_the_raw_message(owner, link, mailer):
+    assert f"?token={link.token}".encode() in mailer.get_messages_to(owner.email)[-1].as_bytes()
