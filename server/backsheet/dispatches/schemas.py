@@ -88,6 +88,8 @@ class WarningCode(StrEnum):
     UNEXPECTED_RECIPIENT = auto()
     UNPRINTABLE_CHARACTERS = auto()
     UNCONFIRMED_DISPATCH = auto()
+    EMPTY_DOCUMENT = auto()
+    OUTDATED_BALANCE = auto()
 
 
 class DispatchWarning(ApiModel):

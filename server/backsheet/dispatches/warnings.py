@@ -13,6 +13,8 @@ from backsheet.documents.renderers.fonts import find_unprintable_characters
 from backsheet.documents.snapshot import DocumentSnapshot
 from backsheet.models.dispatches import Dispatch
 from backsheet.models.drafts import Draft
+from backsheet.models.fee_notes import IssuedFeeNote
+from backsheet.models.payments import FeeLetter
 
 CONFIDENTIAL_TYPES = {
     DocumentType.ATTENDANCE_NOTE,
@@ -63,6 +65,8 @@ def find_recipient_warnings(draft: Draft, addresses: list[str]) -> Warnings:
 def find_content_warnings(draft: Draft, snapshot: DocumentSnapshot, channel: DispatchChannel) -> Warnings:
     if draft.type is DocumentType.FEE_NOTE:
         yield from find_fee_note_warnings(snapshot)
+    elif not any(block.text for block in draft.body.blocks):
+        yield WarningCode.EMPTY_DOCUMENT, "This draft has no text."
     if flag_count := len(draft.review_flags):
         points = "1 point" if flag_count == 1 else f"{flag_count} points"
         yield WarningCode.OPEN_REVIEW_FLAGS, f"The draft still has {points} to check."
@@ -87,6 +91,16 @@ def find_duplicate_warnings(scope: WorkspaceScope, draft: Draft, addresses: list
         yield WarningCode.UNCONFIRMED_DISPATCH, f"An earlier email to {address} may already have arrived."
 
 
+def find_balance_warnings(scope: WorkspaceScope, draft: Draft) -> Warnings:
+    statement = (
+        scope.select_rows(FeeLetter)
+        .join(IssuedFeeNote, IssuedFeeNote.id == FeeLetter.fee_note_id)
+        .where(FeeLetter.draft_id == draft.id, FeeLetter.quoted_balance != IssuedFeeNote.balance)
+    )
+    if scope.session.scalar(statement):
+        yield WarningCode.OUTDATED_BALANCE, "The fee note’s balance has changed since this was drafted."
+
+
 def list_warnings(
     scope: WorkspaceScope, draft: Draft, snapshot: DocumentSnapshot, target: DispatchTarget
 ) -> list[DispatchWarning]:
@@ -94,6 +108,7 @@ def list_warnings(
     warnings = [
         *find_recipient_warnings(draft, addresses),
         *find_duplicate_warnings(scope, draft, addresses),
+        *find_balance_warnings(scope, draft),
         *find_content_warnings(draft, snapshot, target.channel),
     ]
     return [DispatchWarning(code=code, message=message) for code, message in warnings]

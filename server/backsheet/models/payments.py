@@ -37,3 +37,16 @@ class Payment(WorkspaceRow):
     @property
     def settled_amount(self) -> Decimal:
         return self.amount + self.withholding_tax
+
+
+class FeeLetter(WorkspaceRow):
+    """Records the balance that a reminder or receipt quotes, so that sending an outdated one warns."""
+
+    __tablename__ = "fee_letters"
+    __table_args__ = (Index(None, "workspace_id"),)
+
+    draft_id: Mapped[UUID] = mapped_column(ForeignKey("drafts.id", ondelete="CASCADE"), unique=True)
+    fee_note_id: Mapped[UUID] = mapped_column(
+        ForeignKey("issued_fee_notes.id", ondelete="CASCADE"), index=True
+    )
+    quoted_balance: Mapped[Decimal]

@@ -21,7 +21,7 @@ from backsheet.drafts.content import read_content
 from backsheet.drafts.precomposed import create_precomposed_draft
 from backsheet.models.drafts import Draft
 from backsheet.models.fee_notes import IssuedFeeNote
-from backsheet.models.payments import Payment, PaymentKind
+from backsheet.models.payments import FeeLetter, Payment, PaymentKind
 from backsheet.payments.listing import sum_write_offs
 from backsheet.payments.service import list_effective_payments, require_outstanding
 from backsheet.pipeline.stages.composition.addressing import get_default_closing, get_default_salutation
@@ -181,6 +181,15 @@ def create_letter(
         blocks=blocks,
         closing=get_default_closing(salutation),
     )
-    return create_precomposed_draft(
+    letter = create_precomposed_draft(
         scope, DocumentType.LETTER, DraftContent(body=body), instruction=instruction, matter=matter
     )
+    scope.session.add(
+        FeeLetter(
+            workspace_id=scope.workspace.id,
+            draft_id=letter.id,
+            fee_note_id=records.fee_note.id,
+            quoted_balance=records.fee_note.balance,
+        )
+    )
+    return letter

@@ -904,6 +904,31 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("draft_id", "processing_attempt", "step_name", name=op.f("pk_step_claims")),
     )
     op.create_table(
+        "fee_letters",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("draft_id", sa.Uuid(), nullable=False),
+        sa.Column("fee_note_id", sa.Uuid(), nullable=False),
+        sa.Column("quoted_balance", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["draft_id"], ["drafts.id"], name=op.f("fk_fee_letters_draft_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["fee_note_id"],
+            ["issued_fee_notes.id"],
+            name=op.f("fk_fee_letters_fee_note_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_fee_letters_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fee_letters")),
+        sa.UniqueConstraint("draft_id", name=op.f("uq_fee_letters_draft_id")),
+    )
+    op.create_index(op.f("ix_fee_letters_fee_note_id"), "fee_letters", ["fee_note_id"], unique=False)
+    op.create_index(op.f("ix_fee_letters_workspace_id"), "fee_letters", ["workspace_id"], unique=False)
+    op.create_table(
         "payments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -938,6 +963,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_payments_workspace_id_paid_on"), table_name="payments")
     op.drop_index(op.f("ix_payments_fee_note_id"), table_name="payments")
     op.drop_table("payments")
+    op.drop_index(op.f("ix_fee_letters_workspace_id"), table_name="fee_letters")
+    op.drop_index(op.f("ix_fee_letters_fee_note_id"), table_name="fee_letters")
+    op.drop_table("fee_letters")
     op.drop_table("step_claims")
     op.drop_index(op.f("ix_issued_fee_notes_replacement_draft_id"), table_name="issued_fee_notes")
     op.drop_index("ix_issued_fee_notes_payer", table_name="issued_fee_notes")

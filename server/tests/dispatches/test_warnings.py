@@ -1,12 +1,14 @@
 import pytest
 
 from backsheet.core.enums import ContactRole, DocumentType
+from backsheet.documents.blocks import DraftBody
 from backsheet.documents.content import FlagCode, ReviewFlag
 from tests.documents.samples import build_fixed_line
 from tests.support.callers import read_json
 from tests.support.dispatch_calls import insert_fee_note, post_dispatch
 from tests.support.draft_calls import get_draft
 from tests.support.factories import SOLICITOR, create_matter, insert_draft
+from tests.support.fee_calls import issue_fee, post_payment
 
 CONTACTS = [{"name": f"The {role}", "email": f"{role}@example.com", "role": role} for role in ContactRole]
 
@@ -103,3 +105,24 @@ def test_an_unacknowledged_warning_stops_the_dispatch_and_the_issue(owner):
 
 def test_a_dispatch_without_warnings_needs_no_acknowledgement(owner, letter_id):
     assert post_dispatch(owner, letter_id, acknowledgeWarnings=False).status_code == 202
+
+
+def test_a_letter_with_no_text_gives_a_warning(owner):
+    draft_id = insert_draft(owner, DocumentType.LETTER, body=DraftBody(salutation="Dear Orla"))
+
+    assert list_warning_codes(owner, draft_id) == ["empty_document"]
+
+
+def test_a_current_reminder_gives_no_warning(owner):
+    reminder = read_json(owner.post(f"fees/{issue_fee(owner)['id']}/reminders"))
+
+    assert list_warning_codes(owner, reminder["draftId"]) == []
+
+
+def test_a_reminder_drafted_before_a_payment_gives_a_warning(owner):
+    fee = issue_fee(owner)
+    reminder = read_json(owner.post(f"fees/{fee['id']}/reminders"))
+
+    read_json(post_payment(owner, fee, "10.00"))
+
+    assert list_warning_codes(owner, reminder["draftId"]) == ["outdated_balance"]
