@@ -43,6 +43,7 @@ def test_words_said_to_the_typist_are_left_out(template):
         ("Email Fergal", "Please send it to Miriam by email"),
         ("Opinion in Kinsella", "Paragraph 32, the last of them, is wrong"),
         ("Attendance note in Kinsella", "There is a manuscript note on the attendance note, in red"),
+        ("Opinion in Kinsella", "In its written submissions, the State relies on consent"),
         ("Opinion in Kinsella", "Send it to the landlord by registered post"),
     ],
 )

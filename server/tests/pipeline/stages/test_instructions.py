@@ -54,6 +54,8 @@ def test_the_chosen_matter_wins_over_the_named_one():
     [
         ("Put through my fees on Kinsella. The opinion on the warrant, €750.", "fee_note"),
         ("Fergal has been asking for my fees. The defence took me three hours.", "fee_note"),
+        ("I must get my fees in now. An opinion on ademption, €1,350. A call, one hour.", "fee_note"),
+        ("Letter to Emer in Nguyen. My fees are €2,000 for the hearing and €500 for the motion.", "letter"),
         ("take this down as an attendance note kinsella he will plead", "attendance_note"),
         ("Fergal needs an email on Kinsella. The trial is off.", "email"),
         ("@Fergal (email) Kinsella: the trial is off.", "email"),
@@ -74,3 +76,18 @@ def test_a_pronoun_that_may_mean_the_recipient_is_flagged():
     draft = draft_one("Tell Emer that her Nguyen papers have arrived and that she should ring me.")
 
     assert list_flag_codes(draft.content) == ["uncertain_text"]
+
+
+@pytest.mark.parametrize(
+    ("instruction", "expected_names"),
+    [
+        ("Email to Jill, sorry, wrong case, to Emer, on Nguyen", ["Emer Costigan"]),
+        ("Email both Emer Costigan and Linh Nguyen", ["Emer Costigan", "Linh Nguyen"]),
+        ("Email to Emer, Mrs Tobin, concerning Nguyen", ["Emer Costigan"]),
+        ("Email to Linh Nguyen's accountant", ["Linh Nguyen's accountant"]),
+    ],
+)
+def test_only_the_people_meant_are_recipients(instruction, expected_names):
+    recipients = draft_one(f"{instruction}. The trial is off.").content.body.recipients
+
+    assert [recipient.name for recipient in recipients] == expected_names

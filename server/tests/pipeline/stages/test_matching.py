@@ -97,6 +97,8 @@ def match_title(text, titles):
         ("de Búrca v Knockreagh Wind DAC", "Note on De Búrca. Papers lodged."),
         ("Re J.J. Hanratty & Sons Ltd", "Note on Hanratty. Papers lodged."),
         ("Child and Family Agency v N.O.", "Note on the N.O. case. Papers lodged."),
+        ("A Trust v G", "Note in the Trust and G. Papers lodged."),
+        ("Land at Heol y Felin", "Note on the Heol y Felin inquiry. Papers lodged."),
         ("Re K and L (Children)", "Note for K and L. Papers lodged."),
     ],
 )
@@ -109,6 +111,9 @@ def test_a_title_of_ordinary_words_or_initials_names_its_matter(title, text):
     [
         ("DPP v Early", "remind me to come in early on wednesday"),
         ("Child and Family Agency v N.O.", "Note. No papers were lodged."),
+        ("R v Case", "reminder pay the gas bill by monday in case they cut us off"),
+        ("DPP v Hand", "Note to self. Hand in the parking permit."),
+        ("Arra v Clare County Council", "letter to my landlord about the rooms in arran square dear sir no"),
         ("R v K", "Note on R v Murphy. Papers lodged."),
     ],
 )
@@ -121,6 +126,7 @@ def test_an_ordinary_use_of_a_word_in_the_title_files_nothing(title, text):
     [
         ("Note on Moran and Moran. Papers lodged.", "Moran v Moran", "Moran v Inishbeg Ferries Ltd"),
         ("Note for the confiscation hearing in Daly. Papers lodged.", "R v Daly (Confiscation)", "R v Daly"),
+        ("Note on Daly v DfI. Papers lodged.", "Daly v Department for Infrastructure", "Daly v Foyle Ltd"),
     ],
 )
 def test_a_further_word_chooses_between_matters_of_one_name(text, expected_title, other_title):

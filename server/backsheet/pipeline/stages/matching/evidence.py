@@ -7,14 +7,18 @@ from enum import IntEnum
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import (
     COMMON_WORDS,
+    DETERMINERS,
     MATTER_NOUNS,
     PERSONAL_TITLES,
+    PREPOSITIONS,
     VERSUS_WORDS,
+    is_base_verb,
+    is_common_word,
 )
 from backsheet.pipeline.stages.matching.conflicts import has_conflict, has_other_profession
 from backsheet.pipeline.stages.matching.mentions import Mention
 from backsheet.pipeline.stages.matching.name_words import split_name
-from backsheet.pipeline.stages.matching.profiles import MatterProfile
+from backsheet.pipeline.stages.matching.profiles import NON_IDENTIFYING_WORDS, MatterProfile
 from backsheet.pipeline.stages.people import is_judge
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, has_key, list_keys
 
@@ -84,7 +88,7 @@ def list_key_mentions(
         mention
         for mention in mentions
         if (mention.word in profile.key_words and is_used_as_name(tokens, mention, prominences))
-        or (mention.word in profile.party_words and is_nickname(tokens, mention))
+        or (mention.word in profile.party_words - profile.key_words and is_nickname(profile, tokens, mention))
     ]
     conflicting = [mention for mention in named if has_conflict(profile, tokens, mention, own_indexes)]
     # Once the name is introduced as someone else's, its other uses mean that person too.
@@ -93,12 +97,18 @@ def list_key_mentions(
     return sorted(set(named) - set(conflicting))
 
 
-def is_nickname(tokens: Tokens, mention: Mention) -> bool:
-    """Match "the marina case"."""
-    return get_key(tokens, mention.start - 1) == "the" and get_key(tokens, mention.end) in (
-        "case",
-        "matter",
-        "file",
+def is_nickname(profile: MatterProfile, tokens: Tokens, mention: Mention) -> bool:
+    """Match "the marina case", and two words of the title together, as in "re the compulsory purchase"."""
+    previous = get_token(tokens, mention.start - 1)
+    if previous.key == "the" and get_key(tokens, mention.end) in ("case", "matter", "file"):
+        return True
+    words = {word for token in tokens[mention.start : mention.end + 1] for word in split_name(token.text)}
+    is_in_other_name = previous.kind is TokenKind.WORD and not (
+        previous.is_party or is_common_word(previous.key)
+    )
+    return (
+        len(words & profile.party_words - profile.key_words - NON_IDENTIFYING_WORDS) > 1
+        and not is_in_other_name
     )
 
 
@@ -140,6 +150,10 @@ def is_used_as_name(tokens: Tokens, mention: Mention, prominences: Sequence[Prom
         return is_written_as_name or (
             token.is_party and get_key(tokens, mention.start - 1) in ("re", "in", "for", "on", "v")
         )
+    # "Hand in the permit" has its capital only because it starts a sentence.
+    has_object = following.key in (DETERMINERS | PREPOSITIONS) - VERSUS_WORDS - {"to"}
+    if has_object and get_token(tokens, mention.start - 1).ends_sentence and is_base_verb(token.key.lower()):
+        return False
     # As in "King's Inns" and "Nolan Park".
     starts_longer_name = (
         following.kind is TokenKind.WORD and following.text.istitle() and not following.is_party

@@ -82,7 +82,7 @@ def read_joined_name(tokens: Tokens, start: int, matter_index: MatterIndex) -> M
     if len(first_words) != 1:
         return None
     joined_word, longest = first_words[0], None
-    is_abbreviated = len(joined_word) <= MAX_INITIAL_COUNT
+    is_abbreviated = len(joined_word) <= MAX_INITIAL_COUNT or len(get_key(tokens, start + 2)) == 1
     for index in range(start + 1, start + (MAX_JOINED_TOKEN_COUNT if is_abbreviated else 2)):
         token = get_token(tokens, index)
         if token.key == "." and len(tokens[index - 1].key) == 1:

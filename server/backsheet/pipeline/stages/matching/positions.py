@@ -6,7 +6,9 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     DETERMINERS,
     ORGANIZATION_WORDS,
     VERSUS_WORDS,
+    WORK_WORDS,
     get_lemmas,
+    is_common_word,
     is_finite_verb,
 )
 from backsheet.pipeline.stages.people import is_possessive
@@ -16,6 +18,9 @@ DOCUMENT_NAMES = load_phrases("instructions.nouns")
 PROSECUTORS = load_phrases("matters.prosecutors")
 OPENING_WORDS = load_phrases("matters.opening_words")
 MATTER_INTRODUCERS = load_words("matters.introducers")
+SIZE_WORDS = load_words("matters.size_words")
+IDIOMS = load_phrases("matters.idioms")
+FILED_NOUNS = WORK_WORDS | load_words("matters.filed_nouns")
 # A matter is named within this many tokens of the start, if the instruction comes first.
 MAX_INSTRUCTION_INDEX = 14
 
@@ -39,13 +44,19 @@ def is_in_matter_position(tokens: Tokens, index: int) -> bool:
 
 
 def is_introduced(tokens: Tokens, index: int) -> bool:
-    """Match "fee note in early", but not "come in early"."""
+    """Match "fee note in early" and "email orla on price", but not "come in early"."""
     if index >= MAX_INSTRUCTION_INDEX or get_key(tokens, index - 1) not in MATTER_INTRODUCERS:
         return False
-    is_adverb = "ADV" in get_lemmas(tokens[index].key) and tokens[index - 1].key in ("in", "on", "for")
-    governor_key = get_key(tokens, index - 2)
-    follows_clause = "VERB" in get_lemmas(governor_key) or governor_key in ("im", "it", "them", "not", "away")
-    return not (is_adverb and follows_clause) or bool(DOCUMENT_NAMES.match_before(tokens, index - 1))
+    if IDIOMS.match_at(tokens, index - 1):
+        return False
+    governor = get_token(tokens, index - 2)
+    return (
+        tokens[index - 1].key not in ("in", "on", "for")
+        or governor.is_boundary
+        or governor.key in FILED_NOUNS
+        or not is_common_word(governor.key)
+        or bool(DOCUMENT_NAMES.match_before(tokens, index - 1))
+    )
 
 
 def is_opening_name(tokens: Tokens, index: int) -> bool:
@@ -53,8 +64,8 @@ def is_opening_name(tokens: Tokens, index: int) -> bool:
     key = tokens[index].key
     if index != OPENING_WORDS.skip_forward(tokens[:MAX_INSTRUCTION_INDEX], 0) or key in COMMON_WORDS:
         return False
-    if DOCUMENT_NAMES.match_at(tokens, index + 1):
-        return "ADJ" not in get_lemmas(key)
+    if document_name := DOCUMENT_NAMES.match_at(tokens, index + 1):
+        return "ADJ" not in get_lemmas(key) or (document_name.value == "fee_note" and key not in SIZE_WORDS)
     return "ADV" not in get_lemmas(key) and is_finite_verb(get_key(tokens, index + 1))
 
 

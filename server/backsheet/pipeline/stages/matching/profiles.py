@@ -11,10 +11,12 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     ORGANIZATION_WORDS,
     PERSONAL_TITLES,
     VERSUS_WORDS,
+    is_common_word,
 )
 from backsheet.pipeline.stages.matching.name_words import split_name
 
 PARTY_SEPARATOR_PATTERN = re.compile(r"\s(?:-?vs?\.?-?|versus|and|&)\s|[,(:]", re.IGNORECASE)
+VERSUS_PATTERN = re.compile(r"\s-?vs?\.?-?\s")
 QUALIFIER_PATTERN = re.compile(r"\([^()]*\)")
 AMBIGUOUS_SURNAMES = load_words("matters.ambiguous_surnames")
 NON_IDENTIFYING_WORDS = (FUNCTION_WORDS | ORGANIZATION_WORDS | PERSONAL_TITLES) - {"will", "may"}
@@ -47,20 +49,39 @@ def build_profile(matter: MatterRecord) -> MatterProfile:
     return MatterProfile(
         matter,
         key_words=frozenset(key_words),
-        party_words=frozenset({*title_words, *client_words} - FUNCTION_WORDS - PERSONAL_TITLES),
+        party_words=frozenset(
+            {*title_words, *client_words, *list_acronyms(title)} - FUNCTION_WORDS - PERSONAL_TITLES
+        ),
         contact_words=frozenset(contact_words - NON_IDENTIFYING_WORDS),
     )
 
 
 def join_anonymized_title(words: tuple[str, ...]) -> set[str]:
     """A title such as "Re K and L" or "A v B" is recognised by its words joined together."""
-    forms = [words, words[1:], words[:2]] if words[:1] == ("re",) else [words]
+    forms = [words]
+    if words[:1] == ("re",):
+        forms += [words[1:], words[:2]]
+    elif words[:1] in (("a",), ("the",)) and words[1:2] != ("v",):
+        forms.append(words[1:])
     return {
         "".join(link if word == "v" else word for word in form)
         for form in forms
         for link in (*VERSUS_WORDS, "and")
         if len(form) > 1
     } - NON_IDENTIFYING_WORDS
+
+
+def list_acronyms(title: str) -> set[str]:
+    """The "Department for Infrastructure" is also "DfI", and "Health and Safety Authority" is "HSA"."""
+    parties = [split_name(party) for party in VERSUS_PATTERN.split(title)]
+    acronyms = {
+        "".join(word[0] for word in words if word not in skipped_words)
+        for words in parties
+        for skipped_words in (FUNCTION_WORDS, frozenset[str]())
+    }
+    return {
+        acronym for acronym in acronyms if len(acronym) > MAX_INITIAL_COUNT and not is_common_word(acronym)
+    }
 
 
 def is_personal_name(words: tuple[str, ...]) -> bool:

@@ -77,8 +77,10 @@ def is_sufficient(evidence: Evidence, parsed: ParsedDraft, *, names_other_matter
     party_word_count = len(evidence.words.keys() & evidence.profile.party_words)
     if names_other_matter and (evidence.prominence is Prominence.BODY or party_word_count <= 1):
         return False
-    if len(evidence.words) > 1 or evidence.prominence is Prominence.INSTRUCTION:
+    if len(evidence.words) > 1:
         return True
+    if evidence.prominence is Prominence.INSTRUCTION:
+        return evidence.is_exact or bool(parsed.matter_name)
     is_to_outsider = any(
         find_contact(recipient.name, evidence.profile.matter.contacts) is None
         and recipient.name.istitle()

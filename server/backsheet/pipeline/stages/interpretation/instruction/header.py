@@ -13,7 +13,11 @@ from backsheet.pipeline.stages.interpretation.instruction.matter_names import (
     find_unknown_name_end,
     is_sentence_subject,
 )
-from backsheet.pipeline.stages.interpretation.instruction.recipients import parse_recipients
+from backsheet.pipeline.stages.interpretation.instruction.recipients import (
+    find_corrected_recipients,
+    is_interjected_name,
+    parse_recipients,
+)
 from backsheet.pipeline.stages.interpretation.instruction.salutations import (
     MESSAGE_OPENERS,
     is_typist_name,
@@ -24,7 +28,7 @@ from backsheet.pipeline.stages.interpretation.instruction.topics import (
     REPORTED_SPEECH,
     find_topic_end,
 )
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import PREPOSITIONS, TASK_VERBS
 from backsheet.pipeline.stages.rendering import render_name, render_phrase
 from backsheet.pipeline.stages.tokens import (
@@ -40,6 +44,7 @@ from backsheet.pipeline.stages.tokens import (
 MATTER_CUES = load_phrases(
     "instructions.matter_cues", "matters.replacement_cues", "segments.next_matter_cues"
 )
+ATTENDEE_FOLLOWERS = load_words("instructions.attendee_followers")
 TOPIC_CUES = load_phrases("instructions.topic_cues")
 BRIEF_TOPICS = load_phrases("briefs.topics")
 RECIPIENT_CUES = load_phrases("correspondence.recipient_cues")
@@ -71,7 +76,7 @@ def read_header_part(tokens: Tokens, index: int, document_type: DocumentType, he
         read_directive(tokens, index, header)
         or read_recipients(tokens, index, document_type, header)
         or read_brief_topic(tokens, index, document_type, header)
-        or read_typist_name(tokens, index, document_type)
+        or read_typist_name(tokens, index, document_type, header)
         or read_matter_name(tokens, index, header)
         or read_courtesy(tokens, index, document_type)
         or read_topic(tokens, index, document_type, header)
@@ -83,7 +88,7 @@ def is_attendee(tokens: Tokens, index: int) -> bool:
     is_full_name = tokens[index].kind is TokenKind.PERSON and " " in tokens[index].text
     link_key, companion = get_key(tokens, index + 1), get_token(tokens, index + 2)
     is_accompanied = link_key == "and" and companion.is_contact and not companion.is_party
-    return is_full_name and (is_accompanied or link_key in ("by", "via", "present", "attending", "+"))
+    return is_full_name and (is_accompanied or link_key in ATTENDEE_FOLLOWERS)
 
 
 def starts_message(tokens: Tokens, index: int) -> bool:
@@ -98,9 +103,11 @@ def starts_message(tokens: Tokens, index: int) -> bool:
 
 
 def read_recipients(tokens: Tokens, index: int, document_type: DocumentType, header: Header) -> int | None:
-    if header.recipients or document_type is DocumentType.ATTENDANCE_NOTE:
+    if document_type is DocumentType.ATTENDANCE_NOTE:
         return None
-    if cue := RECIPIENT_CUES.match_at(tokens, index):
+    if header.recipients:
+        parsed = find_corrected_recipients(tokens, index)
+    elif cue := RECIPIENT_CUES.match_at(tokens, index):
         parsed = parse_recipients(tokens, cue.end, allows_unknown=document_type is not DocumentType.NOTE)
     elif tokens[index].key == "for" and is_recipient_after_for(tokens, index + 1, document_type):
         parsed = parse_recipients(tokens, index + 1, allows_unknown=False)
@@ -137,8 +144,13 @@ def read_brief_topic(tokens: Tokens, index: int, document_type: DocumentType, he
     return topic.end
 
 
-def read_typist_name(tokens: Tokens, index: int, document_type: DocumentType) -> int | None:
+def read_typist_name(tokens: Tokens, index: int, document_type: DocumentType, header: Header) -> int | None:
     """Read the name in "fee note, please, Roberta" and in "a letter, Roberta, to Orla"."""
+    may_be_participant = document_type is DocumentType.ATTENDANCE_NOTE or (
+        document_type in CORRESPONDENCE_TYPES and not header.recipients
+    )
+    if not may_be_participant and is_interjected_name(tokens, index):
+        return index + 1
     if not (is_typist_name(tokens[index]) and get_token(tokens, index + 1).is_boundary):
         return None
     is_interjected = get_key(tokens, index - 1) == "," and (

@@ -91,7 +91,8 @@ def find_leading_matter_name(
     elif document_type in CORRESPONDENCE_TYPES and parse_vocative(tokens, start):
         return []
     found = Header()
-    end = read_matter_name(tokens, ASIDES.skip_forward(tokens, start), found)
+    limit = min((index for index in excluded_indexes if index > start), default=len(tokens))
+    end = read_matter_name(tokens[:limit], ASIDES.skip_forward(tokens, start), found)
     if end is None:
         return []
     is_case_name = not found.is_matter_unknown or (

@@ -28,12 +28,13 @@ def is_later_instruction(tokens: Tokens, request: Request) -> bool:
     ):
         return False
     if not (request.has_header or is_complete(tokens, request)):
-        return request.is_unmistakable and request.is_self_referring
+        is_attendance = request.type is DocumentType.ATTENDANCE_NOTE and has_key(request.lead_in, ("as",))
+        return request.is_self_referring and (request.is_unmistakable or is_attendance)
     # "That is my advice" is said to the reader.
     if (
         request.type is DocumentType.BRIEF
         and has_key(request.lead_in, ("my", "the"))
-        and not request.has_header
+        and not (request.has_header or request.is_unmistakable)
     ):
         return False
     return (

@@ -16,6 +16,7 @@ from backsheet.pipeline.stages.interpretation.instruction.salutations import (
     find_salutation,
     has_formal_salutation,
     is_greeted,
+    is_typist_name,
     parse_vocative,
 )
 from backsheet.pipeline.stages.interpretation.instruction.type_inference import is_list_of_work
@@ -101,7 +102,7 @@ def is_clear_request(tokens: Tokens, request: Request) -> bool:
     is_introduced = request.starts_clause or bool(request.lead_in)
     is_attendance = (
         request.type is DocumentType.ATTENDANCE_NOTE
-        and not request.is_retained
+        and (not request.is_retained or request.noun[0].text == "Attendance")
         and not is_list_of_work(tokens)
     )
     return is_introduced and (request.header.names_matter or is_attendance)
@@ -153,7 +154,14 @@ def widen_to_opening(tokens: Tokens, request: Request) -> Request | None:
     if request.noun_start > MAX_EDGE_DISTANCE or request.is_retained or request.is_task_list:
         return None
     start = request.noun_start
-    while start and not (tokens[start - 1].is_boundary or tokens[start - 1].key in ("so", "just")):
+    for token in reversed(tokens[:start]):
+        is_attendee = (
+            request.type is DocumentType.ATTENDANCE_NOTE
+            and token.kind is TokenKind.PERSON
+            and not is_typist_name(token)
+        )
+        if token.is_boundary or token.may_be_charge or is_attendee or token.key in ("so", "just"):
+            break
         start -= 1
     widened = replace(request, start=start, lead_in=tokens[start : request.noun_start])
     is_content = (

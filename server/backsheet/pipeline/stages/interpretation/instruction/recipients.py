@@ -3,17 +3,28 @@
 from typing import NamedTuple
 
 from backsheet.documents.blocks import Recipient
-from backsheet.pipeline.stages.interpretation.instruction.matter_names import find_party_end
+from backsheet.pipeline.stages.interpretation.instruction.matter_names import (
+    find_known_name_end,
+    find_party_end,
+)
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
-from backsheet.pipeline.stages.lexicon.word_classes import MATTER_NOUNS, ORGANIZATION_WORDS, VERSUS_WORDS
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    MATTER_NOUNS,
+    ORGANIZATION_WORDS,
+    PREPOSITIONS,
+    VERSUS_WORDS,
+)
 from backsheet.pipeline.stages.limits import MAX_LIST_LENGTH, truncate_text
 from backsheet.pipeline.stages.matching.contacts import ROLE_PHRASES
-from backsheet.pipeline.stages.people import is_possessive, remove_possessive
+from backsheet.pipeline.stages.people import is_judge, is_possessive, remove_possessive
 from backsheet.pipeline.stages.rendering import render_name, render_phrase
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, skip_key
 
 DEPARTMENTS = load_phrases("correspondence.departments")
+ASSOCIATES = load_words("correspondence.associates")
 ROLE_WORDS = load_words("attendance.role_words")
+CORRECTION_WORDS = load_words("correspondence.correction_words")
+MAX_CORRECTION_TOKEN_COUNT = 9
 
 
 class ParsedRecipients(NamedTuple):
@@ -23,7 +34,7 @@ class ParsedRecipients(NamedTuple):
 
 def parse_recipients(tokens: Tokens, start: int, *, allows_unknown: bool = True) -> ParsedRecipients | None:
     """`allows_unknown` says whether lower-case words that no matter knows may be a name."""
-    parsed = parse_recipient(tokens, start, allows_unknown=allows_unknown)
+    parsed = parse_recipient(tokens, skip_key(tokens, start, "both"), allows_unknown=allows_unknown)
     while (
         parsed
         and len(parsed.recipients) < MAX_LIST_LENGTH
@@ -50,7 +61,32 @@ def is_further_recipient(tokens: Tokens, earlier: ParsedRecipients, start: int, 
         and not is_repeated
         and (not token.is_party or get_key(tokens, end) in ("+", "&"))
         and (get_token(tokens, end).is_boundary or get_key(tokens, end) in ("and", "re"))
+        and not is_interjected_name(tokens, start)
     )
+
+
+def is_interjected_name(tokens: Tokens, index: int) -> bool:
+    """Match the typist's name in "a letter to Orla, Mrs Tobin, concerning Byrne"."""
+    token = tokens[index]
+    return (
+        token.kind is TokenKind.PERSON
+        and not (token.is_contact or token.is_party or is_judge(token))
+        and get_key(tokens, index - 1) == get_key(tokens, index + 1) == ","
+        and get_key(tokens, index + 2) in PREPOSITIONS - {"re"}
+        and find_known_name_end(tokens, index + 3) is not None
+    )
+
+
+def find_corrected_recipients(tokens: Tokens, start: int) -> ParsedRecipients | None:
+    """Parse what follows the first name in "to Jill, no, not Jill, to Eimear"."""
+    if get_key(tokens, start) not in ("no", "sorry", "actually"):
+        return None
+    for index in range(start + 1, min(len(tokens), start + MAX_CORRECTION_TOKEN_COUNT)):
+        if tokens[index].key == "to" and get_token(tokens, index + 1).is_contact:
+            return parse_recipients(tokens, index + 1, allows_unknown=False)
+        if not (tokens[index].key in CORRECTION_WORDS or tokens[index - 1].key == "not"):
+            break
+    return None
 
 
 def parse_recipient(tokens: Tokens, start: int, *, allows_unknown: bool) -> ParsedRecipients | None:
@@ -66,6 +102,9 @@ def parse_recipient(tokens: Tokens, start: int, *, allows_unknown: bool) -> Pars
         name, end = remove_possessive(person), skip_key(tokens, person_index + 1, "bl", "sc", "kc")
         if is_possessive(person) and (owned_role := ROLE_PHRASES.match_at(tokens, end)):
             name, end = render_phrase(tokens[end : owned_role.end]), owned_role.end
+        elif is_possessive(person) and get_key(tokens, end) in ROLE_WORDS | ASSOCIATES:
+            # "Derek's accountant" is not Derek.
+            name, end = render_phrase(tokens[person_index : end + 1]), end + 1
     elif description_end > start:
         name, end = render_phrase(tokens[start:description_end]), description_end
     elif "@" in person.text[1:]:

@@ -8,6 +8,7 @@ from backsheet.pipeline.stages.interpretation.instruction.directives import MARK
 from backsheet.pipeline.stages.interpretation.instruction.header import read_header, read_matter_name
 from backsheet.pipeline.stages.interpretation.instruction.recipients import parse_recipients
 from backsheet.pipeline.stages.interpretation.instruction.requests import (
+    ARTICLES,
     RETAINED_NOUNS,
     UNMISTAKABLE_NOUNS,
     Request,
@@ -65,7 +66,11 @@ def is_mention(tokens: Tokens, noun: PhraseMatch) -> bool:
     previous_key, following_key = get_key(tokens, noun.start - 1), get_key(tokens, noun.end)
     if noun.end - noun.start == 1 and NOUN_QUALIFIERS.match_at(tokens, noun.start):
         return True
-    if (previous_key, tokens[noun.start].key) == ("the", "post"):
+    # "Its" has the same key as the "it's" of "it's a letter".
+    is_possessed = previous_key not in ARTICLES and any(
+        token.text == "its" for token in get_preceding(tokens, noun.start, 2)
+    )
+    if is_possessed or (previous_key, tokens[noun.start].key) == ("the", "post"):
         return True
     # In "take this down as an attendance note", the second name decides.
     if following_key == "as" and tokens[noun.end - 1].key == "down":

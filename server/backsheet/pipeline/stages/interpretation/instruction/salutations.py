@@ -104,7 +104,7 @@ def is_greeted(tokens: Tokens, start: int, recipient_words: Container[str]) -> b
 
 def has_formal_salutation(tokens: Tokens) -> bool:
     salutation = find_salutation(tokens)
-    return salutation is not None and tokens[salutation.start].key == "dear"
+    return salutation is not None and tokens[salutation.start].key in ("dear", "my")
 
 
 def is_typist_name(token: Token) -> bool:

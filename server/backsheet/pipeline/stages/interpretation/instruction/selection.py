@@ -12,10 +12,13 @@ from backsheet.pipeline.stages.interpretation.instruction.requests import Reques
 from backsheet.pipeline.stages.interpretation.instruction.salutations import find_salutation
 from backsheet.pipeline.stages.interpretation.instruction.type_inference import (
     MAX_WORDS_PER_CHARGE,
+    find_billing_word,
     infer_type,
     is_list_of_work,
 )
 from backsheet.pipeline.stages.tokens import Tokens, has_charges, has_key
+
+MAX_OWN_CHARGE_DISTANCE = 3
 
 
 def select_requests(tokens: Tokens, requests: list[Request]) -> list[Request]:
@@ -55,7 +58,7 @@ def find_confirmed_request(tokens: Tokens, requests: list[Request]) -> Request |
         for request in requests
         if request.start <= MAX_PREAMBLE_TOKEN_COUNT
         and request.type in (DocumentType.FEE_NOTE, DocumentType.ATTENDANCE_NOTE)
-        and (request.is_unmistakable or request.has_article)
+        and (request.is_unmistakable or request.has_article or request.is_self_referring)
         and not (request.is_retained or is_task(tokens, request) or is_embedded(tokens, request))
     ]
     inferred_type = infer_type(tokens) if candidates else None
@@ -90,6 +93,14 @@ def overrides_opening(tokens: Tokens, opening: Request, later: Request) -> bool:
 
 def is_fee_description(tokens: Tokens, request: Request) -> bool:
     """Return whether `request` names work that is being billed, as in "Advice on proofs, two hours"."""
+    is_explicit = (
+        request.is_self_referring
+        or request.is_unmistakable
+        or request.type in (DocumentType.FEE_NOTE, DocumentType.EMAIL)
+    )
+    billing_index = None if is_explicit or find_salutation(tokens) else find_billing_word(tokens)
+    if billing_index is not None and billing_index < request.start:
+        return True
     is_kind_of_work = (
         request.type in (DocumentType.BRIEF, DocumentType.ATTENDANCE_NOTE, DocumentType.LETTER)
         or request.noun[0].key == "one"
@@ -105,4 +116,9 @@ def is_fee_description(tokens: Tokens, request: Request) -> bool:
 def may_name_work(tokens: Tokens, request: Request) -> bool:
     if (request.is_unmistakable and request.type is not DocumentType.BRIEF) or find_salutation(tokens):
         return False
-    return has_charges(tokens[request.end : request.end + MAX_WORDS_PER_CHARGE])
+    # An addressed letter may quote fees, so it is billed work only if its own charge follows directly.
+    is_addressed = (
+        request.type is DocumentType.LETTER and request.header.recipients and request.header.names_matter
+    )
+    distance = MAX_OWN_CHARGE_DISTANCE if is_addressed else MAX_WORDS_PER_CHARGE
+    return has_charges(tokens[request.end : request.end + distance])

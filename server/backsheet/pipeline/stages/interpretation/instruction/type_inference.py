@@ -22,10 +22,12 @@ from backsheet.pipeline.stages.tokens import (
     has_kind,
 )
 
+BILLING_WORDS = load_phrases("type_cues.billing_words")
 STRONG_CUES = load_phrases("type_cues.strong")
 WEAK_CUES = load_phrases("type_cues.weak")
 # In a list of work done, at most this many words go with each figure.
 MAX_WORDS_PER_CHARGE = 12
+MAX_WORDS_PER_NARRATED_CHARGE = 16
 
 
 def infer_type(tokens: Tokens) -> DocumentType:
@@ -38,7 +40,7 @@ def infer_type(tokens: Tokens) -> DocumentType:
         cue_counts[DocumentType.FEE_NOTE] += 1
     if is_list_of_work(tokens):
         cue_counts[DocumentType.FEE_NOTE] += 2
-    elif ends_with_list_of_work(tokens):
+    elif find_billing_word(tokens) is not None:
         cue_counts[DocumentType.FEE_NOTE] += 1
     if not has_charges(tokens):
         del cue_counts[DocumentType.FEE_NOTE]
@@ -77,12 +79,16 @@ def ends_informally(tokens: Tokens) -> bool:
     return has_key(tokens[-4:], ("thanks", "regards", "cheers", "best"))
 
 
-def ends_with_list_of_work(tokens: Tokens) -> bool:
-    """Return whether some narrative is followed by several charges, one of them for time."""
-    charge_indexes = [index for index, token in enumerate(tokens) if token.may_be_charge]
-    if len(charge_indexes) < 2 or not has_kind(tokens, TokenKind.DURATION):
-        return False
-    return is_list_of_work(tokens[max(0, charge_indexes[0] - MAX_WORDS_PER_CHARGE // 2) :])
+def find_billing_word(tokens: Tokens) -> int | None:
+    """Return the index of a word such as "fees", if several charges for work follow it."""
+    index = next((match.start for match in BILLING_WORDS.find_all(tokens)), len(tokens))
+    remainder = tokens[index:]
+    charge_count = sum(token.may_be_charge for token in remainder)
+    is_dense = count_words(remainder) <= charge_count * MAX_WORDS_PER_NARRATED_CHARGE
+    is_work = (
+        has_kind(remainder, TokenKind.DURATION) or sum(token.key in WORK_WORDS for token in remainder[1:]) > 1
+    )
+    return index if charge_count > 1 and is_dense and is_work else None
 
 
 def is_list_of_work(tokens: Tokens) -> bool:
