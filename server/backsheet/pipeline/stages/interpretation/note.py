@@ -3,27 +3,23 @@
 from collections.abc import Sequence
 
 from backsheet.documents.blocks import Block, BlockType, DraftBody
-from backsheet.documents.content import DraftContent, FlagCode
+from backsheet.documents.content import DraftContent
 from backsheet.pipeline.stages.contracts import DraftingContext
-from backsheet.pipeline.stages.flags import create_flag
 from backsheet.pipeline.stages.interpretation.actions.definitions import SectionKind
 from backsheet.pipeline.stages.interpretation.actions.extraction import extract_actions
 from backsheet.pipeline.stages.interpretation.instruction.requests import TASK_LIST_NOUNS
 from backsheet.pipeline.stages.interpretation.instruction.separation import SeparatedDictation
 from backsheet.pipeline.stages.interpretation.paragraphs import build_block, build_paragraphs
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
-from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, WORK_WORDS, is_finite_verb
+from backsheet.pipeline.stages.lexicon.phrases import load_words
+from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, is_finite_verb
 from backsheet.pipeline.stages.sentences import Sentence, split_sentences
-from backsheet.pipeline.stages.tokens import Token, TokenKind, get_key, get_token, has_key, has_kind
+from backsheet.pipeline.stages.tokens import TokenKind, get_key, get_token, has_kind
 
-POSSIBLE_FEE_NOTE = "“{quote}” was not billed. If this should be a fee note, regenerate it as one."
 # A note with no more sentences than this is its own summary.
 MAX_SHORT_NOTE_SENTENCE_COUNT = 3
 SUMMARY_SENTENCE_COUNT = 2
 FACT_KINDS = (TokenKind.MONEY, TokenKind.DATE, TokenKind.CITATION, TokenKind.PROVISION)
 DEPENDENT_OPENERS = load_words("grammar.dependent_openers")
-BILLING_CUES = load_phrases("actions.billing_cues")
-CHARGEABLE_WORDS = WORK_WORDS | {"fee"}
 
 
 def interpret_note(dictation: SeparatedDictation, context: DraftingContext) -> DraftContent:
@@ -44,22 +40,7 @@ def interpret_note(dictation: SeparatedDictation, context: DraftingContext) -> D
         blocks[0].type = BlockType.SUMMARY
     elif len(extracted.narrative) > MAX_SHORT_NOTE_SENTENCE_COUNT:
         blocks = [build_summary(extracted.narrative), Block(type=BlockType.HEADING, text="Note"), *blocks]
-    if charge := find_possible_charge(split_sentences(dictation.content), is_named=bool(dictation.noun)):
-        extracted.flags.append(create_flag(FlagCode.UNCERTAIN_AMOUNT, POSSIBLE_FEE_NOTE, [charge]))
     return DraftContent(body=DraftBody(blocks=blocks + extracted.blocks), review_flags=extracted.flags)
-
-
-def find_possible_charge(sentences: Sequence[Sentence], *, is_named: bool) -> Token | None:
-    """A dictation that names no document becomes a note, so time or a fee in it could go unbilled."""
-    for sentence in sentences:
-        mentions_billing = BILLING_CUES.find_first(sentence.tokens) is not None
-        if is_named and not mentions_billing:
-            continue
-        mentions_work = mentions_billing or has_key(sentence.tokens, CHARGEABLE_WORDS)
-        for token in sentence.tokens:
-            if token.kind is TokenKind.DURATION or (mentions_work and token.may_be_charge):
-                return token
-    return None
 
 
 def build_summary(sentences: Sequence[Sentence]) -> Block:

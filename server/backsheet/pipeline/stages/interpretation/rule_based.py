@@ -11,6 +11,7 @@ from backsheet.pipeline.stages.interpretation.attendance_note.sections import in
 from backsheet.pipeline.stages.interpretation.brief import interpret_brief
 from backsheet.pipeline.stages.interpretation.correspondence import interpret_correspondence
 from backsheet.pipeline.stages.interpretation.fee_note.assembly import interpret_fee_note
+from backsheet.pipeline.stages.interpretation.fee_note.unbilled_fees import list_unbilled_fee_flags
 from backsheet.pipeline.stages.interpretation.instruction.separation import (
     SeparatedDictation,
     separate_instruction,
@@ -37,6 +38,7 @@ class RuleBasedInterpreter:
         date_format = context.style_rules.get(dictation.type, StyleRules()).date_format
         dictation = replace(dictation, content=restyle_dates(dictation.content, date_format))
         content = CONTENT_INTERPRETERS[dictation.type](dictation, context)
+        content.review_flags += list_unbilled_fee_flags(dictation)
 
         body, header = content.body, dictation.header
         body.recipients = (body.recipients or header.recipients)[:MAX_LIST_LENGTH]

@@ -33,10 +33,19 @@ CENT_UNITS = load_words("numbers.cent_units")
 RATE_UNITS = load_phrases("numbers.rate_units")
 PERIOD_UNITS = load_phrases("numbers.period_units")
 MONEY_CUES = load_words("numbers.money_cues")
+LABEL_WORDS = load_words("numbers.label_words")
 WRITTEN_SUM_PATTERN = re.compile(
-    r"(?P<prefix>[€£$]|eur|gbp)?(?P<digits>[0-9.,]+)(?P<suffix>k|m|p|c|ph|e|eur|gbp)?"
+    r"(?P<prefix>[€£$]|eur|gbp)?(?P<digits>[0-9.,]+)(?P<suffix>k|m|bn|p|c|ph|e|eur|gbp)?"
 )
-SUFFIX_SCALES = {"k": Decimal(1000), "m": Decimal(1_000_000), "p": Decimal("0.01"), "c": Decimal("0.01")}
+# "£12.5 million" and "13p" are already as a typist would write them.
+KEPT_SUM_PATTERN = re.compile(r"[€£$][0-9.,]+(?:m|bn| [mb]illion)|[0-9]+p")
+SUFFIX_SCALES = {
+    "k": Decimal(1000),
+    "m": Decimal(10**6),
+    "bn": Decimal(10**9),
+    "p": Decimal("0.01"),
+    "c": Decimal("0.01"),
+}
 CODE_SYMBOLS = {"e": "€", "eur": "€", "gbp": "£"}
 MONEY_CUE_DISTANCE = 6
 # Above this, "2,000 an hour" needs "at" or "rate" before it to be a rate and not a fee and a duration.
@@ -54,7 +63,9 @@ def read_money(tokens: Tokens, index: int, default_symbol: str) -> Rewrite | Non
     if parsed is None:
         return None
     (amount, end), symbol = parsed
-    text = format_sum(amount, symbol or default_symbol)
+    written_text = " ".join(token.text for token in tokens[index:end])
+    is_kept = tokens[index].is_quoted or KEPT_SUM_PATTERN.fullmatch(written_text)
+    text = written_text if is_kept else format_sum(amount, symbol or default_symbol)
     if tokens[index].key.endswith("ph"):
         return Rewrite(end, [merge_tokens(tokens[index:end], TokenKind.RATE, f"{text} an hour", amount)])
     if rate_end := find_rate_unit_end(tokens, index, ParsedNumber(amount, end)):
@@ -75,7 +86,8 @@ def parse_written_sum(tokens: Tokens, index: int) -> tuple[ParsedNumber, str] | 
     unmarked_suffixes = (None, "m") if get_key(tokens, index - 1) in ("at", "@") else (None, "m", "c")
     if match is None or amount is None or (not match["prefix"] and match["suffix"] in unmarked_suffixes):
         return None
-    if match["suffix"] == "p" and (amount > 99 or tokens[index].text.endswith("P")):
+    is_label = not match["prefix"] and get_key(tokens, index - 1) in LABEL_WORDS
+    if is_label or (match["suffix"] in ("p", "c") and (amount > 99 or tokens[index].text[-1].isupper())):
         return None
     scale = SCALES.get(get_key(tokens, index + 1), 1)
     symbol = CODE_SYMBOLS.get(match["prefix"] or match["suffix"], match["prefix"] or "")
@@ -90,6 +102,9 @@ def parse_spoken_sum(tokens: Tokens, index: int) -> tuple[ParsedNumber, str] | N
     if number is None:
         return None
     if unit := CURRENCY_UNITS.match_at(tokens, number.end):
+        # As in "in 1997 Euro NCAP began testing".
+        if get_key(tokens, index - 1) in ("in", "since") and parse_year(tokens, index):
+            return None
         return add_cents(tokens, ParsedNumber(number.value, unit.end)), unit.value
     if get_key(tokens, number.end) in CENT_UNITS - {"p"}:
         return ParsedNumber(number.value / 100, number.end + 1), ""
@@ -141,7 +156,7 @@ def is_implied_sum(tokens: Tokens, index: int, number: ParsedNumber) -> bool:
         or not (following.is_boundary or following.key in FUNCTION_WORDS)
     ):
         return False
-    if tokens[index].key.isdigit() and number.end == index + 1:
+    if tokens[index].key[0].isdigit():
         return False
     return has_key(get_preceding(tokens, index, MONEY_CUE_DISTANCE), MONEY_CUES)
 
@@ -149,7 +164,7 @@ def is_implied_sum(tokens: Tokens, index: int, number: ParsedNumber) -> bool:
 def complete_sum_range(tokens: Tokens, index: int) -> Rewrite | None:
     """Give the first number of "between fifty and seventy thousand pounds" its scale and currency."""
     low, high = tokens[index], get_token(tokens, index + 2)
-    if low.kind is not TokenKind.NUMBER or high.kind is not TokenKind.MONEY:
+    if low.kind is not TokenKind.NUMBER or high.kind is not TokenKind.MONEY or high.text[0] not in "€£$":
         return None
     connector = tokens[index + 1].key
     if not (connector in ("to", "or") or (connector == "and" and get_key(tokens, index - 1) == "between")):

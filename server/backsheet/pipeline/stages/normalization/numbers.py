@@ -5,7 +5,7 @@ import unicodedata
 from decimal import Decimal
 from typing import NamedTuple
 
-from backsheet.pipeline.stages.lexicon.phrases import load_entry, load_phrases
+from backsheet.pipeline.stages.lexicon.phrases import load_entry, load_phrases, load_words
 from backsheet.pipeline.stages.tokens import Tokens, get_key, get_token, skip_key
 
 SIMPLE_CARDINALS: dict[str, int] = load_entry("numbers.cardinals")
@@ -15,6 +15,8 @@ CARDINALS = SIMPLE_CARDINALS | {f"{ten}-{unit}": TENS[ten] + UNITS[unit] for ten
 DIGIT_WORDS = UNITS | {"zero": 0, "nought": 0, "oh": 0, "o": 0}
 SCALES: dict[str, int] = load_entry("numbers.scales")
 MAX_COUNTS: dict[str, int] = load_entry("numbers.max_counts")
+MULTIPLIERS = load_words("numbers.multipliers")
+ONE_WORDS = load_words("numbers.words_for_one")
 FRACTIONS = load_phrases("numbers.fractions")
 DIGITS_PATTERN = re.compile(r"(?:[0-9]{1,3}(?:,[0-9]{3}){1,3}|[0-9]{0,12})(?:\.[0-9]{1,4})?")
 DECIMAL_COMMA_PATTERN = re.compile(r"[0-9]{1,6},[0-9]{2}")
@@ -109,13 +111,12 @@ def parse_group(tokens: Tokens, index: int) -> ParsedNumber | None:
 
 
 def parse_hundreds(tokens: Tokens, index: int) -> ParsedNumber | None:
-    if get_key(tokens, index) == "a" and get_key(tokens, index + 1) in (
-        "hundred",
-        "thousand",
-        "grand",
-        "million",
+    multiplier_index = skip_key(tokens, index, "a")
+    if (
+        get_key(tokens, multiplier_index) in MULTIPLIERS
+        and get_key(tokens, multiplier_index - 1) in ONE_WORDS
     ):
-        first: ParsedNumber | None = ParsedNumber(Decimal(1), index + 1)
+        first: ParsedNumber | None = ParsedNumber(Decimal(1), multiplier_index)
     else:
         first = parse_below_hundred(tokens, index)
     if first is None:

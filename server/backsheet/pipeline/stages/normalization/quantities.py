@@ -11,6 +11,7 @@ from backsheet.pipeline.stages.normalization.durations import read_duration
 from backsheet.pipeline.stages.normalization.money import PERIOD_UNITS, read_money
 from backsheet.pipeline.stages.normalization.numbers import (
     CARDINALS,
+    MULTIPLIERS,
     ParsedNumber,
     list_run_on_splits,
     parse_longest_number,
@@ -24,7 +25,21 @@ PERCENT_UNITS = load_phrases("numbers.percent_units")
 TIME_SUFFIXES = load_phrases("dates.time_suffixes")
 WRITTEN_TIME_PATTERN = re.compile(r"[0-9.:]{1,5}[ap]m")
 FIRST_WORDS = frozenset(
-    {*CARDINALS, "a", "an", "another", "half", "quarter", "hour", "point", "eur", "gbp", "€", "£"}
+    {
+        *CARDINALS,
+        *MULTIPLIERS,
+        "a",
+        "an",
+        "another",
+        "half",
+        "quarter",
+        "hour",
+        "point",
+        "eur",
+        "gbp",
+        "€",
+        "£",
+    }
 )
 RUN_ON_UNCERTAINTY = Uncertainty(
     FlagCode.UNCERTAIN_AMOUNT, "Two figures ran together here. Check that they were separated correctly."
@@ -64,7 +79,12 @@ def classify_count(tokens: Tokens, index: int, number: ParsedNumber) -> tuple[To
     if unit := PERIOD_UNITS.match_at(tokens, number.end):
         return TokenKind.PERIOD, unit.end, None
     if unit := PERCENT_UNITS.match_at(tokens, number.end):
-        return TokenKind.WORD, unit.end, f"{format_quantity(number.value)}%"
+        is_written = not is_spoken and number.end == index + 1
+        return (
+            TokenKind.WORD,
+            unit.end,
+            f"{tokens[index].text if is_written else format_quantity(number.value)}%",
+        )
     if unit := TIME_SUFFIXES.match_at(tokens, number.end):
         return (
             TokenKind.TIME,

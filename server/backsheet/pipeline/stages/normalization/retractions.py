@@ -3,10 +3,12 @@
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import (
     DETERMINERS,
+    EXPENSE_WORDS,
     MATTER_NOUNS,
     PREPOSITIONS,
     SUBJECT_PRONOUNS,
     TASK_VERBS,
+    WORK_WORDS,
 )
 from backsheet.pipeline.stages.normalization.correction_cues import PAUSE_KEYS, VERB_INTRODUCERS, CueStrength
 from backsheet.pipeline.stages.normalization.correction_site import (
@@ -46,7 +48,9 @@ def retract_words(site: CorrectionSite) -> int | None:
     ):
         return site.remove_with_flag(len(site.before) - 1, resume_index)
     if fee_start := find_last_fee_start(site.before):
-        return site.remove_with_flag(fee_start, resume_index)
+        is_whole_fee = has_key(site.before[fee_start : fee_start + 1], WORK_WORDS | EXPENSE_WORDS)
+        remove = site.remove_from if is_certain and is_whole_fee else site.remove_with_flag
+        return remove(fee_start, resume_index)
     sentence_start = find_retractable_start(site.output, site.offset + len(site.before))
     is_partial = has_key(site.tokens[site.cue.start : site.cue.end], ("bit", "part")) and has_key(
         site.before, {","}
@@ -105,11 +109,19 @@ def find_instruction_end(sentence: Tokens) -> int:
 
 def find_last_fee_start(before: Tokens) -> int | None:
     """In a list of fees, only the last one is retracted."""
-    indexes = [index for index, token in enumerate(before) if token.may_be_charge]
+    indexes = [
+        index for index, token in enumerate(before) if token.may_be_charge and not is_rate(before, index)
+    ]
     if len(indexes) < 2 or indexes[-1] < len(before) - NEAR_DISTANCE:
         return None
     between = range(indexes[-2] + 1, indexes[-1])
     return next((index for index in between if before[index].key in CLAUSE_LINKS), between.start)
+
+
+def is_rate(tokens: Tokens, index: int) -> bool:
+    return (
+        get_key(tokens, index - 1) in ("at", "@") and get_token(tokens, index - 2).kind is TokenKind.DURATION
+    )
 
 
 def skip_retraction_remark(tokens: Tokens, index: int) -> int:

@@ -26,6 +26,7 @@ from backsheet.pipeline.stages.sentences import is_punctuated
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, has_key, skip_key
 
 ADDITION_WORDS = load_words("commands.correction_context.addition_words")
+ERROR_WORDS = load_words("commands.correction_context.error_words")
 QUOTED_DOCUMENTS = load_phrases("commands.correction_context.quoted_documents")
 MAX_CORRECTION_RATIO = 100
 TRAILING_CUES = load_phrases("commands.correction_context.trailing_cues")
@@ -62,7 +63,8 @@ def replace_value(site: CorrectionSite) -> int | None:
         return None
     end = start + repair.consumed_count
     site.output[site.offset :] = repair.tokens
-    if explanation or is_doubtful(site, end):
+    is_explained = site.before[-1].may_be_charge and has_key(explanation, ERROR_WORDS)
+    if (explanation and not is_explained) or is_doubtful(site, end):
         site.flag_removal([*(token for token in site.before if token not in repair.tokens), *explanation])
     return skip_rejected_value(site, end)
 

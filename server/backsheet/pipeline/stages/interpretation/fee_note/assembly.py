@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from decimal import Decimal
+from functools import partial
 
 from backsheet.documents.content import DraftContent, FlagCode, ReviewFlag
 from backsheet.documents.fees import FeeLine, FeeLineKind, compute_fee_totals
@@ -10,14 +11,15 @@ from backsheet.pipeline.stages.contracts import DraftingContext
 from backsheet.pipeline.stages.flags import create_flag
 from backsheet.pipeline.stages.interpretation.fee_note.clock_times import read_time_range
 from backsheet.pipeline.stages.interpretation.fee_note.descriptions import render_description, select_phrases
-from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeNoteState
+from backsheet.pipeline.stages.interpretation.fee_note.entries import DEFAULT_DESCRIPTION, FeeNoteState
 from backsheet.pipeline.stages.interpretation.fee_note.figures import classify_figures
-from backsheet.pipeline.stages.interpretation.fee_note.itemization import DEFAULT_DESCRIPTION, add_item
+from backsheet.pipeline.stages.interpretation.fee_note.itemization import add_item
 from backsheet.pipeline.stages.interpretation.fee_note.items import split_items
 from backsheet.pipeline.stages.interpretation.fee_note.lines import build_line
 from backsheet.pipeline.stages.interpretation.fee_note.multiples import apply_multiple
 from backsheet.pipeline.stages.interpretation.fee_note.rates import assign_rates
 from backsheet.pipeline.stages.interpretation.fee_note.residue import ResidueFinder, may_change_fee
+from backsheet.pipeline.stages.interpretation.fee_note.times_signs import read_times_sign
 from backsheet.pipeline.stages.interpretation.fee_note.vat import assign_vat_treatments
 from backsheet.pipeline.stages.interpretation.fee_note.waivers import apply_waivers
 from backsheet.pipeline.stages.interpretation.instruction.separation import SeparatedDictation
@@ -32,8 +34,10 @@ RESIDUE_WARNING = "“{quote}” was not applied to any line. Check whether it c
 
 def interpret_fee_note(dictation: SeparatedDictation, context: DraftingContext) -> DraftContent:
     usual_rate = context.default_hourly_rate or Decimal(0)
-    tokens = classify_figures(apply_rule(dictation.content, read_time_range), usual_rate)
-    state = apply_rules(tokens, usual_rate, CURRENCY_SYMBOLS[context.currency])
+    currency_symbol = CURRENCY_SYMBOLS[context.currency]
+    tokens = apply_rule(dictation.content, partial(read_times_sign, currency_symbol=currency_symbol))
+    tokens = classify_figures(apply_rule(tokens, read_time_range), usual_rate)
+    state = apply_rules(tokens, usual_rate, currency_symbol)
     content = build_content(state, context) if state.entries else build_unpriced_content(tokens)
     content.review_flags += list_figure_flags(dictation.content, tokens, content.fee_lines)
     content.review_flags += [
@@ -98,7 +102,7 @@ def list_figure_flags(original_tokens: Tokens, tokens: Tokens, lines: list[FeeLi
 def collect_correct_totals(lines: list[FeeLine], context: DraftingContext) -> set[tuple[TokenKind, Decimal]]:
     """Return the kind and number of each figure that would restate `lines` correctly."""
     totals = compute_fee_totals(lines, context.vat_rate_pct)
-    sums = [totals.subtotal, totals.total, *(line.net for line in lines if line.net)]
+    sums = [totals.subtotal, totals.vat, totals.total, *(line.net for line in lines if line.net)]
     total_hours = sum((line.hours or Decimal(0) for line in lines), Decimal(0))
     return {(TokenKind.DURATION, total_hours), *((TokenKind.MONEY, amount) for amount in sums)}
 

@@ -55,10 +55,18 @@ def read_derived_rate(tokens: Tokens, index: int, earlier: EarlierFigures) -> Re
         rate, end = earlier.last_rate, start + 1
     else:
         return None
-    if is_rate_stated(tokens, end):
+    if is_rate_stated(tokens, end) or qualifies_noun(tokens, end - 1):
         return None
     rate *= Decimal(factor.value if factor else 1)
     return Rewrite(end, [merge_tokens(tokens[index:end], TokenKind.RATE, number=rate)])
+
+
+def qualifies_noun(tokens: Tokens, index: int) -> bool:
+    """Match the middle word of "the same judge" and "half that day", which are not figures."""
+    following = get_token(tokens, index + 1)
+    return tokens[index].key in ("same", "that") and not (
+        following.is_boundary or following.key in ("for", "and", "on")
+    )
 
 
 def is_rate_stated(tokens: Tokens, index: int) -> bool:
@@ -71,13 +79,7 @@ def is_rate_stated(tokens: Tokens, index: int) -> bool:
 def read_derived_charge(tokens: Tokens, index: int, last_charge: Token | None) -> Rewrite | None:
     factor = FACTORS.match_at(tokens, index)
     phrase = PREVIOUS_FEES.match_at(tokens, factor.end) if factor else REPEATS.match_at(tokens, index)
-    if phrase is None or last_charge is None:
-        return None
-    following = get_token(tokens, phrase.end)
-    # "The same judge" and "half that day" are not figures.
-    if tokens[phrase.end - 1].key in ("same", "that") and not (
-        following.is_boundary or following.key in ("for", "and", "on")
-    ):
+    if phrase is None or last_charge is None or qualifies_noun(tokens, phrase.end - 1):
         return None
     number = last_charge.number * Decimal(factor.value if factor else 1)
     figure = merge_tokens(tokens[index : phrase.end], last_charge.kind, number=number)

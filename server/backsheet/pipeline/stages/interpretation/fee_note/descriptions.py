@@ -21,6 +21,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     is_common_word,
     is_finite_verb,
 )
+from backsheet.pipeline.stages.normalization.dates import MONTHS
 from backsheet.pipeline.stages.people import is_possessive
 from backsheet.pipeline.stages.rendering import capitalize_first, render_tokens
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token, has_key
@@ -33,9 +34,11 @@ GENERIC_DESCRIPTIONS = load_words("fees.generic_descriptions")
 COMMENT_OPENERS = load_words("fees.comment_openers")
 PERSONAL_SUBJECTS = load_words("fees.personal_subjects")
 PRODUCT_PHRASES = load_phrases("fees.product_phrases")
+PREAMBLE_ENDINGS = load_phrases("fees.preamble_endings")
 WORK_VERBS = load_words("fees.work_verbs")
 PHRASE_LINKS = load_words("fees.phrase_links")
-BILLABLE_WORDS = (WORK_WORDS | EXPENSE_WORDS | load_words("fees.product_words")) - OUTLAY_WORDS
+LISTED_BILLABLE_WORDS = (WORK_WORDS | EXPENSE_WORDS | load_words("fees.product_words")) - OUTLAY_WORDS
+BILLABLE_WORDS = LISTED_BILLABLE_WORDS | {f"{word}s" for word in LISTED_BILLABLE_WORDS}
 NON_DESCRIPTIVE_WORDS = EDGE_WORDS | FUNCTION_WORDS | GENERIC_DESCRIPTIONS | MATTER_NOUNS - BILLABLE_WORDS
 NON_NOUN_KINDS = (TokenKind.NUMBER, TokenKind.TIME, TokenKind.PERSON)
 CLAUSE_SEPARATORS = frozenset(",;:-().?!")
@@ -66,7 +69,7 @@ def render_description(phrases: list[Tokens]) -> str:
 def select_description(before: Tokens, after: Tokens, context: Tokens) -> list[Tokens]:
     """Return the phrases that name a figure's work. `context` is the sentence before the figure's own."""
     after = remove_matter_phrase(after)
-    earlier = select_phrases(remove_matter_phrase(remove_matter_name(before)))
+    earlier = select_phrases(remove_matter_phrase(remove_matter_name(remove_preamble(before))))
     later = select_phrases(after, default_index=0)
     # "Refresher €900 for day two" is one phrase.
     continuation = trim_end(next(split_clauses(after))) if get_key(after, 0) in PREPOSITIONS else []
@@ -76,7 +79,7 @@ def select_description(before: Tokens, after: Tokens, context: Tokens) -> list[T
         phrases = later
     else:
         phrases = earlier or later
-    context_phrase = extract_work_phrase(context)
+    context_phrase = extract_work_phrase(remove_preamble(context))
     if context_phrase and render_description(phrases) in ("", "Brief fee"):
         return [*phrases, context_phrase]
     return phrases or select_phrases(context)
@@ -166,6 +169,7 @@ def is_common_noun(token: Token) -> bool:
         or token.is_party
         or token.key in NON_DESCRIPTIVE_WORDS
         or token.kind in NON_NOUN_KINDS
+        or token.key in MONTHS
     ):
         return False
     lemmas = get_lemmas(token.key)
@@ -189,6 +193,12 @@ def trim_end(tokens: Tokens) -> Tokens:
 
 def is_edge_word(token: Token) -> bool:
     return token.is_boundary or token.key in EDGE_WORDS
+
+
+def remove_preamble(tokens: Tokens) -> Tokens:
+    """Drop the start of "send in my fees for the notice of appeal", if the rest still names work."""
+    ends = [match.end for match in PREAMBLE_ENDINGS.find_all(tokens)]
+    return tokens[max((end for end in ends if has_billable_word(tokens[end:])), default=0) :]
 
 
 def remove_matter_name(tokens: Tokens) -> Tokens:

@@ -6,10 +6,12 @@ from decimal import Decimal
 from backsheet.pipeline.stages.interpretation.fee_note.descriptions import has_billable_word
 from backsheet.pipeline.stages.interpretation.fee_note.items import FeeItem
 from backsheet.pipeline.stages.interpretation.fee_note.vat_phrases import VatTreatment
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import EXPENSE_WORDS
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, has_key
 
+DEFAULT_DESCRIPTION = "Professional fee"
+PURCHASE_WORDS = EXPENSE_WORDS | load_words("fees.purchase_verbs")
 PROBABLE_OUTLAY = load_phrases("fees.probable_outlay")
 
 
@@ -35,7 +37,7 @@ class FeeEntry:
 
     @property
     def is_expense(self) -> bool:
-        return not self.is_hourly and (has_key(self.item.tokens, EXPENSE_WORDS) or self.is_probable_outlay)
+        return not self.is_hourly and (has_key(self.item.tokens, PURCHASE_WORDS) or self.is_probable_outlay)
 
     @property
     def is_work(self) -> bool:

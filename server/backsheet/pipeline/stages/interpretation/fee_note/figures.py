@@ -3,15 +3,21 @@
 import re
 from dataclasses import replace
 from decimal import Decimal
-from itertools import takewhile
 
 from backsheet.documents.content import FlagCode
+from backsheet.documents.fees import MAX_HOURS
 from backsheet.pipeline.stages.interpretation.fee_note.derived_figures import (
     EarlierFigures,
     read_derived_figure,
 )
-from backsheet.pipeline.stages.interpretation.fee_note.descriptions import BILLABLE_WORDS, is_phrase_word
-from backsheet.pipeline.stages.interpretation.fee_note.rate_figures import classify_rate
+from backsheet.pipeline.stages.interpretation.fee_note.descriptions import is_phrase_word
+from backsheet.pipeline.stages.interpretation.fee_note.rate_figures import RATE_LINKS, classify_rate
+from backsheet.pipeline.stages.interpretation.fee_note.times_signs import TIMES_SIGN
+from backsheet.pipeline.stages.interpretation.fee_note.uncharged_sums import (
+    REVISION_CUES,
+    UNUSED_SUM,
+    classify_uncharged_sum,
+)
 from backsheet.pipeline.stages.interpretation.fee_note.vat_phrases import parse_vat_phrase
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import PREPOSITIONS, WORK_WORDS
@@ -35,24 +41,15 @@ from backsheet.pipeline.stages.tokens import (
 
 NON_FIGURE_CUES = load_phrases("fees.reference_cues", "fees.idiom_cues")
 REJECTION_CUES = load_phrases("fee_modifiers.kinds.rejection")
-NON_FEE_CUES = load_phrases("fees.non_fee_cues")
-TOPIC_CUES = load_phrases("fees.topic_cues")
-PAYMENT_CUES = load_phrases("fees.payment_cues")
-REVISION_CUES = load_phrases("fee_modifiers.kinds.revision")
-CASE_WORDS = load_words("fees.case_words")
-CHARGING_WORDS = load_words("fees.charging_words")
-FEE_EVIDENCE_WORDS = CHARGING_WORDS | BILLABLE_WORDS
 COUNT_NOUNS = load_words("fees.count_nouns")
 LABEL_WORDS = load_words("fees.label_words")
+LUMP_SUM_WORDS = load_words("fees.lump_sum_words")
 TIME_PREPOSITIONS = load_words("fees.time_prepositions")
 EVENT_TIME_PREFIXES = load_phrases("fees.event_time_prefixes")
 EVENT_TIME_SUFFIXES = load_words("fees.event_time_suffixes")
 TIME_OF_DAY_PATTERN = re.compile(r"(?:[1-9]|1[0-7])\.(?:00|15|30|45)")
-MULTIPLIER_PATTERN = re.compile(r"[x×]([0-9]{1,2})|([0-9]{1,2})[x×]")
 RECENT_YEAR_PATTERN = re.compile(r"20[1-3][0-9]")
 MIN_BARE_SUM = 10
-MAX_CASE_WORD_DISTANCE = 12
-UNUSED_SUM = Uncertainty(FlagCode.UNCERTAIN_AMOUNT, "“{quote}” was mentioned but is not charged on any line.")
 ASSUMED_HOURS = Uncertainty(FlagCode.UNCERTAIN_AMOUNT, "“{quote}” had no unit, and was taken as hours.")
 
 
@@ -65,7 +62,6 @@ def classify_figures(tokens: Tokens, usual_rate: Decimal) -> list[Token]:
         index, replacement = (
             keep_vat_phrase(tokens, index)
             or read_derived_figure(tokens, index, earlier)
-            or split_multiplier(tokens, index)
             or join_subsection(tokens, index)
             or Rewrite(index + 1, [classify_token(tokens, index, earlier.last_charge)])
         )
@@ -81,18 +77,6 @@ def keep_vat_phrase(tokens: Tokens, index: int) -> Rewrite | None:
     """Pass over "zero VAT" and "VAT at the standard rate", which hold no figure."""
     phrase = parse_vat_phrase(tokens, index)
     return Rewrite(phrase.end, list(tokens[index : phrase.end])) if phrase else None
-
-
-def split_multiplier(tokens: Tokens, index: int) -> Rewrite | None:
-    """Turn "x2" or "2x" into a sign and a count."""
-    token = tokens[index]
-    match = MULTIPLIER_PATTERN.fullmatch(token.key)
-    if match is None:
-        return None
-    digits = match[1] or match[2]
-    count = replace(token, kind=TokenKind.NUMBER, text=digits, key=digits, number=Decimal(digits))
-    sign = replace(token, text="x", key="x")
-    return Rewrite(index + 1, [sign, count] if match[1] else [count, sign])
 
 
 def join_subsection(tokens: Tokens, index: int) -> Rewrite | None:
@@ -125,9 +109,11 @@ def classify_token(tokens: Tokens, index: int, last_charge: Token | None) -> Tok
         return replace(token, kind=TokenKind.WORD, uncertainty=UNUSED_SUM) if is_time_of_event else token
     if token.kind is TokenKind.NUMBER and (other := classify_non_sum(tokens, index, last_charge)):
         return other
-    if is_about_case(tokens, index) or PAYMENT_CUES.match_at(tokens, index + 1):
-        return replace(token, kind=TokenKind.WORD, uncertainty=UNUSED_SUM)
-    return classify_rate(tokens, index, last_charge) or replace(token, kind=TokenKind.MONEY)
+    return (
+        classify_uncharged_sum(tokens, index)
+        or classify_rate(tokens, index, last_charge)
+        or replace(token, kind=TokenKind.MONEY)
+    )
 
 
 def classify_non_sum(tokens: Tokens, index: int, last_charge: Token | None) -> Token | None:
@@ -140,22 +126,51 @@ def classify_non_sum(tokens: Tokens, index: int, last_charge: Token | None) -> T
     )
     if may_be_time and (token.number <= 12 or TIME_OF_DAY_PATTERN.fullmatch(token.text)):
         return replace(token, kind=TokenKind.TIME)
+    if is_time_at_rate(tokens, index, last_charge):
+        return replace(token, kind=TokenKind.DURATION)
     if is_label(tokens, index) or is_count(tokens, index) or get_key(tokens, index + 1) == "?":
         return token
     return classify_small_number(tokens, index, last_charge) if token.number < MIN_BARE_SUM else None
 
 
+def is_time_at_rate(tokens: Tokens, index: int, last_charge: Token | None) -> bool:
+    """Match the first number of "drafting 2.5 x 200", and of a "travel 1 x 100" that follows it."""
+    number = tokens[index].number
+    follows_hours = last_charge is not None and last_charge.kind is TokenKind.DURATION
+    has_rate = get_key(tokens, index + 1) in RATE_LINKS and get_token(tokens, index + 2).number > MAX_HOURS
+    return has_rate and number <= MAX_HOURS and (number % 1 > 0 or (follows_hours and number == 1))
+
+
 def is_label(tokens: Tokens, index: int) -> bool:
     """Match "day two", "bill number 412" and a year."""
     token, previous_word = tokens[index], get_key(tokens, index - 1).rpartition(" ")[2]
+    if previous_word in LUMP_SUM_WORDS:
+        return False
     is_year = RECENT_YEAR_PATTERN.fullmatch(token.text) or (
         token.text.isdigit()
         and 1900 < token.number < 2100
         and previous_word in {*MONTHS, "in", "since", "from"}
     )
-    return bool(is_year) or (
-        previous_word in LABEL_WORDS
-        and (token.number < 100 or previous_word in ("number", "no", "ref", "act"))
+    return (
+        bool(is_year)
+        or is_serial_number(tokens, index)
+        or (
+            previous_word in LABEL_WORDS
+            and (token.number < 100 or previous_word in ("number", "no", "ref", "act"))
+        )
+    )
+
+
+def is_serial_number(tokens: Tokens, index: int) -> bool:
+    """Match the 12 of "consultation 12: €100", where the next figure has no description of its own."""
+    separator, figure, following = (get_token(tokens, index + offset) for offset in (1, 2, 3))
+    return (
+        tokens[index].number in range(100)
+        and is_phrase_word(get_token(tokens, index - 1))
+        and separator.key in (",", ":", "-")
+        and figure.kind in CHARGE_KINDS
+        and figure.start > separator.end
+        and (following.ends_sentence or following.key in {";", *RATE_LINKS})
     )
 
 
@@ -163,27 +178,10 @@ def is_count(tokens: Tokens, index: int) -> bool:
     """Match "400 pages" and "reviewing 120 invoices", but not the sum in "brief 900 refresher 400"."""
     previous_key, following = get_key(tokens, index - 1), get_token(tokens, index + 1)
     if following.key in COUNT_NOUNS:
-        return tokens[index].number < 100 or following.key not in WORK_WORDS | {"x", "×", "copies"}
+        return tokens[index].number < 100 or following.key not in WORK_WORDS | {TIMES_SIGN, "copies"}
     is_plural = is_phrase_word(following) and following.key.endswith("s") and following.key not in WORK_WORDS
     return is_plural and (
         previous_key == "the" or (previous_key.endswith("ing") and previous_key != "hearing")
-    )
-
-
-def is_about_case(tokens: Tokens, index: int) -> bool:
-    """Match "an offer of €9,000", "advice on the €9,000 offer" and "it settled today for €9,000"."""
-    following = get_token(tokens, index + 1)
-    is_topic = TOPIC_CUES.match_before(tokens, index) and is_phrase_word(following)
-    if NON_FEE_CUES.match_before(tokens, index) or (
-        is_topic and following.key not in BILLABLE_WORDS | {"fee"}
-    ):
-        return True
-    preceding = reversed(get_preceding(tokens, index, MAX_CASE_WORD_DISTANCE))
-    clause = list(takewhile(lambda token: not (token.is_boundary or token.may_be_charge), preceding))
-    nearest_words = list(takewhile(lambda token: token.key not in FEE_EVIDENCE_WORDS, clause))
-    is_about_fee = len(nearest_words) < len(clause) and get_key(clause, 0) not in ("for", "at")
-    return has_key(nearest_words, CASE_WORDS) and not (
-        is_about_fee or REVISION_CUES.match_before(tokens, index)
     )
 
 
@@ -202,7 +200,9 @@ def classify_small_number(tokens: Tokens, index: int, last_charge: Token | None)
     is_pronoun = token.key == "one" and previous.key not in ("and", ",")
     if not stands_alone or previous.ends_sentence or is_pronoun or not (follows_hours or token.number % 1):
         return token
-    is_certain = follows_hours and (
-        token.number % 1 or (token.number > 1 and previous.key in ("another", "and", "was"))
+    is_elliptical = previous.key in ("another", "and", "was") or (
+        previous.key == "," and following.ends_sentence
     )
-    return hours if is_certain else replace(hours, uncertainty=ASSUMED_HOURS)
+    is_certain = follows_hours and (token.number % 1 or (token.number > 1 and is_elliptical))
+    names_sum = has_key(get_preceding(tokens, index, 2), LUMP_SUM_WORDS)
+    return hours if is_certain and not names_sum else replace(hours, uncertainty=ASSUMED_HOURS)

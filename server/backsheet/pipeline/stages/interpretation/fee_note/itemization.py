@@ -1,41 +1,43 @@
 """Decides whether each figure starts a line, changes an earlier one or restates a total."""
 
 from decimal import Decimal
-from itertools import compress
 
 from backsheet.pipeline.stages.interpretation.fee_note.descriptions import (
-    NEUTRAL_WORDS,
-    has_billable_word,
     has_description,
-    list_narration,
     render_description,
     select_description,
-    split_clauses,
 )
-from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry, FeeNoteState
-from backsheet.pipeline.stages.interpretation.fee_note.figures import CHARGING_WORDS
+from backsheet.pipeline.stages.interpretation.fee_note.entries import (
+    DEFAULT_DESCRIPTION,
+    FeeEntry,
+    FeeNoteState,
+)
 from backsheet.pipeline.stages.interpretation.fee_note.items import FeeItem
 from backsheet.pipeline.stages.interpretation.fee_note.modifiers import (
     OUTLAY_WORDS,
     ModifierKind,
     find_modifiers,
 )
+from backsheet.pipeline.stages.interpretation.fee_note.plausibility import (
+    casts_doubt_on_previous,
+    list_entry_warnings,
+)
 from backsheet.pipeline.stages.interpretation.fee_note.rate_figures import FIXED_FEE_WORDS
 from backsheet.pipeline.stages.interpretation.fee_note.revisions import (
-    ADDITION_WORDS,
     apply_revision,
+    get_adjustment_sign,
     list_cue_tokens,
 )
-from backsheet.pipeline.stages.interpretation.fee_note.statements import (
-    MAX_CLAUSE_TOKEN_COUNT,
-    MAX_ENTRY_DISTANCE,
-    collect_stems,
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.tokens import (
+    TokenKind,
+    has_key,
+    has_kind,
+    list_keys,
 )
-from backsheet.pipeline.stages.lexicon.phrases import load_words
-from backsheet.pipeline.stages.tokens import TokenKind, count_words, get_key, has_key, list_keys
 
 RESTATEMENT_WORDS = load_words("fees.restatement_words")
-DEFAULT_DESCRIPTION = "Professional fee"
+INCLUSION_CUES = load_phrases("fees.inclusion_cues")
 UNCLEAR_WORK = "It was not clear what “{quote}” is for."
 
 
@@ -49,15 +51,23 @@ def add_item(item: FeeItem, state: FeeNoteState, rates: set[Decimal]) -> None:
 
 def add_later_item(item: FeeItem, state: FeeNoteState, rates: set[Decimal]) -> None:
     previous = state.entries[-1]
-    is_total = any(find_modifiers(item.tokens, ModifierKind.TOTAL))
     is_product = list_keys(item.before or previous.item.after[-1:]) == ["="]
+    is_total = any(find_modifiers(item.tokens, ModifierKind.TOTAL)) or has_key(item.before[-1:], {"vat"})
+    has_rate = item.charge.kind is TokenKind.DURATION and has_kind(item.after, TokenKind.RATE)
     is_described = (item.has_description and not is_product) or has_key(item.tokens, OUTLAY_WORDS)
-    if is_described or (has_description(item.context) and not is_total):
+    is_restatement = is_total or is_product or has_key(item.before, RESTATEMENT_WORDS)
+    if get_adjustment_sign(item) < 0 or is_included_in_fee(item, previous.item):
+        # The figure stays unused, and so is flagged.
+        previous.item.remarks += [item.tokens, *item.remarks]
+    elif is_described or (
+        not is_total and (has_description(item.context) or (has_rate and not previous.is_hourly))
+    ):
         add_described_entry(item, state)
     elif is_fee_for_hours(item, previous, rates) and not is_total:
         replace_hours_with_fee(item, previous, state)
-    elif is_total or has_key(item.before, RESTATEMENT_WORDS) or item.charge.kind is not previous.charge.kind:
+    elif is_restatement or item.charge.kind is not previous.charge.kind:
         state.stated_totals.append(item.charge)
+        state.mark_used([token for token in item.before[-1:] if token.key == "vat"])
         previous.item.remarks += [item.tokens, *item.remarks]
     else:
         add_repeated_entry(item, previous, state)
@@ -68,42 +78,21 @@ def add_described_entry(item: FeeItem, state: FeeNoteState) -> None:
     words = [token for phrase in phrases for token in phrase]
     default_description = "Outlay" if has_key(item.tokens, OUTLAY_WORDS) else DEFAULT_DESCRIPTION
     entry = FeeEntry(item, item.charge, render_description(phrases) or default_description)
-    if may_repeat_line(entry, state):
-        entry.warnings.append("This work is on an earlier line too. Check that both should be charged.")
-    if not is_evidently_fee(item):
-        entry.warnings.append("“{quote}” was charged. Check that it is yours to charge.")
-    # In "reviewing four hours of CCTV, six hours", the first figure is part of a description.
-    if state.entries and (
-        get_key(item.before, 0) == "of" or state.entries[-1].description == DEFAULT_DESCRIPTION
-    ):
+    entry.warnings += list_entry_warnings(entry, words, state)
+    if state.entries and casts_doubt_on_previous(entry, state.entries[-1]):
         state.entries[-1].warnings.append(UNCLEAR_WORK)
     state.description_offsets.update(token.start for token in words)
     state.mark_used([item.charge])
     state.entries.append(entry)
 
 
-def is_evidently_fee(item: FeeItem) -> bool:
-    """Match "the motion was €500", "mark it at €500" and "IRH €500", but not "the car was €500"."""
-    if has_key(item.tokens, CHARGING_WORDS) or count_words(item.tokens) == 1:
-        return True
-    *_, clause = split_clauses(item.before[-MAX_CLAUSE_TOKEN_COUNT:])
-    narration = {token.key for token in compress(clause, list_narration(clause))}
-    # In "the judge kept us waiting two hours", somebody else did something.
-    if narration - NEUTRAL_WORDS and narration.isdisjoint(("i", "ive", "we")):
+def is_included_in_fee(item: FeeItem, previous: FeeItem) -> bool:
+    """Match the second figure of "€5,000, which covers ten hours' reading" and "€5,000 (10h reading)"."""
+    between = item.before if item.starts_sentence else [*previous.after[-2:], *item.before]
+    cue = INCLUSION_CUES.find_first(between)
+    if cue is None or has_key(between, {"vat", ")"}) or not item.has_description:
         return False
-    is_list_item = item.has_description and not narration
-    return is_list_item or has_billable_word(item.tokens) or item.charge.kind is TokenKind.DURATION
-
-
-def may_repeat_line(entry: FeeEntry, state: FeeNoteState) -> bool:
-    """Return whether nothing tells the work of `entry` from that of an earlier line."""
-    tokens = entry.item.tokens
-    if has_key(tokens, ADDITION_WORDS) or any(token.dates for token in tokens):
-        return False
-    stems = collect_stems(entry.description)
-    return bool(stems) and any(
-        stems <= collect_stems(other.description) for other in state.entries[-MAX_ENTRY_DISTANCE:]
-    )
+    return not has_description([token for token in item.before if token not in between[cue.start : cue.end]])
 
 
 def is_fee_for_hours(item: FeeItem, previous: FeeEntry, rates: set[Decimal]) -> bool:
@@ -112,7 +101,7 @@ def is_fee_for_hours(item: FeeItem, previous: FeeEntry, rates: set[Decimal]) -> 
         return False
     is_product = any(previous.charge.number * rate == item.charge.number for rate in rates)
     return has_key(item.tokens, FIXED_FEE_WORDS) or not (
-        is_product or has_key(item.before, RESTATEMENT_WORDS)
+        is_product or has_key(item.before, RESTATEMENT_WORDS) or has_kind(previous.item.after, TokenKind.RATE)
     )
 
 

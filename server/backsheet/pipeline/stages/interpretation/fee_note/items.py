@@ -45,6 +45,7 @@ class FeeItem:
     # A MONEY or DURATION token.
     charge: Token
     after: Tokens
+    starts_sentence: bool
     # The sentence with no figure that comes directly before the item.
     context: Tokens = ()
     # The sentences between this item and the next that add no line.
@@ -78,7 +79,7 @@ def split_items(sentences: Sequence[Sentence]) -> tuple[list[Tokens], list[FeeIt
 def split_sentence(tokens: Tokens) -> list[FeeItem]:
     charge_indexes = [index for index, token in enumerate(tokens) if token.kind in CHARGE_KINDS]
     limits = [*charge_indexes, len(tokens), len(tokens)]
-    items = []
+    items: list[FeeItem] = []
     start = 0
     for position, index in enumerate(charge_indexes):
         next_index, following_index = limits[position + 1], limits[position + 2]
@@ -89,7 +90,7 @@ def split_sentence(tokens: Tokens) -> list[FeeItem]:
             if is_last
             else find_item_end(before, tokens[index], gap, tokens[next_index + 1 : following_index])
         )
-        items.append(FeeItem(before, tokens[index], gap[:length]))
+        items.append(FeeItem(before, tokens[index], gap[:length], starts_sentence=not items))
         start = index + 1 + length
     return items
 

@@ -1,5 +1,6 @@
 """Builds the fee line of one entry. A figure that is out of range is kept and flagged, never clamped."""
 
+import re
 from datetime import date
 from decimal import Decimal
 
@@ -10,12 +11,16 @@ from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry
 from backsheet.pipeline.stages.interpretation.fee_note.modifiers import ModifierKind, find_modifiers
 from backsheet.pipeline.stages.interpretation.fee_note.vat_phrases import VatTreatment
 from backsheet.pipeline.stages.limits import MAX_BLOCK_TEXT_LENGTH, truncate_text
+from backsheet.pipeline.stages.normalization.money import MAX_IMPLIED_RATE
 from backsheet.pipeline.stages.normalization.numbers import CARDINALS, SCALES
 from backsheet.pipeline.stages.tokens import Token, get_key, get_span, has_key
 
 # The largest values that a FeeLine holds.
 MAX_STORED_AMOUNT = Decimal("99999999.99")
 MAX_STORED_HOURS = Decimal("9999.99")
+CLOCK_STYLE_HOURS_PATTERN = re.compile(r"[0-9]+\.(?:15|30|45)(?![0-9])")
+# "€2.500" is 2,500 on the Continent.
+GROUPING_POINT_PATTERN = re.compile(r"\D*[0-9]+\.[0-9]{3}")
 MIN_USUAL_FEE = 25
 MIN_UNUSUAL_FEE = 20_000
 
@@ -67,10 +72,16 @@ def set_hours_and_rate(line: FeeLine, entry: FeeEntry, context: DraftingContext)
         entry.warnings.append(
             f"“{charge.text}” was rounded to {hours} hours, and the fee is worked out from that."
         )
+    elif CLOCK_STYLE_HOURS_PATTERN.match(charge.text):
+        entry.warnings.append(f"“{charge.text}” was taken as a decimal, not as hours and minutes.")
 
     line.rate = to_net_amount(entry.rate, entry, context) if entry.rate else None
     if line.rate is None:
         entry.warnings.append("This line has no hourly rate. Enter one before sending.")
+    elif line.rate != context.default_hourly_rate and not MIN_USUAL_FEE <= line.rate <= MAX_IMPLIED_RATE:
+        entry.warnings.append(
+            f"{format_money(line.rate, context.currency)} is an unusual hourly rate. Check it."
+        )
     elif entry.vat_treatment is VatTreatment.INCLUSIVE:
         entry.warnings.append("The rate was given with VAT included, so the VAT was taken out of it.")
 
@@ -96,6 +107,8 @@ def list_amount_warnings(amount: Decimal | None, entry: FeeEntry, context: Draft
     amount_text = format_money(amount, context.currency)
     if charge.text[0] in "€£$" and charge.text[0] != CURRENCY_SYMBOLS[context.currency]:
         warnings.append(f"“{charge.text}” was entered as {amount_text}, with no currency conversion.")
+    if GROUPING_POINT_PATTERN.fullmatch(charge.key):
+        warnings.append(f"The point in this sum was taken as a decimal point, which gives {amount_text}.")
     if entry.is_expense and has_elided_hundred(charge):
         warnings.append(
             f"“{charge.key}” was taken as {amount_text}, not {format_money(amount / 100, context.currency)}."
@@ -105,7 +118,9 @@ def list_amount_warnings(amount: Decimal | None, entry: FeeEntry, context: Draft
         and round_half_up(amount * (1 + context.vat_rate_pct / 100)) != charge.number
     ):
         warnings.append(f"No fee plus VAT comes to exactly {charge.text}. The nearest is {amount_text}.")
-    is_odd = charge.number % 5 and entry.vat_treatment is not VatTreatment.INCLUSIVE
+    # "Two thousand five" may mean 2,500.
+    is_round = charge.number % 5 == 0 and charge.number % 1000 != 5
+    is_odd = not (is_round or "." in charge.text or entry.vat_treatment is VatTreatment.INCLUSIVE)
     if (amount < MIN_USUAL_FEE or is_odd) and charge.text[0] not in "€£$" and not entry.is_expense:
         warnings.append(f"“{charge.text}” had no unit, and was taken as {amount_text}.")
     if amount >= MIN_UNUSUAL_FEE and not has_key(entry.item.tokens, {"brief"}):

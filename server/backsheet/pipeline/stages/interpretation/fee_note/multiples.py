@@ -6,13 +6,16 @@ from backsheet.pipeline.stages.interpretation.fee_note.descriptions import BILLA
 from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry, FeeNoteState
 from backsheet.pipeline.stages.interpretation.fee_note.figures import is_label
 from backsheet.pipeline.stages.interpretation.fee_note.modifiers import ModifierKind, find_modifiers
-from backsheet.pipeline.stages.interpretation.fee_note.rate_figures import RATE_LINKS, TIMES_SIGNS
+from backsheet.pipeline.stages.interpretation.fee_note.rate_figures import RATE_LINKS
+from backsheet.pipeline.stages.interpretation.fee_note.times_signs import TIMES_SIGN
 from backsheet.pipeline.stages.lexicon.phrases import load_words
 from backsheet.pipeline.stages.normalization.money import format_sum
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, has_key
 
 MEASURED_NOUNS = load_words("fees.measured_nouns")
 REPEATED_FEE_NOUNS = load_words("fees.repeated_fee_nouns")
+# The most that a mile or a page is likely to cost.
+MAX_MEASURED_PRICE = 5
 # How far after a count its noun may be, in tokens.
 MAX_NOUN_DISTANCE = 3
 
@@ -22,7 +25,7 @@ def apply_multiple(entry: FeeEntry, state: FeeNoteState, currency_symbol: str) -
     item, tokens = entry.item, entry.item.tokens
     indexes = [index for index in range(len(tokens)) if may_be_multiplier(tokens, index)]
     per_unit = next(find_modifiers(tokens, ModifierKind.PER_UNIT), None)
-    is_priced = not entry.is_hourly and has_key(item.before[-1:], RATE_LINKS)
+    is_priced = has_key(item.before[-1:], {"of"} if entry.is_hourly else RATE_LINKS)
     # The count of "3 x €120" or "€120 x 3".
     signed_indexes = [
         index
@@ -39,9 +42,12 @@ def apply_multiple(entry: FeeEntry, state: FeeNoteState, currency_symbol: str) -
         return
 
     count = tokens[candidates[0]]
-    has_unit_price = has_key(get_nouns(tokens, candidates[0]), MEASURED_NOUNS | {"refreshers"})
-    is_explicit = per_unit or signed_indexes or has_unit_price or has_key(item.before[-1:], {"@"})
-    if len(candidates) > 1 or not is_explicit:
+    nouns = get_nouns(tokens, candidates[0])
+    has_unit_price = has_key(
+        nouns, MEASURED_NOUNS if entry.charge.number <= MAX_MEASURED_PRICE else {"refreshers"}
+    )
+    is_explicit = per_unit or signed_indexes or has_unit_price or has_key(item.before[-1:], {"@", TIMES_SIGN})
+    if len(candidates) > 1 or not is_explicit or (entry.is_hourly and not counted_indexes):
         entry.warnings.append(
             f"“{{quote}}” was taken as the fee for each of {count.text.lower()}, not their total."
         )
@@ -67,7 +73,7 @@ def may_be_multiplier(tokens: Tokens, index: int) -> bool:
 
 
 def has_times_sign(tokens: Tokens, index: int) -> bool:
-    return get_key(tokens, index - 1) in TIMES_SIGNS or get_key(tokens, index + 1) in TIMES_SIGNS
+    return TIMES_SIGN in (get_key(tokens, index - 1), get_key(tokens, index + 1))
 
 
 def get_nouns(tokens: Tokens, count_index: int) -> Tokens:

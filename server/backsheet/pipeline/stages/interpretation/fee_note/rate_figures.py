@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from backsheet.documents.content import FlagCode
+from backsheet.pipeline.stages.interpretation.fee_note.times_signs import TIMES_SIGN
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import WORK_WORDS
 from backsheet.pipeline.stages.normalization.money import MAX_IMPLIED_RATE
@@ -17,6 +18,7 @@ from backsheet.pipeline.stages.tokens import (
     get_token,
     has_key,
     list_keys,
+    strip_boundaries,
 )
 
 RATE_CUES = load_phrases("fees.rate_cues")
@@ -26,8 +28,7 @@ SEVERAL_LINES = load_phrases(
 )
 RATE_LINKS = load_words("fees.rate_links")
 RATE_VERBS = load_words("fees.rate_verbs")
-TIMES_SIGNS = load_words("fees.times_signs")
-RATE_FILLERS = load_words("fees.rate_fillers")
+RATE_FILLERS = load_phrases("fees.rate_fillers")
 NEW_ITEM_WORDS = load_words("fees.new_item_words")
 FIXED_FEE_WORDS = load_words("fees.fixed_fee_words")
 MAX_RATE = 2000
@@ -47,14 +48,14 @@ def classify_rate(tokens: Tokens, index: int, last_charge: Token | None) -> Toke
     if follows_rate_cue(tokens, index):
         return rate
     precedes_hours = get_token(tokens, index + 2).kind is TokenKind.DURATION
-    if precedes_hours and get_key(tokens, index + 1) in TIMES_SIGNS:
+    if precedes_hours and get_key(tokens, index + 1) == TIMES_SIGN:
         return rate
     if get_key(tokens, index - 1) not in RATE_LINKS:
         return None
     if precedes_hours and get_key(tokens, index + 1) == "for":
         return replace(rate, uncertainty=ASSUMED_RATE)
     is_time_heading = get_key(tokens, index - 2) == "time" and get_token(tokens, index - 3).is_boundary
-    if SEVERAL_LINES.match_before(tokens, index - 1) or is_time_heading:
+    if SEVERAL_LINES.match_before(tokens, RATE_FILLERS.skip_backward(tokens, index - 1)) or is_time_heading:
         return rate
     earlier = get_preceding(tokens, index - 1, MAX_RATE_DISTANCE - 1)
     return (
@@ -68,16 +69,23 @@ def classify_rate(tokens: Tokens, index: int, last_charge: Token | None) -> Toke
 
 def link_rate_to_hours(rate: Token, link: Token, between: Tokens) -> Token | None:
     """`between` holds the words from the hours to `link`, the "at" before `rate`."""
-    if all(token.is_boundary or token.key in RATE_FILLERS for token in between):
+    words = strip_boundaries(between[: RATE_FILLERS.skip_backward(between, len(between))])
+    if not words:
         return rate
     # As in "nine hours. I'll charge that at two hundred".
     if between[-1].key in ("that", "thats", "it", "those", "them") and rate.number < MAX_IMPLIED_RATE:
-        starts_new_item = has_key(between, WORK_WORDS)
+        starts_new_item = has_key(words, WORK_WORDS)
     else:
-        starts_new_item = count_words(between) < len(between) or has_key(between, NEW_ITEM_WORDS)
+        starts_new_item = (
+            between[0].is_boundary or count_words(words) < len(words) or has_key(words, NEW_ITEM_WORDS)
+        )
     if starts_new_item:
         return None
-    return rate if link.key == "@" else replace(rate, uncertainty=ASSUMED_RATE)
+    # In "ten hours on the documents, at 300", the words describe the hours and not another item.
+    describes_hours = between[-1].key == "," or (
+        words[0].key in ("on", "of") and not get_token(words, 1).dates
+    )
+    return rate if link.key != "at" or describes_hours else replace(rate, uncertainty=ASSUMED_RATE)
 
 
 def follows_rate_cue(tokens: Tokens, index: int) -> bool:
@@ -87,7 +95,7 @@ def follows_rate_cue(tokens: Tokens, index: int) -> bool:
     if "rate" not in keys:
         return bool(RATE_CUES.match_before(tokens, index))
     rate_index = len(keys) - 1 - keys[::-1].index("rate")
-    between = preceding[rate_index + 1 :]
+    between = preceding[rate_index + 1 : -1]
     is_stated = keys[-1] in RATE_VERBS and not any(
         token.is_boundary
         or token.may_be_charge

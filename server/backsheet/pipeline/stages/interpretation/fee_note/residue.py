@@ -13,10 +13,12 @@ from backsheet.pipeline.stages.interpretation.fee_note.descriptions import (
     COMMENT_OPENERS,
     GENERIC_DESCRIPTIONS,
     NEUTRAL_WORDS,
+    has_billable_word,
+    is_common_noun,
     list_narration,
 )
 from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeNoteState
-from backsheet.pipeline.stages.interpretation.fee_note.figures import is_label
+from backsheet.pipeline.stages.interpretation.fee_note.figures import COUNT_NOUNS, is_label
 from backsheet.pipeline.stages.interpretation.fee_note.modifiers import (
     REMOVAL_VERBS,
     Modifier,
@@ -24,8 +26,15 @@ from backsheet.pipeline.stages.interpretation.fee_note.modifiers import (
     find_modifiers,
 )
 from backsheet.pipeline.stages.interpretation.fee_note.statements import collect_stems
+from backsheet.pipeline.stages.interpretation.fee_note.times_signs import TIMES_SIGN
 from backsheet.pipeline.stages.lexicon.phrases import PhraseSet, load_phrases, load_words
-from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, MATTER_NOUNS, is_common_word
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    EXPENSE_WORDS,
+    FUNCTION_WORDS,
+    MATTER_NOUNS,
+    WORK_WORDS,
+    is_common_word,
+)
 from backsheet.pipeline.stages.rendering import render_tokens
 from backsheet.pipeline.stages.tokens import (
     CHARGE_KINDS,
@@ -41,14 +50,16 @@ from backsheet.pipeline.stages.tokens import (
 ADJUSTMENT_CUES = load_phrases("fees.adjustment_cues")
 HARMLESS_PHRASES = load_phrases("fees.harmless_phrases", "fee_modifiers.vat.reasons", "instructions.asides")
 HARMLESS_WORDS = NEUTRAL_WORDS | GENERIC_DESCRIPTIONS | MATTER_NOUNS - BILLABLE_WORDS
-FEE_WORDS = load_words("fees.fee_words") | BILLABLE_WORDS
+FEE_WORDS = load_words("fees.fee_words") | WORK_WORDS | EXPENSE_WORDS
 POINTER_WORDS = load_words("fees.pointer_words")
+DOUBT_WORDS = load_words("fees.doubt_words")
+OFFICE_WORDS = load_words("fees.office_words")
 # A modifier of one of these kinds is accounted for only if a rule marked it as used.
 APPLIED_KINDS = frozenset(
     {ModifierKind.RATE, ModifierKind.VAT, ModifierKind.PER_UNIT, ModifierKind.REVISION, ModifierKind.WAIVER}
 )
-# "1:30", "2-3hrs" and "10%".
-UNREAD_FIGURE_PATTERN = re.compile(r"[€£]?[0-9.,]+[:x-][0-9.,]+[a-z]{0,5}|.*[€£%].*")
+# "1:30", "2-3hrs" and "€200ish".
+UNREAD_FIGURE_PATTERN = re.compile(r"[€£]?[0-9.,]+(?:[ap]m)?[:x-][0-9.,]+[a-z]{0,5}|.*[€£].*")
 
 
 class ResidueFinder:
@@ -110,19 +121,29 @@ class ResidueFinder:
         """Return whether none of `words`, which are left over from `clause`, could be about a line."""
         if all(map(is_harmless, words)):
             return True
-        if has_kind(clause, *CHARGE_KINDS) or any(
-            find_modifiers(clause, ModifierKind.RATE, ModifierKind.VAT)
-        ):
-            return False
         names_line = collect_stems(render_tokens(words)) & self._description_stems
-        if names_line or has_key(words, FEE_WORDS) or has_kind(words, TokenKind.NUMBER, TokenKind.PERIOD):
+        is_statement = any(list_narration(words))
+        is_unpriced_work = has_billable_word(words) and not is_statement
+        if names_line or is_unpriced_work or has_key(words, FEE_WORDS) or any(map(is_quantity, words)):
             return False
         # In "leave out the travel, it was only Naas", the clause is the reason for what a rule did.
         if any(find_modifiers(passage, ModifierKind.WAIVER, ModifierKind.REVISION)):
             return True
+        # Words that lead up to a figure introduce it. Those that follow it may qualify it.
+        if charge := next((token for token in clause if token.kind in CHARGE_KINDS), None):
+            later_words = [token for token in words if token.start > charge.start]
+            return all(map(is_harmless, later_words)) and not has_key(words, DOUBT_WORDS)
+        # In "the paperwork is at €200 an hour", the noun may mean a line that has another description.
+        if any(find_modifiers(clause, ModifierKind.RATE, ModifierKind.VAT)):
+            return not (has_key(words, DOUBT_WORDS) or any(map(is_common_noun, words)))
         # A few words with no verb, beside a figure, qualify that figure.
-        is_qualifier = has_kind(passage, *CHARGE_KINDS) and not any(list_narration(words))
-        return not (is_qualifier or has_key(words, POINTER_WORDS))
+        is_qualifier = has_kind(passage, *CHARGE_KINDS) and not is_statement
+        points_to_line = has_key(words, POINTER_WORDS) and not has_key(clause, OFFICE_WORDS)
+        return not (is_qualifier or points_to_line)
+
+
+def is_quantity(token: Token) -> bool:
+    return token.kind in (TokenKind.NUMBER, TokenKind.PERIOD) and token.key != "one"
 
 
 def collect_indexes(phrases: PhraseSet, tokens: Tokens) -> set[int]:
@@ -146,15 +167,17 @@ def is_stray_figure(tokens: Tokens, index: int) -> bool:
     """A number that labels or counts something is not stray: "day two", "three folders", "this one"."""
     token, following = tokens[index], get_token(tokens, index + 1)
     if token.kind is TokenKind.WORD:
-        return bool(UNREAD_FIGURE_PATTERN.fullmatch(token.text))
+        return "%" in token.text or (not token.number and bool(UNREAD_FIGURE_PATTERN.fullmatch(token.text)))
     if token.kind is not TokenKind.NUMBER:
         is_query = token.key == "?" and get_token(tokens, index - 1).kind in FIGURE_KINDS
         return token.kind in FIGURE_KINDS or is_query
+    if token.number % 1 and following.key not in COUNT_NOUNS:
+        return not is_label(tokens, index)
     stands_alone = following.is_boundary or following.key in FUNCTION_WORDS or following.kind in FIGURE_KINDS
     return (
         stands_alone
         and token.key != "one"
-        and get_token(tokens, index - 1).key != "x"
+        and get_token(tokens, index - 1).key != TIMES_SIGN
         and not is_label(tokens, index)
     )
 

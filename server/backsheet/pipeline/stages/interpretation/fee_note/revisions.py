@@ -21,7 +21,7 @@ from backsheet.pipeline.stages.interpretation.fee_note.statements import (
 )
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.rendering import render_tokens
-from backsheet.pipeline.stages.tokens import Token, Tokens, get_key, has_key
+from backsheet.pipeline.stages.tokens import Token, Tokens, count_words, get_key, has_key
 
 ADDITION_WORDS = load_words("fees.addition_words")
 WEAK_REVISION_WORDS = load_words("fees.weak_revision_words")
@@ -46,7 +46,8 @@ def apply_revision(item: FeeItem, state: FeeNoteState) -> bool:
         entry = previous if previous.charge.kind is item.charge.kind else None
     if entry is None or (charge := revise_charge(entry.charge, item, sign)) is None:
         return False
-    if sign or not cues or has_key(item.before, ADDITION_WORDS):
+    is_denial = get_key(item.before, 0) == "no"
+    if sign or not (cues or is_denial) or has_key(item.before, ADDITION_WORDS):
         entry.warnings.append(f"“{{quote}}” was taken as a change to “{entry.charge.text}”. Check this line.")
         state.mark_used(item.tokens)
     entry.charge = charge
@@ -87,7 +88,8 @@ def find_revised_entry(item: FeeItem, name: Tokens, state: FeeNoteState) -> FeeE
     entries = find_named_entries(name, state.entries[-MAX_ENTRY_DISTANCE:])
     if len(entries) != 1 or (is_further_line and not get_adjustment_sign(item)):
         return None
-    return None if names_other_work(name, entries[0]) else entries[0]
+    dates = [token for token in item.before if token.dates]
+    return None if names_other_work([*dates, *name], entries[0]) else entries[0]
 
 
 def names_other_work(name: Tokens, entry: FeeEntry) -> bool:
@@ -105,7 +107,10 @@ def revises_previous(item: FeeItem, lead_in: Tokens, *, is_cued: bool) -> bool:
         return not has_billable_word([*item.context, *item.tokens])
     if is_cued:
         # After a cue, talk such as "I'm reading the wrong line" is not work.
-        return not any(
-            phrase.is_plain for words in (item.before, item.after) for phrase in find_noun_phrases(words)
-        )
+        is_talk = has_key(item.before, {"im"}) and not has_billable_word(item.tokens)
+        parts = [item.before] if get_key(item.after, 0) == "," else [item.before, item.after]
+        return is_talk or not any(phrase.is_plain for words in parts for phrase in find_noun_phrases(words))
+    # As in "That's a bit light. €375."
+    if count_words(item.tokens) == 1 and get_key(item.context, 0) in ("thats", "that"):
+        return not has_billable_word(item.context)
     return has_key([*lead_in, *item.before], WEAK_REVISION_WORDS) and not item.has_description

@@ -136,7 +136,9 @@ def find_targets(statement: Statement, state: FeeNoteState) -> Targets | None:
     """Return the lines that the words around `statement` point to, and mark those words as used."""
     following = statement.following_clause
     has_object = (
-        get_key(following, 0) in ("on", "for", "to") or statement.modifier.kind is ModifierKind.WAIVER
+        get_key(following, 0) in ("on", "for", "to")
+        or statement.words[-1].key == "off"
+        or statement.modifier.kind is ModifierKind.WAIVER
     )
     subject = [token for token in statement.preceding_clause if token.start not in state.description_offsets]
     # The negator of "neither attracts VAT" is its subject too.
@@ -185,7 +187,9 @@ def resolve_scope(scope: str, words: Tokens, statement: Statement) -> Targets:
     """`scope` is a key of the `scopes` table in fee_modifiers.toml, and `words` matched it."""
     is_rate = statement.modifier.kind is ModifierKind.RATE
     entries = [entry for entry in statement.earlier_entries if entry.is_hourly or not is_rate]
-    if scope == "all" or not entries:
+    # In "my rate on this one is €300", this one is the case.
+    is_about_case = is_rate and words[0].key == "this" and statement.position is Position.REMARK
+    if scope == "all" or is_about_case or not entries:
         return GENERAL_TARGETS
     count = next((int(token.number) for token in words if token.kind is TokenKind.NUMBER), 0)
     if scope == "first":

@@ -1,5 +1,7 @@
 """Decides which lines carry VAT."""
 
+from itertools import takewhile
+
 from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry, FeeNoteState
 from backsheet.pipeline.stages.interpretation.fee_note.modifiers import OUTLAY_WORDS, ModifierKind
 from backsheet.pipeline.stages.interpretation.fee_note.statements import (
@@ -15,13 +17,14 @@ from backsheet.pipeline.stages.interpretation.fee_note.statements import (
 from backsheet.pipeline.stages.interpretation.fee_note.vat_phrases import NEGATED_TREATMENTS, VatTreatment
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import WORK_WORDS
-from backsheet.pipeline.stages.tokens import get_key, has_key
+from backsheet.pipeline.stages.tokens import CHARGE_KINDS, get_key, has_key, has_kind
 
 VAT_REASONS = load_phrases("fee_modifiers.vat.reasons")
 EXCEPTION_CUES = load_phrases("fee_modifiers.vat.exception_cues")
 REMAINDER_WORDS = load_words("fee_modifiers.vat.remainder_words")
 OUTLAY_HEADINGS = load_phrases("fees.outlay_headings")
 MAX_HEADING_TOKEN_COUNT = 4
+ONE_LINE_ONLY = "What you said about VAT was applied to this line only. Check the others."
 CONTRADICTION = "You said different things about VAT. Check whether this line has it."
 
 
@@ -47,17 +50,21 @@ def assign_vat_treatments(state: FeeNoteState) -> None:
         elif is_exclusive(statement):
             general_treatments.append(NEGATED_TREATMENTS[treatment])
         apply_exception(statement, state)
-    for entry in state.entries:
-        if entry.vat_treatment is None:
-            apply_general_treatment(entry, general_treatments)
+    apply_general_treatment(state.entries, general_treatments)
 
 
-def apply_general_treatment(entry: FeeEntry, treatments: list[VatTreatment]) -> None:
-    entry.vat_treatment = treatments[-1] if treatments else VatTreatment.STANDARD
-    if treatments and treatments[0] is not treatments[-1]:
-        entry.warnings.append(CONTRADICTION)
-    elif not treatments and entry.is_probable_outlay:
-        entry.warnings.append("VAT was added to this line. Turn it off if this is outlay.")
+def apply_general_treatment(entries: list[FeeEntry], treatments: list[VatTreatment]) -> None:
+    has_exempt_expense = any(
+        entry.is_expense and entry.vat_treatment is VatTreatment.EXEMPT for entry in entries
+    )
+    for entry in entries:
+        if entry.vat_treatment:
+            continue
+        entry.vat_treatment = treatments[-1] if treatments else VatTreatment.STANDARD
+        if treatments and treatments[0] is not treatments[-1]:
+            entry.warnings.append(CONTRADICTION)
+        elif not treatments and (entry.is_probable_outlay or (entry.is_expense and has_exempt_expense)):
+            entry.warnings.append("VAT was added to this line. Turn it off if this is outlay.")
 
 
 def warn_of_contradiction(statement: Statement, treatment: VatTreatment) -> None:
@@ -108,25 +115,54 @@ def get_implied_targets(statement: Statement, treatment: VatTreatment) -> Target
     """Return the lines of a statement that points to none. After the last line, it could mean one or all."""
     if statement.position is Position.OPENING or VAT_REASONS.find_first(statement.tokens):
         return GENERAL_TARGETS
-    *previous_entries, current = statement.earlier_entries
+    current = statement.earlier_entries[-1]
     pair = [entry for entry in statement.earlier_entries[-2:] if entry.is_expense and not entry.vat_treatment]
     if len(pair) == 2 and get_key(current.item.before, 0) == "and":
         current.warnings.append("What you said about VAT was applied to the expense before this one too.")
         return Targets(pair)
-    is_remark = statement.position is Position.REMARK
-    may_cover_all = (
-        (treatment is VatTreatment.EXEMPT or (treatment is VatTreatment.INCLUSIVE and is_remark))
-        and (current.is_hourly or (current.is_work and has_key(current.item.tokens, WORK_WORDS)))
-        and not statement.later_entries
-        and any(entry.vat_treatment is None for entry in previous_entries[:1])
-    )
-    if not may_cover_all:
+    if statement.precedes_figure:
+        return get_heading_targets(statement)
+    if may_introduce_next_line(statement):
+        current.warnings.append(ONE_LINE_ONLY)
+    if not may_cover_all(statement, treatment):
         return Targets([current])
-    if is_remark:
+    is_remark = not has_kind(statement.tokens, *CHARGE_KINDS)
+    if is_remark and (current.is_hourly or has_key(current.item.tokens, WORK_WORDS)):
         current.warnings.append("What you said about VAT was applied to every line. Check each one.")
         return GENERAL_TARGETS
-    current.warnings.append("What you said about VAT was applied to this line only. Check the others.")
+    current.warnings.append(ONE_LINE_ONLY)
     return Targets([current])
+
+
+def get_heading_targets(statement: Statement) -> Targets:
+    """Return the lines of "without VAT: train €40, taxi €20". With no colon, only the first is certain."""
+    current = statement.earlier_entries[-1]
+    later_entries = list(takewhile(lambda entry: not entry.item.starts_sentence, statement.later_entries))
+    if get_key(statement.tokens, statement.modifier.end) == ":":
+        return Targets([current, *later_entries])
+    if later_entries:
+        current.warnings.append(ONE_LINE_ONLY)
+    return Targets([current])
+
+
+def may_introduce_next_line(statement: Statement) -> bool:
+    """Match "hearing €600 and, with no VAT, the train, €40"."""
+    has_next_line = any(not entry.item.starts_sentence for entry in statement.later_entries[:1])
+    return (
+        has_next_line and has_key(statement.preceding_words[-3:], {"and"}) and not statement.following_clause
+    )
+
+
+def may_cover_all(statement: Statement, treatment: VatTreatment) -> bool:
+    """Match the end of "opinion €900, motion €300, no VAT", unless the last line is set apart."""
+    first, current = statement.earlier_entries[0], statement.earlier_entries[-1]
+    if statement.later_entries or first is current or first.vat_treatment or not current.is_work:
+        return False
+    if not has_kind(statement.tokens, *CHARGE_KINDS):
+        return treatment is not VatTreatment.STANDARD
+    is_bracketed = get_key(statement.tokens, statement.modifier.start - 1) == "("
+    is_separate = current.item.starts_sentence or get_key(current.item.before, 0) == ";"
+    return treatment is VatTreatment.EXEMPT and not (is_separate or is_bracketed)
 
 
 def apply_exception(statement: Statement, state: FeeNoteState) -> None:

@@ -10,6 +10,7 @@ PREFIXES = load_phrases("fee_modifiers.vat.prefixes")
 SUFFIXES = load_phrases("fee_modifiers.vat.suffixes")
 NEGATORS = load_words("fee_modifiers.vat.negators")
 LINKS = load_phrases("fee_modifiers.vat.links")
+CLAUSE_END_KEYS = frozenset({",", ";", ".", ")", "\n", ""})
 
 
 class VatTreatment(StrEnum):
@@ -39,8 +40,13 @@ def parse_vat_phrase(tokens: Tokens, index: int) -> PhraseMatch | None:
     if word is None:
         return None
     suffix = SUFFIXES.match_at(tokens, word.end)
+    # "With the VAT in" is inclusive, but "plus VAT in total" is not.
+    if get_key(tokens, word.end) == "in" and get_key(tokens, word.end + 1) in CLAUSE_END_KEYS:
+        suffix = PhraseMatch(word.end, word.end + 1, VatTreatment.INCLUSIVE)
     stated = {part.value for part in (prefix, word, suffix) if part}
-    if get_key(tokens, word.end) == "on":
+    # As in "€200 (VAT)". A question mark leaves it in doubt.
+    stands_alone = get_key(tokens, index - 1) in (",", "(") and get_key(tokens, word.end) in CLAUSE_END_KEYS
+    if stands_alone or get_key(tokens, word.end) == "on":
         stated.add(VatTreatment.STANDARD)
     treatment = next(treatment for treatment in VatTreatment if treatment in stated)
     return PhraseMatch(

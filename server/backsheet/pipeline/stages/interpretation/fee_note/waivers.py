@@ -1,18 +1,25 @@
 """Withdraws the lines that are not to be charged: "waiting, no charge" and "leave out the travel"."""
 
-from backsheet.pipeline.stages.interpretation.fee_note.descriptions import has_billable_word, has_description
+from backsheet.pipeline.stages.interpretation.fee_note.descriptions import (
+    NON_DESCRIPTIVE_WORDS,
+    find_noun_phrases,
+    has_billable_word,
+)
 from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry, FeeNoteState
+from backsheet.pipeline.stages.interpretation.fee_note.items import SEPARATORS
 from backsheet.pipeline.stages.interpretation.fee_note.modifiers import REMOVAL_PARTICLES, ModifierKind
 from backsheet.pipeline.stages.interpretation.fee_note.revisions import list_cue_tokens
 from backsheet.pipeline.stages.interpretation.fee_note.statements import (
+    Position,
     Statement,
     collect_stems,
+    find_named_entries,
     find_statements,
     find_targets,
 )
 from backsheet.pipeline.stages.lexicon.phrases import load_entry
 from backsheet.pipeline.stages.rendering import render_tokens
-from backsheet.pipeline.stages.tokens import CHARGE_KINDS, has_key, has_kind
+from backsheet.pipeline.stages.tokens import CHARGE_KINDS, Tokens, has_key, has_kind
 
 SYNONYM_GROUPS = [collect_stems(words) for words in load_entry("fees.synonyms")]
 
@@ -32,16 +39,35 @@ def apply_waiver(statement: Statement, state: FeeNoteState) -> None:
         for token in (*statement.preceding_words, *statement.following_clause)
         if not (state.is_accounted_for(token) or token in cue_words)
     ]
-    if has_description(other_words):
+    if any(find_noun_phrases(other_words)):
         if targets is None and is_unpriced_work(statement):
             state.mark_used([*cue_words, *other_words])
         return
+    if has_other_antecedent(statement, cue_words, state):
+        return
     entries = targets.entries if targets else statement.earlier_entries[-1:]
-    if can_waive(entries, statement) and not may_continue(statement):
+    if can_waive(entries, statement):
         for entry in entries:
             entry.is_waived = True
         # Between two figures, a waiver could be for either.
-        state.mark_used([] if statement.precedes_figure else cue_words)
+        state.mark_used([] if statement.precedes_figure or may_continue(statement) else cue_words)
+
+
+def has_other_antecedent(statement: Statement, cue_words: Tokens, state: FeeNoteState) -> bool:
+    """Match "I rang him too. No charge for that", where "that" is not the last line."""
+    clause = [*statement.preceding_clause, *statement.following_clause]
+    if statement.position is Position.OPENING or find_named_entries(clause, statement.nearby_entries):
+        return False
+    item = statement.earlier_entries[-1].item
+    return not all(
+        token.is_boundary
+        or token.key in NON_DESCRIPTIVE_WORDS
+        or token in cue_words
+        or state.is_accounted_for(token)
+        for passage in (item.after, *item.remarks)
+        for token in passage
+        if token.start < statement.words[0].start
+    )
 
 
 def is_unpriced_work(statement: Statement) -> bool:
@@ -63,8 +89,9 @@ def can_waive(entries: list[FeeEntry], statement: Statement) -> bool:
 
 
 def may_continue(statement: Statement) -> bool:
-    """Match "waiting two hours no charge", when "for the travel" starts the next line."""
+    """Match "appeal €900 not billing", when the next line follows it with no separator."""
     ends_passage = statement.modifier.end == len(statement.tokens)
     return ends_passage and any(
-        entry.item.tokens[0].key in ("for", "the") for entry in statement.later_entries[:1]
+        not (entry.item.starts_sentence or entry.item.tokens[0].key in SEPARATORS)
+        for entry in statement.later_entries[:1]
     )
