@@ -43,14 +43,23 @@ def require_no_dispatch_in_progress(scope: WorkspaceScope, draft: Draft) -> None
 
 
 def require_not_superseded(scope: WorkspaceScope, draft: Draft, dispatch: Dispatch) -> None:
-    """Refuse a retry that would send outdated text, or repeat what a later dispatch delivered."""
+    """Refuse a retry that would send outdated text, or repeat what a later dispatch may have delivered."""
     if has_content_changed(draft, dispatch.snapshot):
         raise ConflictError("The draft has changed since then. Use Send instead.", code="version_conflict")
-    later_deliveries = scope.select_rows(Dispatch).where(
+    statement = scope.select_rows(Dispatch).where(
         Dispatch.draft_id == draft.id,
         Dispatch.id != dispatch.id,
-        Dispatch.sent_at > dispatch.created_at,
-        Dispatch.accepted_recipients.overlap(dispatch.outstanding_recipients),
+        Dispatch.status_changed_at > dispatch.created_at,
     )
-    if scope.session.scalar(later_deliveries):
-        raise ConflictError("This draft has since been sent to that address.", code="already_sent")
+    addresses = set(dispatch.outstanding_recipients)
+    for other in scope.session.scalars(statement):
+        is_later_delivery = other.sent_at and other.sent_at > dispatch.created_at
+        if is_later_delivery and addresses.intersection(other.accepted_recipients):
+            raise ConflictError("This draft has since been sent to that address.", code="already_sent")
+        if other.status is DispatchStatus.UNCONFIRMED and addresses.intersection(
+            other.outstanding_recipients
+        ):
+            raise ConflictError(
+                "A later email to that address may already have arrived. Check that one first.",
+                code="dispatch_unconfirmed",
+            )

@@ -260,3 +260,27 @@ def test_permanent_deletion_removes_a_copy_that_a_killed_worker_left(
     run_jobs()
 
     assert list(storage.list_keys(f"{owner.workspace_id}/")) == []
+
+
+def test_retry_does_not_repeat_what_a_later_dispatch_may_have_delivered(
+    owner, letter_id, send_draft, smtp_stub
+):
+    smtp_stub.data_behavior = "reject"
+    failed_dispatch = send_draft(owner, letter_id)
+    smtp_stub.data_behavior = "disconnect"
+    send_draft(owner, letter_id)
+
+    response = post_dispatch_command(owner, failed_dispatch, "retry")
+
+    assert (response.status_code, response.json().get("code")) == (409, "dispatch_unconfirmed")
+
+
+def test_retry_is_allowed_when_the_sender_acknowledged_the_unconfirmed_email(
+    owner, letter_id, send_draft, smtp_stub
+):
+    smtp_stub.data_behavior = "disconnect"
+    send_draft(owner, letter_id)
+    smtp_stub.data_behavior = "reject"
+    failed_dispatch = send_draft(owner, letter_id, acknowledgeWarnings=True)
+
+    assert read_json(post_dispatch_command(owner, failed_dispatch, "retry"))["status"] == "pending"
