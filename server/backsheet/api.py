@@ -33,6 +33,7 @@ from backsheet.vocabulary.router import router as vocabulary_router
 from backsheet.web.body_limit import BodyLimitMiddleware
 from backsheet.web.cache_control import NoStoreMiddleware
 from backsheet.web.error_handlers import add_error_handlers
+from backsheet.web.storage_slots import MAX_STORAGE_REQUEST_COUNT
 from backsheet.workspaces.router import router as workspaces_router
 
 ROUTERS = [
@@ -82,6 +83,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.context = ServerContext(settings, adapters)
     app.state.broadcaster = EventBroadcaster(adapters.event_bus)
     app.state.transaction_semaphore = asyncio.Semaphore(POOL_SIZE)
+    app.state.storage_semaphore = asyncio.Semaphore(MAX_STORAGE_REQUEST_COUNT)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)
     add_error_handlers(app)

@@ -20,6 +20,7 @@ from backsheet.core.scope import WorkspaceScope, load_workspace_scope
 from backsheet.models.captures import Capture
 from backsheet.models.deletions import Tombstone
 from backsheet.web.dependencies import ClerkScope, CurrentUser, DeviceName, RequestUnit, ViewerScope
+from backsheet.web.storage_slots import STORAGE_SLOT
 
 router = APIRouter(tags=["captures"])
 
@@ -52,7 +53,7 @@ def create_capture(scope: ClerkScope, body: CaptureCreate) -> CaptureResponse | 
     return build_capture_response(service.create_capture(scope, body))
 
 
-@router.post("/captures/{capture_id}/media", status_code=201)
+@router.post("/captures/{capture_id}/media", status_code=201, dependencies=[STORAGE_SLOT])
 def upload_capture_media(
     scope: CaptureScope,
     capture_id: UUID,

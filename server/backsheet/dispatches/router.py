@@ -19,11 +19,12 @@ from backsheet.dispatches.schemas import (
     SentMessage,
 )
 from backsheet.web.dependencies import ClerkScope, PageQuery, ViewerScope
+from backsheet.web.storage_slots import STORAGE_SLOT
 
 router = APIRouter(prefix="/workspaces/{workspace_id}/drafts/{draft_id}", tags=["dispatches"])
 
 
-@router.get("/file", response_class=Response, responses=FILE_RESPONSES)
+@router.get("/file", response_class=Response, responses=FILE_RESPONSES, dependencies=[STORAGE_SLOT])
 def download_draft_file(
     scope: ViewerScope,
     draft_id: UUID,
@@ -48,7 +49,7 @@ def list_dispatches(scope: ViewerScope, draft_id: UUID, page_request: PageQuery)
     return Page[DispatchResponse].model_validate(service.list_dispatches(scope, draft_id, page_request))
 
 
-@router.post("/dispatches", status_code=202)
+@router.post("/dispatches", status_code=202, dependencies=[STORAGE_SLOT])
 def create_dispatch(scope: ClerkScope, draft_id: UUID, body: DispatchCreate) -> DispatchResponse | None:
     """A repeated `id` creates nothing. It returns null once the draft is permanently deleted."""
     dispatch = service.create_dispatch(scope, draft_id, body)
@@ -68,11 +69,16 @@ def resolve_dispatch(
     return DispatchResponse.model_validate(dispatch)
 
 
-@router.get("/dispatches/{dispatch_id}/file", response_class=Response, responses=FILE_RESPONSES)
+@router.get(
+    "/dispatches/{dispatch_id}/file",
+    response_class=Response,
+    responses=FILE_RESPONSES,
+    dependencies=[STORAGE_SLOT],
+)
 def download_sent_copy(scope: ViewerScope, draft_id: UUID, dispatch_id: UUID) -> Response:
     return build_download_response(read_copy(scope.unit, service.get_dispatch(scope, draft_id, dispatch_id)))
 
 
-@router.get("/dispatches/{dispatch_id}/message")
+@router.get("/dispatches/{dispatch_id}/message", dependencies=[STORAGE_SLOT])
 def get_sent_message(scope: ViewerScope, draft_id: UUID, dispatch_id: UUID) -> SentMessage:
     return SentMessage(text=read_message_text(scope.unit, service.get_dispatch(scope, draft_id, dispatch_id)))
