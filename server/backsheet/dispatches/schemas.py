@@ -87,6 +87,7 @@ class WarningCode(StrEnum):
     OPPOSING_RECIPIENT = auto()
     UNEXPECTED_RECIPIENT = auto()
     UNPRINTABLE_CHARACTERS = auto()
+    ALREADY_SENT = auto()
     UNCONFIRMED_DISPATCH = auto()
     EMPTY_DOCUMENT = auto()
     OUTDATED_BALANCE = auto()

@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from backsheet.core.enums import ContactRole, DispatchChannel, DispatchStatus, DocumentType
 from backsheet.core.scope import WorkspaceScope
 from backsheet.dispatches.schemas import DispatchTarget, DispatchWarning, WarningCode
-from backsheet.dispatches.snapshots import list_contacts
+from backsheet.dispatches.snapshots import has_content_changed, list_contacts
 from backsheet.documents.labels import DOCUMENT_TYPE_LABELS
 from backsheet.documents.layout.document import build_page_layout
 from backsheet.documents.layout.fee_note import is_reverse_charged, is_vat_charged
@@ -80,7 +80,21 @@ def find_content_warnings(draft: Draft, snapshot: DocumentSnapshot, channel: Dis
         )
 
 
-def find_duplicate_warnings(scope: WorkspaceScope, draft: Draft, addresses: list[str]) -> Warnings:
+def find_already_sent_warnings(
+    scope: WorkspaceScope, draft: Draft, addresses: list[str], channel: DispatchChannel
+) -> Warnings:
+    statement = scope.select_rows(Dispatch).filter_by(draft_id=draft.id, channel=channel)
+    sender_names = {
+        address: dispatch.sender_name
+        for dispatch in scope.session.scalars(statement.order_by(Dispatch.created_at))
+        for address in dispatch.accepted_recipients
+        if address in addresses and not has_content_changed(draft, dispatch.snapshot)
+    }
+    for address, sender_name in sender_names.items():
+        yield WarningCode.ALREADY_SENT, f"{sender_name} has already sent this to {address}."
+
+
+def find_unconfirmed_warnings(scope: WorkspaceScope, draft: Draft, addresses: list[str]) -> Warnings:
     statement = scope.select_rows(Dispatch).filter_by(draft_id=draft.id, status=DispatchStatus.UNCONFIRMED)
     unconfirmed_addresses = {
         address
@@ -107,7 +121,8 @@ def list_warnings(
     addresses = [*target.recipients, *target.cc]
     warnings = [
         *find_recipient_warnings(draft, addresses),
-        *find_duplicate_warnings(scope, draft, addresses),
+        *find_already_sent_warnings(scope, draft, addresses, target.channel),
+        *find_unconfirmed_warnings(scope, draft, addresses),
         *find_balance_warnings(scope, draft),
         *find_content_warnings(draft, snapshot, target.channel),
     ]

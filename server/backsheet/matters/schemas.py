@@ -1,6 +1,6 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -11,7 +11,7 @@ from backsheet.documents.contacts import Contact
 Contacts = Annotated[list[Contact], Field(max_length=100)]
 
 
-class MatterCreate(ApiModel):
+class MatterFields(ApiModel):
     title: RequiredText
     client_name: RequiredText
     reference: ShortText = ""
@@ -22,6 +22,11 @@ class MatterCreate(ApiModel):
     folder_path: MultilineText = ""
     contacts: Contacts = Field(default_factory=list)
     status: MatterStatus = MatterStatus.OPEN
+
+
+class MatterCreate(MatterFields):
+    # Made by the client, so that a repeated request creates nothing.
+    id: UUID = Field(default_factory=uuid4)
 
 
 class MatterUpdate(ApiModel):

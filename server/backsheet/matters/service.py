@@ -13,7 +13,7 @@ from backsheet.core.text import fold_text
 from backsheet.core.updates import apply_update
 from backsheet.drafts.content import refresh_matter_drafts
 from backsheet.matters.folder_paths import derive_folder_path, sanitize_folder_path
-from backsheet.matters.schemas import MatterChanges, MatterCreate, MatterUpdate
+from backsheet.matters.schemas import MatterChanges, MatterCreate, MatterFields, MatterUpdate
 from backsheet.models.matters import MATTER_SUMMARY_COLUMNS, Matter
 
 SORT_COLUMNS = (Matter.updated_at, Matter.id)
@@ -55,14 +55,17 @@ def lock_matters(scope: WorkspaceScope) -> datetime:
     return scope.session.scalars(select(func.clock_timestamp(type_=DateTime(timezone=True)))).one()
 
 
-def build_matter(scope: WorkspaceScope, request: MatterCreate, updated_at: datetime) -> Matter:
-    matter = Matter(workspace_id=scope.workspace.id, updated_at=updated_at, **dict(request))
+def build_matter(scope: WorkspaceScope, fields: MatterFields, updated_at: datetime) -> Matter:
+    matter = Matter(workspace_id=scope.workspace.id, updated_at=updated_at, **dict(fields))
     refresh_derived_fields(matter)
     return matter
 
 
 def create_matter(scope: WorkspaceScope, request: MatterCreate) -> Matter:
+    """A repeated `request.id` updates the first matter, because the form may have changed before Retry."""
     matter = build_matter(scope, request, lock_matters(scope))
+    if scope.session.get(Matter, request.id):
+        return update_matter(scope, request.id, MatterUpdate.model_validate(matter))
     scope.session.add(matter)
     scope.session.flush()
     record_audit_event(scope, "matter.created", matter.id)

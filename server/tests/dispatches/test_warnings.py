@@ -6,7 +6,7 @@ from backsheet.documents.content import FlagCode, ReviewFlag
 from tests.documents.samples import build_fixed_line
 from tests.support.callers import read_json
 from tests.support.dispatch_calls import insert_fee_note, post_dispatch
-from tests.support.draft_calls import get_draft
+from tests.support.draft_calls import edit_block, get_draft
 from tests.support.factories import SOLICITOR, create_matter, insert_draft
 from tests.support.fee_calls import issue_fee, post_payment
 
@@ -126,3 +126,34 @@ def test_a_reminder_drafted_before_a_payment_gives_a_warning(owner):
     read_json(post_payment(owner, fee, "10.00"))
 
     assert list_warning_codes(owner, reminder["draftId"]) == ["outdated_balance"]
+
+
+@pytest.mark.parametrize(
+    ("target_fields", "expected_codes"),
+    [
+        ({}, ["already_sent"]),
+        ({"recipients": ["other@example.com"], "cc": [SOLICITOR["email"]]}, ["already_sent"]),
+        ({"recipients": ["other@example.com"]}, []),
+        ({"channel": "docx"}, []),
+    ],
+)
+def test_repeating_a_delivery_is_a_warning(
+    owner, clerk, letter_id, send_draft, target_fields, expected_codes
+):
+    send_draft(clerk, letter_id)
+
+    assert list_warning_codes(owner, letter_id, **target_fields) == expected_codes
+
+
+def test_sending_again_after_an_edit_gives_no_warning(owner, letter_id, send_draft):
+    send_draft(owner, letter_id)
+    edit_block(owner, letter_id, text="I enclose the amended replies.")
+
+    assert list_warning_codes(owner, letter_id) == []
+
+
+def test_sending_again_to_a_refused_address_gives_no_warning(owner, letter_id, send_draft, smtp_stub):
+    smtp_stub.recipient_replies[SOLICITOR["email"]] = "550 No such user"
+    send_draft(owner, letter_id, cc=["other@example.com"])
+
+    assert list_warning_codes(owner, letter_id) == []

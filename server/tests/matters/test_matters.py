@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.support.callers import read_json
@@ -68,3 +70,26 @@ def test_renaming_the_client_renames_the_files_of_the_matter(owner):
     read_json(owner.patch(f"matters/{matter['id']}", json={"clientName": "Niamh Walsh"}))
 
     assert get_draft(owner, draft_id)["fileName"] == "2027-01-08_Niamh Walsh_Note"
+
+
+def test_repeated_request_creates_and_changes_nothing(owner):
+    matter = create_matter(owner, id=str(uuid4()))
+
+    create_matter(owner, id=matter["id"])
+
+    assert read_json(owner.get("matters"))["items"] == [matter]
+
+
+def test_repeated_id_saves_a_form_that_was_edited_before_retry(owner):
+    matter_id = str(uuid4())
+    create_matter(owner, id=matter_id)
+
+    create_matter(owner, id=matter_id, title="Byrne v Dublin Port")
+
+    assert list_titles(owner) == ["Byrne v Dublin Port"]
+
+
+def test_id_of_another_workspaces_matter_is_refused(owner, other_owner):
+    body = {"id": create_matter(owner)["id"], "title": "Whitaker v Hale", "clientName": "Tom Hale"}
+
+    assert other_owner.post("matters", json=body).status_code == 404

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from itertools import product
 
 from backsheet.core.text import fold_text
-from backsheet.matters.schemas import MatterCreate
+from backsheet.matters.schemas import MatterFields
 from backsheet.models.matters import Matter
 
 # In an index key, stands for any value of an identifier. build_key never returns it.
@@ -34,7 +34,7 @@ def build_key(text: str) -> str:
     return " ".join(re.findall(r"[a-z]+|\d+", fold_text(text)))
 
 
-def identify_matter(matter: Matter | MatterCreate, label: str) -> MatterIdentity:
+def identify_matter(matter: Matter | MatterFields, label: str) -> MatterIdentity:
     values = (
         matter.title,
         matter.client_name,
@@ -45,7 +45,7 @@ def identify_matter(matter: Matter | MatterCreate, label: str) -> MatterIdentity
     return MatterIdentity(label, *map(build_key, values))
 
 
-class MatterIndex:
+class DuplicateIndex:
     """Each look-up takes constant time, however many matters share a title or a client."""
 
     def __init__(self) -> None:

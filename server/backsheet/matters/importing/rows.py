@@ -9,7 +9,7 @@ from backsheet.core.enums import ContactRole, MatterStatus
 from backsheet.core.text import fold_text
 from backsheet.matters.importing.columns import ImportField
 from backsheet.matters.importing.table import TableHeader, TableRow
-from backsheet.matters.schemas import MatterCreate
+from backsheet.matters.schemas import MatterFields
 
 RowValues = Mapping[ImportField, str]
 
@@ -31,18 +31,18 @@ class InvalidRowError(Exception):
     """The message is shown beside the row in the preview."""
 
 
-def convert_row(header: TableHeader, row: TableRow) -> MatterCreate:
+def convert_row(header: TableHeader, row: TableRow) -> MatterFields:
     values = read_values(header, row)
     if not values[ImportField.CLIENT_NAME]:
         raise InvalidRowError("The client’s name is missing.")
-    # An ImportField that belongs to the matter itself has the name of its MatterCreate field.
+    # An ImportField that belongs to the matter itself has the name of its MatterFields field.
     fields = {
         **values,
         ImportField.TITLE: values[ImportField.TITLE] or values[ImportField.CLIENT_NAME],
         ImportField.STATUS: parse_status(values[ImportField.STATUS]),
     }
     try:
-        return MatterCreate.model_validate({**fields, "contacts": build_contacts(values)})
+        return MatterFields.model_validate({**fields, "contacts": build_contacts(values)})
     except ValidationError as error:
         raise InvalidRowError(describe_invalid_value(error)) from None
 

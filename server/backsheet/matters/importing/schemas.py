@@ -5,7 +5,7 @@ from pydantic import StringConstraints
 
 from backsheet.core.schemas import ApiModel
 from backsheet.matters.importing.columns import ImportField
-from backsheet.matters.schemas import MatterCreate
+from backsheet.matters.schemas import MatterFields
 
 MAX_TEXT_LENGTH = 2_000_000
 
@@ -27,7 +27,7 @@ class ImportedRow(ApiModel):
     # The start of the row's text.
     excerpt: str
     # None if the row could not be read.
-    matter: MatterCreate | None = None
+    matter: MatterFields | None = None
     # Why the row is not imported.
     message: str | None = None
 

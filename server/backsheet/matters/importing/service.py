@@ -2,7 +2,7 @@ from sqlalchemy.orm import defer
 
 from backsheet.audit.recording import record_audit_event
 from backsheet.core.scope import WorkspaceScope
-from backsheet.matters.importing.duplicates import MatterIndex, identify_matter
+from backsheet.matters.importing.duplicates import DuplicateIndex, identify_matter
 from backsheet.matters.importing.rows import InvalidRowError, convert_row
 from backsheet.matters.importing.schemas import ImportedColumn, ImportedRow, ImportReport, RowOutcome
 from backsheet.matters.importing.table import TableHeader, TableRow, parse_table
@@ -58,7 +58,7 @@ def build_row_report(header: TableHeader, row: TableRow) -> ImportedRow:
 
 def mark_duplicates(scope: WorkspaceScope, report: ImportReport) -> None:
     """Compare each row with the workspace's matters and with the rows above it."""
-    index = MatterIndex()
+    index = DuplicateIndex()
     for matter in scope.session.scalars(scope.select_rows(Matter).options(defer(Matter.contacts))):
         index.add_matter(identify_matter(matter, f"“{matter.title}”"))
 
