@@ -37,6 +37,10 @@ from tests.support.dictation import draft_one, normalize_text
         ("The rent is €36,000, no, go to €37,500.", "The rent is €37,500."),
         ("Are you free on Monday? Sorry, on Tuesday?", "Are you free on Tuesday?"),
         ("put back to the first sorry the eighth of march", "put back to 8 March"),
+        ("They suggest it in January, forgive me, in February.", "They suggest it in February."),
+        ("The offer of €18,000, sorry, €19,500, is too low.", "The offer of €19,500 is too low."),
+        ("brief €5,000 no wait naomi beat me down to 4,750", "brief €4,750"),
+        ("Motion €300, opinion €400, sorry, the motion was €350.", "Motion €350, opinion €400."),
         ("it was it was never served", "it was never served"),
         ("I advised her, um, I advised her to wait", "I advised her to wait"),
     ],
@@ -69,6 +73,9 @@ def test_a_correction_replaces_only_the_corrected_words(text, expected):
         "The invoice says €500. That should be €550.",
         "The draft says 14 days. Change that to 21 days.",
         "The advice was €400. Sorry, I also did the reply, €600.",
+        "Opinion €500. Sorry, no, the brief fee, it was €900.",
+        "The advice was €400. Sorry, my mistake, I also did the reply, €600.",
+        "They offered €5,000, actually Tom got it up to €6,000.",
         "Paragraph 4 is hearsay. Take that out.",
         "It is hopeless. Delete the last sentence of paragraph 3.",
         "If they plead fraud, strike that from the list.",
@@ -95,7 +102,16 @@ def test_a_guessed_correction_is_flagged_with_the_removed_words(text, removed_te
     assert flag.message.startswith(f"“{removed_text}” was taken out")
 
 
-@pytest.mark.parametrize("correction", ["40 mins... actually 45 mins", "an hour, no, be fair, 45 minutes"])
+@pytest.mark.parametrize(
+    "correction",
+    [
+        "40 mins... actually 45 mins",
+        "an hour, no, be fair, 45 minutes",
+        "an hour, well, no, be honest, 45 minutes",
+        "an hour. Sorry, no, I'm mixing it up with another day, that was 45 minutes",
+        "an hour. Forgive me, I'm looking at the wrong email, it was 45 minutes",
+    ],
+)
 def test_a_plain_correction_of_a_fee_raises_no_flag(correction):
     content = draft_one(f"Fee note for Nguyen. Telephone advice {correction}.").content
 

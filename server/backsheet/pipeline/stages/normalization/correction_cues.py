@@ -7,9 +7,11 @@ from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases,
 from backsheet.pipeline.stages.lexicon.word_classes import (
     AUXILIARY_VERBS,
     DETERMINERS,
+    FUNCTION_WORDS,
     PREPOSITIONS,
     SUBJECT_PRONOUNS,
 )
+from backsheet.pipeline.stages.normalization.repairs import MAX_PREFIX_LENGTH, is_same_class
 from backsheet.pipeline.stages.sentences import is_punctuated
 from backsheet.pipeline.stages.tokens import (
     TokenKind,
@@ -90,11 +92,26 @@ def list_cue_phrases(tokens: Tokens, index: int) -> list[PhraseMatch]:
     while len(phrases) < MAX_CUE_PHRASE_COUNT and (match := CORRECTION_CUES.match_at(tokens, index)):
         if match.value == "literal":
             return phrases or [match]
-        if phrases and is_repeated_retraction(tokens, match):
+        if phrases and (
+            is_repeated_retraction(tokens, match) or opens_restatement(tokens, phrases[-1], match)
+        ):
             break
         phrases.append(match)
         index = skip_pauses(tokens, match.end)
     return phrases
+
+
+def opens_restatement(tokens: Tokens, previous: PhraseMatch, match: PhraseMatch) -> bool:
+    """Match the "no" of "sorry, no offer was made" and the "wait" of "scratch that, wait for it"."""
+    following = get_token(tokens, match.end)
+    is_one_word = match.end - match.start == 1
+    if not is_one_word or following.kind is not TokenKind.WORD or CORRECTION_CUES.match_at(tokens, match.end):
+        return False
+    if tokens[match.start].key == "no":
+        earlier = get_preceding(tokens, previous.start, MAX_PREFIX_LENGTH)
+        is_restated = following.is_capitalized or any(is_same_class(token, following) for token in earlier)
+        return not (is_restated or following.key in FUNCTION_WORDS - {"other", "such", "more"})
+    return "retraction" in previous.value and following.key in ("for", "to", "until", "about")
 
 
 def skip_pauses(tokens: Tokens, index: int) -> int:

@@ -5,7 +5,6 @@ from dataclasses import replace
 from backsheet.documents.content import FlagCode
 from backsheet.pipeline.stages.lexicon.word_classes import (
     FUNCTION_WORDS,
-    get_lemmas,
     has_finite_verb,
     is_finite_verb,
 )
@@ -13,9 +12,15 @@ from backsheet.pipeline.stages.normalization.correction_cues import APOLOGY_BEFO
 from backsheet.pipeline.stages.normalization.correction_site import (
     FAR_DISTANCE,
     NEAR_DISTANCE,
+    CorrectedText,
     CorrectionSite,
 )
-from backsheet.pipeline.stages.normalization.repairs import VALUE_KINDS, find_restart
+from backsheet.pipeline.stages.normalization.repairs import (
+    VALUE_KINDS,
+    find_restart,
+    has_same_part_of_speech,
+    is_same_class,
+)
 from backsheet.pipeline.stages.normalization.retractions import retract_after_comment, retract_words
 from backsheet.pipeline.stages.normalization.value_corrections import RESTATEMENT_LEAD_INS, replace_value
 from backsheet.pipeline.stages.sentences import find_sentence_end
@@ -26,6 +31,7 @@ from backsheet.pipeline.stages.tokens import (
     Uncertainty,
     get_key,
     get_token,
+    has_key,
 )
 
 UNRESOLVED_CORRECTION = Uncertainty(
@@ -34,19 +40,19 @@ UNRESOLVED_CORRECTION = Uncertainty(
 
 
 def apply_corrections(tokens: Tokens) -> list[Token]:
-    output: list[Token] = []
+    corrected = CorrectedText()
     index = 0
     while index < len(tokens):
         cue = read_cue(tokens, index)
         is_literal = cue is not None and cue.strength is CueStrength.LITERAL
         resume_index = (
-            apply_correction(CorrectionSite(output, tokens, cue)) if cue and not is_literal else None
+            apply_correction(CorrectionSite(corrected, tokens, cue)) if cue and not is_literal else None
         )
         if resume_index is None:
             resume_index = cue.end if cue and is_literal else index + 1
-            output += tokens[index:resume_index]
+            corrected.tokens += tokens[index:resume_index]
         index = resume_index
-    return output
+    return corrected.attach_flags()
 
 
 def apply_correction(site: CorrectionSite) -> int | None:
@@ -79,7 +85,7 @@ def restate_words(site: CorrectionSite) -> int:
         return cue.end
     pairs = (*before[-2:], restated, get_token(tokens, start + 1))
     word_count = 2 if all(token.is_capitalized and token.kind is TokenKind.WORD for token in pairs) else 1
-    return site.remove_with_flag(max(0, len(before) - word_count), start)
+    return site.remove_from(max(0, len(before) - word_count), start, is_guess=True)
 
 
 def restate_nearby_words(site: CorrectionSite) -> int | None:
@@ -104,38 +110,24 @@ def restate_nearby_words(site: CorrectionSite) -> int | None:
         and tokens[cue.end - 1].key != "it"
         and has_same_part_of_speech(site.before[-1], get_token(tokens, cue.end))
     ):
-        return site.remove_with_flag(len(site.before) - 1, cue.end)
+        return site.remove_from(len(site.before) - 1, cue.end, is_guess=True)
     return None
 
 
-def has_same_part_of_speech(old: Token, new: Token) -> bool:
-    return FUNCTION_WORDS.isdisjoint((old.key, new.key)) and bool(
-        get_lemmas(old.key).keys() & get_lemmas(new.key).keys()
-    )
-
-
 def remove_restated(site: CorrectionSite, start: int, max_distance: int) -> int | None:
-    """Remove what the words at `start` say again, with a flag if that loses a value or is a guess."""
+    """Remove what the words at `start` say again."""
     after = site.tokens[start : start + FAR_DISTANCE]
     restart = find_restart(site.before, after[:3], max_distance)
     if restart is None:
         return None
     removed = site.before[restart:]
-    lost_kinds = {token.kind for token in removed} - {token.kind for token in after}
-    repeats_later_word = any(old.key == new.key for old, new in zip(removed[1:3], after[1:3], strict=False))
+    repeats_later_word = any(map(is_same_class, removed[1:3], after[1:3])) or (
+        removed[-1].key not in FUNCTION_WORDS and has_key(after[: len(removed) + 1], {removed[-1].key})
+    )
     is_loose_match = removed[0].key in FUNCTION_WORDS and not repeats_later_word
     is_new_sentence = site.cue.follows_sentence_end and has_finite_verb(after[: find_sentence_end(after, 0)])
     is_tentative = site.cue.strength < CueStrength.STRONG
     if is_loose_match and ((is_new_sentence and restart > 0) or (is_tentative and has_finite_verb(removed))):
         return None
     is_guess = is_loose_match and (is_tentative or len(removed) >= NEAR_DISTANCE)
-    remove = site.remove_with_flag if is_guess or lost_kinds & VALUE_KINDS else site.remove_from
-    return skip_closing_comma(site, remove(restart, start), start + len(removed))
-
-
-def skip_closing_comma(site: CorrectionSite, resume_index: int, comma_index: int) -> int:
-    """The last comma of "Mr Walsh, sorry, Mr Welsh, agreed" only closes the correction."""
-    if get_key(site.tokens, comma_index) != "," or not is_finite_verb(get_key(site.tokens, comma_index + 1)):
-        return resume_index
-    site.output += site.tokens[resume_index:comma_index]
-    return comma_index + 1
+    return site.skip_closing_comma(site.remove_from(restart, start, is_guess=is_guess), start + len(removed))

@@ -11,6 +11,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     FUNCTION_WORDS,
     GIVEN_NAMES,
     PREPOSITIONS,
+    get_lemmas,
     is_finite_verb,
 )
 from backsheet.pipeline.stages.normalization.money import format_sum
@@ -22,6 +23,7 @@ from backsheet.pipeline.stages.tokens import (
     Uncertainty,
     get_key,
     get_token,
+    has_key,
     list_keys,
 )
 
@@ -64,15 +66,13 @@ def repair_value(before: Tokens, after: Tokens, max_distance: int, *, is_certain
     if new_index is None:
         return None
     new_value, prefix, following = after[new_index], after[:new_index], after[new_index + 1 :]
-    old_index = find_replaced_value(before, new_value)
+    old_index = find_named_value(before, new_value, prefix)
     if old_index is None:
         return None
     earlier_keys = {token.key for token in before[:old_index]}
     new_keys = {token.key for token in prefix} - earlier_keys - VALUE_QUALIFIERS
     # After a certain cue, "I quoted" and "it was actually" only introduce the value.
-    if new_keys and not (
-        is_certain and all(key in FUNCTION_WORDS or is_finite_verb(key) for key in new_keys)
-    ):
+    if new_keys and (not is_certain or new_keys & collect_naming_words(prefix)):
         return None
     tail = before[old_index + 1 :]
     repeats_tail = bool(tail) and tail[0].key == get_key(following, 0)
@@ -80,6 +80,23 @@ def repair_value(before: Tokens, after: Tokens, max_distance: int, *, is_certain
         return None
     value = inherit_unit(before[old_index], new_value)
     return Repair([*before[:old_index], value, *([] if repeats_tail else tail)], new_index + 1)
+
+
+def collect_naming_words(tokens: Tokens) -> set[str]:
+    keys = {token.key for token in tokens if not token.is_boundary} - FUNCTION_WORDS - VALUE_QUALIFIERS
+    return {key for key in keys if not is_finite_verb(key)}
+
+
+def find_named_value(before: Tokens, new_value: Token, prefix: Tokens) -> int | None:
+    """In "motion €300, opinion €400, sorry, the motion was €350", `prefix` names the earlier value."""
+    naming_words = collect_naming_words(prefix)
+    index = find_replaced_value(before, new_value)
+    while index and naming_words:
+        earlier_index = find_replaced_value(before[:index], new_value)
+        if earlier_index is None or has_key(before[earlier_index:], naming_words):
+            break
+        index = earlier_index
+    return index
 
 
 def find_replaced_value(before: Tokens, new_value: Token) -> int | None:
@@ -180,6 +197,12 @@ def find_restart(before: Tokens, after: Tokens, max_distance: int, min_overlap: 
         if len(before) >= length and last.key == before[-1].key and last.key not in FUNCTION_WORDS:
             return len(before) - length
     return None
+
+
+def has_same_part_of_speech(old: Token, new: Token) -> bool:
+    return FUNCTION_WORDS.isdisjoint((old.key, new.key)) and bool(
+        get_lemmas(old.key).keys() & get_lemmas(new.key).keys()
+    )
 
 
 def is_same_class(old: Token, new: Token) -> bool:

@@ -1,64 +1,112 @@
 """Applies "scratch that", which withdraws a sentence or its last clause."""
 
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
-from backsheet.pipeline.stages.lexicon.word_classes import (
-    DETERMINERS,
-    EXPENSE_WORDS,
-    MATTER_NOUNS,
-    PREPOSITIONS,
-    SUBJECT_PRONOUNS,
-    TASK_VERBS,
-    WORK_WORDS,
-)
-from backsheet.pipeline.stages.normalization.correction_cues import PAUSE_KEYS, VERB_INTRODUCERS, CueStrength
+from backsheet.pipeline.stages.lexicon.word_classes import MATTER_NOUNS, PREPOSITIONS
+from backsheet.pipeline.stages.normalization.correction_cues import PAUSE_KEYS, CueStrength
 from backsheet.pipeline.stages.normalization.correction_site import (
     FAR_DISTANCE,
     MAX_RETRACTED_TOKEN_COUNT,
     NEAR_DISTANCE,
     CorrectionSite,
 )
-from backsheet.pipeline.stages.normalization.repairs import find_restart
-from backsheet.pipeline.stages.sentences import find_sentence_end, find_sentence_start
-from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, has_key, skip_key
+from backsheet.pipeline.stages.normalization.repairs import VALUE_KINDS, find_restart
+from backsheet.pipeline.stages.normalization.retracted_clauses import (
+    find_last_clause_link,
+    find_last_fee_start,
+    find_replaced_ending,
+    guess_last_clause_start,
+)
+from backsheet.pipeline.stages.sentences import find_sentence_start, is_punctuated
+from backsheet.pipeline.stages.tokens import (
+    TokenKind,
+    Tokens,
+    create_sentence_end,
+    get_key,
+    get_token,
+    has_key,
+    has_kind,
+    skip_key,
+)
 
 RETRACTION_REMARKS = load_phrases("commands.correction_context.retraction_remarks")
 RESTATEMENT_CUES = load_phrases("commands.correction_context.restatement_cues")
 DOCUMENT_PARTS = load_phrases("commands.correction_context.document_parts")
-CLAUSE_LINKS = ("and", ",", ";", "plus")
 DOCUMENT_NAMES = load_phrases("instructions.nouns")
 GREETING_WORDS = load_phrases("correspondence.greetings")
 
 
 def retract_words(site: CorrectionSite) -> int | None:
     """Return None for "Paragraph 4 is hearsay. Take that out.", which is said to the reader."""
-    resume_index = skip_retraction_remark(site.tokens, site.cue.end)
-    after = site.tokens[resume_index : resume_index + 3]
-    restart = find_restart(
-        site.before, after, MAX_RETRACTED_TOKEN_COUNT, min_overlap=3 if site.cue.follows_sentence_end else 2
-    )
-    if restart is not None:
-        return site.remove_from(restart, resume_index)
+    resume_index = skip_retraction_remark(site)
+    if retract_repeated_words(site, resume_index):
+        return resume_index
     names_document = DOCUMENT_PARTS.find_first(site.before) is not None
-    is_certain = site.cue.strength is CueStrength.RETRACTION and not names_document
-    if names_document and site.cue.strength is CueStrength.POSSIBLE_RETRACTION:
+    is_tentative = site.cue.strength is CueStrength.POSSIBLE_RETRACTION
+    if names_document and is_tentative:
         return None
-    if (
-        not site.cue.follows_sentence_end
-        and find_sentence_end(site.tokens, site.cue.end - 1) == resume_index + 1
-    ):
-        return site.remove_with_flag(len(site.before) - 1, resume_index)
-    if fee_start := find_last_fee_start(site.before):
-        is_whole_fee = has_key(site.before[fee_start : fee_start + 1], WORK_WORDS | EXPENSE_WORDS)
-        remove = site.remove_from if is_certain and is_whole_fee else site.remove_with_flag
-        return remove(fee_start, resume_index)
-    sentence_start = find_retractable_start(site.output, site.offset + len(site.before))
-    is_partial = has_key(site.tokens[site.cue.start : site.cue.end], ("bit", "part")) and has_key(
-        site.before, {","}
+    return (
+        retract_ending(site, resume_index)
+        or retract_last_clause(site, resume_index)
+        or retract_sentence(site, resume_index, is_tentative=is_tentative or names_document)
     )
-    if has_known_extent(site, sentence_start) and not is_partial:
-        remove = site.remove_from if is_certain else site.remove_with_flag
-        return remove(sentence_start - site.offset, resume_index)
-    return site.remove_with_flag(find_last_clause_start(site.before, after), resume_index)
+
+
+def retract_repeated_words(site: CorrectionSite, resume_index: int) -> int | None:
+    """Remove from the words that the restatement opens with. Two such words may be a coincidence."""
+    opening = site.tokens[resume_index : resume_index + 3]
+    restart = find_restart(site.before, opening, MAX_RETRACTED_TOKEN_COUNT, min_overlap=3)
+    if restart is not None:
+        return site.remove_from(restart, resume_index, is_guess=False)
+    restart = find_restart(site.before, opening, MAX_RETRACTED_TOKEN_COUNT, min_overlap=2)
+    if restart is None or site.cue.follows_sentence_end or site.tokens[resume_index - 1].ends_sentence:
+        return None
+    spans_clauses = find_last_clause_link(site.before[restart:]) is not None
+    return site.remove_from(restart, resume_index, is_guess=spans_clauses)
+
+
+def retract_ending(site: CorrectionSite, resume_index: int) -> int | None:
+    """Apply "it is vague, scratch that, is incomplete", where the new words continue the sentence."""
+    restatement = site.get_restatement(resume_index)
+    if not restatement or site.tokens[resume_index - 1].ends_sentence:
+        return None
+    ending = find_replaced_ending(site.before, restatement)
+    return site.remove_from(ending.start, resume_index, is_guess=ending.is_guess) if ending else None
+
+
+def retract_last_clause(site: CorrectionSite, resume_index: int) -> int | None:
+    """Remove only the last of several fees, or of several clauses that the cue interrupts."""
+    if names_extent(site, "sentence"):
+        return None
+    start = find_last_fee_start(site.before)
+    if start is None and (not site.cue.follows_sentence_end or names_extent(site, "bit", "part")):
+        start = find_last_clause_link(site.before)
+    if start is None or site.offset + start <= find_retractable_start(
+        site.output, site.offset + len(site.before)
+    ):
+        return None
+    site.remove_from(start, resume_index, is_guess=True)
+    site.output.append(create_sentence_end(site.before[start].start))
+    return resume_index
+
+
+def retract_sentence(site: CorrectionSite, resume_index: int, *, is_tentative: bool) -> int:
+    start = find_retractable_start(site.output, site.offset + len(site.before))
+    sentence = site.output[start : site.offset + len(site.before)]
+    has_pause = has_key(sentence, {","})
+    if not has_known_extent(site, start) or (has_pause and names_extent(site, "bit", "part")):
+        clause_start = guess_last_clause_start(site.before, site.get_restatement(resume_index))
+        return site.remove_from(max(clause_start, start - site.offset), resume_index, is_guess=True)
+    has_parts = (
+        len(sentence) > FAR_DISTANCE
+        or find_last_clause_link(sentence) is not None
+        or (has_pause and not site.cue.follows_sentence_end)
+    )
+    is_guess = is_tentative or (has_parts and not names_extent(site, "sentence"))
+    return site.remove_from(start - site.offset, resume_index, is_guess=is_guess)
+
+
+def names_extent(site: CorrectionSite, *nouns: str) -> bool:
+    return has_key(site.tokens[site.cue.start : site.cue.end], nouns)
 
 
 def has_known_extent(site: CorrectionSite, sentence_start: int) -> bool:
@@ -70,16 +118,11 @@ def has_known_extent(site: CorrectionSite, sentence_start: int) -> bool:
 
 def retract_after_comment(site: CorrectionSite) -> int | None:
     """Apply "That's a bit bald, scratch that" to the sentence before it."""
-    is_comment = has_key(site.before[:3], {"thats"}) or RETRACTION_REMARKS.find_first(site.before)
-    if (
-        not is_comment
-        or site.cue.follows_sentence_end
-        or site.offset <= 1
-        or len(site.before) >= 2 * NEAR_DISTANCE
-    ):
+    comment = RETRACTION_REMARKS.match_before(site.before, len(site.before))
+    if comment is None or comment.start >= NEAR_DISTANCE or site.cue.follows_sentence_end or site.offset <= 1:
         return None
     start = find_retractable_start(site.output, site.offset - 1)
-    return site.remove_from(start - site.offset, skip_retraction_remark(site.tokens, site.cue.end))
+    return site.remove_from(start - site.offset, skip_retraction_remark(site), is_guess=True)
 
 
 def find_retractable_start(tokens: Tokens, end: int) -> int:
@@ -98,7 +141,7 @@ def find_instruction_end(sentence: Tokens) -> int:
     noun = DOCUMENT_NAMES.find_first(sentence[:FAR_DISTANCE])
     if noun is None:
         return 0
-    end = 0
+    end = noun.end if any(token.is_party for token in sentence[: noun.start]) else 0
     for index, token in enumerate(sentence[noun.end :], noun.end):
         if token.is_party or token.is_contact or token.key in MATTER_NOUNS:
             end = index + 1
@@ -107,53 +150,21 @@ def find_instruction_end(sentence: Tokens) -> int:
     return end
 
 
-def find_last_fee_start(before: Tokens) -> int | None:
-    """In a list of fees, only the last one is retracted."""
-    indexes = [
-        index for index, token in enumerate(before) if token.may_be_charge and not is_rate(before, index)
-    ]
-    if len(indexes) < 2 or indexes[-1] < len(before) - NEAR_DISTANCE:
-        return None
-    between = range(indexes[-2] + 1, indexes[-1])
-    return next((index for index in between if before[index].key in CLAUSE_LINKS), between.start)
-
-
-def is_rate(tokens: Tokens, index: int) -> bool:
-    return (
-        get_key(tokens, index - 1) in ("at", "@") and get_token(tokens, index - 2).kind is TokenKind.DURATION
-    )
-
-
-def skip_retraction_remark(tokens: Tokens, index: int) -> int:
+def skip_retraction_remark(site: CorrectionSite) -> int:
     """Skip the reason for a retraction ("that's too strong") and the "say" before the new words."""
-    end = find_sentence_end(tokens, index)
-    remark = RETRACTION_REMARKS.find_first(tokens[index : min(end, index + MAX_RETRACTED_TOKEN_COUNT)])
-    if remark and (remark.start == 0 or not tokens[index - 1].ends_sentence):
-        restatements = (
-            position
-            for position in range(index + remark.end, end)
-            if RESTATEMENT_CUES.match_at(tokens, position)
+    tokens, index = site.tokens, site.cue.end
+    words = site.get_restatement(index)
+    if remark := RETRACTION_REMARKS.find_first(words):
+        # As in "I said I wouldn't charge for it, so leave it off".
+        follows_reason = (
+            get_key(words, remark.start - 1) == "so"
+            and not tokens[index - 1].ends_sentence
+            and not has_kind(words[: remark.start], *VALUE_KINDS)
         )
-        index = next(restatements, end if end - index - remark.end <= NEAR_DISTANCE else index + remark.end)
-        index = skip_key(tokens, index, *PAUSE_KEYS)
+        following = get_token(words, remark.end)
+        is_complete = following.is_boundary or not (
+            is_punctuated(tokens, index) or following.key in ("to", "for")
+        )
+        if is_complete and (remark.start == 0 or follows_reason):
+            index = skip_key(tokens, index + remark.end, *PAUSE_KEYS)
     return RESTATEMENT_CUES.skip_forward(tokens, index)
-
-
-def find_last_clause_start(before: Tokens, after: Tokens) -> int:
-    for index in reversed(range(len(before) - 1)):
-        key = before[index].key
-        is_imperative = (
-            key in TASK_VERBS
-            and (before[index + 1].key in DETERMINERS or before[index + 1].kind is TokenKind.PERSON)
-            and get_key(before, index - 1) not in VERB_INTRODUCERS
-        )
-        if key in SUBJECT_PRONOUNS - {"it", "you"} or key in CLAUSE_LINKS or is_imperative:
-            return index
-        if (
-            index < len(before) - 2
-            and (before[index].is_party or key in MATTER_NOUNS)
-            and get_token(before, index - 1).is_party
-        ):
-            return index + 1
-    restart = find_restart(before, after, FAR_DISTANCE)
-    return len(before) - 1 if restart is None else restart

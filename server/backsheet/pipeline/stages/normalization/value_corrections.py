@@ -1,10 +1,13 @@
 """Applies a correction to a sum, duration, date or other value."""
 
+from itertools import takewhile
+
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     FUNCTION_WORDS,
     REPORTING_VERBS,
     SUBORDINATORS,
+    WORK_WORDS,
     is_finite_verb,
 )
 from backsheet.pipeline.stages.normalization.correction_cues import INTERJECTIONS, CueStrength, skip_pauses
@@ -23,10 +26,19 @@ from backsheet.pipeline.stages.normalization.repairs import (
 )
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
 from backsheet.pipeline.stages.sentences import is_punctuated
-from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, has_key, skip_key
+from backsheet.pipeline.stages.tokens import (
+    TokenKind,
+    Tokens,
+    get_key,
+    get_token,
+    has_charges,
+    has_key,
+    list_keys,
+    skip_key,
+)
 
 ADDITION_WORDS = load_words("commands.correction_context.addition_words")
-ERROR_WORDS = load_words("commands.correction_context.error_words")
+ERROR_PHRASES = load_phrases("commands.correction_context.error_phrases")
 QUOTED_DOCUMENTS = load_phrases("commands.correction_context.quoted_documents")
 MAX_CORRECTION_RATIO = 100
 TRAILING_CUES = load_phrases("commands.correction_context.trailing_cues")
@@ -63,10 +75,17 @@ def replace_value(site: CorrectionSite) -> int | None:
         return None
     end = start + repair.consumed_count
     site.output[site.offset :] = repair.tokens
-    is_explained = site.before[-1].may_be_charge and has_key(explanation, ERROR_WORDS)
-    if (explanation and not is_explained) or is_doubtful(site, end):
-        site.flag_removal([*(token for token in site.before if token not in repair.tokens), *explanation])
-    return skip_rejected_value(site, end)
+    if (explanation and not is_explained(site, explanation)) or is_doubtful(site, end):
+        removed = [*(token for token in site.before if token not in repair.tokens), *explanation]
+        site.flag_removal(removed, len(site.output) - 1)
+    end = skip_rejected_value(site, end)
+    return end if ends_with_complete_clause(site.before) else site.skip_closing_comma(end, end)
+
+
+def is_explained(site: CorrectionSite, explanation: Tokens) -> bool:
+    """Return whether `explanation` says that the figure directly before it is wrong."""
+    names_error = ERROR_PHRASES.find_first(explanation) is not None
+    return names_error and site.before[-1].may_be_charge and not has_charges(explanation)
 
 
 def find_repair(site: CorrectionSite, start: int) -> Repair | None:
@@ -94,24 +113,44 @@ def skip_rejected_value(site: CorrectionSite, index: int) -> int:
 def find_explanation_end(site: CorrectionSite) -> int | None:
     """Return the end of "it ran over" in "no, it ran over, two and a half"."""
     tokens, cue = site.tokens, site.cue
-    is_interjection = tokens[cue.end - 1].is_boundary and has_key(tokens[cue.start : cue.end], INTERJECTIONS)
+    is_set_apart = tokens[cue.end - 1].is_boundary
+    is_interjection = is_set_apart and has_key(tokens[cue.start : cue.end], (*INTERJECTIONS, "me"))
     if cue.is_retraction or not (is_interjection or cue.strength is CueStrength.STRONG):
         return None
-    has_sentence_end = False
     for index in range(cue.end + 1, min(len(tokens), cue.end + FAR_DISTANCE)):
-        if tokens[index - 1].key in ADDITION_WORDS:
-            return None
-        has_sentence_end |= tokens[index - 1].ends_sentence
-        lead_in = RESTATEMENT_LEAD_INS.match_at(tokens, index)
-        value_index = skip_key(tokens, lead_in.end if lead_in else index, *VALUE_QUALIFIERS)
-        following = get_token(tokens, value_index + 1)
-        is_fragment = tokens[index - 1].is_boundary and (
-            following.ends_sentence if has_sentence_end else following.is_boundary
-        )
-        is_requested = lead_in is not None and lead_in.value == "request"
-        if get_token(tokens, value_index).kind in VALUE_KINDS and (is_fragment or is_requested):
-            return index
+        if restates_value(site, index):
+            return None if changes_subject(site, index) else index
     return None
+
+
+def changes_subject(site: CorrectionSite, explanation_end: int) -> bool:
+    """Match "sorry, I also did the reply, €600" and "opinion €500, sorry, the brief fee, it was €900"."""
+    explanation = site.tokens[site.cue.end : explanation_end]
+    names_other_work = has_key(explanation, WORK_WORDS - set(list_keys(site.before)))
+    # "I'm mixing it up with another day" adds nothing.
+    is_addition = any(
+        token.key in ADDITION_WORDS and get_key(explanation, index - 1) != "with"
+        for index, token in enumerate(explanation)
+    )
+    return is_addition or (names_other_work and site.before[-1].may_be_charge)
+
+
+def restates_value(site: CorrectionSite, index: int) -> bool:
+    """Return whether the words at `index`, which follow an explanation, give the corrected value."""
+    tokens, cue = site.tokens, site.cue
+    lead_in = RESTATEMENT_LEAD_INS.match_at(tokens, index)
+    value_index = skip_key(tokens, lead_in.end if lead_in else index, *VALUE_QUALIFIERS)
+    if get_token(tokens, value_index).kind not in VALUE_KINDS:
+        return False
+    if lead_in and lead_in.value == "request":
+        return True
+    following = get_token(tokens, value_index + 1)
+    if any(token.ends_sentence for token in tokens[cue.end : index]):
+        return tokens[index - 1].is_boundary and following.ends_sentence
+    is_stated = lead_in is not None and cue.strength is CueStrength.STRONG and site.before[-1].may_be_charge
+    is_fragment = tokens[index - 1].is_boundary and following.is_boundary
+    follows_error = tokens[index].key == "to" and ERROR_PHRASES.match_before(tokens, index) is not None
+    return is_stated or is_fragment or follows_error
 
 
 def is_new_statement(site: CorrectionSite, value_end: int) -> bool:
@@ -154,7 +193,8 @@ def is_separate_remark(site: CorrectionSite) -> bool:
 
 def is_doubtful(site: CorrectionSite, value_end: int) -> bool:
     """Match "They offer €9,000. Make it €12,000 and we have a deal"."""
-    return is_separate_remark(site) and not get_token(site.tokens, value_end).is_boundary
+    rest = takewhile(lambda token: not token.is_boundary, site.get_restatement(value_end))
+    return is_separate_remark(site) and not all(has_key(site.before, {token.key}) for token in rest)
 
 
 def ends_with_complete_clause(tokens: Tokens) -> bool:
