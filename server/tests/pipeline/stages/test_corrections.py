@@ -41,6 +41,7 @@ from tests.support.dictation import draft_one, normalize_text
         ("The offer of €18,000, sorry, €19,500, is too low.", "The offer of €19,500 is too low."),
         ("brief €5,000 no wait naomi beat me down to 4,750", "brief €4,750"),
         ("Motion €300, opinion €400, sorry, the motion was €350.", "Motion €350, opinion €400."),
+        ("Say about €5,000 for it, no, hold on, about €5,750.", "Say about €5,750 for it."),
         ("it was it was never served", "it was never served"),
         ("I advised her, um, I advised her to wait", "I advised her to wait"),
     ],
@@ -93,6 +94,7 @@ def test_prose_that_contains_a_cue_is_unchanged(text):
         ("He broke his wrist, I mean ankle, in the fall.", "wrist"),
         ("They offer €9,000. Make it €12,000 and we have a deal.", "€9,000"),
         ("They offer €9,000, no, that is the old figure, €12,000.", "€9,000, no, that is the old figure"),
+        ("He paid the agent and he left, sorry, he paid the owner.", "He paid the agent and he left"),
         ("He asked for the keys, no, he demanded them.", "He asked for the keys"),
     ],
 )

@@ -25,6 +25,8 @@ def draft_note(text):
             "He erred and it's too late to appeal.",
         ),
         ("We can appeal, scratch that, it's too late to appeal.", "It's too late to appeal."),
+        ("He will never work. Well, no, that's too strong, say instead, he may not.", "He may not."),
+        ("He was very rude. Oh, scratch that. He left.", "He left."),
         ("They were mean. Scratch that. No offer was made.", "No offer was made."),
         ("It is low and it is rude. Actually, lose that sentence. He refuses.", "He refuses."),
     ],

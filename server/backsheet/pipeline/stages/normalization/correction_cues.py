@@ -72,7 +72,14 @@ def read_cue(tokens: Tokens, start: int) -> Cue | None:
     elif strength > CueStrength.LITERAL:
         is_reinforced = len(phrases) > 1 and has_key(tokens[start:end], (*INTERJECTIONS, "make"))
         strength = rate_correction(tokens, start, end, CueStrength.STRONG if is_reinforced else strength)
-    return Cue(start, skip_pauses(tokens, end), strength, get_token(tokens, start - 1).ends_sentence)
+    opening_index = next((index for index in (start - 2, start - 1) if is_pause_word(tokens, index)), start)
+    return Cue(start, skip_pauses(tokens, end), strength, get_token(tokens, opening_index - 1).ends_sentence)
+
+
+def is_pause_word(tokens: Tokens, index: int) -> bool:
+    """Match the "well" of "two hours, well, no, three", but not of "it went well"."""
+    is_set_apart = get_token(tokens, index - 1).is_boundary and get_key(tokens, index + 1) in (",", "no")
+    return is_set_apart and get_key(tokens, index) in ("well", "oh")
 
 
 def is_content(tokens: Tokens, index: int) -> bool:

@@ -6,7 +6,7 @@ from dataclasses import dataclass, field, replace
 from backsheet.documents.content import FlagCode
 from backsheet.pipeline.stages.lexicon.word_classes import is_finite_verb
 from backsheet.pipeline.stages.limits import truncate_text
-from backsheet.pipeline.stages.normalization.correction_cues import PAUSE_KEYS, Cue
+from backsheet.pipeline.stages.normalization.correction_cues import PAUSE_KEYS, Cue, is_pause_word
 from backsheet.pipeline.stages.normalization.repairs import SUM_KINDS, VALUE_KINDS
 from backsheet.pipeline.stages.rendering import render_tokens
 from backsheet.pipeline.stages.sentences import find_sentence_end, find_sentence_start
@@ -67,7 +67,7 @@ class CorrectionSite:
         end = len(self.output)
         # After a question, "sorry" may correct it, but "no" answers it.
         pause_keys = PAUSE_KEYS | {"?"} if tokens[cue.start].key == "sorry" else PAUSE_KEYS
-        while end and self.output[end - 1].key in pause_keys:
+        while end and (self.output[end - 1].key in pause_keys or is_pause_word(self.output, end - 1)):
             end -= 1
         # `before` is the sentence that is being corrected, and starts at `offset` in `output`.
         self.offset = max(find_sentence_start(self.output, end), end - MAX_RETRACTED_TOKEN_COUNT)

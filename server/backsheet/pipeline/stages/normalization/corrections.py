@@ -21,6 +21,7 @@ from backsheet.pipeline.stages.normalization.repairs import (
     has_same_part_of_speech,
     is_same_class,
 )
+from backsheet.pipeline.stages.normalization.retracted_clauses import loses_clause
 from backsheet.pipeline.stages.normalization.retractions import retract_after_comment, retract_words
 from backsheet.pipeline.stages.normalization.value_corrections import RESTATEMENT_LEAD_INS, replace_value
 from backsheet.pipeline.stages.sentences import find_sentence_end
@@ -121,13 +122,19 @@ def remove_restated(site: CorrectionSite, start: int, max_distance: int) -> int 
     if restart is None:
         return None
     removed = site.before[restart:]
-    repeats_later_word = any(map(is_same_class, removed[1:3], after[1:3])) or (
-        removed[-1].key not in FUNCTION_WORDS and has_key(after[: len(removed) + 1], {removed[-1].key})
-    )
-    is_loose_match = removed[0].key in FUNCTION_WORDS and not repeats_later_word
+    is_loose_match = removed[0].key in FUNCTION_WORDS and not has_parallel_word(removed, after)
     is_new_sentence = site.cue.follows_sentence_end and has_finite_verb(after[: find_sentence_end(after, 0)])
     is_tentative = site.cue.strength < CueStrength.STRONG
     if is_loose_match and ((is_new_sentence and restart > 0) or (is_tentative and has_finite_verb(removed))):
         return None
     is_guess = is_loose_match and (is_tentative or len(removed) >= NEAR_DISTANCE)
+    is_guess |= loses_clause(removed, site.get_restatement(start))
     return site.skip_closing_comma(site.remove_from(restart, start, is_guess=is_guess), start + len(removed))
+
+
+def has_parallel_word(removed: Tokens, restated: Tokens) -> bool:
+    """Return whether the two phrases have more in common than their first word."""
+    if removed[-1].key not in FUNCTION_WORDS and has_key(restated[: len(removed) + 1], {removed[-1].key}):
+        return True
+    pairs = zip(removed[1:3], restated[1:3], strict=False)
+    return any(is_same_class(old, new) or (old.is_capitalized and new.is_capitalized) for old, new in pairs)

@@ -61,7 +61,8 @@ def is_hesitation(tokens: Tokens, match: PhraseMatch) -> bool:
         return False
     if previous.is_boundary and following.is_boundary:
         outer_kinds = {get_token(tokens, index).kind for index in (match.start - 2, match.end + 1)}
-        return not (match.value == "interrupting" and outer_kinds <= VALUE_KINDS)
+        is_correction = outer_kinds <= VALUE_KINDS or get_key(tokens, match.start - 2) == "no"
+        return not (match.value == "interrupting" and is_correction)
     is_request = previous.key in ("please", "you", "to") or get_key(tokens, match.end + 1) == "of"
     # As in "let me check tomorrow".
     is_promise = following.dates is not None and not following.dates.has_month

@@ -78,6 +78,11 @@ def find_last_clause_link(tokens: Tokens) -> int | None:
     return None if link_index is None else link_index - (tokens[link_index - 1].key == ",")
 
 
+def loses_clause(removed: Tokens, restatement: Tokens) -> bool:
+    """Return whether `removed` has several clauses and `restatement` has only one."""
+    return find_last_clause_link(removed) is not None and find_last_clause_link(restatement) is None
+
+
 def find_last_fee_start(before: Tokens) -> int | None:
     indexes = [index for index in range(len(before)) if is_fee(before, index)]
     if len(indexes) < 2 or indexes[-1] < len(before) - NEAR_DISTANCE:

@@ -15,6 +15,7 @@ from backsheet.pipeline.stages.normalization.retracted_clauses import (
     find_last_fee_start,
     find_replaced_ending,
     guess_last_clause_start,
+    loses_clause,
 )
 from backsheet.pipeline.stages.sentences import find_sentence_start, is_punctuated
 from backsheet.pipeline.stages.tokens import (
@@ -56,7 +57,10 @@ def retract_repeated_words(site: CorrectionSite, resume_index: int) -> int | Non
     opening = site.tokens[resume_index : resume_index + 3]
     restart = find_restart(site.before, opening, MAX_RETRACTED_TOKEN_COUNT, min_overlap=3)
     if restart is not None:
-        return site.remove_from(restart, resume_index, is_guess=False)
+        is_shorter = loses_clause(site.before[restart:], site.get_restatement(resume_index))
+        return site.remove_from(
+            restart, resume_index, is_guess=is_shorter and not site.cue.follows_sentence_end
+        )
     restart = find_restart(site.before, opening, MAX_RETRACTED_TOKEN_COUNT, min_overlap=2)
     if restart is None or site.cue.follows_sentence_end or site.tokens[resume_index - 1].ends_sentence:
         return None
