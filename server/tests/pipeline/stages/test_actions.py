@@ -29,6 +29,9 @@ def list_actions(text):
         "Ring Emer and ask for the folio.",
         "Ask Emer to get the folio and send me the map.",
         "Chase the report. Friday at the latest.",
+        "Emer has kindly agreed to prepare the bundle.",
+        "Emer undertakes to lodge the papers.",
+        "It remains for me to settle the reply.",
     ],
 )
 def test_one_task_is_one_action_with_all_its_words(sentence):
@@ -64,6 +67,7 @@ def test_two_joined_tasks_are_two_actions(first, second):
         "The defence does not need to be filed by Friday.",
         "We don't have to serve it by Friday.",
         "Linh will lose the shop.",
+        "It was agreed that Linh would give evidence.",
     ],
 )
 def test_a_record_of_events_has_no_action(sentence):
@@ -77,6 +81,9 @@ def test_a_record_of_events_has_no_action(sentence):
         ("We have 14 days to file submissions.", "2026-11-24"),
         ("Read the policy by the weekend, say by Saturday.", "2026-11-14"),
         ("First thing Monday, lodge the papers.", "2026-11-16"),
+        ("Lodge the papers by Fri 20th.", "2026-11-20"),
+        ("Lodge the papers by the first of next month.", "2026-12-01"),
+        ("Lodge the papers by the 20th of this month.", "2026-11-20"),
         ("Me -> updated skeleton by 22 Dec", "2026-12-22"),
     ],
 )
@@ -101,6 +108,36 @@ def test_a_period_counts_from_the_only_date_given_for_its_event_and_is_flagged(t
 
     assert content.body.blocks[-1].due_date == expected_date
     assert list_flag_codes(content) == ["uncertain_date"]
+
+
+@pytest.mark.parametrize("lead_in", ["Going forward,", "As for next steps,", "Task,", "Accordingly,", "\n>"])
+def test_the_words_that_introduce_an_action_are_not_printed(lead_in):
+    content = draft_one(f"Attendance note in Nguyen. We met. {lead_in} Emer to get the folio.").content
+
+    assert list_block_texts(content) == ["Discussion", "We met.", "Emer to get the folio."]
+
+
+@pytest.mark.parametrize("statement", ["Liability is agreed", "The talks are moving forward"])
+def test_a_statement_before_an_action_keeps_its_last_word(statement):
+    content = draft_one(f"Attendance note in Nguyen. {statement}, Emer to get the folio.").content
+
+    assert list_block_texts(content, "paragraph") == [f"{statement}."]
+
+
+def test_what_it_was_agreed_that_someone_would_do_is_an_action():
+    actions = list_actions("Attendance note in Nguyen. We met. We left it that Emer would write to the bank.")
+
+    assert actions == ["Emer would write to the bank."]
+
+
+@pytest.mark.parametrize(
+    ("sentence", "is_action"),
+    [("She also needs to ring the garage.", True), ("She will also give evidence.", False)],
+)
+def test_a_further_task_for_the_same_person_is_an_action(sentence, is_action):
+    actions = list_actions(f"Attendance note in Nguyen. We met. Emer will get the folio. {sentence}")
+
+    assert (sentence in actions) is is_action
 
 
 def test_a_note_that_mentions_billing_a_sum_is_flagged():

@@ -22,6 +22,7 @@ def list_attendees(text):
         ("Ms Daly was there. So was Dr Okafor.", ["Ms Daly", "Dr Okafor"]),
         ("Present were Mr Lohan, who said little, and Ms Daly.", ["Mr Lohan", "Ms Daly"]),
         ("Present: Anne-Marie van der Berg.", ["Anne-Marie van der Berg"]),
+        ("Present: Tom Burke (Ann Daly on leave).", ["Tom Burke"]),
         ("Out at Ann Daly's house with herself and Tom Burke.", ["Ann Daly", "Tom Burke"]),
     ],
 )
@@ -40,6 +41,7 @@ def test_everyone_who_was_there_is_an_attendee(text, expected_names):
         "Neither Tom Burke nor Ann Daly attended.",
         "Apologies: Tom Burke and Ann Daly.",
         "Tom Burke and Ann Daly could not come.",
+        "Ann Daly (not present) has the file.",
     ],
 )
 def test_someone_who_is_absent_or_only_mentioned_is_not_an_attendee(text):
@@ -60,6 +62,32 @@ def test_only_the_date_and_judge_of_the_attendance_are_details(text, expected_de
     content = draft_one(f"Attendance note in Nguyen. {text}").content
 
     assert list_block_texts(content, "detail") == expected_details
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_paragraph"),
+    [
+        ("In the room: Tom Burke (MD), Ann Daly. It is unpaid.", "It is unpaid."),
+        ("Tom Burke, Ann Daly (foreman) present. It is unpaid.", "It is unpaid."),
+        ("Around the table were Tom Burke and Ann Daly. It is unpaid.", "It is unpaid."),
+        (
+            "consultation in cloverhill those attending were tom burke and ann daly",
+            "Consultation in Cloverhill.",
+        ),
+        ("i met tom burke ann daly and peter walsh", "I met Tom Burke, Ann Daly and Peter Walsh."),
+        ("In court: Tom Burke, who was late.", "In court: Tom Burke, who was late."),
+    ],
+)
+def test_names_stay_in_the_narrative_only_where_it_says_more_about_them(text, expected_paragraph):
+    content = draft_one(f"attendance note in nguyen full stop {text}").content
+
+    assert list_block_texts(content, "paragraph") == [expected_paragraph]
+
+
+def test_a_role_keeps_its_possessive():
+    attendees = list_attendees("Present was her husband's sister Breda Galvin.")
+
+    assert [attendee.label for attendee in attendees] == ["husband's sister"]
 
 
 def test_a_role_between_two_names_is_given_to_neither():

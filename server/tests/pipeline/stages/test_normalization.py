@@ -108,3 +108,13 @@ def test_a_vocabulary_name_does_not_recase_the_ordinary_word():
 
 def test_the_speech_terms_hold_legal_terms_and_commands():
     assert {"res judicata", "Calderbank", "full stop", "fee note"} <= set(list_speech_terms())
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_name"),
+    [("marks and spencer", "Marks and Spencer"), ("waya", "Waya"), ("the later case", "the later case")],
+)
+def test_a_spoken_case_name_before_its_citation_is_capitalized(name, expected_name):
+    text = normalize_text(f"the test in {name} twenty fifteen u k s c seventy two")
+
+    assert text == f"the test in {expected_name} [2015] UKSC 72"

@@ -1,11 +1,12 @@
 """A day with no month, and a month with no day."""
 
+from collections.abc import Iterable
 from dataclasses import replace
 from datetime import date
 
 from dateutil.relativedelta import relativedelta
 
-from backsheet.pipeline.stages.lexicon.phrases import load_words
+from backsheet.pipeline.stages.lexicon.phrases import load_entry, load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, is_base_verb
 from backsheet.pipeline.stages.normalization.dates import (
     AMBIGUOUS_WORDS,
@@ -31,6 +32,14 @@ from backsheet.pipeline.stages.tokens import (
 )
 
 MONTH_CUES = load_words("dates.month_cues")
+MONTH_OFFSETS = load_phrases("dates.month_offsets")
+WEEKDAYS = {
+    name.lower(): number
+    for number, names in enumerate(load_entry("dates.weekdays"))
+    for name in names.split()
+}
+# Before any other word, an ordinal is an adjective.
+DAY_FOLLOWERS = FUNCTION_WORDS - {"of"} | {"make", "scratch", "correction"}
 
 
 def read_partial_date(tokens: Tokens, index: int, today: date) -> Rewrite | None:
@@ -53,27 +62,35 @@ def read_first_of_two_days(tokens: Tokens, index: int) -> Rewrite | None:
 
 
 def read_day_of_month(tokens: Tokens, index: int, today: date) -> Rewrite | None:
-    """Read "by the 12th", but not "on the second day"."""
-    day = parse_day(tokens, index + 1) if tokens[index].key == "the" else None
+    """Read "by the 12th", "Friday 12th" and "the 3rd of next month", but not "on the second day"."""
+    day_index = skip_key(tokens, index, "the")
+    previous_key, is_numeral = get_key(tokens, index - 1), get_key(tokens, day_index)[:1].isdigit()
+    day = (
+        parse_day(tokens, day_index)
+        if day_index > index or (is_numeral and previous_key in WEEKDAYS)
+        else None
+    )
     if day is None or not day.is_ordinal:
         return None
+    if month := MONTH_OFFSETS.match_at(tokens, day.end):
+        return create_day_rewrite(tokens[index : month.end], month.end, day.day, [int(month.value)], today)
     following = get_token(tokens, day.end)
-    is_numeral = tokens[index + 1].key[0].isdigit()
     is_corrected = following.key == "sorry" and parse_day_then_month(tokens, day.end + 1) is not None
-    is_introduced = is_numeral or is_corrected or day.day > 3 or get_key(tokens, index - 1) in ("by", "until")
-    if (
-        not is_introduced
-        or following.key == "of"
-        or not (
-            following.is_boundary
-            or following.key in FUNCTION_WORDS
-            or following.key in ("make", "scratch", "correction")
-        )
-    ):
+    is_introduced = is_numeral or is_corrected or day.day > 3 or previous_key in ("by", "until")
+    if not is_introduced or not (following.is_boundary or following.key in DAY_FOLLOWERS):
         return None
-    months = (today + relativedelta(months=offset, day=day.day) for offset in range(-2, 3))
-    readings = choose_readings([candidate for candidate in months if candidate.day == day.day], today)
-    return Rewrite(day.end, [replace(merge_tokens(tokens[index : day.end], TokenKind.DATE), dates=readings)])
+    return create_day_rewrite(tokens[index : day.end], day.end, day.day, range(-2, 3), today)
+
+
+def create_day_rewrite(
+    words: Tokens, end: int, day: int, month_offsets: Iterable[int], today: date
+) -> Rewrite | None:
+    """`month_offsets` holds the months that the day may be in, counted from that of `today`."""
+    candidates = (today + relativedelta(months=offset, day=day) for offset in month_offsets)
+    dates = [candidate for candidate in candidates if candidate.day == day]
+    if not dates:
+        return None
+    return Rewrite(end, [replace(merge_tokens(words, TokenKind.DATE), dates=choose_readings(dates, today))])
 
 
 def read_month(tokens: Tokens, index: int) -> Rewrite | None:

@@ -7,7 +7,6 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     FUNCTION_WORDS,
     GIVEN_NAMES,
     ORGANIZATION_WORDS,
-    VERSUS_WORDS,
     is_base_verb,
     is_common_word,
     is_finite_verb,
@@ -18,13 +17,11 @@ from backsheet.pipeline.stages.matching.profiles import NON_IDENTIFYING_WORDS
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
 from backsheet.pipeline.stages.normalization.spelling import capitalize_name
 from backsheet.pipeline.stages.people import is_possessive
-from backsheet.pipeline.stages.sentences import find_sentence_start
 from backsheet.pipeline.stages.tokens import (
     Token,
     TokenKind,
     Tokens,
     get_key,
-    get_preceding,
     get_token,
     has_key,
     merge_tokens,
@@ -40,9 +37,7 @@ AMBIGUOUS_GIVEN_NAMES = load_words("names.ambiguous_given_names")
 AMBIGUOUS_SURNAMES = load_words("names.ambiguous_surnames")
 FIXED_TERMS = load_phrases("terms.latin", "terms.legal", "terms.proper_nouns", "terms.capitalized")
 NON_TITLE_INTRODUCERS = load_words("names.non_title_introducers")
-NON_VERSUS_WORDS = load_words("citations.non_versus_words")
 MAX_NAME_WORD_COUNT = 4
-MAX_PARTY_TOKEN_COUNT = 10
 
 
 def read_person(tokens: Tokens, index: int, *, is_cased: bool) -> Rewrite | None:
@@ -220,31 +215,3 @@ def is_spoken_surname(tokens: Tokens, index: int) -> bool:
     is_verb = is_finite_verb(token.key) or token.key.endswith("ing")
     is_expected = following.key in ADVOCATE_FOLLOWERS or (given_name.key in GIVEN_NAMES and is_introduced)
     return is_name_word(token) or (is_expected and is_followed and not is_verb)
-
-
-def read_case_name(tokens: Tokens, index: int) -> Rewrite | None:
-    """Rewrite the spoken "and" or "against" of a case name as "v" directly before a citation."""
-    first, link, second = (tokens[index], get_token(tokens, index + 1), get_token(tokens, index + 2))
-    if (link.key != "and" and link.key not in VERSUS_WORDS) or not all(map(may_be_party, (first, second))):
-        return None
-    nearby = [*get_preceding(tokens, index, MAX_PARTY_TOKEN_COUNT), second]
-    if link.key == "and" and has_key(nearby[find_sentence_start(nearby, len(nearby)) :], NON_VERSUS_WORDS):
-        return None
-    end = index + 3
-    while end < index + 8 and (
-        get_token(tokens, end).is_capitalized
-        or get_key(tokens, end) in ORGANIZATION_WORDS
-        or get_key(tokens, end) == ","
-    ):
-        end += 1
-    if get_token(tokens, end).kind is not TokenKind.CITATION:
-        return None
-    names = [
-        merge_tokens([token], text=capitalize_name(token.text)) if token.kind is TokenKind.WORD else token
-        for token in tokens[index:end]
-    ]
-    return Rewrite(end, [names[0], Token("v", "v", link.start, link.end), *names[2:]])
-
-
-def may_be_party(token: Token) -> bool:
-    return token.is_capitalized or token.key in AMBIGUOUS_SURNAMES | {"r", "crown"} or is_name_word(token)

@@ -13,7 +13,7 @@ from backsheet.pipeline.stages.normalization.dates import (
     read_calendar_date,
 )
 from backsheet.pipeline.stages.normalization.numbers import CARDINALS
-from backsheet.pipeline.stages.normalization.partial_dates import read_partial_date
+from backsheet.pipeline.stages.normalization.partial_dates import WEEKDAYS, read_partial_date
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
 from backsheet.pipeline.stages.tokens import (
     DateReadings,
@@ -28,11 +28,6 @@ from backsheet.pipeline.stages.tokens import (
 )
 
 WEEKDAY_NAMES = [names.split()[0] for names in load_entry("dates.weekdays")]
-WEEKDAYS = {
-    name.lower(): number
-    for number, names in enumerate(load_entry("dates.weekdays"))
-    for name in names.split()
-}
 DAY_OFFSETS = load_phrases("dates.day_offsets")
 WEEKDAY_PREFIXES = load_phrases("dates.weekday_prefixes")
 WEEKDAY_SUFFIXES = load_phrases("dates.weekday_suffixes")

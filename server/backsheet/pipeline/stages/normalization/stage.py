@@ -6,6 +6,7 @@ from backsheet.core.enums import CaptureKind
 from backsheet.documents.formatting import CURRENCY_SYMBOLS
 from backsheet.pipeline.stages.contracts import DraftingContext
 from backsheet.pipeline.stages.matching.index import MatterIndex
+from backsheet.pipeline.stages.normalization.case_names import capitalize_cited_name, read_case_name
 from backsheet.pipeline.stages.normalization.citations import read_citation, read_provision, read_reference
 from backsheet.pipeline.stages.normalization.commands import apply_capitals, apply_commands, join_words
 from backsheet.pipeline.stages.normalization.corrections import apply_corrections
@@ -13,7 +14,7 @@ from backsheet.pipeline.stages.normalization.disfluencies import remove_fillers,
 from backsheet.pipeline.stages.normalization.headings import close_heading
 from backsheet.pipeline.stages.normalization.money import complete_sum_range
 from backsheet.pipeline.stages.normalization.names import mark_names
-from backsheet.pipeline.stages.normalization.persons import read_case_name, read_person
+from backsheet.pipeline.stages.normalization.persons import read_person
 from backsheet.pipeline.stages.normalization.quantities import read_quantity
 from backsheet.pipeline.stages.normalization.relative_dates import read_date
 from backsheet.pipeline.stages.normalization.rewriting import apply_rule
@@ -30,6 +31,8 @@ def normalize_transcript(transcript: str, context: DraftingContext, matter_index
     tokens = mark_names(tokens, matter_index, context.chosen_matter_id)
     tokens = apply_rule(tokens, partial(read_person, is_cased=not transcript.islower()))
     tokens = apply_rule(tokens, read_case_name)
+    if transcript.islower():
+        tokens = apply_rule(tokens, capitalize_cited_name)
     # Corrections come late, so that a whole sum, date or name replaces another.
     tokens = apply_corrections(apply_rule(remove_hesitations(tokens), apply_trailing_correction))
     return apply_rule(apply_rule(tokens, apply_capitals), close_heading)

@@ -24,7 +24,7 @@ LETTERS = r"[\w\u0300-\u036f]+"
 NAME_SUFFIXES = "|".join(sorted(load_words("grammar.name_suffixes")))
 # The first pattern that matches wins.
 TOKEN_PATTERNS = {
-    "list_item": r"(?m:^)[ \t]{0,8}(?:[-*•–☐]|\[ ?\]|\d{1,2}[.)]|\(?(?:[a-h]|[ivx]{1,4}|\d)\))(?=[ \t])",
+    "list_item": r"(?m:^)[ \t]{0,8}(?:[-*•–☐→]|-?>|\[ ?\]|\d{1,2}[.)]|\(?(?:[a-h]|[ivx]{1,4}|\d)\))(?=[ \t])",
     "paragraph_break": r"\n(?:[ \t]{0,80}\n)+",
     "line_break": r"\n",
     "email_address": r"\w[\w.+'’-]{0,63}+@(?:[\w-]{1,63}\.){1,8}[^\W\d]{2,}",

@@ -39,12 +39,15 @@ from backsheet.pipeline.stages.tokens import (
 
 OBLIGATIONS = load_phrases("actions.obligations", "actions.reminders")
 INTENTIONS = load_phrases("actions.intentions", "actions.requests")
+AGREEMENTS = load_phrases("actions.agreements")
+AGREED_PROMISES = load_phrases("actions.agreed_promises")
 ASSIGNMENTS = load_phrases("actions.assignments")
 PREDICTIONS = load_phrases("actions.predictions")
 CONTRACTED_PREDICTIONS = load_phrases("actions.contracted_predictions")
 SIGNPOSTS = load_phrases("actions.signposts")
 DELIVERY_VERBS = load_words("actions.delivery_verbs")
 PREDICTED_VERBS = load_words("actions.predicted_verbs")
+PROMISED_VERBS = DYNAMIC_TASK_VERBS - PREDICTED_VERBS
 
 
 def find_own_verb(tokens: Tokens, index: int) -> int | None:
@@ -61,8 +64,18 @@ def find_own_verb(tokens: Tokens, index: int) -> int | None:
         verb_index = skip_key(tokens, intention.end, *ADVERBS)
         is_task = is_task_verb(tokens, verb_index) or has_nearby_deadline(tokens, verb_index)
         return verb_index if is_task and not SIGNPOSTS.match_at(tokens, verb_index) else None
-    is_agreed = list_keys(get_preceding(tokens, index + 2, 3)) == ["that", "i", "would"]
-    return index + 2 if is_agreed and get_key(tokens, index + 2) in TASK_VERBS else None
+    return find_agreed_verb(tokens, index)
+
+
+def find_agreed_verb(tokens: Tokens, index: int) -> int | None:
+    """Return the index of the verb in "that I would draft" or "agreed that Orla would write"."""
+    promise = AGREED_PROMISES.match_at(tokens, index)
+    if promise is None:
+        return None
+    verb = get_key(tokens, promise.end)
+    if list_keys(get_preceding(tokens, promise.end, 3)) == ["that", "i", "would"]:
+        return promise.end if verb in TASK_VERBS else None
+    return promise.end if verb in PROMISED_VERBS and AGREEMENTS.match_before(tokens, index) else None
 
 
 def is_task_verb(tokens: Tokens, index: int) -> bool:

@@ -10,7 +10,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     is_base_verb,
 )
 
-CONNECTORS = load_phrases("actions.connectors")
+CONNECTORS = load_phrases("actions.connectors.anywhere")
 STRONG_CONNECTORS = load_phrases("actions.strong_connectors")
 CONTINUATIONS = load_phrases("actions.continuations")
 CONTACT_VERBS = load_words("actions.contact_verbs")

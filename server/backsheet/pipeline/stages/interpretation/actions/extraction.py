@@ -9,6 +9,7 @@ from backsheet.documents.blocks import Block, BlockType
 from backsheet.documents.content import FlagCode, ReviewFlag
 from backsheet.pipeline.stages.flags import create_flag
 from backsheet.pipeline.stages.interpretation.actions.clauses import find_action_starts, find_first_action
+from backsheet.pipeline.stages.interpretation.actions.commitments import PROMISED_VERBS
 from backsheet.pipeline.stages.interpretation.actions.definitions import (
     CONNECTORS,
     CONTINUATIONS,
@@ -22,14 +23,15 @@ from backsheet.pipeline.stages.interpretation.actions.due_dates import (
 )
 from backsheet.pipeline.stages.interpretation.actions.event_dates import collect_event_dates, resolve_event
 from backsheet.pipeline.stages.interpretation.actions.lists import NO_ACTION_CUES, mark_list_sentences
-from backsheet.pipeline.stages.interpretation.actions.narrative import is_negated
+from backsheet.pipeline.stages.interpretation.actions.narrative import is_lead_in, is_negated
 from backsheet.pipeline.stages.interpretation.paragraphs import create_block, join_sentences
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import SUBJECT_PRONOUNS, is_finite_verb
 from backsheet.pipeline.stages.sentences import Sentence
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, count_words, skip_key
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, count_words, get_key, skip_key
 
 REMINDERS = load_phrases("actions.reminders")
+FURTHER_ASSIGNMENTS = load_phrases("actions.further_assignments")
 MAX_CONTINUATION_WORD_COUNT = 12
 
 
@@ -54,11 +56,12 @@ def extract_actions(sentences: Sequence[Sentence], today: date, section: Section
             continue
         # When counsel lists the actions of a meeting, the rest of the record has none.
         is_searched = is_in_list or not (has_list and is_record_of_event)
+        is_listed = is_in_list or (follows_action and is_further_assignment(sentence.tokens))
         starts = (
-            list_action_starts(sentence, SectionKind(is_in_list, is_record_of_event)) if is_searched else []
+            list_action_starts(sentence, SectionKind(is_listed, is_record_of_event)) if is_searched else []
         )
         narrative = sentence.tokens[: starts[0].previous_end] if starts else sentence.tokens
-        if count_words(narrative):
+        if count_words(narrative) and not (starts and is_lead_in(narrative)):
             extracted.narrative.append(replace(sentence, tokens=narrative))
         ends = [
             *(max(later.previous_end, earlier.start + 1) for earlier, later in pairwise(starts)),
@@ -101,6 +104,12 @@ def list_action_starts(sentence: Sentence, section: SectionKind) -> list[ActionS
         ):
             first = ActionStart(0, start, start - 1)
     return find_action_starts(tokens, first, section)
+
+
+def is_further_assignment(tokens: Tokens) -> bool:
+    """Match "She also needs to ring the garage"."""
+    assignment = FURTHER_ASSIGNMENTS.match_at(tokens, 0)
+    return assignment is not None and get_key(tokens, assignment.end) in PROMISED_VERBS
 
 
 def is_continuation(sentence: Sentence, action: list[Sentence]) -> bool:

@@ -2,7 +2,7 @@
 
 from itertools import pairwise, takewhile
 
-from backsheet.pipeline.stages.interpretation.actions.definitions import ActionStart
+from backsheet.pipeline.stages.interpretation.actions.definitions import CONNECTORS, ActionStart
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     AUXILIARY_VERBS,
@@ -11,9 +11,10 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     has_finite_verb,
 )
 from backsheet.pipeline.stages.sentences import is_punctuated
-from backsheet.pipeline.stages.tokens import Tokens, get_key, get_preceding, list_keys
+from backsheet.pipeline.stages.tokens import Tokens, get_key, get_preceding, list_keys, strip_boundaries
 
 CONDITION_OPENERS = load_words("actions.condition_openers")
+LEAD_INS = load_phrases("actions.connectors.opening")
 NEGATIONS = load_phrases("actions.negations")
 NEGATABLE_VERBS = TASK_VERBS - AUXILIARY_VERBS
 MAX_NEGATION_DISTANCE = 6
@@ -27,6 +28,12 @@ def is_negated(tokens: Tokens, start: int) -> bool:
     window = tokens[start : start + MAX_NEGATION_DISTANCE]
     opening = takewhile(lambda token: not token.is_boundary and token.key not in NEGATABLE_VERBS, window)
     return NEGATIONS.find_first(list(opening)) is not None
+
+
+def is_lead_in(opening: Tokens) -> bool:
+    """Match "going forward," which only introduces the action after it."""
+    words = strip_boundaries(opening[CONNECTORS.skip_forward(opening, 0) :])
+    return LEAD_INS.get_value(words) is not None
 
 
 def depends_on_action(opening: Tokens) -> bool:

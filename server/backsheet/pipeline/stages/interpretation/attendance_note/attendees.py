@@ -1,13 +1,18 @@
 """Finds who was present."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 from backsheet.documents.blocks import Block, BlockType
+from backsheet.pipeline.stages.interpretation.attendance_note.name_lists import (
+    LIST_CUES,
+    find_plain_list_start,
+    separate_names,
+)
 from backsheet.pipeline.stages.interpretation.attendance_note.roles import POST_NOMINALS, find_role
 from backsheet.pipeline.stages.interpretation.paragraphs import create_block
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
-    DETERMINERS,
     MATTER_NOUNS,
     REPORTING_VERBS,
     VERSUS_WORDS,
@@ -23,15 +28,14 @@ from backsheet.pipeline.stages.sentences import Sentence, is_punctuated
 from backsheet.pipeline.stages.tokens import (
     TokenKind,
     Tokens,
+    count_words,
     get_key,
     get_token,
     has_key,
     has_kind,
     skip_key,
-    strip_boundaries,
 )
 
-LIST_CUES = load_phrases("attendance.list_cues")
 PRESENCE_CUES = load_phrases("attendance.presence_cues")
 OPENING_PRESENCE_CUES = load_phrases("attendance.opening_presence_cues")
 ABSENCE_BEFORE = load_phrases("attendance.absence_before")
@@ -40,7 +44,6 @@ UNNAMED_CLIENT = load_phrases("attendance.unnamed_client")
 NARRATIVE_OPENERS = load_phrases("attendance.narrative_openers")
 ACCOUNT_OPENERS = REPORTING_VERBS | load_words("attendance.account_openers")
 NAME_LINKS = ("and", "+", "&", "nor", "or")
-LIST_WORDS = DETERMINERS | {"and", "me", "myself", "self", "i", "also", *POST_NOMINALS}
 OPENING_SENTENCE_COUNT = 4
 MAX_CUE_DISTANCE = 6
 
@@ -58,8 +61,9 @@ def find_attendees(sentences: Sequence[Sentence]) -> tuple[list[Block], list[Sen
             )
         if client := find_unnamed_client(tokens, indexes):
             attendees.setdefault(frozenset({"client"}), client)
-        if not (indexes and is_plain_list(tokens, indexes)):
-            remaining.append(sentence)
+        narrative = separate_names(tokens, indexes)[: find_plain_list_start(tokens, indexes)]
+        if count_words(narrative):
+            remaining.append(replace(sentence, tokens=narrative))
     # "Mr Dahl" and "Henrik Dahl" are the same person.
     full_name_words = {word for words in attendees if len(words) > 1 for word in words}
     return [
@@ -160,7 +164,8 @@ def is_absent(tokens: Tokens, index: int) -> bool:
     is_subject = start == 0 or tokens[start - 1].key in ("but", ";")
     while is_subject and get_key(tokens, end + 1) in NAME_LINKS:
         end += 2
-    return bool(ABSENCE_BEFORE.match_before(tokens, start) or ABSENCE_AFTER.match_at(tokens, end + 1))
+    cue_index = skip_key(tokens, end + 1, "(")
+    return bool(ABSENCE_BEFORE.match_before(tokens, start) or ABSENCE_AFTER.match_at(tokens, cue_index))
 
 
 def create_attendee(tokens: Tokens, index: int) -> Block:
@@ -169,20 +174,3 @@ def create_attendee(tokens: Tokens, index: int) -> Block:
     role = find_role(tokens, index)
     block.label = truncate_text(render_tokens(tokens[skip_key(tokens, role.start, "the", "my") : role.stop]))
     return block
-
-
-def is_plain_list(tokens: Tokens, person_indexes: list[int]) -> bool:
-    words = strip_boundaries(tokens)
-    cue = LIST_CUES.match_at(words, 0)
-    if cue is None:
-        return False
-    listed_indexes = {
-        *person_indexes,
-        *(index for person_index in person_indexes for index in find_role(tokens, person_index)),
-    }
-    list_start = tokens.index(words[0]) + cue.end
-    return all(
-        token.is_boundary or token.key in LIST_WORDS or index in listed_indexes
-        for index, token in enumerate(tokens)
-        if index >= list_start
-    )

@@ -3,6 +3,7 @@
 from backsheet.pipeline.stages.interpretation.instruction.recipients import ROLE_WORDS
 from backsheet.pipeline.stages.lexicon.phrases import load_words
 from backsheet.pipeline.stages.lexicon.word_classes import DETERMINERS, FUNCTION_WORDS, is_finite_verb
+from backsheet.pipeline.stages.people import is_possessive
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token, skip_key
 
 POST_NOMINALS = load_words("attendance.post_nominals")
@@ -25,6 +26,9 @@ def find_preceding_role(tokens: Tokens, index: int) -> range:
     end = start = index - (get_key(tokens, index - 1) == ",")
     while get_key(tokens, start - 1) in ROLE_WORDS:
         start -= 1
+    # As in "her husband's sister".
+    owner = get_token(tokens, start - 1)
+    start -= start < end and owner.kind is TokenKind.WORD and is_possessive(owner)
     has_determiner = get_key(tokens, start - 1) in DETERMINERS
     previous = get_token(tokens, start - 1 - has_determiner)
     is_ambiguous = previous.kind is TokenKind.PERSON or previous.key == "for"

@@ -9,7 +9,7 @@ from backsheet.documents.formatting import format_date
 from backsheet.pipeline.stages.contracts import DraftingContext
 from backsheet.pipeline.stages.interpretation.actions.definitions import SectionKind
 from backsheet.pipeline.stages.interpretation.actions.extraction import extract_actions
-from backsheet.pipeline.stages.interpretation.attendance_note.attendees import find_attendees
+from backsheet.pipeline.stages.interpretation.attendance_note.attendees import PRESENCE_CUES, find_attendees
 from backsheet.pipeline.stages.interpretation.instruction.separation import SeparatedDictation
 from backsheet.pipeline.stages.interpretation.paragraphs import build_paragraphs, create_block
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
@@ -17,7 +17,15 @@ from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, is_co
 from backsheet.pipeline.stages.people import is_judge, is_possessive
 from backsheet.pipeline.stages.rendering import capitalize_first
 from backsheet.pipeline.stages.sentences import Sentence, find_sentence_start, split_sentences
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, count_words, get_key, has_key, skip_key
+from backsheet.pipeline.stages.tokens import (
+    Token,
+    TokenKind,
+    Tokens,
+    count_words,
+    get_key,
+    get_token,
+    has_key,
+)
 
 SECTION_OPENERS = load_phrases("attendance.section_openers")
 SITTING_CUES = load_phrases("attendance.sitting_cues")
@@ -28,10 +36,7 @@ OPENING_TOKEN_COUNT = 30
 
 
 def interpret_attendance_note(dictation: SeparatedDictation, context: DraftingContext) -> DraftContent:
-    # "Attendance note of a consultation" leaves "of" behind.
-    tokens = dictation.content[
-        skip_key(dictation.content, 0, "of", "for", "from", "on") if dictation.noun else 0 :
-    ]
+    tokens = remove_link_word(dictation.content) if dictation.noun else dictation.content
     extracted = extract_actions(
         split_sentences(tokens), context.captured_on, SectionKind(is_in_list=False, is_record_of_event=True)
     )
@@ -43,6 +48,12 @@ def interpret_attendance_note(dictation: SeparatedDictation, context: DraftingCo
         *extracted.blocks,
     ]
     return DraftContent(body=DraftBody(blocks=blocks), review_flags=extracted.flags)
+
+
+def remove_link_word(tokens: Tokens) -> Tokens:
+    """Remove the "of" of "attendance note of a consultation", but not the "on" of "on Zoom"."""
+    is_link = get_token(tokens, 0).text in ("of", "for", "from", "on")
+    return tokens[1:] if is_link and not PRESENCE_CUES.match_at(tokens, 0) else tokens
 
 
 def list_details(tokens: Tokens, today: date) -> Iterator[Block]:
