@@ -25,6 +25,10 @@ from tests.support.dictation import CONTEXT, PRACTICE, draft_one
         ("Note on the scaffolding case. Papers lodged.", "WIS/2026/024"),
         ("Note on Kinsella. Actually it's the Nguyen one. Papers lodged.", "NGU/2026/030"),
         ("note on kinsella no wrong case on nguyen papers lodged", "NGU/2026/030"),
+        ("Kinsella can wait until it settles. It's Nguyen I want billed. Motion, €400.", "NGU/2026/030"),
+        ("Park Kinsella for now and bill Nguyen. Motion, €400.", "NGU/2026/030"),
+        ("Attendance note. I went out to see Linh Nguyen at the shop.", "NGU/2026/030"),
+        ("Email Orla about the haulage claim. The defence is in.", "GAL/2026/011"),
     ],
 )
 def test_a_draft_is_filed_by_reference_client_or_title(text, expected_reference):
@@ -51,7 +55,11 @@ def test_a_draft_is_filed_by_reference_client_or_title(text, expected_reference)
         "Attendance note. Mr Nolan BL appeared for the bank.",
         "Remind me to ring Dr Nguyen about my knee.",
         "Email Orla. Kinsella is running over, so I will be late.",
-        "Kinsella can wait until it settles. It's Nguyen I want billed. Motion, €400.",
+        "Leave Kinsella until next week. Fee note for the licensing application, €400.",
+        "Note on Kinsella. The lease has expired and the landlord is impatient. Sorry, wrong file.",
+        "Note on Kinsella. The lease has expired. Did I say Kinsella? It is Hegarty.",
+        "Email Orla about the hospital claim. I can take it on.",
+        "Email Fergal. The Kinsella Motors case has come in.",
         "Note on Kinsella. The notice under the lease was served late. Wrong file, put that on Nguyen.",
     ],
 )
@@ -127,7 +135,16 @@ def test_an_ordinary_use_of_a_word_in_the_title_files_nothing(title, text):
         ("Note on Moran and Moran. Papers lodged.", "Moran v Moran", "Moran v Inishbeg Ferries Ltd"),
         ("Note for the confiscation hearing in Daly. Papers lodged.", "R v Daly (Confiscation)", "R v Daly"),
         ("Note on Daly v DfI. Papers lodged.", "Daly v Department for Infrastructure", "Daly v Foyle Ltd"),
+        ("Note on Daly and the quarry. Papers lodged.", "Daly v Moy Quarries Ltd", "Daly v Foyle Ltd"),
+        ("Note on the Daly tax appeal against HMRC. Papers lodged.", "Daly v HMRC", "Daly v Foyle Ltd"),
+        ("Note on HSE and Daly. Papers lodged.", "Health and Safety Executive v Daly", "Daly v Foyle Ltd"),
     ],
 )
 def test_a_further_word_chooses_between_matters_of_one_name(text, expected_title, other_title):
     assert match_title(text, [expected_title, other_title]) == expected_title
+
+
+def test_a_second_matter_named_by_ordinary_words_stops_the_first_being_chosen():
+    text = "Pemberton went well on Monday. What I want billed is the Marlin Packaging case. Mediation, €800."
+
+    assert match_title(text, ["Re Pemberton Will Trusts", "Kestrel Foods v Marlin Packaging Ltd"]) is None

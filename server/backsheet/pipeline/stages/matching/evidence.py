@@ -4,7 +4,6 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from enum import IntEnum
 
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import (
     COMMON_WORDS,
     DETERMINERS,
@@ -18,12 +17,12 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
 from backsheet.pipeline.stages.matching.conflicts import has_conflict, has_other_profession
 from backsheet.pipeline.stages.matching.mentions import Mention
 from backsheet.pipeline.stages.matching.name_words import split_name
+from backsheet.pipeline.stages.matching.passing_mentions import CASE_NAME_DISTANCE, is_passing_mention
 from backsheet.pipeline.stages.matching.profiles import NON_IDENTIFYING_WORDS, MatterProfile
 from backsheet.pipeline.stages.people import is_judge
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, has_key, list_keys
 
-PASSING_MENTION_CUES = load_phrases("matters.passing_mention_cues")
-CASE_NAME_DISTANCE = 6
+NAME_LINKS = VERSUS_WORDS | {"and", "/", "("}
 MAX_DESCRIPTION_DISTANCE = 3
 
 
@@ -128,19 +127,6 @@ def list_descriptive_mentions(
             yield from (Mention(index, index + 1, word) for word in words)
 
 
-def find_case_name_start(tokens: Tokens, index: int) -> int:
-    limit = max(0, index - CASE_NAME_DISTANCE)
-    while index > limit and (tokens[index - 1].is_party or tokens[index - 1].key in ("the", "v", "other")):
-        index -= 1
-    return index
-
-
-def is_passing_mention(tokens: Tokens, index: int) -> bool:
-    """Return whether the name at `index` is excluded or compared, as in "not the Coolflow one"."""
-    start = find_case_name_start(tokens, index)
-    return bool(PASSING_MENTION_CUES.match_before(tokens, start - (get_key(tokens, start - 1) == "that")))
-
-
 def is_used_as_name(tokens: Tokens, mention: Mention, prominences: Sequence[Prominence]) -> bool:
     token, following = tokens[mention.start], get_token(tokens, mention.end)
     if is_judge(token) or following.text in ("J", "LJ", "CJ") or is_cited_authority(tokens, mention.end):
@@ -177,8 +163,9 @@ def is_descriptive_use(tokens: Tokens, index: int, key_indexes: set[int]) -> boo
         return False
     link_index = index - 1 - (previous.key == "the")
     is_other_party = (
-        get_key(tokens, link_index) in VERSUS_WORDS | {"and", "/", "("}
-        and get_token(tokens, link_index - 1).is_party
+        (get_key(tokens, link_index) in NAME_LINKS and get_token(tokens, link_index - 1).is_party)
+        or (following.key in NAME_LINKS and index + 2 in key_indexes and tokens[index].is_capitalized)
+        or (get_key(tokens, link_index) in VERSUS_WORDS and tokens[index].is_capitalized)
     )
     is_in_name = index in key_indexes or previous.is_party or following.is_party or is_other_party
     return is_in_name or following.key in MATTER_NOUNS or is_near_key_word(tokens, index, key_indexes)

@@ -12,7 +12,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     is_finite_verb,
 )
 from backsheet.pipeline.stages.people import is_possessive
-from backsheet.pipeline.stages.tokens import Tokens, get_key, get_token
+from backsheet.pipeline.stages.tokens import Tokens, get_key, get_token, has_key
 
 DOCUMENT_NAMES = load_phrases("instructions.nouns")
 PROSECUTORS = load_phrases("matters.prosecutors")
@@ -60,12 +60,14 @@ def is_introduced(tokens: Tokens, index: int) -> bool:
 
 
 def is_opening_name(tokens: Tokens, index: int) -> bool:
-    """Match "price fee note" and "so lawless has settled", but not "long letter"."""
+    """Match "price fee note", "gosling bail hearing" and "so lawless has settled", but not "long letter"."""
     key = tokens[index].key
     if index != OPENING_WORDS.skip_forward(tokens[:MAX_INSTRUCTION_INDEX], 0) or key in COMMON_WORDS:
         return False
     if document_name := DOCUMENT_NAMES.match_at(tokens, index + 1):
         return "ADJ" not in get_lemmas(key) or (document_name.value == "fee_note" and key not in SIZE_WORDS)
+    if get_lemmas(key).keys() == {"NOUN"} and has_key(tokens[index + 1 : index + 3], WORK_WORDS):
+        return True
     return "ADV" not in get_lemmas(key) and is_finite_verb(get_key(tokens, index + 1))
 
 

@@ -1,17 +1,19 @@
 """The words by which a dictation can name a matter."""
 
 import re
+from collections.abc import Iterable
 from dataclasses import dataclass
 
 from backsheet.pipeline.stages.contracts import MatterRecord
 from backsheet.pipeline.stages.lexicon.phrases import load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
+    COMMON_WORDS,
     FUNCTION_WORDS,
     GIVEN_NAMES,
     ORGANIZATION_WORDS,
     PERSONAL_TITLES,
     VERSUS_WORDS,
-    is_common_word,
+    get_lemmas,
 )
 from backsheet.pipeline.stages.matching.name_words import split_name
 
@@ -46,12 +48,16 @@ def build_profile(matter: MatterRecord) -> MatterProfile:
     if key_words.isdisjoint(client_words) or is_personal_name(client_words):
         key_words.update(list_key_words(matter.client_name, is_client=True))
     contact_words = {word for contact in matter.contacts for word in split_name(contact.name)}
+    party_words = {
+        *title_words,
+        *client_words,
+        *list_acronyms(title),
+        *list_singulars(set(title_words) - key_words),
+    }
     return MatterProfile(
         matter,
         key_words=frozenset(key_words),
-        party_words=frozenset(
-            {*title_words, *client_words, *list_acronyms(title)} - FUNCTION_WORDS - PERSONAL_TITLES
-        ),
+        party_words=frozenset(party_words - FUNCTION_WORDS - PERSONAL_TITLES),
         contact_words=frozenset(contact_words - NON_IDENTIFYING_WORDS),
     )
 
@@ -79,9 +85,13 @@ def list_acronyms(title: str) -> set[str]:
         for words in parties
         for skipped_words in (FUNCTION_WORDS, frozenset[str]())
     }
-    return {
-        acronym for acronym in acronyms if len(acronym) > MAX_INITIAL_COUNT and not is_common_word(acronym)
-    }
+    return {acronym for acronym in acronyms if len(acronym) > MAX_INITIAL_COUNT and not get_lemmas(acronym)}
+
+
+def list_singulars(words: Iterable[str]) -> set[str]:
+    """A claim against "Pennine Buses" is also "the bus case"."""
+    plurals = [word for word in words if word.endswith("s")]
+    return {singular for word in plurals for singular in get_lemmas(word).get("NOUN", ())} - COMMON_WORDS
 
 
 def is_personal_name(words: tuple[str, ...]) -> bool:

@@ -3,16 +3,11 @@
 from backsheet.pipeline.stages.contracts import MatterRecord
 from backsheet.pipeline.stages.interpretation.protocol import ParsedDraft
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
-from backsheet.pipeline.stages.lexicon.word_classes import is_common_word
 from backsheet.pipeline.stages.matching.contacts import find_contact
-from backsheet.pipeline.stages.matching.evidence import (
-    Evidence,
-    Prominence,
-    find_case_name_start,
-    is_passing_mention,
-)
+from backsheet.pipeline.stages.matching.evidence import Evidence, Prominence
 from backsheet.pipeline.stages.matching.mentions import Mention
 from backsheet.pipeline.stages.matching.name_words import split_name
+from backsheet.pipeline.stages.matching.passing_mentions import find_case_name_start, is_passing_mention
 from backsheet.pipeline.stages.matching.positions import MATTER_INTRODUCERS
 from backsheet.pipeline.stages.normalization.persons import is_name_word
 from backsheet.pipeline.stages.tokens import Tokens, get_preceding, has_key
@@ -20,6 +15,8 @@ from backsheet.pipeline.stages.tokens import Tokens, get_preceding, has_key
 OTHER_MATTER_CUES = load_phrases("matters.other_matter_cues")
 REPLACEMENT_CUES = load_phrases("matters.replacement_cues")
 REFILING_CUES = load_phrases("matters.refiling_cues")
+WITHDRAWAL_CUES = load_phrases("matters.withdrawal_cues")
+MISNOMER_CUES = load_phrases("matters.misnomer_cues")
 DOUBT_WORDS = load_words("matters.doubt_words")
 # The most tokens between a name and the cue that replaces it, between two names, and from a cue to a name.
 MAX_REPLACEMENT_DISTANCE = 4
@@ -53,6 +50,14 @@ def is_replaced(tokens: Tokens, evidence: Evidence, later: Evidence) -> bool:
     return cue is not None and 0 < cue.start - evidence.key_indexes[-1] <= MAX_REPLACEMENT_DISTANCE
 
 
+def is_withdrawn(tokens: Tokens, evidence: Evidence) -> bool:
+    """Match a later "sorry, wrong file" or "did I say Byrne?", even if no known matter replaces it."""
+    return bool(WITHDRAWAL_CUES.find_first(tokens[evidence.key_indexes[-1] :])) or any(
+        MISNOMER_CUES.match_before(tokens, find_case_name_start(tokens, index))
+        for index in evidence.key_indexes
+    )
+
+
 def is_rival(tokens: Tokens, evidence: Evidence, winner: Evidence, parsed: ParsedDraft) -> bool:
     """Return whether `evidence` casts doubt on `winner`, although it is less prominent."""
     own_words = evidence.words.keys() - winner.words.keys()
@@ -66,7 +71,7 @@ def is_rival(tokens: Tokens, evidence: Evidence, winner: Evidence, parsed: Parse
     if REFILING_CUES.find_first(get_preceding(tokens, evidence.key_indexes[0], MAX_REFILING_DISTANCE)):
         return True
     # Being named first decides nothing unless the instruction does the naming.
-    return winner.prominence is not Prominence.INSTRUCTION and not all(map(is_common_word, own_words))
+    return winner.prominence is not Prominence.INSTRUCTION
 
 
 def has_recipient(matter: MatterRecord, parsed: ParsedDraft) -> bool:

@@ -6,14 +6,11 @@ from dataclasses import dataclass, replace
 from backsheet.pipeline.stages.contracts import MatterRecord
 from backsheet.pipeline.stages.interpretation.protocol import ParsedDraft
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
-from backsheet.pipeline.stages.matching.evidence import (
-    Evidence,
-    Prominence,
-    collect_evidence,
-    is_passing_mention,
-)
+from backsheet.pipeline.stages.matching.associations import is_associated
+from backsheet.pipeline.stages.matching.evidence import Evidence, Prominence, collect_evidence
 from backsheet.pipeline.stages.matching.index import MatterIndex
 from backsheet.pipeline.stages.matching.mentions import Mention, find_mentions, find_references
+from backsheet.pipeline.stages.matching.passing_mentions import is_passing_mention
 from backsheet.pipeline.stages.matching.profiles import MatterProfile
 from backsheet.pipeline.stages.matching.safeguards import (
     excludes_matter,
@@ -22,6 +19,7 @@ from backsheet.pipeline.stages.matching.safeguards import (
     is_replaced,
     is_rival,
     is_sufficient,
+    is_withdrawn,
 )
 from backsheet.pipeline.stages.tokens import Tokens
 
@@ -62,10 +60,14 @@ def match_matter(tokens: Tokens, parsed: ParsedDraft, matter_index: MatterIndex)
         (not contenders and excludes_matter(tokens, mentions, prominences))
         or (best_prominence is not Prominence.INSTRUCTION and introduces_unknown_name(tokens, prominences))
     )
+    if not (all_evidence or names_other_matter):
+        associated = [profile for profile in profiles if is_associated(profile, tokens, prominences)]
+        return create_match(associated[0] if len(associated) == 1 else None, profiles, is_named=False)
     winner = find_dominant(contenders, best_prominence) or find_dominant(contenders, Prominence.BODY)
     is_chosen = (
         winner
         and is_sufficient(winner, parsed, names_other_matter=names_other_matter)
+        and not is_withdrawn(tokens, winner)
         and not any(is_rival(tokens, evidence, winner, parsed) for evidence in all_evidence)
     )
     candidates = [evidence.profile for evidence in contenders + all_evidence] or profiles
