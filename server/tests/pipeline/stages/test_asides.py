@@ -21,6 +21,13 @@ CONTENT = "The warrant is bad."
         "Opinion in Kinsella. {} End of opinion, thanks, Roberta.",
         "Email to the Commercial Court registrar's office, no particular case: {}",
         "Letter, Fergal Dunphy, Kinsella. {} Usual sign-off.",
+        "{} As you'll have gathered this is an opinion in Kinsella.",
+        "{} Incidentally this is an opinion in Kinsella.",
+        "Opinion in Kinsella. {} That's to be engrossed as an opinion.",
+        "Note on Kinsella, nothing to be sent to anybody. {}",
+        "Note on Kinsella. I'm walking down the quays, so apologies for the wind. {}",
+        "Letter to Fergal on Kinsella. Use the good paper. {}",
+        "Email Fergal on Kinsella. {} Thanks a million.",
     ],
 )
 def test_words_said_to_the_typist_are_left_out(template):
@@ -60,7 +67,25 @@ def test_content_that_resembles_an_aside_is_kept(instruction, sentence):
         ("email fergal re kinsella back in court on monday", "Back in court"),
         ("note on file KIN/2026/032 lodge the submissions", "Lodge the submissions"),
         ("phone attendance darren kinsella and fergal dunphy he will plead", "Darren Kinsella"),
+        (
+            "advice in kinsella numbered paragraphs please the accused was searched",
+            "The accused was searched",
+        ),
+        ("Email to Fergal on Kinsella, not guilty on all counts. I will ring you later.", "Not guilty"),
+        ("Email Fergal re Kinsella. Bail refused. Fergal, can you ring the surety?", "Bail refused"),
+        ("Ask Orla for the records in Adeyemi.", "the records"),
+        ("Letter to Fergal. I have their reply. It begins Dear Mr Kinsella and has no date.", "their reply"),
     ],
 )
 def test_the_instruction_stops_before_the_content(text, expected_words):
     assert expected_words in " ".join(list_block_texts(draft_one(text).content))
+
+
+@pytest.mark.parametrize(
+    "sentence",
+    ["They married on 2 June 2001.", "The roof leaked for three winters.", "They arrested the wrong man."],
+)
+def test_a_fact_before_the_instruction_is_kept(sentence):
+    draft = draft_one(f"{sentence} This is an opinion in Kinsella. {CONTENT} {CONTENT} {CONTENT}")
+
+    assert list_block_texts(draft.content)[0].startswith(sentence)

@@ -66,6 +66,17 @@ def test_the_chosen_matter_wins_over_the_named_one():
         ("The defendant's submissions in Kinsella are weak. Read them again.", "note"),
         ("Fergal wants an opinion in Kinsella. I must get the papers first.", "note"),
         ("Note on Nguyen. Get the folio. Second, and this is urgent, write to the bank by Friday.", "note"),
+        ("kinsella - f note - hearing €325", "fee_note"),
+        ("Note for Kinsella. Motion, €400. Consultation, one hour.", "fee_note"),
+        (
+            "a letter of advice two hours at the ordinary rate would you send out the note for that",
+            "fee_note",
+        ),
+        ("Note of today's mention in Kinsella. Adjourned to Friday.", "attendance_note"),
+        ("Take this down for Fergal, a letter, in Kinsella. Dear Fergal, you won.", "letter"),
+        ("email fees clerk: can you run an aged debt report?", "email"),
+        ("The warrant in Kinsella is bad. Dress that up as a short advice.", "brief"),
+        ("Note on Kinsella. The guard wrote two lines. That can be read as an opinion.", "note"),
     ],
 )
 def test_the_type_does_not_depend_on_a_set_form_of_words(text, expected_type):
@@ -78,16 +89,7 @@ def test_a_pronoun_that_may_mean_the_recipient_is_flagged():
     assert list_flag_codes(draft.content) == ["uncertain_text"]
 
 
-@pytest.mark.parametrize(
-    ("instruction", "expected_names"),
-    [
-        ("Email to Jill, sorry, wrong case, to Emer, on Nguyen", ["Emer Costigan"]),
-        ("Email both Emer Costigan and Linh Nguyen", ["Emer Costigan", "Linh Nguyen"]),
-        ("Email to Emer, Mrs Tobin, concerning Nguyen", ["Emer Costigan"]),
-        ("Email to Linh Nguyen's accountant", ["Linh Nguyen's accountant"]),
-    ],
-)
-def test_only_the_people_meant_are_recipients(instruction, expected_names):
-    recipients = draft_one(f"{instruction}. The trial is off.").content.body.recipients
+def test_a_dictated_section_name_is_a_heading():
+    content = draft_one("Opinion in Kinsella. He was searched. Next section, the warrant. It is bad.").content
 
-    assert [recipient.name for recipient in recipients] == expected_names
+    assert (list_block_texts(content, "heading"), content.review_flags) == (["The warrant"], [])

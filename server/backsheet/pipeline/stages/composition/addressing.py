@@ -20,7 +20,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     PERSONAL_TITLES,
 )
 from backsheet.pipeline.stages.limits import truncate_text
-from backsheet.pipeline.stages.matching.contacts import find_contact
+from backsheet.pipeline.stages.matching.contacts import OPPONENT_ROLES, find_contact, list_name_words
 from backsheet.pipeline.stages.matching.name_words import split_name
 
 IMPERSONAL_ADDRESSEES = load_words("correspondence.impersonal_addressees")
@@ -116,6 +116,34 @@ def list_recipient_flags(body: DraftBody, matter: MatterRecord | None) -> list[R
         )
         for recipient in (*body.recipients, *body.copy_recipients)
         if not (recipient.email or recipient.address or recipient.name in contact_names)
+    ]
+
+
+def list_salutation_flags(body: DraftBody, contacts: Sequence[Contact]) -> list[ReviewFlag]:
+    """Flag a salutation that greets one of `contacts` who is not a recipient."""
+    recipient_words = {word for recipient in body.recipients for word in split_name(recipient.name)}
+    greeted = find_contact(body.salutation.rpartition(" ")[2], contacts)
+    if greeted is None or not recipient_words or recipient_words & set(list_name_words(greeted.name)):
+        return []
+    message = f"This greets {greeted.name} but is addressed to someone else. Check who it should go to."
+    return [create_recipient_flag(message, body.salutation)]
+
+
+def list_disclosure_flags(body: DraftBody, contacts: Sequence[Contact]) -> list[ReviewFlag]:
+    """Flag a message that goes to both sides, because it may be privileged."""
+    names = {recipient.name for recipient in (*body.recipients, *body.copy_recipients)}
+    readers = [contact for contact in contacts if contact.name in names]
+    opponents = [contact for contact in readers if contact.role in OPPONENT_ROLES]
+    is_to_own_side = any(
+        contact.role not in OPPONENT_ROLES and contact.to_recipient() in body.recipients
+        for contact in readers
+    )
+    return [
+        create_recipient_flag(
+            f"{contact.name} is on the other side. Check that they should see this.", contact.name
+        )
+        for contact in opponents
+        if is_to_own_side
     ]
 
 

@@ -13,7 +13,9 @@ from backsheet.pipeline.stages.composition.addressing import (
     create_recipient_flag,
     get_default_closing,
     get_default_salutation,
+    list_disclosure_flags,
     list_recipient_flags,
+    list_salutation_flags,
     resolve_recipients,
 )
 from backsheet.pipeline.stages.contracts import DraftingContext, MatterRecord
@@ -116,6 +118,7 @@ def address_content(
         message = f"You did not say who this is for, so it is addressed to {solicitors[0].name}."
         content.review_flags.append(create_recipient_flag(message, solicitors[0].name))
     content.review_flags += list_recipient_flags(body, matter)
+    content.review_flags += list_salutation_flags(body, contacts) + list_disclosure_flags(body, contacts)
     body.salutation = body.salutation or get_default_salutation(body.recipients, document_type, style_rules)
     if document_type is DocumentType.LETTER:
         body.closing = body.closing or get_default_closing(body.salutation)

@@ -27,11 +27,13 @@ from backsheet.pipeline.stages.tokens import (
     count_words,
     get_key,
     get_token,
+    merge_tokens,
     skip_key,
     strip_boundaries,
 )
 
 TITLES = load_phrases("briefs.titles")
+HEADING_CUES = load_phrases("briefs.heading_cues")
 TRANSITIONS = load_phrases("briefs.transitions")
 # With no dictated paragraphs, one ends at the first full stop after this many words.
 PREFERRED_PARAGRAPH_WORD_COUNT = 45
@@ -87,29 +89,31 @@ def find_spoken_number_end(tokens: Tokens, max_number: int) -> int:
 
 
 def mark_headings(sentences: Sequence[Sentence]) -> Iterator[Sentence]:
-    """Recognise "Background." and "Conclusion: …", and a short typed line with no full stop."""
+    """Recognise "Background.", "Conclusion: …", "Next section, costs." and a short typed line."""
     for index, sentence in enumerate(sentences):
         tokens = sentence.tokens
         heading = create_layout(TokenKind.HEADING, tokens)
-        known = KNOWN_HEADINGS.match_at(tokens, 0)
+        known, cue = KNOWN_HEADINGS.match_at(tokens, 0), HEADING_CUES.match_at(tokens, 0)
         is_own_line = (
             index + 1 < len(sentences)
             and sentences[index + 1].layout
             and sentence.layout_kind in (TokenKind.LINE_BREAK, TokenKind.PARAGRAPH_BREAK)
         )
-        is_short_line = (
-            is_own_line
-            and len(tokens) <= MAX_HEADING_WORD_COUNT
-            and not tokens[-1].is_boundary
-            and not has_finite_verb(tokens)
-        )
+        is_short_line = is_own_line and not tokens[-1].is_boundary and may_be_heading(tokens)
         if is_short_line or KNOWN_HEADINGS.get_value(strip_boundaries(tokens)) is not None:
             yield replace(sentence, layout=heading)
+        elif cue and may_be_heading(strip_boundaries(tokens[cue.end :])):
+            # The cue has no text, but stays in the heading's source span.
+            yield Sentence([merge_tokens(tokens[: cue.end], text=""), *tokens[cue.end :]], heading)
         elif known and get_key(tokens, known.end) == ":":
             yield Sentence(tokens[: known.end], heading)
             yield Sentence(tokens[known.end + 1 :])
         else:
             yield sentence
+
+
+def may_be_heading(tokens: Tokens) -> bool:
+    return 0 < len(tokens) <= MAX_HEADING_WORD_COUNT and not has_finite_verb(tokens)
 
 
 def group_sentences(sentences: Sequence[Sentence]) -> list[list[Sentence]]:

@@ -4,8 +4,11 @@ from dataclasses import replace
 
 from backsheet.core.enums import DocumentType
 from backsheet.documents.blocks import DraftBody, Recipient
-from backsheet.documents.content import DraftContent
+from backsheet.documents.content import DraftContent, FlagCode, ReviewFlag
 from backsheet.pipeline.stages.contracts import DraftingContext
+from backsheet.pipeline.stages.flags import create_flag
+from backsheet.pipeline.stages.interpretation.instruction.directive_sentences import is_redirection
+from backsheet.pipeline.stages.interpretation.instruction.directives import BLIND_COPY_CUES
 from backsheet.pipeline.stages.interpretation.instruction.salutations import (
     GREETINGS,
     Salutation,
@@ -38,6 +41,8 @@ CLOSINGS = load_phrases("correspondence.closings")
 INFORMAL_CLOSINGS = load_phrases("correspondence.informal_closings")
 ENCLOSURE_CUES = load_phrases("correspondence.enclosure_cues")
 POSTSCRIPT_CUES = load_phrases("correspondence.postscript_cues")
+POSSIBLE_REDIRECTION = "You said “{quote}” Check who this should go to."
+UNSENT_BLIND_COPY = "No blind copy will be sent. If you need one, send it separately."
 MAX_SIGNATURE_WORD_COUNT = 2
 
 
@@ -48,7 +53,7 @@ def interpret_correspondence(dictation: SeparatedDictation, context: DraftingCon
     )
     salutation = find_salutation(tokens) or parse_vocative(tokens, first_word_index)
     body = DraftBody()
-    flags = []
+    flags = list_unapplied_recipient_flags(dictation)
     if salutation:
         body.salutation = truncate_text(render_salutation(tokens, salutation))
         if is_best_source_of_recipients(salutation, dictation):
@@ -60,7 +65,7 @@ def interpret_correspondence(dictation: SeparatedDictation, context: DraftingCon
         tokens, instruction_verb = tokens[first_word_index:], get_key(dictation.noun, 0)
         if is_reported_speech(tokens, instruction_verb):
             tokens = convert_reported_speech(tokens, instruction_verb)
-            flags = list_pronoun_flags(tokens)
+            flags += list_pronoun_flags(tokens)
         if (
             first_word_index == 0
             and dictation.instruction_parts
@@ -74,6 +79,19 @@ def interpret_correspondence(dictation: SeparatedDictation, context: DraftingCon
         body.closing = closing.value if dictation.type is DocumentType.LETTER else ""
         add_endnotes(body, tokens[closing.end :])
     return DraftContent(body=body, review_flags=flags)
+
+
+def list_unapplied_recipient_flags(dictation: SeparatedDictation) -> list[ReviewFlag]:
+    """Only the user can say whether a late "actually, send it to Tom" was meant for the reader."""
+    return [
+        create_flag(FlagCode.UNCERTAIN_RECIPIENT, POSSIBLE_REDIRECTION, sentence.tokens)
+        for sentence in split_sentences(dictation.content)
+        if is_redirection(sentence.tokens)
+    ] + [
+        create_flag(FlagCode.UNCERTAIN_RECIPIENT, UNSENT_BLIND_COPY, part[cue.start : cue.end + 1])
+        for part in (*dictation.instruction_parts, dictation.content)
+        if (cue := BLIND_COPY_CUES.find_first(part))
+    ]
 
 
 def remove_first_question_mark(tokens: Tokens) -> Tokens:
@@ -102,10 +120,11 @@ def is_best_source_of_recipients(salutation: Salutation, dictation: SeparatedDic
 
 def render_salutation(tokens: Tokens, salutation: Salutation) -> str:
     words = tokens[salutation.start : salutation.end]
+    if words[-1].key in ("both", "all", "there"):
+        return f"{render_phrase(words[:-1]) or 'Dear'} {words[-1].key}"
     if greeting := GREETINGS.match_at(words, 0):
         return f"{render_phrase(words[: greeting.end])} {render_name(words[greeting.end :])}"
-    is_vocative = bool(salutation.names) or len(words) == 1
-    return f"Dear {render_name(words)}" if is_vocative else render_name(words)
+    return f"Dear {render_name(words)}" if salutation.names else render_name(words)
 
 
 def find_closing(tokens: Tokens) -> PhraseMatch | None:

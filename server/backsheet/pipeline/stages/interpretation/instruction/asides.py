@@ -19,16 +19,19 @@ from backsheet.pipeline.stages.tokens import (
     has_key,
     has_kind,
     list_keys,
+    skip_key,
 )
 
 ASIDES = load_phrases("instructions.asides")
 INTERRUPTIONS = load_phrases("typist.interruptions")
 ASIDE_OPENERS = load_phrases("typist.interruptions", "typist.typing_directions")
+WHEREABOUTS = load_phrases("typist.whereabouts")
 FILING_DIRECTIONS = load_phrases("typist.filing_directions")
 TYPING_DIRECTIONS = load_phrases("typist.typing_directions")
 FINAL_DIRECTIONS = load_phrases("typist.typing_directions", "typist.dispatch_directions")
 TYPIST_WORDS = load_words("typist.words")
 FILLER_WORDS = FUNCTION_WORDS | TYPIST_WORDS | load_words("typist.filler_words")
+CASE_WORDS = load_words("typist.case_words")
 PARTICIPANT_PRONOUNS = load_words("typist.participant_pronouns")
 ORDINARY_LAST_WORDS = load_words("typist.ordinary_last_words")
 READER_COURTESIES = load_words("typist.reader_courtesies")
@@ -42,7 +45,11 @@ def remove_asides(tokens: Tokens, document_type: DocumentType) -> list[Token]:
     content: list[Token] = []
     for sentence in sentences if is_message else strip_typist_talk(sentences):
         openers = INTERRUPTIONS if is_message and content else ASIDE_OPENERS
-        is_courtesy = is_message and has_key(sentence.tokens, READER_COURTESIES)
+        is_courtesy = (
+            is_message
+            and has_key(sentence.tokens, READER_COURTESIES)
+            and not TYPING_DIRECTIONS.match_at(sentence.tokens, 0)
+        )
         content += [sentence.layout] if sentence.layout else []
         content += sentence.tokens[0 if is_courtesy else find_aside_end(sentence.tokens, openers) :]
     return content
@@ -63,10 +70,12 @@ def has_substance(tokens: Tokens) -> bool:
 
 def find_aside_end(sentence: Tokens, openers: PhraseSet) -> int:
     """Return how many tokens of `sentence` are an aside. "Hang on, it was €400" keeps its second clause."""
-    interruption = openers.match_at(sentence, 0) or openers.match_at(
-        sentence, ASIDES.skip_forward(sentence, 0)
-    )
-    if interruption and has_substance(sentence):
+    start = skip_key(sentence, ASIDES.skip_forward(sentence, 0), ",")
+    interruption = openers.match_at(sentence, 0) or openers.match_at(sentence, start)
+    # As in "I'm on the quays, so apologies for the wind".
+    if not interruption and WHEREABOUTS.match_at(sentence, start):
+        interruption = INTERRUPTIONS.find_first(sentence)
+    if interruption and (has_substance(sentence) or has_key(sentence[interruption.end :], CASE_WORDS)):
         clause_end = next(
             (index for index in range(interruption.end - 1, len(sentence)) if sentence[index].is_boundary), 0
         )
@@ -164,7 +173,7 @@ def is_typist_talk(tokens: Tokens, *, may_name_matter: bool) -> bool:
     )
     words = [token for token in tokens if not (token.is_boundary or token.kind is TokenKind.NUMBER)]
     if may_name_matter or is_self_referring:
-        words = [token for token in words if not token.is_party]
+        words = [token for token in words if not (token.is_party or token.key == "case")]
     has_typist_word = has_key(words, TYPIST_WORDS)
     is_addressed = has_key(tokens, (",",)) and has_key(words, GIVEN_NAMES)
     vocabulary = FILLER_WORDS if is_self_referring and has_typist_word else FUNCTION_WORDS | TYPIST_WORDS

@@ -4,15 +4,18 @@ from dataclasses import dataclass, field
 
 from backsheet.documents.blocks import Recipient
 from backsheet.pipeline.stages.interpretation.instruction.matter_names import find_known_name_end
-from backsheet.pipeline.stages.interpretation.instruction.recipients import parse_recipients
+from backsheet.pipeline.stages.interpretation.instruction.recipients import parse_recipient, parse_recipients
 from backsheet.pipeline.stages.interpretation.instruction.topics import find_topic_end
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.rendering import render_phrase
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token, skip_key
 
 COPY_CUES = load_phrases("correspondence.copy_cues")
+BLIND_COPY_CUES = load_phrases("correspondence.blind_copy_cues")
+EXCLUSION_CUES = load_phrases("correspondence.exclusion_cues")
 SUBJECT_CUES = load_phrases("correspondence.subject_cues")
 MARKING_CUES = load_phrases("correspondence.marking_cues")
+MARKING_FOLLOWERS = load_phrases("correspondence.marking_followers")
 MARKINGS = load_phrases("correspondence.markings")
 
 
@@ -34,6 +37,10 @@ class Header:
     def names_matter(self) -> bool:
         return bool(self.matter_name)
 
+    @property
+    def recipient_words(self) -> set[str]:
+        return {word for recipient in self.recipients for word in recipient.name.split()} - {"The"}
+
     def has_recipient(self, person: Token) -> bool:
         return any(person.text.split()[-1] in recipient.name for recipient in self.recipients)
 
@@ -51,8 +58,21 @@ def read_directive(tokens: Tokens, index: int, header: Header) -> int | None:
     return (
         read_marking(tokens, index, header)
         or read_copy_recipients(tokens, index, header)
+        or skip_blind_copy(tokens, index)
         or read_subject(tokens, index, header)
     )
+
+
+def skip_exclusion(tokens: Tokens, index: int) -> int | None:
+    """Return the end of "don't copy Orla", "not to Orla" or "not without prejudice"."""
+    cue = EXCLUSION_CUES.match_at(tokens, index)
+    if cue is None:
+        return None
+    if get_key(tokens, cue.end) == "to" and (
+        parsed := parse_recipient(tokens, cue.end + 1, allows_unknown=False)
+    ):
+        return parsed.end
+    return read_directive(tokens, skip_key(tokens, cue.end, "to"), Header())
 
 
 def read_marking(tokens: Tokens, index: int, header: Header) -> int | None:
@@ -67,7 +87,7 @@ def read_marking(tokens: Tokens, index: int, header: Header) -> int | None:
     ):
         return None
     header.markings.append(marking.value)
-    return skip_key(tokens, marking.end, "”", '"')
+    return MARKING_FOLLOWERS.skip_forward(tokens, skip_key(tokens, marking.end, "”", '"'))
 
 
 def read_copy_recipients(tokens: Tokens, index: int, header: Header) -> int | None:
@@ -78,6 +98,13 @@ def read_copy_recipients(tokens: Tokens, index: int, header: Header) -> int | No
     header.copy_recipients += copied.recipients
     # The "in" of "copy Orla in" may instead introduce the matter.
     return copied.end if get_token(tokens, copied.end + 1).is_party else skip_key(tokens, copied.end, "in")
+
+
+def skip_blind_copy(tokens: Tokens, index: int) -> int | None:
+    """A draft has no blind copies, and an ordinary copy would show the name to every recipient."""
+    cue = BLIND_COPY_CUES.match_at(tokens, index)
+    copied = parse_recipients(tokens, cue.end, allows_unknown=False) if cue else None
+    return copied.end if copied else None
 
 
 def read_subject(tokens: Tokens, index: int, header: Header) -> int | None:

@@ -4,9 +4,16 @@ from backsheet.core.enums import DocumentType
 from backsheet.documents.blocks import Recipient
 from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
 from backsheet.pipeline.stages.interpretation.instruction.asides import TYPIST_WORDS
-from backsheet.pipeline.stages.interpretation.instruction.directives import Header, read_directive
+from backsheet.pipeline.stages.interpretation.instruction.directives import (
+    Header,
+    read_directive,
+    skip_exclusion,
+)
 from backsheet.pipeline.stages.interpretation.instruction.header import RECIPIENT_CUES
-from backsheet.pipeline.stages.interpretation.instruction.opening_requests import MAX_PREAMBLE_TOKEN_COUNT
+from backsheet.pipeline.stages.interpretation.instruction.opening_requests import (
+    MAX_PREAMBLE_TOKEN_COUNT,
+    find_withdrawal_start,
+)
 from backsheet.pipeline.stages.interpretation.instruction.recipients import parse_recipients
 from backsheet.pipeline.stages.interpretation.instruction.requests import (
     MAX_EDGE_DISTANCE,
@@ -15,11 +22,13 @@ from backsheet.pipeline.stages.interpretation.instruction.requests import (
 )
 from backsheet.pipeline.stages.interpretation.instruction.salutations import find_salutation, parse_vocative
 from backsheet.pipeline.stages.interpretation.instruction.topics import REPORTED_SPEECH
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     FUNCTION_WORDS,
     PERSONAL_TITLES,
     SUBJECT_PRONOUNS,
     WORK_WORDS,
+    has_finite_verb,
     is_finite_verb,
 )
 from backsheet.pipeline.stages.limits import truncate_text
@@ -37,6 +46,10 @@ from backsheet.pipeline.stages.tokens import (
     strip_boundaries,
 )
 
+ADDRESS_CUES = load_phrases(
+    "correspondence.recipient_cues", "correspondence.copy_cues", "correspondence.blind_copy_cues"
+)
+REMARK_WORDS = TYPIST_WORDS | load_words("instructions.remark_words")
 MAX_VOCATIVE_DISTANCE = 30
 MIN_CONTENT_WORD_COUNT = 4
 # Up to this many words with no verb, beside a request, are part of it.
@@ -55,6 +68,7 @@ def find_request_extent(
         if (
             start <= MAX_LABEL_TOKEN_COUNT
             and is_verbless(tokens[:start])
+            and not find_withdrawal_start(tokens, start)
             and end < len(tokens) - MIN_CONTENT_WORD_COUNT
         ):
             start = 0
@@ -82,7 +96,8 @@ def find_remark_end(tokens: Tokens, request: Request, document_type: DocumentTyp
     """Return the end of "…, and it can go in Monday's post", or `request.end` if no remark follows."""
     end = find_sentence_end(tokens, request.end)
     remark = strip_boundaries(tokens[request.end : end])
-    if not 0 < len(remark) <= MAX_EDGE_DISTANCE or has_charges(remark) or request.is_retained:
+    runs_into_content = request.is_retained or request.noun[0].key == "ask"
+    if not 0 < len(remark) <= MAX_EDGE_DISTANCE or has_charges(remark) or runs_into_content:
         return request.end
     is_last = count_words(tokens[end : end + MAX_EDGE_DISTANCE]) < MIN_CONTENT_WORD_COUNT
     is_only_content = is_last and request.start <= MAX_EDGE_DISTANCE
@@ -106,12 +121,18 @@ def is_about_document(tokens: Tokens, request: Request, end: int) -> bool:
     # A written mark ends one sentence, but a spoken "full stop" may come after several.
     has_written_end = get_token(tokens, end).end - get_token(tokens, end).start == 1
     if has_written_end and not follows_punctuation and is_verbless(remark):
-        return remark[0].key not in ("thanks", "thank", "please", "sorry")
+        return remark[0].key not in ("thanks", "thank", "please", "sorry", "no", "nothing", "still")
     is_delimited = follows_punctuation or has_written_end or len(remark) <= MAX_LABEL_TOKEN_COUNT
     is_interruption = request.is_self_referring and request.start > 0
-    return is_delimited and (
-        is_interruption or remark[0].key in REMARK_OPENERS - {"and", "as", "no", "nothing"}
+    is_comment = remark[0].key in REMARK_OPENERS - {"and", "as", "no", "nothing"} and refers_to_request(
+        remark
     )
+    return is_delimited and (is_interruption or is_comment)
+
+
+def refers_to_request(remark: Tokens) -> bool:
+    """Tell "because she is waiting for it" from the content "because bail was refused"."""
+    return has_key(remark, REMARK_WORDS) or any(token.is_party for token in remark)
 
 
 def is_reason_for_asking(remark: Tokens) -> bool:
@@ -129,10 +150,21 @@ def find_message_start(tokens: Tokens, start: int, header: Header) -> int | None
     for index, token in enumerate(tokens[start : start + MAX_VOCATIVE_DISTANCE], start):
         if token.kind in (TokenKind.DATE, TokenKind.MONEY):
             return None
-        is_first_word = tokens[index - 1].is_boundary and tokens[index - 1].key != ","
-        if is_first_word and parse_vocative(tokens, index) and is_possible_recipient(token, header):
-            return index
+        if (
+            is_first_word(tokens, index)
+            and parse_vocative(tokens, index)
+            and is_possible_recipient(token, header)
+        ):
+            skipped = tokens[start:index]
+            return index if refers_to_request(skipped) or not has_finite_verb(skipped) else None
     return None
+
+
+def is_first_word(tokens: Tokens, index: int) -> bool:
+    """With no punctuation, the message may start directly after the matter's name."""
+    previous = tokens[index - 1]
+    is_delimited = previous.is_party or (previous.is_boundary and previous.key != ",")
+    return is_delimited and not ADDRESS_CUES.match_before(tokens, index)
 
 
 def is_possible_recipient(token: Token, header: Header) -> bool:
@@ -155,4 +187,4 @@ def read_scattered_directives(tokens: Tokens, header: Header) -> None:
             and (parsed := parse_recipients(tokens, cue.end, allows_unknown=False))
         ):
             header.recipients = parsed.recipients
-        index = read_directive(tokens, index, header) or index + 1
+        index = skip_exclusion(tokens, index) or read_directive(tokens, index, header) or index + 1

@@ -7,6 +7,7 @@ from backsheet.pipeline.stages.interpretation.instruction.directives import (
     MARKINGS,
     Header,
     read_directive,
+    skip_exclusion,
 )
 from backsheet.pipeline.stages.interpretation.instruction.matter_names import (
     find_known_name_end,
@@ -45,6 +46,7 @@ MATTER_CUES = load_phrases(
     "instructions.matter_cues", "matters.replacement_cues", "segments.next_matter_cues"
 )
 ATTENDEE_FOLLOWERS = load_words("instructions.attendee_followers")
+EPONYMS = load_phrases("matters.eponyms")
 TOPIC_CUES = load_phrases("instructions.topic_cues")
 BRIEF_TOPICS = load_phrases("briefs.topics")
 RECIPIENT_CUES = load_phrases("correspondence.recipient_cues")
@@ -74,6 +76,7 @@ def read_header_part(tokens: Tokens, index: int, document_type: DocumentType, he
         return None
     return (
         read_directive(tokens, index, header)
+        or (skip_exclusion(tokens, index) if document_type in CORRESPONDENCE_TYPES else None)
         or read_recipients(tokens, index, document_type, header)
         or read_brief_topic(tokens, index, document_type, header)
         or read_typist_name(tokens, index, document_type, header)
@@ -186,6 +189,8 @@ def is_matter_label(tokens: Tokens, start: int, end: int, header: Header) -> boo
     is_lone_person = end == start + 1 and first.kind is TokenKind.PERSON
     if is_lone_person and (not first.is_party or header.has_recipient(first)):
         return False
+    if not first.is_party and EPONYMS.match_at(tokens, start):
+        return False
     follows_separator = get_token(tokens, start - 1).is_boundary
     may_start_sentence = follows_separator or header.names_matter or (is_lone_person and " " in first.text)
     if may_start_sentence and is_sentence_subject(tokens, end):
@@ -204,6 +209,9 @@ def read_courtesy(tokens: Tokens, index: int, document_type: DocumentType) -> in
 
 def is_complete_courtesy(tokens: Tokens, end: int, document_type: DocumentType) -> bool:
     last_key, following = tokens[end - 1].key, get_token(tokens, end)
+    # In "ask Orla for the records", those words are the message.
+    if document_type is DocumentType.EMAIL and last_key in ("file", "records", "notes"):
+        return False
     if (
         following.is_boundary
         or following.is_party

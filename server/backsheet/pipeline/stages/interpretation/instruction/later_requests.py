@@ -33,7 +33,7 @@ def is_later_instruction(tokens: Tokens, request: Request) -> bool:
     # "That is my advice" is said to the reader.
     if (
         request.type is DocumentType.BRIEF
-        and has_key(request.lead_in, ("my", "the"))
+        and has_key(request.lead_in[-3:], ("my", "the"))
         and not (request.has_header or request.is_unmistakable)
     ):
         return False

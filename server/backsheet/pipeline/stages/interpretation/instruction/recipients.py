@@ -1,5 +1,6 @@
 """Reads the people that a document is addressed to."""
 
+from itertools import takewhile
 from typing import NamedTuple
 
 from backsheet.documents.blocks import Recipient
@@ -9,6 +10,7 @@ from backsheet.pipeline.stages.interpretation.instruction.matter_names import (
 )
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
+    COMMON_WORDS,
     MATTER_NOUNS,
     ORGANIZATION_WORDS,
     PREPOSITIONS,
@@ -16,14 +18,26 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
 )
 from backsheet.pipeline.stages.limits import MAX_LIST_LENGTH, truncate_text
 from backsheet.pipeline.stages.matching.contacts import ROLE_PHRASES
+from backsheet.pipeline.stages.normalization.persons import is_name_word
 from backsheet.pipeline.stages.people import is_judge, is_possessive, remove_possessive
 from backsheet.pipeline.stages.rendering import render_name, render_phrase
-from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, skip_key
+from backsheet.pipeline.stages.tokens import (
+    Token,
+    TokenKind,
+    Tokens,
+    get_key,
+    get_token,
+    has_key,
+    list_keys,
+    skip_key,
+)
 
 DEPARTMENTS = load_phrases("correspondence.departments")
 ASSOCIATES = load_words("correspondence.associates")
 ROLE_WORDS = load_words("attendance.role_words")
 CORRECTION_WORDS = load_words("correspondence.correction_words")
+PARTNERSHIP_SUFFIXES = ("solicitors", "llp", "co", "company", "partners", "sons")
+MAX_PARTNERSHIP_TOKEN_COUNT = 5
 MAX_CORRECTION_TOKEN_COUNT = 9
 
 
@@ -98,7 +112,9 @@ def parse_recipient(tokens: Tokens, start: int, *, allows_unknown: bool) -> Pars
         role and role.value != "client" and person.is_party
     )
     is_bare_surname = role and person.is_party and " " not in person.text
-    if person.kind is TokenKind.PERSON and not names_matter and not is_bare_surname:
+    if firm_end := find_partnership_end(tokens, start):
+        name, end = render_name(tokens[start:firm_end]), firm_end
+    elif person.kind is TokenKind.PERSON and not names_matter and not is_bare_surname:
         name, end = remove_possessive(person), skip_key(tokens, person_index + 1, "bl", "sc", "kc")
         if is_possessive(person) and (owned_role := ROLE_PHRASES.match_at(tokens, end)):
             name, end = render_phrase(tokens[end : owned_role.end]), owned_role.end
@@ -106,7 +122,8 @@ def parse_recipient(tokens: Tokens, start: int, *, allows_unknown: bool) -> Pars
             # "Derek's accountant" is not Derek.
             name, end = render_phrase(tokens[person_index : end + 1]), end + 1
     elif description_end > start:
-        name, end = render_phrase(tokens[start:description_end]), description_end
+        end = skip_role_qualifier(tokens, description_end)
+        name = render_phrase(tokens[start:end])
     elif "@" in person.text[1:]:
         name, end = person.text, start + 1
     elif organization_end := find_organization_end(tokens, start, allows_unknown=allows_unknown):
@@ -120,11 +137,25 @@ def parse_recipient(tokens: Tokens, start: int, *, allows_unknown: bool) -> Pars
 def skip_role_description(tokens: Tokens, start: int) -> int:
     """Skip a phrase such as "the guardian" or "our forensic accountant"."""
     first_index = end = skip_key(tokens, start, "the", "our", "my", "their")
+    if first_index > start and is_possessive(get_token(tokens, end)):
+        return end + 1
     while first_index > start and get_key(tokens, end) in ROLE_WORDS:
         end += 1
     if get_key(tokens, start) in ("senior", "junior") and get_key(tokens, start + 1) == "counsel":
         return start + 2
     return end if end > first_index else start
+
+
+def skip_role_qualifier(tokens: Tokens, end: int) -> int:
+    """Neither "the client's wife" nor "the solicitor for the bank" is the contact with that role."""
+    if is_possessive(tokens[end - 1]):
+        return end + (get_token(tokens, end).kind is TokenKind.WORD)
+    is_qualified = (
+        list_keys(tokens[end : end + 2]) == ["for", "the"]
+        and get_token(tokens, end + 2).kind is TokenKind.WORD
+        and not has_key(tokens[end + 3 : end + 5], MATTER_NOUNS)
+    )
+    return end + 3 if is_qualified else end
 
 
 def skip_apposition(tokens: Tokens, end: int) -> int:
@@ -139,21 +170,51 @@ def skip_apposition(tokens: Tokens, end: int) -> int:
     return skip_key(tokens, role_end, ")") if is_apposition else end
 
 
+def find_partnership_end(tokens: Tokens, start: int) -> int | None:
+    """Return the end of "Harbison and Clarke Solicitors" or "Messrs Oakshott Bream"."""
+    names = list(takewhile(is_partnership_word, tokens[start : start + MAX_PARTNERSHIP_TOKEN_COUNT]))
+    end = start + len(names)
+    if names and get_key(tokens, end) in PARTNERSHIP_SUFFIXES:
+        return skip_key(tokens, end + 1, *PARTNERSHIP_SUFFIXES)
+    return end if names and names[0].key.startswith("messrs") else None
+
+
+def is_partnership_word(token: Token) -> bool:
+    is_known = token.is_contact or token.is_party or token.key in PARTNERSHIP_SUFFIXES or token.key == "dear"
+    return token.key in ("and", "&") or (
+        (token.is_capitalized or is_name_word(token)) and not (is_known or is_possessive(token))
+    )
+
+
 def find_organization_end(tokens: Tokens, start: int, *, allows_unknown: bool) -> int | None:
     name_start = skip_key(tokens, start, "the")
     first = get_token(tokens, name_start)
     is_matter_name = first.is_party and first.key not in ORGANIZATION_WORDS
-    if is_matter_name or not (first.is_capitalized or allows_unknown):
+    is_department = DEPARTMENTS.skip_forward(tokens, name_start) > name_start
+    if is_matter_name or not (first.is_capitalized or is_department or allows_unknown):
         return None
-    end = DEPARTMENTS.skip_forward(tokens, find_party_end(tokens, name_start) or name_start)
+    end = find_party_end(tokens, name_start) or name_start
+    # One other word may qualify the department, as in "the Hayfield reservations desk".
+    qualifier = get_token(tokens, end)
+    if (
+        qualifier.kind is TokenKind.WORD
+        and qualifier.key not in COMMON_WORDS
+        and DEPARTMENTS.match_at(tokens, end + 1)
+    ):
+        end += 1
+    end = DEPARTMENTS.skip_forward(tokens, end)
     return end if end > name_start else None
 
 
 def parse_firm(tokens: Tokens, end: int) -> tuple[str, int]:
     """Parse "at Ferrers and Lowe" into the firm's name and its end."""
     start = skip_key(tokens, end + 1, "the")
-    firm_end = find_party_end(tokens, start) if get_key(tokens, end) in ("at", "of", "from") else None
-    if firm_end is None:
+    firm_end = DEPARTMENTS.skip_forward(tokens, find_party_end(tokens, start) or start)
+    if (
+        get_key(tokens, end) not in ("at", "of", "from")
+        or firm_end == start
+        or get_key(tokens, end + 1) == "home"
+    ):
         return "", end
     if get_key(tokens, firm_end) == "and" and get_token(tokens, firm_end + 1).kind is TokenKind.WORD:
         firm_end = find_party_end(tokens, firm_end + 1) or firm_end

@@ -9,11 +9,12 @@ from backsheet.pipeline.stages.interpretation.instruction.asides import (
     ASIDES,
     FILLER_WORDS,
     PARTICIPANT_PRONOUNS,
+    WHEREABOUTS,
     is_aside,
 )
 from backsheet.pipeline.stages.interpretation.instruction.opening_requests import MAX_PREAMBLE_TOKEN_COUNT
 from backsheet.pipeline.stages.interpretation.instruction.requests import EMBEDDING_WORDS, MAX_EDGE_DISTANCE
-from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases
+from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     PREPOSITIONS,
     SUBORDINATORS,
@@ -21,10 +22,10 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     is_finite_verb,
 )
 from backsheet.pipeline.stages.sentences import is_punctuated
-from backsheet.pipeline.stages.tokens import Tokens, get_key, get_token, has_key
+from backsheet.pipeline.stages.tokens import Tokens, get_key, get_token, has_key, skip_key
 
 REMARKS = load_phrases("typist.remarks")
-WHEREABOUTS = load_phrases("typist.whereabouts")
+PREFACE_WORDS = FILLER_WORDS | load_words("typist.preface_words")
 MAX_PLACE_WORD_COUNT = 4
 # With no punctuation around it, a shorter remark may be part of a sentence.
 MIN_UNDELIMITED_WORD_COUNT = 3
@@ -40,9 +41,10 @@ def find_remarks(
     max_start = min(instruction_indexes, default=0) if may_be_short else len(tokens)
     for indexes in split_clauses(tokens, instruction_indexes):
         is_attached = indexes.start <= max_start and is_adjacent(tokens, indexes, instruction_indexes)
-        if (is_attached and is_filler(tokens[indexes.start : indexes.stop])) or is_whereabouts(
-            tokens, indexes
-        ):
+        is_preface = skip_key(tokens, indexes.stop, ",", "-") in instruction_indexes
+        vocabulary = PREFACE_WORDS if is_preface else FILLER_WORDS
+        clause = tokens[indexes.start : indexes.stop]
+        if (is_attached and is_filler(clause, vocabulary)) or is_whereabouts(tokens, indexes):
             yield indexes
 
 
@@ -56,7 +58,15 @@ def find_listed_remarks(
             remark.value == "opening" and follows_content(tokens, remark.start, instruction_indexes)
         )
         if (is_attached or not may_be_content) and is_standalone(tokens, remark, is_attached=is_attached):
-            yield indexes
+            yield include_brackets(tokens, indexes)
+
+
+def include_brackets(tokens: Tokens, indexes: range) -> range:
+    """Widen a remark that ends a bracket, so that removing it leaves no "()" or ",)"."""
+    previous_key = get_key(tokens, indexes.start - 1)
+    if get_key(tokens, indexes.stop) != ")" or previous_key not in ("(", ","):
+        return indexes
+    return range(indexes.start - 1, indexes.stop + (previous_key == "("))
 
 
 def split_clauses(tokens: Tokens, excluded_indexes: set[int]) -> Iterator[range]:
@@ -95,10 +105,10 @@ def is_standalone(tokens: Tokens, remark: PhraseMatch, *, is_attached: bool) -> 
     return starts_clause and not continues
 
 
-def is_filler(clause: Tokens) -> bool:
+def is_filler(clause: Tokens, vocabulary: frozenset[str]) -> bool:
     """Match "I nearly forgot" and "that was Byrne"."""
     may_name_matter = clause[0].key in ("that", "thats", "this")
-    is_empty = all(token.key in FILLER_WORDS or (may_name_matter and token.is_party) for token in clause)
+    is_empty = all(token.key in vocabulary or (may_name_matter and token.is_party) for token in clause)
     return is_empty and not has_key(clause, PARTICIPANT_PRONOUNS | {"no", "not"})
 
 

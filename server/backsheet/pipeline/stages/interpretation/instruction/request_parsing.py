@@ -4,9 +4,14 @@ from itertools import takewhile
 
 from backsheet.core.enums import DocumentType
 from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES, NOTE_TYPES
-from backsheet.pipeline.stages.interpretation.instruction.directives import MARKINGS, Header
-from backsheet.pipeline.stages.interpretation.instruction.header import read_header, read_matter_name
-from backsheet.pipeline.stages.interpretation.instruction.recipients import parse_recipients
+from backsheet.pipeline.stages.interpretation.instruction.directives import Header
+from backsheet.pipeline.stages.interpretation.instruction.header import read_header
+from backsheet.pipeline.stages.interpretation.instruction.lead_ins import (
+    find_request_start,
+    parse_lead_in,
+    refers_to_dictation,
+)
+from backsheet.pipeline.stages.interpretation.instruction.recipients import DEPARTMENTS, parse_recipients
 from backsheet.pipeline.stages.interpretation.instruction.requests import (
     ARTICLES,
     RETAINED_NOUNS,
@@ -28,22 +33,19 @@ from backsheet.pipeline.stages.tokens import (
     get_preceding,
     get_token,
     has_key,
+    list_keys,
     skip_key,
 )
 
 NOUNS = load_phrases("instructions.nouns")
 ATTENDANCE_EVENTS = load_words("instructions.attendance_events")
-LEAD_INS = load_phrases("instructions.lead_ins", "correspondence.markings")
-CLAUSE_OPENERS = load_phrases("instructions.clause_openers")
-SELF_REFERENCES = load_phrases("instructions.self_references")
+DICTATION_OBJECTS = load_phrases("instructions.dictation_objects")
 MENTION_FOLLOWERS = load_words("instructions.mention_followers")
 VERBS_WITH_RECIPIENT = load_words("instructions.verbs_with_recipient")
 RECIPIENT_DEPENDENT_VERBS = load_phrases("instructions.recipient_dependent_verbs")
-INDIRECT_OBJECT_VERBS = load_words("instructions.indirect_object_verbs")
 NOUN_QUALIFIERS = load_phrases("instructions.noun_qualifiers")
 BRACKETS = (("(", ")"), ("[", "]"))
 MAX_LABEL_INDEX = 3
-MAX_LEAD_IN_TOKEN_COUNT = 24
 
 
 def find_requests(tokens: Tokens) -> list[Request]:
@@ -77,7 +79,11 @@ def is_mention(tokens: Tokens, noun: PhraseMatch) -> bool:
         return True
     if following_key == "of":
         return noun.value in CORRESPONDENCE_TYPES or tokens[noun.start].key in ("bill", "fees", "charge")
-    if following_key not in MENTION_FOLLOWERS or COURTESIES.match_at(tokens, noun.end):
+    if (
+        following_key not in MENTION_FOLLOWERS
+        or COURTESIES.match_at(tokens, noun.end)
+        or DEPARTMENTS.match_at(tokens, noun.end)
+    ):
         return False
     if following_key in SUBJECT_PRONOUNS - {"thats"} or following_key in ("must", "should", "can"):
         # Compare "a note I must ring Orla" with "the letter I sent".
@@ -91,6 +97,9 @@ def is_mention(tokens: Tokens, noun: PhraseMatch) -> bool:
 def parse_request(tokens: Tokens, noun: PhraseMatch, min_start: int) -> Request:
     start, starts_clause = find_request_start(tokens, noun.start, min_start)
     header = parse_lead_in(tokens, start, noun.end)
+    # In "Orla wants a letter to the client", Orla is not the recipient.
+    if get_key(tokens, noun.end) == "to" and parse_recipients(tokens, noun.end + 1, allows_unknown=False):
+        header.recipients = []
     object_end = skip_pronoun_object(tokens, noun)
     if is_note_of_event(tokens, noun):
         document_type, end = DocumentType.ATTENDANCE_NOTE, noun.end
@@ -101,12 +110,13 @@ def parse_request(tokens: Tokens, noun: PhraseMatch, min_start: int) -> Request:
         end = read_header(tokens, recipients_end, DocumentType(noun.value), header)
         document_type = refine_type(tokens, noun, end, header)
     lead_in = tokens[start : noun.start]
-    # "Email this to Orla", "email is fine" and "Orla (email)" refer to the dictation too.
+    # "Email this to Orla", "email is fine", "Orla (email)" and "a note of it" refer to the dictation too.
     is_self_referring = (
         refers_to_dictation(lead_in)
         or object_end > noun.end
         or get_key(tokens, noun.end) in ("is", "will", "fine")
         or is_bracketed_label(tokens, noun)
+        or (document_type in NOTE_TYPES and has_dictation_object(tokens, noun, lead_in))
     )
     return Request(
         document_type,
@@ -127,17 +137,17 @@ def has_required_header(tokens: Tokens, request: Request) -> bool:
     return request.header.names_matter or request.noun[0].key != "one"
 
 
+def has_dictation_object(tokens: Tokens, noun: PhraseMatch, lead_in: Tokens) -> bool:
+    return has_key(lead_in, ("do", "make")) and bool(
+        DICTATION_OBJECTS.find_first(tokens[noun.start : noun.end + 4])
+    )
+
+
 def is_bracketed_label(tokens: Tokens, noun: PhraseMatch) -> bool:
     return (
         noun.start <= MAX_LABEL_INDEX
         and (get_key(tokens, noun.start - 1), get_key(tokens, noun.end)) in BRACKETS
     )
-
-
-def refers_to_dictation(lead_in: Tokens) -> bool:
-    """Tell "keep this as a letter" from "keep this letter", which is said to the reader."""
-    last_clause = list(takewhile(lambda token: token.key != ",", reversed(lead_in)))[::-1]
-    return bool(SELF_REFERENCES.find_first(last_clause)) and lead_in[-1].key not in ("this", "that")
 
 
 def is_note_of_event(tokens: Tokens, noun: PhraseMatch) -> bool:
@@ -150,49 +160,6 @@ def is_note_of_event(tokens: Tokens, noun: PhraseMatch) -> bool:
         tokens[noun.end : noun.end + 6],
     )
     return has_key(description, ATTENDANCE_EVENTS)
-
-
-def find_request_start(tokens: Tokens, noun_start: int, min_start: int) -> tuple[int, bool]:
-    """Return where the lead-in to a document's name starts, and whether a clause starts there."""
-    offset = max(min_start, noun_start - MAX_LEAD_IN_TOKEN_COUNT)
-    window = tokens[offset:noun_start]
-    start = extended_start = skip_lead_in(window, len(window))
-    while get_key(window, extended_start - 1) == ",":
-        extended_start = skip_lead_in(window, extended_start - 1)
-    if get_token(tokens, offset + extended_start - 1).ends_sentence:
-        return offset + extended_start, True
-    follows_request = offset + start == min_start and get_key(window, start) not in PREPOSITIONS
-    if follows_request or get_token(tokens, offset + start - 1).is_boundary:
-        return offset + start, True
-    opener = CLAUSE_OPENERS.find_first(window[start:])
-    return offset + (start + opener.start if opener else len(window)), False
-
-
-def skip_lead_in(tokens: Tokens, end: int) -> int:
-    """The matter's name may be inside the lead-in, as in "let's do the Byrne skeleton"."""
-    start = name_start = LEAD_INS.skip_backward(tokens, end)
-    while get_token(tokens, name_start - 1).is_party:
-        name_start -= 1
-    is_inside = name_start < start and get_key(tokens, name_start - 1) in ("the", "on", "for", "re")
-    return LEAD_INS.skip_backward(tokens, name_start) if is_inside else start
-
-
-def parse_lead_in(tokens: Tokens, start: int, end: int) -> Header:
-    """Read the recipient of "send Heather an email" and the marking of "a without prejudice letter"."""
-    header = Header(markings=[marking.value for marking in MARKINGS.find_all(tokens[start:end])])
-    for index in range(start, end - 1):
-        if tokens[index].key == "the" and get_token(tokens, index + 1).is_party:
-            read_matter_name(tokens[:end], index, header)
-        is_object = index > start and tokens[index - 1].key in INDIRECT_OBJECT_VERBS
-        # As in "Holly needs an email".
-        is_subject = tokens[index].is_contact and not tokens[index].is_party
-        if (
-            (is_object or is_subject)
-            and not header.recipients
-            and (parsed := parse_recipients(tokens[index:end], 0, allows_unknown=False))
-        ):
-            header.recipients = parsed.recipients
-    return header
 
 
 def skip_pronoun_object(tokens: Tokens, noun: PhraseMatch) -> int:
@@ -237,7 +204,8 @@ def refine_type(tokens: Tokens, noun: PhraseMatch, end: int, header: Header) -> 
 def find_named_channel(tokens: Tokens) -> DocumentType | None:
     for noun in NOUNS.find_all(tokens):
         qualifiers = get_preceding(tokens, noun.start + 1, 3)
-        is_channel = has_key(qualifiers, ("by", "via", "as", "proper", "formal", "headed"))
+        is_label = list_keys(qualifiers[:2]) in ([",", "a"], [",", "an"])
+        is_channel = is_label or has_key(qualifiers, ("by", "via", "as", "proper", "formal", "headed"))
         if noun.value in CORRESPONDENCE_TYPES and is_channel and not has_key(qualifiers, ("not", "than")):
             return DocumentType(noun.value)
     return None

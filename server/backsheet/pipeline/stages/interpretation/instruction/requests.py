@@ -71,7 +71,7 @@ class Request:
 
     @property
     def recipient_words(self) -> set[str]:
-        return {word for recipient in self.header.recipients for word in recipient.name.split()}
+        return self.header.recipient_words
 
     @property
     def has_header(self) -> bool:

@@ -3,14 +3,21 @@
 from collections.abc import Container
 from typing import NamedTuple
 
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases
-from backsheet.pipeline.stages.lexicon.word_classes import DETERMINERS, FUNCTION_WORDS, SUBJECT_PRONOUNS
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    DETERMINERS,
+    FUNCTION_WORDS,
+    SUBJECT_PRONOUNS,
+    is_finite_verb,
+)
 from backsheet.pipeline.stages.normalization.persons import is_name_word
 from backsheet.pipeline.stages.people import is_possessive
+from backsheet.pipeline.stages.sentences import is_punctuated
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token, skip_key
 
 GREETINGS = load_phrases("correspondence.greetings")
 COMPLETE_SALUTATIONS = load_phrases("correspondence.complete_salutations")
+GROUP_VOCATIVES = load_words("correspondence.group_vocatives")
 MESSAGE_OPENERS = (
     SUBJECT_PRONOUNS
     | DETERMINERS
@@ -36,6 +43,9 @@ def parse_salutation(tokens: Tokens, start: int) -> Salutation | None:
     previous_key = get_key(tokens, start - 1)
     is_adjective = previous_key in ("very", "too") and not first.is_contact
     if greeting is None or is_adjective or previous_key in DETERMINERS | {"oh"}:
+        return None
+    # "It begins Dear Sir" quotes another letter.
+    if is_finite_verb(previous_key) and is_punctuated(tokens, start) and not tokens[start - 1].is_party:
         return None
     # "This morning Orla rang" is no greeting.
     if tokens[start].key in ("morning", "afternoon", "evening") and not (
@@ -68,7 +78,7 @@ def parse_names(tokens: Tokens, start: int, name_index: int) -> Salutation:
 def parse_vocative(tokens: Tokens, start: int) -> Salutation | None:
     """Parse a name with no greeting, as in "Imogen, I've read it"."""
     first = get_token(tokens, start)
-    if first.key in ("both", "all") and get_key(tokens, start + 1) in (",", "-"):
+    if first.key in GROUP_VOCATIVES and get_key(tokens, start + 1) in (",", "-"):
         return Salutation(start, start + 1, [])
     if first.kind is not TokenKind.PERSON or is_possessive(first):
         return None

@@ -1,12 +1,14 @@
 """Decides which requests are the dictation's instruction, and so its document type."""
 
+from dataclasses import replace
+
 from backsheet.core.enums import DocumentType
 from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
 from backsheet.pipeline.stages.interpretation.instruction.later_requests import is_later_instruction
+from backsheet.pipeline.stages.interpretation.instruction.loose_requests import widen_to_opening
 from backsheet.pipeline.stages.interpretation.instruction.opening_requests import (
     MAX_PREAMBLE_TOKEN_COUNT,
     find_opening,
-    widen_to_opening,
 )
 from backsheet.pipeline.stages.interpretation.instruction.requests import Request, is_embedded, is_task
 from backsheet.pipeline.stages.interpretation.instruction.salutations import find_salutation
@@ -16,9 +18,20 @@ from backsheet.pipeline.stages.interpretation.instruction.type_inference import 
     infer_type,
     is_list_of_work,
 )
-from backsheet.pipeline.stages.tokens import Tokens, has_charges, has_key
+from backsheet.pipeline.stages.lexicon.word_classes import FINITE_VERBS
+from backsheet.pipeline.stages.tokens import (
+    TokenKind,
+    Tokens,
+    get_token,
+    has_charges,
+    has_key,
+    has_kind,
+    list_keys,
+    skip_key,
+)
 
 MAX_OWN_CHARGE_DISTANCE = 3
+MAX_RATE_DISTANCE = 6
 
 
 def select_requests(tokens: Tokens, requests: list[Request]) -> list[Request]:
@@ -30,9 +43,12 @@ def select_requests(tokens: Tokens, requests: list[Request]) -> list[Request]:
         choose_deciding_request(tokens, opening, later)
         or find_loose_opening(tokens, requests)
         or find_confirmed_request(tokens, requests)
+        or find_request_before_salutation(tokens, requests)
     )
     if deciding is None or is_fee_description(tokens, deciding):
         return []
+    if is_misnamed_fee_note(tokens, deciding):
+        return [replace(deciding, type=DocumentType.FEE_NOTE)]
     # An overridden opening is still not content, unless it describes the work on a fee note.
     is_opening_overridden = deciding is not opening and deciding.type is not DocumentType.FEE_NOTE
     overridden = [opening] if opening and is_opening_overridden else []
@@ -65,8 +81,35 @@ def find_confirmed_request(tokens: Tokens, requests: list[Request]) -> Request |
     return next((request for request in candidates if request.type is inferred_type), None)
 
 
+def find_request_before_salutation(tokens: Tokens, requests: list[Request]) -> Request | None:
+    """Nothing before a salutation is content, so an addressed request there needs no known lead-in."""
+    salutation = find_salutation(tokens)
+    for request in requests:
+        is_addressed = request.type in CORRESPONDENCE_TYPES and request.header.recipients
+        if salutation and is_addressed and request.end <= salutation.start:
+            return request
+    return None
+
+
+def is_misnamed_fee_note(tokens: Tokens, request: Request) -> bool:
+    """Match a plain "note" that only lists time and fees, as when the word "fee" was misheard."""
+    content = tokens[request.end :]
+    return (
+        list_keys(request.noun) == ["note"]
+        and has_kind(content, TokenKind.DURATION)
+        and has_kind(content, TokenKind.MONEY, TokenKind.RATE)
+        and not has_key(content, FINITE_VERBS)
+        and is_list_of_work(content)
+    )
+
+
 def is_repetition(request: Request, deciding: Request) -> bool:
-    is_clear = request.is_self_referring or request.is_unmistakable or request.type is DocumentType.FEE_NOTE
+    is_clear = (
+        request.is_self_referring
+        or request.is_unmistakable
+        or request.type is DocumentType.FEE_NOTE
+        or list_keys(request.lead_in[:2]) == ["just", "a"]
+    )
     # In an email to Orla, "send it to Tom by email" is said to her.
     has_other_recipient = (
         bool(request.recipient_words and deciding.recipient_words)
@@ -105,11 +148,16 @@ def is_fee_description(tokens: Tokens, request: Request) -> bool:
         request.type in (DocumentType.BRIEF, DocumentType.ATTENDANCE_NOTE, DocumentType.LETTER)
         or request.noun[0].key == "one"
     )
+    # As in "a letter of advice, two hours at the usual rate".
+    charge_index = skip_key(tokens, request.end, ",")
+    is_priced = get_token(tokens, charge_index).kind is TokenKind.DURATION and has_key(
+        tokens[charge_index : charge_index + MAX_RATE_DISTANCE], ("rate",)
+    )
     return (
         is_kind_of_work
         and not request.is_self_referring
         and may_name_work(tokens, request)
-        and is_list_of_work(tokens)
+        and (is_priced or is_list_of_work(tokens))
     )
 
 

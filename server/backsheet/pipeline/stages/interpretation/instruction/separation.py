@@ -5,10 +5,10 @@ from dataclasses import dataclass
 from backsheet.core.enums import DocumentType
 from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
 from backsheet.pipeline.stages.interpretation.instruction.asides import remove_asides
+from backsheet.pipeline.stages.interpretation.instruction.directive_sentences import find_directives
 from backsheet.pipeline.stages.interpretation.instruction.directives import Header
 from backsheet.pipeline.stages.interpretation.instruction.extents import find_request_extent
 from backsheet.pipeline.stages.interpretation.instruction.labels import (
-    find_directives,
     find_leading_matter_name,
     find_preamble,
 )
