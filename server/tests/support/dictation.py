@@ -42,3 +42,11 @@ def list_flag_codes(content):
 
 def get_source_text(text, item):
     return text[item.source_span.start : item.source_span.end]
+
+
+def draft_fee_note(text, **context_fields):
+    return draft_one(f"Fee note Kinsella. {text}", **context_fields).content
+
+
+def list_nets(content):
+    return [f"{line.net:.2f}" for line in content.fee_lines]

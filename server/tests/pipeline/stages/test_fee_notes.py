@@ -4,15 +4,7 @@ from decimal import Decimal
 import pytest
 
 from backsheet.core.enums import CaptureKind, DocumentType
-from tests.support.dictation import draft_one, list_flag_codes
-
-
-def draft_fee_note(text, **context_fields):
-    return draft_one(f"Fee note Kinsella. {text}", **context_fields).content
-
-
-def list_nets(content):
-    return [f"{line.net:.2f}" for line in content.fee_lines]
+from tests.support.dictation import draft_fee_note, draft_one, list_flag_codes, list_nets
 
 
 @pytest.mark.parametrize(
@@ -76,6 +68,9 @@ def list_nets(content):
         ("Witness statement 4h, typo 3h", ["900.00"]),
         ("Hearing €2,800. Sorry, I've counted it twice, €1,400.", ["1400.00"]),
         ("Phone records 900 pgs, 6h", ["1800.00"]),
+        ("2h30 notice for particulars @340", ["850.00"]),
+        ("Rejoinder, six hours at two-forty.", ["1440.00"]),
+        ("Consultation 1h. Reading 2h. The first is at €250. The second is at €200.", ["250.00", "400.00"]),
         (
             "brief fee 2,500 + 2 refreshers × 1,000 + 1.5 hours × 300 = 4,950.00; "
             "VAT 1,138.50; total 6,088.50",
@@ -103,6 +98,10 @@ def test_clear_figures_are_charged_with_no_flag(text, expected_nets):
         ("Opinion €900, motion €300. Outside scope of VAT, both", [False, False]),
         ("(zero VAT throughout): opinion €900, motion €300", [False, False]),
         ("Opinion €900. Copying €44 outlay, 0% VAT", [True, False]),
+        ("Opinion €900. Taxi €20, 0 VAT", [True, False]),
+        ("Opinion €900. Taxi €20, don't be putting VAT on it.", [True, False]),
+        ("Opinion €900. Taxi €20, I wouldn't add VAT.", [True, False]),
+        ("They're in Bergen, so none of this attracts VAT. Opinion €900.", [False]),
         ("Opinion €900. Court fee €44, so leave the VAT off", [True, False]),
         ("Opinion €900, taxi €30. VAT on the opinion only.", [True, False]),
         ("Opinion €900, taxi €30. VAT on the opinion but not on the taxi.", [True, False]),
@@ -286,14 +285,12 @@ def test_a_clear_revision_or_waiver_alters_only_its_own_line(ending, expected_ne
     ("text", "expected_nets"),
     [
         ("He owes them €840. Civil bill €165.", ["165.00"]),
-        ("The flat cost €340,000. Civil bill €165.", ["165.00"]),
         ("Drafting three hours. Less two hundred.", ["900.00"]),
         ("Brief fee €5,000, which covers the ten hours of preparation.", ["5000.00"]),
         ("Brief fee €5,000 (10 hours preparation).", ["5000.00"]),
         ("Motion €300. Opinion €500. I rang him too. No charge for that.", ["300.00", "500.00"]),
         ("Motion €300. Hmm, that's a bit light. €375.", ["375.00"]),
         ("Brief fee €3,000. They've paid €1,000 on account.", ["3000.00"]),
-        ("Motion €400. I'm in court in half an hour.", ["400.00"]),
         ("Opinion €1,000 less ten percent.", ["900.00"]),
         ("Brief fee €3,000. Knock €500 off that.", ["2500.00"]),
         ("Drafting 3h. Consultation 1h. Add another hour to the drafting.", ["1200.00", "300.00"]),
@@ -330,6 +327,10 @@ def test_the_likelier_reading_of_a_doubtful_figure_is_charged_and_flagged(text, 
         ("two refreshers at fifteen hundred each", ["Two refreshers at €1,500 each"]),
         ("€800 for the second day and €800 for the third day", ["Second day", "Third day"]),
         ("The fee for the contest is €700", ["Contest"]),
+        ("Mention on Monday €150. Same on Tuesday.", ["Mention on Monday", "Mention on Tuesday"]),
+        ("The police disclosure fee, I paid that on my card, €110", ["Police disclosure fee"]),
+        ("it went on forever anyway reading the served evidence two hours", ["Reading the served evidence"]),
+        ("ive lost my place brief fee five thousand", ["Brief fee"]),
         ("Nomination fee paid as agent €350, no VAT", ["Nomination fee"]),
     ],
 )

@@ -9,6 +9,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS
 from backsheet.pipeline.stages.normalization.numbers import (
     FRACTIONS,
     MAX_COUNTS,
+    MULTIPLIERS,
     SCALES,
     ParsedNumber,
     parse_digits,
@@ -156,7 +157,13 @@ def is_implied_sum(tokens: Tokens, index: int, number: ParsedNumber) -> bool:
         or not (following.is_boundary or following.key in FUNCTION_WORDS)
     ):
         return False
-    if tokens[index].key[0].isdigit():
+    # As in "he accepted at ten thirty".
+    is_clock_time = (
+        number.value < 1300
+        and number.value % 100 in (15, 30, 45)
+        and not has_key(tokens[index : number.end], MULTIPLIERS)
+    )
+    if is_clock_time or tokens[index].key[0].isdigit():
         return False
     return has_key(get_preceding(tokens, index, MONEY_CUE_DISTANCE), MONEY_CUES)
 

@@ -111,6 +111,8 @@ def parse_group(tokens: Tokens, index: int) -> ParsedNumber | None:
 
 
 def parse_hundreds(tokens: Tokens, index: int) -> ParsedNumber | None:
+    if number := parse_hyphenated_hundred(tokens, index):
+        return number
     multiplier_index = skip_key(tokens, index, "a")
     if (
         get_key(tokens, multiplier_index) in MULTIPLIERS
@@ -127,6 +129,14 @@ def parse_hundreds(tokens: Tokens, index: int) -> ParsedNumber | None:
             return ParsedNumber(first.value * 100 + rest.value, rest.end)
         return ParsedNumber(first.value * 100, first.end + 1)
     return parse_elided_hundred(tokens, first) or first
+
+
+def parse_hyphenated_hundred(tokens: Tokens, index: int) -> ParsedNumber | None:
+    """Parse "two-forty" and "two-seventy-five", but not "fifty-fifty"."""
+    hundreds, _, rest = get_key(tokens, index).partition("-")
+    if not (0 < CARDINALS.get(hundreds, 0) < 20 and CARDINALS.get(rest, 0) >= 10):
+        return None
+    return ParsedNumber(Decimal(CARDINALS[hundreds] * 100 + CARDINALS[rest]), index + 1)
 
 
 def parse_elided_hundred(tokens: Tokens, first: ParsedNumber) -> ParsedNumber | None:

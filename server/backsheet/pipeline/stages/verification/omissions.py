@@ -6,14 +6,13 @@ from backsheet.core.enums import DocumentType
 from backsheet.documents.blocks import BlockType
 from backsheet.documents.content import DraftContent, FlagCode, ReviewFlag
 from backsheet.pipeline.stages.flags import create_flag
-from backsheet.pipeline.stages.interpretation.fee_note.descriptions import NON_DESCRIPTIVE_WORDS
-from backsheet.pipeline.stages.interpretation.fee_note.modifiers import find_modifiers
 from backsheet.pipeline.stages.interpretation.protocol import ParsedDraft
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import AUXILIARY_VERBS, FUNCTION_WORDS
 from backsheet.pipeline.stages.sentences import split_sentences
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, has_kind
 from backsheet.pipeline.stages.verification.content_words import list_header_texts, list_words
+from backsheet.pipeline.stages.verification.fee_note_omissions import find_omitted_clauses
 
 MAX_REMARK_WORD_COUNT = 4
 NEGATIONS = frozenset(
@@ -32,16 +31,7 @@ STRUCTURAL_PHRASES = load_phrases(
     "correspondence.enclosure_cues",
     "grammar.discourse_markers",
 )
-FEE_PHRASES = load_phrases(
-    "instructions.asides",
-    "names.title_words",
-    "fees.usual_rates",
-    "fees.same_rates",
-    "fees.repeats",
-    "fees.factors",
-    "fee_modifiers.scopes",
-    "fee_modifiers.vat.reasons",
-)
+OMISSION_MESSAGE = "This was left out: “{quote}”"
 
 
 def find_omissions(
@@ -56,24 +46,30 @@ def find_omissions(
         *(f"{line.description} {line.payee} {line.reference}" for line in content.fee_lines),
     ]
     used_words = set(list_words(" ".join(texts)))
+    missing_offsets = {token.start for token in tokens if not is_used(token, used_offsets, used_words)}
+    passages = (
+        find_omitted_clauses(tokens, missing_offsets, used_offsets, content)
+        if parsed.type is DocumentType.FEE_NOTE
+        else find_omitted_words(tokens, missing_offsets, used_offsets)
+    )
+    for passage in passages:
+        yield create_flag(FlagCode.OMITTED_CONTENT, OMISSION_MESSAGE, passage)
+
+
+def find_omitted_words(tokens: Tokens, missing_offsets: set[int], used_offsets: set[int]) -> Iterator[Tokens]:
+    """Yield, for each sentence, the words from the first that is left out to the last."""
     for sentence in split_sentences(tokens):
         words = sentence.tokens
-        if all(token.start in used_offsets for token in words):
+        if not any(token.start in missing_offsets for token in words):
             continue
         missing_indexes = [
-            index
-            for index in list_content_indexes(words, parsed.type)
-            if not is_used(words[index], used_offsets, used_words)
+            index for index in list_content_indexes(words) if words[index].start in missing_offsets
         ]
         if missing_indexes:
             start = missing_indexes[0]
             while get_key(words, start - 1) in FUNCTION_WORDS and words[start - 1].start not in used_offsets:
                 start -= 1
-            yield create_flag(
-                FlagCode.OMITTED_CONTENT,
-                "This was left out: “{quote}”",
-                words[start : missing_indexes[-1] + 1],
-            )
+            yield words[start : missing_indexes[-1] + 1]
 
 
 def collect_used_offsets(content: DraftContent, parsed: ParsedDraft) -> set[int]:
@@ -108,15 +104,13 @@ def is_used(token: Token, used_offsets: set[int], used_words: set[str]) -> bool:
     )
 
 
-def list_content_indexes(tokens: Tokens, document_type: DocumentType) -> list[int]:
-    is_fee_note = document_type is DocumentType.FEE_NOTE
-    phrases = (FEE_PHRASES if is_fee_note else STRUCTURAL_PHRASES).find_all(tokens)
+def list_content_indexes(tokens: Tokens) -> list[int]:
+    phrases = STRUCTURAL_PHRASES.find_all(tokens)
     structural_indexes = {index for match in phrases for index in range(match.start, match.end)}
-    for modifier in find_modifiers(tokens) if is_fee_note else ():
-        structural_indexes.update(range(modifier.start, modifier.end))
-    is_content = is_fee_note_content if is_fee_note else is_prose_content
     return [
-        index for index, token in enumerate(tokens) if index not in structural_indexes and is_content(token)
+        index
+        for index, token in enumerate(tokens)
+        if index not in structural_indexes and is_prose_content(token)
     ]
 
 
@@ -128,8 +122,3 @@ def is_prose_content(token: Token) -> bool:
         or token.key in FUNCTION_WORDS
         or (token.kind is TokenKind.NUMBER and token.number < 100)
     )
-
-
-def is_fee_note_content(token: Token) -> bool:
-    """The fee note's own rules account for its figures and dates, and its heading for the names."""
-    return token.kind is TokenKind.WORD and token.key not in NON_DESCRIPTIVE_WORDS and not token.is_party

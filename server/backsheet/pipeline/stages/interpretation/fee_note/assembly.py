@@ -30,6 +30,7 @@ from backsheet.pipeline.stages.spans import SpanIndex
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_span, strip_boundaries
 
 RESIDUE_WARNING = "“{quote}” was not applied to any line. Check whether it changes the fees."
+DOUBTFUL_WAIVER = "“{quote}” was taken off the fee note. Check that this is the line you meant."
 
 
 def interpret_fee_note(dictation: SeparatedDictation, context: DraftingContext) -> DraftContent:
@@ -68,6 +69,11 @@ def build_content(state: FeeNoteState, context: DraftingContext) -> DraftContent
         create_amount_flag(warning, [entry.charge], line)
         for entry, line in zip(entries, lines, strict=True)
         for warning in dict.fromkeys(entry.warnings)
+    ]
+    flags += [
+        create_amount_flag(DOUBTFUL_WAIVER, strip_boundaries(entry.item.tokens))
+        for entry in state.entries
+        if entry.is_waiver_doubtful
     ]
     correct_totals = collect_correct_totals(lines, context)
     state.mark_used([total for total in state.stated_totals if (total.kind, total.number) in correct_totals])

@@ -1,10 +1,12 @@
-"""Time that is given by the clock: "from ten to 12.30"."""
+"""Times of day, which are not figures, and time that is given by the clock: "from ten to 12.30"."""
 
 import re
 from dataclasses import replace
 from decimal import Decimal
 
 from backsheet.documents.content import FlagCode
+from backsheet.pipeline.stages.interpretation.fee_note.modifiers import REVISION_CUES
+from backsheet.pipeline.stages.lexicon.phrases import load_words
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
 from backsheet.pipeline.stages.tokens import (
     Token,
@@ -17,9 +19,38 @@ from backsheet.pipeline.stages.tokens import (
 )
 
 CLOCK_TIME_PATTERN = re.compile(r"(?P<hour>[0-9]{1,2})(?:[.:]?(?P<minute>[0-5][0-9]))?(?: ?[ap]m)?")
+TIME_OF_DAY_PATTERN = re.compile(r"(?:[1-9]|1[0-7])\.(?:00|15|30|45)")
+DEPARTURE_TIME_PATTERN = re.compile(r"[0-2]?[0-9]\.[0-5][0-9]")
+TIME_PREPOSITIONS = load_words("fees.time_prepositions")
 CALCULATED_HOURS = Uncertainty(
     FlagCode.UNCERTAIN_AMOUNT, "The hours were worked out from “{quote}”, with no break."
 )
+
+
+def is_time_of_day(tokens: Tokens, index: int) -> bool:
+    """Match a number of "at 10.30", "at twenty past six" or "the 17.35 to Galway"."""
+    token = tokens[index]
+    if get_key(tokens, index - 1) == "the" and get_key(tokens, index + 1) in ("to", "from"):
+        return bool(DEPARTURE_TIME_PATTERN.fullmatch(token.text))
+    start = index - 2 if is_relative_to_hour(tokens, index - 2) else index
+    if get_key(tokens, start - 1) not in TIME_PREPOSITIONS or REVISION_CUES.match_before(tokens, start):
+        return False
+    return (
+        token.number <= 12
+        or is_relative_to_hour(tokens, start)
+        or bool(TIME_OF_DAY_PATTERN.fullmatch(token.text))
+    )
+
+
+def is_relative_to_hour(tokens: Tokens, index: int) -> bool:
+    """Match "twenty past six" and "five to eleven"."""
+    minutes, hour = get_token(tokens, index), get_token(tokens, index + 2)
+    return (
+        minutes.kind is hour.kind is TokenKind.NUMBER
+        and get_key(tokens, index + 1) in ("past", "to")
+        and minutes.number in (5, 10, 20, 25)
+        and hour.number <= 12
+    )
 
 
 def read_time_range(tokens: Tokens, index: int) -> Rewrite | None:

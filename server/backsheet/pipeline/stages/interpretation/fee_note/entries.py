@@ -3,8 +3,8 @@
 from dataclasses import dataclass, field
 from decimal import Decimal
 
-from backsheet.pipeline.stages.interpretation.fee_note.descriptions import has_billable_word
 from backsheet.pipeline.stages.interpretation.fee_note.items import FeeItem
+from backsheet.pipeline.stages.interpretation.fee_note.noun_phrases import has_billable_word
 from backsheet.pipeline.stages.interpretation.fee_note.vat_phrases import VatTreatment
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import EXPENSE_WORDS
@@ -24,6 +24,7 @@ class FeeEntry:
     rate: Decimal | None = None
     vat_treatment: VatTreatment | None = None
     is_waived: bool = False
+    is_waiver_doubtful: bool = False
     # Each becomes an uncertain_amount flag at the line. "{quote}" stands for `charge`.
     warnings: list[str] = field(default_factory=list)
 

@@ -6,18 +6,17 @@ from decimal import Decimal
 
 from backsheet.documents.content import FlagCode
 from backsheet.documents.fees import MAX_HOURS
+from backsheet.pipeline.stages.interpretation.fee_note.clock_times import is_time_of_day
+from backsheet.pipeline.stages.interpretation.fee_note.credits import classify_credit
 from backsheet.pipeline.stages.interpretation.fee_note.derived_figures import (
     EarlierFigures,
     read_derived_figure,
 )
-from backsheet.pipeline.stages.interpretation.fee_note.descriptions import is_phrase_word
+from backsheet.pipeline.stages.interpretation.fee_note.modifiers import REVISION_CUES
+from backsheet.pipeline.stages.interpretation.fee_note.narrative import classify_narrative_figure
+from backsheet.pipeline.stages.interpretation.fee_note.noun_phrases import is_phrase_word
 from backsheet.pipeline.stages.interpretation.fee_note.rate_figures import RATE_LINKS, classify_rate
 from backsheet.pipeline.stages.interpretation.fee_note.times_signs import TIMES_SIGN
-from backsheet.pipeline.stages.interpretation.fee_note.uncharged_sums import (
-    REVISION_CUES,
-    UNUSED_SUM,
-    classify_uncharged_sum,
-)
 from backsheet.pipeline.stages.interpretation.fee_note.vat_phrases import parse_vat_phrase
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import PREPOSITIONS, WORK_WORDS
@@ -44,10 +43,6 @@ REJECTION_CUES = load_phrases("fee_modifiers.kinds.rejection")
 COUNT_NOUNS = load_words("fees.count_nouns")
 LABEL_WORDS = load_words("fees.label_words")
 LUMP_SUM_WORDS = load_words("fees.lump_sum_words")
-TIME_PREPOSITIONS = load_words("fees.time_prepositions")
-EVENT_TIME_PREFIXES = load_phrases("fees.event_time_prefixes")
-EVENT_TIME_SUFFIXES = load_words("fees.event_time_suffixes")
-TIME_OF_DAY_PATTERN = re.compile(r"(?:[1-9]|1[0-7])\.(?:00|15|30|45)")
 RECENT_YEAR_PATTERN = re.compile(r"20[1-3][0-9]")
 MIN_BARE_SUM = 10
 ASSUMED_HOURS = Uncertainty(FlagCode.UNCERTAIN_AMOUNT, "“{quote}” had no unit, and was taken as hours.")
@@ -99,18 +94,15 @@ def classify_token(tokens: Tokens, index: int, last_charge: Token | None) -> Tok
         return token
     if REJECTION_CUES.match_before(tokens, index):
         return replace(token, kind=TokenKind.NUMBER)
-    if token.kind is TokenKind.RATE:
-        return token
-    if token.kind is TokenKind.DURATION:
-        is_time_of_event = (
-            EVENT_TIME_PREFIXES.match_before(tokens, index)
-            or get_key(tokens, index + 1) in EVENT_TIME_SUFFIXES
-        )
-        return replace(token, kind=TokenKind.WORD, uncertainty=UNUSED_SUM) if is_time_of_event else token
     if token.kind is TokenKind.NUMBER and (other := classify_non_sum(tokens, index, last_charge)):
-        return other
+        if other.kind is not TokenKind.DURATION:
+            return other
+        token = other
+    if token.kind in (TokenKind.RATE, TokenKind.DURATION):
+        return classify_narrative_figure(tokens, index, last_charge) or token
     return (
-        classify_uncharged_sum(tokens, index)
+        classify_credit(tokens, index)
+        or classify_narrative_figure(tokens, index, last_charge)
         or classify_rate(tokens, index, last_charge)
         or replace(token, kind=TokenKind.MONEY)
     )
@@ -121,10 +113,7 @@ def classify_non_sum(tokens: Tokens, index: int, last_charge: Token | None) -> T
     token = tokens[index]
     if token.is_party or NON_FIGURE_CUES.match_before(tokens, index):
         return replace(token, kind=TokenKind.WORD)
-    may_be_time = get_key(tokens, index - 1) in TIME_PREPOSITIONS and not REVISION_CUES.match_before(
-        tokens, index
-    )
-    if may_be_time and (token.number <= 12 or TIME_OF_DAY_PATTERN.fullmatch(token.text)):
+    if is_time_of_day(tokens, index):
         return replace(token, kind=TokenKind.TIME)
     if is_time_at_rate(tokens, index, last_charge):
         return replace(token, kind=TokenKind.DURATION)
@@ -177,6 +166,8 @@ def is_serial_number(tokens: Tokens, index: int) -> bool:
 def is_count(tokens: Tokens, index: int) -> bool:
     """Match "400 pages" and "reviewing 120 invoices", but not the sum in "brief 900 refresher 400"."""
     previous_key, following = get_key(tokens, index - 1), get_token(tokens, index + 1)
+    if list_keys(tokens[index + 1 : index + 3]) == ["of", "them"]:
+        return not REVISION_CUES.match_before(tokens, index)
     if following.key in COUNT_NOUNS:
         return tokens[index].number < 100 or following.key not in WORK_WORDS | {TIMES_SIGN, "copies"}
     is_plural = is_phrase_word(following) and following.key.endswith("s") and following.key not in WORK_WORDS

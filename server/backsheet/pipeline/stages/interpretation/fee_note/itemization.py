@@ -1,9 +1,9 @@
 """Decides whether each figure starts a line, changes an earlier one or restates a total."""
 
+import re
 from decimal import Decimal
 
 from backsheet.pipeline.stages.interpretation.fee_note.descriptions import (
-    has_description,
     render_description,
     select_description,
 )
@@ -18,6 +18,7 @@ from backsheet.pipeline.stages.interpretation.fee_note.modifiers import (
     ModifierKind,
     find_modifiers,
 )
+from backsheet.pipeline.stages.interpretation.fee_note.noun_phrases import has_description
 from backsheet.pipeline.stages.interpretation.fee_note.plausibility import (
     casts_doubt_on_previous,
     list_entry_warnings,
@@ -30,6 +31,7 @@ from backsheet.pipeline.stages.interpretation.fee_note.revisions import (
 )
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.tokens import (
+    Token,
     TokenKind,
     has_key,
     has_kind,
@@ -38,6 +40,8 @@ from backsheet.pipeline.stages.tokens import (
 
 RESTATEMENT_WORDS = load_words("fees.restatement_words")
 INCLUSION_CUES = load_phrases("fees.inclusion_cues")
+PRICING_CUES = load_phrases("fees.pricing_cues")
+WEEKDAY_PATTERN = re.compile(r"(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day")
 UNCLEAR_WORK = "It was not clear what “{quote}” is for."
 
 
@@ -78,12 +82,22 @@ def add_described_entry(item: FeeItem, state: FeeNoteState) -> None:
     words = [token for phrase in phrases for token in phrase]
     default_description = "Outlay" if has_key(item.tokens, OUTLAY_WORDS) else DEFAULT_DESCRIPTION
     entry = FeeEntry(item, item.charge, render_description(phrases) or default_description)
+    if state.entries and len(words) == 1 and words[0].dates:
+        entry.description = describe_on_weekday(state.entries[-1], words[0])
     entry.warnings += list_entry_warnings(entry, words, state)
     if state.entries and casts_doubt_on_previous(entry, state.entries[-1]):
         state.entries[-1].warnings.append(UNCLEAR_WORK)
     state.description_offsets.update(token.start for token in words)
     state.mark_used([item.charge])
+    if words and (cue := PRICING_CUES.match_before(item.before, len(item.before))):
+        state.mark_used(item.before[cue.start :])
     state.entries.append(entry)
+
+
+def describe_on_weekday(entry: FeeEntry, weekday: Token) -> str:
+    """Return "Mention on Tuesday" for the end of "Mention on Monday €150. Same on Tuesday"."""
+    description, count = WEEKDAY_PATTERN.subn(weekday.text, entry.description, count=1)
+    return description if count else f"{description} on {weekday.text}"
 
 
 def is_included_in_fee(item: FeeItem, previous: FeeItem) -> bool:

@@ -3,17 +3,19 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 
-from backsheet.pipeline.stages.interpretation.fee_note.descriptions import (
+from backsheet.pipeline.stages.interpretation.fee_note.lead_ins import find_item_start
+from backsheet.pipeline.stages.interpretation.fee_note.modifiers import (
+    OUTLAY_WORDS,
+    ModifierKind,
+    find_modifiers,
+    parse_modifier,
+)
+from backsheet.pipeline.stages.interpretation.fee_note.noun_phrases import (
     BILLABLE_WORDS,
     has_billable_word,
     has_description,
     is_edge_word,
     is_phrase_word,
-)
-from backsheet.pipeline.stages.interpretation.fee_note.modifiers import (
-    OUTLAY_WORDS,
-    ModifierKind,
-    parse_modifier,
 )
 from backsheet.pipeline.stages.lexicon.word_classes import (
     EXPENSE_WORDS,
@@ -21,7 +23,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     PREPOSITIONS,
     WORK_WORDS,
 )
-from backsheet.pipeline.stages.sentences import Sentence
+from backsheet.pipeline.stages.sentences import Sentence, is_punctuated
 from backsheet.pipeline.stages.tokens import (
     CHARGE_KINDS,
     Token,
@@ -66,14 +68,25 @@ def split_items(sentences: Sequence[Sentence]) -> tuple[list[Tokens], list[FeeIt
     items: list[FeeItem] = []
     for sentence in sentences:
         remarks = items[-1].remarks if items else introduction
-        if sentence_items := split_sentence(sentence.tokens):
-            sentence_items[0].context = next(
-                filter(has_billable_word, reversed(remarks)), remarks[-1] if remarks else ()
-            )
-            items += sentence_items
-        else:
+        sentence_items = split_sentence(sentence.tokens)
+        if not sentence_items:
             remarks.append(sentence.tokens)
+            continue
+        sentence_items[0].context = select_context(remarks)
+        has_punctuation = is_punctuated(sentence.tokens, len(sentence.tokens))
+        for item in sentence_items:
+            if start := find_item_start(item.before, is_punctuated=has_punctuation):
+                remarks.append(item.before[:start])
+                item.before, item.starts_sentence = item.before[start:], True
+            items.append(item)
+            remarks = item.remarks
     return introduction, items
+
+
+def select_context(remarks: list[Tokens]) -> Tokens:
+    """Return the last remark that names work, or the last one. Work that is waived describes no line."""
+    candidates = [remark for remark in remarks if not any(find_modifiers(remark, ModifierKind.WAIVER))]
+    return next(filter(has_billable_word, reversed(candidates)), candidates[-1] if candidates else ())
 
 
 def split_sentence(tokens: Tokens) -> list[FeeItem]:

@@ -12,6 +12,7 @@ from backsheet.pipeline.stages.matching.mentions import get_reference_text
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token, has_key
 
 MODIFIER_PHRASES = load_phrases("fee_modifiers.kinds")
+REVISION_CUES = load_phrases("fee_modifiers.kinds.revision")
 PAYEE_CUES = load_phrases("fees.payee_cues")
 REFERENCE_CUES = load_phrases("fees.reference_cues")
 OUTLAY_WORDS = load_words("fees.outlay_words")
@@ -119,3 +120,7 @@ def find_modifiers(tokens: Tokens, *kinds: ModifierKind) -> Iterator[Modifier]:
         if modifier and (not kinds or modifier.kind in kinds):
             yield modifier
         index = modifier.end if modifier else index + 1
+
+
+def collect_modifier_indexes(tokens: Tokens) -> set[int]:
+    return {index for modifier in find_modifiers(tokens) for index in range(modifier.start, modifier.end)}

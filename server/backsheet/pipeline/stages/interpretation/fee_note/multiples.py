@@ -2,10 +2,10 @@
 
 from dataclasses import replace
 
-from backsheet.pipeline.stages.interpretation.fee_note.descriptions import BILLABLE_WORDS
 from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry, FeeNoteState
 from backsheet.pipeline.stages.interpretation.fee_note.figures import is_label
 from backsheet.pipeline.stages.interpretation.fee_note.modifiers import ModifierKind, find_modifiers
+from backsheet.pipeline.stages.interpretation.fee_note.noun_phrases import BILLABLE_WORDS
 from backsheet.pipeline.stages.interpretation.fee_note.rate_figures import RATE_LINKS
 from backsheet.pipeline.stages.interpretation.fee_note.times_signs import TIMES_SIGN
 from backsheet.pipeline.stages.lexicon.phrases import load_words

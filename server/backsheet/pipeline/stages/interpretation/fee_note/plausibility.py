@@ -2,12 +2,9 @@
 
 from itertools import compress
 
-from backsheet.pipeline.stages.interpretation.fee_note.descriptions import (
-    NEUTRAL_WORDS,
-    has_billable_word,
-    is_phrase_word,
-    list_narration,
-    split_clauses,
+from backsheet.pipeline.stages.interpretation.fee_note.clauses import (
+    find_third_party_predicate,
+    list_clause_ranges,
 )
 from backsheet.pipeline.stages.interpretation.fee_note.entries import (
     DEFAULT_DESCRIPTION,
@@ -15,14 +12,24 @@ from backsheet.pipeline.stages.interpretation.fee_note.entries import (
     FeeNoteState,
 )
 from backsheet.pipeline.stages.interpretation.fee_note.items import FeeItem
+from backsheet.pipeline.stages.interpretation.fee_note.narrative import CHARGING_WORDS
+from backsheet.pipeline.stages.interpretation.fee_note.noun_phrases import (
+    BILLABLE_WORDS,
+    NEUTRAL_WORDS,
+    has_billable_word,
+    is_phrase_word,
+    list_narration,
+    split_clauses,
+)
+from backsheet.pipeline.stages.interpretation.fee_note.rate_figures import RATE_LINKS
 from backsheet.pipeline.stages.interpretation.fee_note.revisions import ADDITION_WORDS
 from backsheet.pipeline.stages.interpretation.fee_note.statements import (
     MAX_CLAUSE_TOKEN_COUNT,
     MAX_ENTRY_DISTANCE,
     collect_stems,
 )
-from backsheet.pipeline.stages.interpretation.fee_note.uncharged_sums import CHARGING_WORDS
 from backsheet.pipeline.stages.lexicon.phrases import load_words
+from backsheet.pipeline.stages.lexicon.word_classes import EXPENSE_WORDS, WORK_WORDS
 from backsheet.pipeline.stages.tokens import (
     TokenKind,
     Tokens,
@@ -33,6 +40,8 @@ from backsheet.pipeline.stages.tokens import (
 )
 
 HEARING_WORDS = load_words("fees.hearing_words")
+AGREEMENT_WORDS = load_words("fees.agreement_words")
+FEE_CONTEXT_WORDS = CHARGING_WORDS | load_words("fees.fee_context_words")
 
 
 def list_entry_warnings(entry: FeeEntry, description: Tokens, state: FeeNoteState) -> list[str]:
@@ -55,7 +64,9 @@ def casts_doubt_on_previous(entry: FeeEntry, previous: FeeEntry) -> bool:
     is_unexplained = previous.description == DEFAULT_DESCRIPTION and not has_kind(
         previous.item.after, TokenKind.RATE
     )
-    return is_covered or is_unexplained or may_be_in_description(previous.item, item)
+    # As in "preparation five hours, that's reading two hours and drafting three".
+    is_broken_down = previous.charge.kind is item.charge.kind and has_key(item.before[:2], {"thats", "being"})
+    return is_covered or is_broken_down or is_unexplained or may_be_in_description(previous.item, item)
 
 
 def may_be_in_description(previous: FeeItem, item: FeeItem) -> bool:
@@ -71,17 +82,22 @@ def may_be_stray_word(words: Tokens, item: FeeItem) -> bool:
     """Match the description of "typo 3h" or "bit light, €375", but not "vouching", "IRH" or a longer one."""
     is_short = 0 < len(words) <= (1 if item.charge.kind is TokenKind.DURATION else 2)
     has_form_of_work = any(
-        token.key.endswith("ing") or sum(map(str.isupper, token.text)) > 1 for token in words
+        token.key.endswith("ing")
+        or token.key.rpartition("-")[2] in BILLABLE_WORDS
+        or sum(map(str.isupper, token.text)) > 1
+        for token in words
     )
     has_date = any(token.dates for token in words)
     return is_short and not (
-        has_form_of_work or has_date or has_billable_word(words) or has_key(item.tokens, CHARGING_WORDS)
+        has_form_of_work or has_date or has_billable_word(words) or has_key(item.tokens, FEE_CONTEXT_WORDS)
     )
 
 
 def is_evidently_fee(item: FeeItem, description: Tokens) -> bool:
     """Match "the motion was €500", "mark it at €500" and "IRH €500", but not "the car was €500"."""
-    if has_key(item.tokens, CHARGING_WORDS) or count_words(item.tokens) == 1:
+    if may_be_other_figure(item, description):
+        return False
+    if has_key(item.tokens, FEE_CONTEXT_WORDS) or count_words(item.tokens) == 1:
         return True
     *_, clause = split_clauses(item.before[-MAX_CLAUSE_TOKEN_COUNT:])
     narration = {token.key for token in compress(clause, list_narration(clause))}
@@ -96,12 +112,27 @@ def is_evidently_fee(item: FeeItem, description: Tokens) -> bool:
     )
 
 
+def may_be_other_figure(item: FeeItem, description: Tokens) -> bool:
+    """Match "the engineer charged €900 for his report" and "the train took three hours"."""
+    predicate = find_third_party_predicate(item.before[list_clause_ranges(item.before)[-1].start :])
+    if predicate is not None:
+        return not has_key(predicate, AGREEMENT_WORDS)
+    is_expense = has_key(description[:1], EXPENSE_WORDS) and not has_key(item.tokens, WORK_WORDS)
+    return is_expense and item.charge.kind is TokenKind.DURATION
+
+
 def may_repeat_line(entry: FeeEntry, state: FeeNoteState) -> bool:
     """Return whether nothing tells the work of `entry` from that of an earlier line."""
     tokens = entry.item.tokens
     if has_key(tokens, ADDITION_WORDS) or any(token.dates for token in tokens):
         return False
     stems = collect_stems(entry.description)
-    return bool(stems) and any(
-        stems <= collect_stems(other.description) for other in state.entries[-MAX_ENTRY_DISTANCE:]
+    earlier_entries = state.entries[-MAX_ENTRY_DISTANCE:]
+    # "The reading and the call at €200" may give a rate to two lines.
+    may_be_rate = not entry.is_hourly and has_key(entry.item.before[-1:], RATE_LINKS)
+    hourly_stems = collect_stems(
+        " ".join(other.description for other in earlier_entries if other.is_hourly and may_be_rate)
+    )
+    return bool(stems) and (
+        stems <= hourly_stems or any(stems <= collect_stems(other.description) for other in earlier_entries)
     )

@@ -26,6 +26,7 @@ PER_UNIT = load_phrases("fee_modifiers.kinds.per_unit")
 SEVERAL_LINES = load_phrases(
     "fee_modifiers.scopes.all", "fee_modifiers.scopes.last", "fee_modifiers.scopes.recent"
 )
+ORDINAL_LINES = load_phrases("fee_modifiers.scopes.first", "fee_modifiers.scopes.second")
 RATE_LINKS = load_words("fees.rate_links")
 RATE_VERBS = load_words("fees.rate_verbs")
 RATE_FILLERS = load_phrases("fees.rate_fillers")
@@ -54,8 +55,7 @@ def classify_rate(tokens: Tokens, index: int, last_charge: Token | None) -> Toke
         return None
     if precedes_hours and get_key(tokens, index + 1) == "for":
         return replace(rate, uncertainty=ASSUMED_RATE)
-    is_time_heading = get_key(tokens, index - 2) == "time" and get_token(tokens, index - 3).is_boundary
-    if SEVERAL_LINES.match_before(tokens, RATE_FILLERS.skip_backward(tokens, index - 1)) or is_time_heading:
+    if names_hourly_lines(tokens, index - 1):
         return rate
     earlier = get_preceding(tokens, index - 1, MAX_RATE_DISTANCE - 1)
     return (
@@ -65,6 +65,16 @@ def classify_rate(tokens: Tokens, index: int, last_charge: Token | None) -> Toke
         if last_charge and last_charge.kind is TokenKind.DURATION
         else None
     )
+
+
+def names_hourly_lines(tokens: Tokens, link_index: int) -> bool:
+    """Match the words before the "at" of "both at", "time at" and "the first is at"."""
+    end = RATE_FILLERS.skip_backward(tokens, link_index)
+    is_heading = (
+        get_key(tokens, link_index - 1) in ("time", "hours") and get_token(tokens, link_index - 2).is_boundary
+    )
+    is_ordinal = end < link_index and ORDINAL_LINES.match_before(tokens, end)
+    return bool(is_heading or is_ordinal or SEVERAL_LINES.match_before(tokens, end))
 
 
 def link_rate_to_hours(rate: Token, link: Token, between: Tokens) -> Token | None:

@@ -2,9 +2,9 @@
 
 from decimal import Decimal
 
-from backsheet.pipeline.stages.interpretation.fee_note.descriptions import has_billable_word
 from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry, FeeNoteState
 from backsheet.pipeline.stages.interpretation.fee_note.modifiers import ModifierKind
+from backsheet.pipeline.stages.interpretation.fee_note.noun_phrases import has_billable_word
 from backsheet.pipeline.stages.interpretation.fee_note.revisions import list_cue_tokens
 from backsheet.pipeline.stages.interpretation.fee_note.statements import (
     GENERAL_TARGETS,

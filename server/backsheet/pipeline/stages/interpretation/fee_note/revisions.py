@@ -3,15 +3,15 @@
 from dataclasses import replace
 
 from backsheet.pipeline.stages.interpretation.fee_note.derived_figures import is_decrease
-from backsheet.pipeline.stages.interpretation.fee_note.descriptions import (
-    BILLABLE_WORDS,
-    find_noun_phrases,
-    has_billable_word,
-    select_description,
-)
+from backsheet.pipeline.stages.interpretation.fee_note.descriptions import select_description
 from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry, FeeNoteState
 from backsheet.pipeline.stages.interpretation.fee_note.items import FeeItem
 from backsheet.pipeline.stages.interpretation.fee_note.modifiers import ModifierKind, find_modifiers
+from backsheet.pipeline.stages.interpretation.fee_note.noun_phrases import (
+    BILLABLE_WORDS,
+    has_billable_word,
+    has_description,
+)
 from backsheet.pipeline.stages.interpretation.fee_note.rate_figures import FIXED_FEE_WORDS
 from backsheet.pipeline.stages.interpretation.fee_note.statements import (
     MAX_ENTRY_DISTANCE,
@@ -20,6 +20,7 @@ from backsheet.pipeline.stages.interpretation.fee_note.statements import (
     list_naming_tokens,
 )
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.word_classes import REPORTING_VERBS
 from backsheet.pipeline.stages.rendering import render_tokens
 from backsheet.pipeline.stages.tokens import Token, Tokens, count_words, get_key, has_key
 
@@ -109,8 +110,12 @@ def revises_previous(item: FeeItem, lead_in: Tokens, *, is_cued: bool) -> bool:
         # After a cue, talk such as "I'm reading the wrong line" is not work.
         is_talk = has_key(item.before, {"im"}) and not has_billable_word(item.tokens)
         parts = [item.before] if get_key(item.after, 0) == "," else [item.before, item.after]
-        return is_talk or not any(phrase.is_plain for words in parts for phrase in find_noun_phrases(words))
+        return is_talk or not any(map(has_description, parts))
     # As in "That's a bit light. €375."
     if count_words(item.tokens) == 1 and get_key(item.context, 0) in ("thats", "that"):
         return not has_billable_word(item.context)
-    return has_key([*lead_in, *item.before], WEAK_REVISION_WORDS) and not item.has_description
+    # As in "two hours. The diary says three".
+    is_reported = has_key(item.before[-1:], REPORTING_VERBS) and not has_billable_word(item.tokens)
+    return is_reported or (
+        has_key([*lead_in, *item.before], WEAK_REVISION_WORDS) and not item.has_description
+    )

@@ -7,16 +7,16 @@ from enum import Enum, auto
 from functools import lru_cache
 from itertools import takewhile
 
-from backsheet.pipeline.stages.interpretation.fee_note.descriptions import (
-    NON_DESCRIPTIVE_WORDS,
-    has_description,
-)
 from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeEntry, FeeNoteState
 from backsheet.pipeline.stages.interpretation.fee_note.modifiers import (
     Modifier,
     ModifierKind,
     find_modifiers,
     parse_modifier,
+)
+from backsheet.pipeline.stages.interpretation.fee_note.noun_phrases import (
+    NON_DESCRIPTIVE_WORDS,
+    has_description,
 )
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import AUXILIARY_VERBS
@@ -194,6 +194,8 @@ def resolve_scope(scope: str, words: Tokens, statement: Statement) -> Targets:
     count = next((int(token.number) for token in words if token.kind is TokenKind.NUMBER), 0)
     if scope == "first":
         return Targets(entries[: count or 1])
+    if scope == "second":
+        return Targets(entries[1:2])
     if scope == "last":
         return Targets(entries[-(count or 2) :])
     if scope == "recent":
