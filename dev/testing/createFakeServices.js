@@ -76,7 +76,11 @@ export function createFakeServices(overrides) {
     recorder: createFakeRecorder(files),
     haptics: { triggerTick: jest.fn(), triggerWarning: jest.fn() },
     wakeLock: { acquireLock: createAsyncMock(), releaseLock: createAsyncMock() },
-    player: { startPlayback: createAsyncMock(), stopPlayback: createAsyncMock() },
+    player: {
+      startPlayback: createAsyncMock(),
+      pausePlayback: createAsyncMock(),
+      stopPlayback: createAsyncMock(),
+    },
     photos: { pickPhotos: createAsyncMock([]), takePhoto: createAsyncMock([]) },
     notifications: createFakeNotifications(),
     createSubscriptionService: createFakeSubscriptionService,

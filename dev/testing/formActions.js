@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+const RESPONSE_HANDLING_MS = 300;
+
 // The handler's promise is not awaited, because it may wait for the answer to a dialog.
 const dispatchEvent = (element, eventName, ...values) =>
   act(async () => {
@@ -27,3 +29,7 @@ export async function setSwitch(label, value) {
 export const selectTab = name => pressControl('tab', name);
 
 export const getButton = name => screen.getByRole('button', { name });
+
+/** Let the app act on a stub server's response, before asserting that nothing came of it. */
+export const waitForResponseHandling = () =>
+  act(() => new Promise(resolve => setTimeout(resolve, RESPONSE_HANDLING_MS)));

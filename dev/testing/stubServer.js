@@ -12,6 +12,15 @@ class StubResponse {
 /** Return this from a route handler to answer with an error status. */
 export const createErrorResponse = (status, body) => new StubResponse(status, body);
 
+/** Return a route handler that answers only once `sendResponse(body)` has been called. */
+export function createDeferredRoute() {
+  let sendResponse;
+  const response = new Promise(resolve => {
+    sendResponse = resolve;
+  });
+  return { handleRequest: () => response, sendResponse };
+}
+
 const runningServers = [];
 
 afterEach(() => {

@@ -8,6 +8,7 @@ import { createStyleHook } from '../hooks/createStyleHook';
 import { i18n } from '../locales/i18n';
 import { AppearanceProvider } from './AppearanceContext';
 import { DialogProvider } from './DialogContext';
+import { ModalQueueProvider } from './ModalQueueContext';
 import { OutboxProvider } from './OutboxContext';
 import { ServicesProvider } from './ServicesContext';
 import { SessionProvider } from './SessionContext';
@@ -26,9 +27,11 @@ function InterfaceProviders({ children }) {
           <I18nextProvider i18n={i18n}>
             <AppearanceProvider>
               <ToastProvider>
-                <DialogProvider>
-                  <RootBackground>{children}</RootBackground>
-                </DialogProvider>
+                <ModalQueueProvider>
+                  <DialogProvider>
+                    <RootBackground>{children}</RootBackground>
+                  </DialogProvider>
+                </ModalQueueProvider>
               </ToastProvider>
             </AppearanceProvider>
           </I18nextProvider>

@@ -29,6 +29,7 @@ export function DialogProvider({ children }) {
 
 /**
  * Return `requestConfirmation({ title, message, confirmLabel, cancelLabel, isDestructive })`, which
- * resolves with the user's answer. iOS shows one modal at a time, so close any ModalCard first.
+ * resolves with true or false for the two buttons, or with null if the dialog is dismissed.
+ * The dialog closes any open ModalCard.
  */
 export const useConfirmation = () => useContext(DialogContext);

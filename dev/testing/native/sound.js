@@ -1,6 +1,7 @@
 /** Mock the hybrid object of react-native-nitro-sound. All its positions are in milliseconds. */
 class MockSound {
   isRecording = false;
+  isLoaded = false;
   isPlaying = false;
   setSubscriptionDuration = jest.fn();
   seekToPlayer = jest.fn(async () => 'Seek completed');
@@ -39,13 +40,23 @@ class MockSound {
       this.failLoading = reject;
       this.finishLoading = resolve;
     }).then(() => {
-      this.isPlaying = true;
+      Object.assign(this, { isLoaded: true, isPlaying: true });
       return uri;
     });
   }
 
+  pausePlayer = async () => this.setIsPlaying(false);
+  resumePlayer = async () => this.setIsPlaying(true);
+
+  setIsPlaying(isPlaying) {
+    if (!this.isLoaded) {
+      throw new Error('No player instance');
+    }
+    this.isPlaying = isPlaying;
+  }
+
   async stopPlayer() {
-    this.isPlaying = false;
+    Object.assign(this, { isLoaded: false, isPlaying: false });
     if (this.platform === 'android') {
       this.failLoading?.(new Error('Player start was superseded'));
     }

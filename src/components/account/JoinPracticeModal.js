@@ -10,7 +10,7 @@ import { SubmitControls } from '../forms/SubmitControls';
 import { CodeField } from './credentialFields';
 
 /** Accepts an invitation by the `token` of its link or, without one, by its typed code. */
-export function JoinPracticeModal({ token, onClose }) {
+export function JoinPracticeModal({ token, onAccepted, onClose }) {
   const { t } = useTranslation('auth');
   const { http } = useServices();
   const { user, reloadAccount, selectWorkspace } = useSession();
@@ -21,6 +21,7 @@ export function JoinPracticeModal({ token, onClose }) {
     defaultValues: { code: '' },
     onSubmit: async ({ code }) => {
       const member = await acceptInvitation(http, token ? { token } : { email, code });
+      onAccepted?.();
       await reloadAccount();
       onClose();
       await selectWorkspace(member.workspaceId);

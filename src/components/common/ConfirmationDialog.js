@@ -16,8 +16,8 @@ export function ConfirmationDialog({
 }) {
   const { t } = useTranslation();
   return (
-    <ModalFrame onClose={() => onAnswer(false)}>
-      <ScrollView contentContainerStyle={styles.content}>
+    <ModalFrame onClose={() => onAnswer(null)}>
+      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
         <ThemedText role="heading" variant="title" align="center">
           {title}
         </ThemedText>

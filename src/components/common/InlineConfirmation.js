@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
-import { BannerButton } from './Banner';
+import { Banner, BannerButton } from './Banner';
+import { Button } from './Button';
 
-/** Asks inside an open ModalCard, over which iOS cannot show the confirmation dialog. */
+/** Asks inside an open ModalCard, which the confirmation dialog would close. */
 export function InlineConfirmation({ title, confirmLabel, isLoading, onConfirm, onCancel }) {
   const { t } = useTranslation();
   return (

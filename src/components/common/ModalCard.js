@@ -10,8 +10,9 @@ import { ThemedText } from './ThemedText';
 /**
  * A titled card over the screen, for a short form or a picker. It is open while it is rendered.
  * With `isFullHeight`, the children fill the card and do their own scrolling.
+ * `notice` stays in view however far the children are scrolled.
  */
-export function ModalCard({ title, onClose, isFullHeight, children }) {
+export function ModalCard({ title, onClose, isFullHeight, notice, children }) {
   const { t } = useTranslation();
   return (
     <ModalFrame onClose={onClose} isFullHeight={isFullHeight}>
@@ -23,6 +24,7 @@ export function ModalCard({ title, onClose, isFullHeight, children }) {
         </Column>
         <IconButton icon={X} label={t('close')} color="muted" onPress={onClose} />
       </Row>
+      {notice ? <Column style={styles.notice}>{notice}</Column> : null}
       {isFullHeight ? (
         children
       ) : (
@@ -36,5 +38,6 @@ export function ModalCard({ title, onClose, isFullHeight, children }) {
 
 const styles = StyleSheet.create({
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingTop: SPACING.sm },
+  notice: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
 });

@@ -1,6 +1,7 @@
 import { Modal, Platform, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModalNestingContext, useModalQueue } from '../../context/ModalQueueContext';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { RADII, SPACING } from '../../theme/tokens';
 
@@ -11,6 +12,10 @@ const ANIMATION_TYPE = Platform.select({ ios: 'none', default: 'fade' });
 export function ModalFrame({ onClose, isFullHeight, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const canShow = useModalQueue(onClose);
+  if (!canShow) {
+    return null;
+  }
   return (
     <Modal
       transparent
@@ -25,7 +30,7 @@ export function ModalFrame({ onClose, isFullHeight, children }) {
             onAccessibilityEscape={onClose}
             style={[styles.card, isFullHeight && styles.fullHeight]}
           >
-            {children}
+            <ModalNestingContext value={true}>{children}</ModalNestingContext>
           </View>
         </View>
       </KeyboardAvoidingView>

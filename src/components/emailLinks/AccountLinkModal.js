@@ -12,7 +12,7 @@ import { ModalCard } from '../common/ModalCard';
 import { LinkSignInForm } from './LinkSignInForm';
 
 /** Verifies the signed-in user's address. It shows a modal only if that fails. */
-function AddressVerification({ token, onClose }) {
+function AddressVerification({ token, onVerified, onClose }) {
   const { t } = useTranslation('auth');
   const { http } = useServices();
   const { reloadAccount } = useSession();
@@ -22,7 +22,7 @@ function AddressVerification({ token, onClose }) {
     onSuccess: () => {
       reloadAccount();
       showToast(t('verify.done'));
-      onClose();
+      onVerified();
     },
   });
 
@@ -38,21 +38,26 @@ function AddressVerification({ token, onClose }) {
 }
 
 /** Acts on a sign-in, verification or password reset link. */
-export function AccountLinkModal({ purpose, token, onClose }) {
+export function AccountLinkModal({ purpose, token, onUsed, onClose }) {
   const { t } = useTranslation('auth');
   // Fixed at mount, so that signing in with the link does not present it a second time.
   const [wasSignedIn] = useState(Boolean(useSession().user));
   const isReset = purpose === LINK_PURPOSES.passwordReset;
 
+  function closeUsedLink() {
+    onUsed();
+    onClose();
+  }
+
   if (wasSignedIn && !isReset) {
-    return <AddressVerification token={token} onClose={onClose} />;
+    return <AddressVerification token={token} onVerified={closeUsedLink} onClose={onClose} />;
   }
   return (
     <ModalCard title={t(isReset ? 'link.choosePassword' : 'link.signingIn')} onClose={onClose}>
       {wasSignedIn ? (
         <Banner message={t('link.signOutToReset')} />
       ) : (
-        <LinkSignInForm purpose={purpose} token={token} onSignedIn={onClose} />
+        <LinkSignInForm purpose={purpose} token={token} onSignedIn={closeUsedLink} />
       )}
     </ModalCard>
   );

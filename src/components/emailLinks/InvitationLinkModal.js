@@ -7,14 +7,14 @@ import { ModalCard } from '../common/ModalCard';
 import { ThemedText } from '../common/ThemedText';
 
 /** Holds an invitation until the user has signed in and has a name, then offers to accept it. */
-export function InvitationLinkModal({ token, onClose }) {
+export function InvitationLinkModal({ token, onUsed, onClose }) {
   const { t } = useTranslation('auth');
   const { user } = useSession();
   const [isNoticeOpen, setIsNoticeOpen] = useState(!user);
   const closeNotice = () => setIsNoticeOpen(false);
 
   if (user?.displayName) {
-    return <JoinPracticeModal token={token} onClose={onClose} />;
+    return <JoinPracticeModal token={token} onAccepted={onUsed} onClose={onClose} />;
   }
   return (
     isNoticeOpen && (

@@ -7,16 +7,20 @@ import { ModalCard } from '../common/ModalCard';
 export function FormModal({ form, title, onClose, children }) {
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const confirmation = isConfirmingDiscard && (
+    <InlineConfirmation
+      title={t('discard.title')}
+      confirmLabel={t('discard.confirm')}
+      onConfirm={onClose}
+      onCancel={() => setIsConfirmingDiscard(false)}
+    />
+  );
   return (
-    <ModalCard title={title} onClose={form.isDirty ? () => setIsConfirmingDiscard(true) : onClose}>
-      {isConfirmingDiscard && (
-        <InlineConfirmation
-          title={t('discard.title')}
-          confirmLabel={t('discard.confirm')}
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
+    <ModalCard
+      title={title}
+      notice={confirmation}
+      onClose={form.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+    >
       {children}
     </ModalCard>
   );

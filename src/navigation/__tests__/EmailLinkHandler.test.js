@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Modal } from 'react-native';
 import { buildUser } from '../../../dev/testing/accountFixtures';
 import { FakeAuthServer } from '../../../dev/testing/FakeAuthServer';
-import { fillField, pressButton } from '../../../dev/testing/formActions';
+import { fillField, pressButton, waitForResponseHandling } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { createErrorResponse } from '../../../dev/testing/stubServer';
 
@@ -96,4 +96,36 @@ test('an invitation waits while the user signs in with another link', async () =
 
   await screen.findByText('You have joined the practice');
   expect(server.getRequests(route)[0].body).toEqual({ token: 'invitation-1' });
+});
+
+test('an invitation link replaces the open Join a practice form', async () => {
+  await renderApp(authServer, { account });
+  await pressButton(/Join a practice/);
+
+  emitUrl('backsheet://links/invitation?token=invitation-1');
+
+  expect(screen.UNSAFE_getAllByType(Modal).length).toBe(1);
+  expect(screen.queryByLabelText('Code')).toBeNull();
+});
+
+test('a used link is ignored when the system launches the app with it again', async () => {
+  const { services } = await launchWithLink('sign-in');
+  await findWelcomeTitle();
+  screen.unmount();
+
+  const { server } = await launchWithLink('sign-in', { services });
+  await findWelcomeTitle();
+  await waitForResponseHandling();
+
+  expect(server.getRequests(VERIFY_ROUTE)).toEqual([]);
+});
+
+test('an invitation that was closed unused can launch the app again', async () => {
+  const { services } = await launchWithLink('invitation', { account });
+  await pressButton('Close');
+  screen.unmount();
+
+  await launchWithLink('invitation', { services });
+
+  expect(await screen.findByRole('button', { name: 'Join' })).toBeOnTheScreen();
 });
