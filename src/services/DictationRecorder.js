@@ -2,12 +2,11 @@ import { MAX_RECORDING_MS, MAX_SEGMENT_COUNT } from '../constants/captures';
 import { createTaskQueue } from '../utils/createTaskQueue';
 import { ObservableValue } from '../utils/ObservableValue';
 import { getDurationMs } from './outbox/itemContent';
-import { getItemPath } from './outbox/itemFiles';
+import { getItemPath, readByteCount } from './outbox/itemFiles';
+import { RecordingWatchdog } from './RecordingWatchdog';
 
 const LIMIT_WARNING_MS = MAX_RECORDING_MS - 60_000;
 const CHECKPOINT_INTERVAL_MS = 2000;
-const WATCHDOG_INTERVAL_MS = 500;
-const MAX_MISSED_CHECK_COUNT = 4;
 // A working microphone in a silent room reads well above this.
 const NO_SIGNAL_DECIBELS = -110;
 const NO_SIGNAL_WARNING_MS = 3000;
@@ -32,6 +31,7 @@ export class DictationRecorder {
   metering = new ObservableValue({ elapsedMs: 0, levels: Array(WAVEFORM_LEVEL_COUNT).fill(0) });
   #enqueueTask = createTaskQueue();
   #segment = null;
+  #hasSignalGap = false;
   #services;
   #editor;
 
@@ -64,18 +64,24 @@ export class DictationRecorder {
     );
   }
 
+  discardRecording() {
+    this.#hasSignalGap = false;
+    this.#setState('stopped', null);
+    return this.#editor.discardItem();
+  }
+
   async #openSegment() {
-    const { generateUuid, haptics, recorder, wakeLock } = this.#services;
+    const { files, haptics, recorder, wakeLock } = this.#services;
     const { extension, contentType } = recorder.format;
     const item = this.#editor.getItem();
     const segment = {
-      file: { fileName: `${generateUuid()}.${extension}`, contentType },
+      file: { fileName: this.#editor.generateFileName(extension), contentType },
       previousMedia: item.media,
       offsetMs: getDurationMs(item),
       positionMs: 0,
       lastSignalMs: 0,
       lastCheckpointMs: 0,
-      missedCheckCount: 0,
+      hasWarnedOfNoSignal: false,
     };
     this.metering.setValue({ ...this.metering.getValue(), elapsedMs: segment.offsetMs });
     this.#setState('starting', null);
@@ -96,7 +102,10 @@ export class DictationRecorder {
       return this.#cancelSegment(segment, 'startFailed');
     }
 
-    segment.watchdog = setInterval(() => this.#detectInterruption(), WATCHDOG_INTERVAL_MS);
+    segment.watchdog = new RecordingWatchdog({
+      readByteCount: () => readByteCount(files, item.id, segment.file.fileName),
+      onStall: () => this.#enqueueTask(() => this.#pauseIfInterrupted(segment)),
+    });
     this.#segment = segment;
     this.#setState('recording', null);
     await Promise.allSettled([wakeLock.acquireLock()]);
@@ -111,7 +120,7 @@ export class DictationRecorder {
     const { haptics, recorder, wakeLock } = this.#services;
     const segment = this.#segment;
     this.#segment = null;
-    clearInterval(segment.watchdog);
+    segment.watchdog.stopChecking();
     // Android rejects the stop of a very short recording. Whatever reached the file is kept.
     await Promise.allSettled([recorder.stopRecording(), wakeLock.releaseLock()]);
     if (notice) {
@@ -129,23 +138,8 @@ export class DictationRecorder {
     await Promise.allSettled([this.#editor.pruneItem()]);
   }
 
-  /**
-   * iOS reports a phone call only by sending no more metering. Counting checks, instead of measuring
-   * time, means that a stall of the JavaScript thread is not mistaken for one.
-   */
-  #detectInterruption() {
-    const segment = this.#segment;
-    segment.missedCheckCount += 1;
-    if (segment.missedCheckCount === MAX_MISSED_CHECK_COUNT) {
-      this.#enqueueTask(() => segment === this.#segment && this.#pauseIfInterrupted());
-    }
-  }
-
-  /** On iOS scrolling also stops the metering, whose timer runs only in the default run loop mode. */
-  async #pauseIfInterrupted() {
-    if (await this.#services.recorder.checkIsRecording()) {
-      this.#segment.missedCheckCount = 0;
-    } else {
+  async #pauseIfInterrupted(segment) {
+    if (segment === this.#segment && !(await this.#services.recorder.checkIsRecording())) {
       await this.#closeSegment('paused', 'interrupted');
     }
   }
@@ -155,7 +149,7 @@ export class DictationRecorder {
     if (!segment) {
       return;
     }
-    segment.missedCheckCount = 0;
+    segment.watchdog.reportMetering();
     segment.positionMs = Math.round(positionMs);
     if (decibels > NO_SIGNAL_DECIBELS) {
       segment.lastSignalMs = positionMs;
@@ -184,13 +178,24 @@ export class DictationRecorder {
     } else if (noSignalMs >= NO_SIGNAL_TIMEOUT_MS) {
       this.pauseRecording('signalLost');
     } else if (noSignalMs >= NO_SIGNAL_WARNING_MS) {
-      this.#setState('recording', 'noSignal');
+      this.#warnOfNoSignal();
     } else {
       this.#setState('recording', elapsedMs >= LIMIT_WARNING_MS ? 'nearLimit' : null);
     }
   }
 
-  #setState(status, notice) {
+  /** Vibrates once in a segment, because a headset that gates silence has no signal in every pause. */
+  #warnOfNoSignal() {
+    if (!this.#segment.hasWarnedOfNoSignal) {
+      this.#segment.hasWarnedOfNoSignal = true;
+      this.#services.haptics.triggerWarning();
+    }
+    this.#hasSignalGap = true;
+    this.#setState('recording', 'noSignal');
+  }
+
+  #setState(status, newNotice) {
+    const notice = newNotice ?? (this.#hasSignalGap ? 'signalGap' : null);
     const state = this.state.getValue();
     if (state.status !== status || state.notice !== notice) {
       this.state.setValue({ status, notice });

@@ -57,7 +57,9 @@ export function CaptureForm({ params }) {
             key={item.id}
             item={item}
             recorder={session.recorder}
-            onDiscard={async () => (await confirmDiscard(item)) && trackSave(editor.discardItem())}
+            onDiscard={async () =>
+              (await confirmDiscard(item)) && trackSave(session.recorder.discardRecording())
+            }
             onTypeInstead={() => session.selectKind('text')}
           />
         )}

@@ -12,6 +12,7 @@ import { RecordingButtons } from './RecordingButtons';
 import { RecordingMeter } from './RecordingMeter';
 import { SavedRecording } from './SavedRecording';
 import { usePermission } from './usePermission';
+import { useStopConfirmation } from './useStopConfirmation';
 
 function RecorderCard({ item, recorder, onStart, onDiscard }) {
   const { t } = useTranslation('capture');
@@ -20,6 +21,7 @@ function RecorderCard({ item, recorder, onStart, onDiscard }) {
   const status = isMicrophoneOpen || hasContent(item) ? state.status : 'idle';
   const notice = state.notice && t(`recorder.notices.${state.notice}`);
   useAnnouncement(notice);
+  useStopConfirmation(recorder);
 
   return (
     <PanelCard

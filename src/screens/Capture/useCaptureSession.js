@@ -50,9 +50,11 @@ export function useCaptureSession(params) {
   const editor = editors[selectedKind];
   const item = useSyncExternalStore(editor.subscribe, editor.getItem);
 
-  /** The tabs share their options, except that a resumed capture keeps its own. */
+  /** The tabs share their options, except that another tab with content keeps its own. */
   function saveOptions(options) {
-    const targets = Object.values(editors).filter(target => target === editor || !target.isResumed);
+    const targets = Object.values(editors).filter(
+      target => target === editor || !hasContent(target.getItem()),
+    );
     return Promise.all(targets.map(target => target.saveOptions(options)));
   }
 

@@ -60,6 +60,16 @@ test('scrolling on iOS stops the metering, but does not pause the recording', as
   expect(getState()).toEqual({ status: 'recording', notice: null });
 });
 
+test('the recorder is not probed while its file grows', async () => {
+  const { files, services } = await createStartedRecorder();
+  const [path] = services.recorder.startRecording.mock.lastCall;
+  setInterval(() => files.contents.set(path, `${files.contents.get(path)}speech`), 700);
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(services.recorder.checkIsRecording).not.toHaveBeenCalled();
+});
+
 test('a call that arrives during scrolling still pauses the recording', async () => {
   const { getState, services } = await createStartedRecorder();
   services.recorder.checkIsRecording.mockResolvedValueOnce(true).mockResolvedValueOnce(false);
@@ -80,13 +90,43 @@ test.each([
   expect(getState()).toEqual({ status: 'recording', notice });
 });
 
-test('the dead microphone warning clears when the signal returns', async () => {
+test('a notice of the gap remains when the signal returns', async () => {
   const { emitAudio, getState } = await createStartedRecorder();
   await emitAudio('', { durationMs: 3000, decibels: NO_SIGNAL });
 
   await emitAudio('speech');
 
+  expect(getState()).toEqual({ status: 'recording', notice: 'signalGap' });
+});
+
+test('the notice of a gap remains after Stop', async () => {
+  const { emitAudio, getState, recorder } = await createStartedRecorder();
+  await emitAudio('silence', { durationMs: 3000, decibels: NO_SIGNAL });
+
+  await recorder.stopRecording();
+
+  expect(getState()).toEqual({ status: 'stopped', notice: 'signalGap' });
+});
+
+test('the notice of a gap does not pass to the next recording', async () => {
+  const { emitAudio, getState, recorder } = await createStartedRecorder();
+  await emitAudio('silence', { durationMs: 3000, decibels: NO_SIGNAL });
+  await recorder.stopRecording();
+  await recorder.discardRecording();
+
+  await recorder.startRecording();
+
   expect(getState()).toEqual({ status: 'recording', notice: null });
+});
+
+test('a loss of signal vibrates once in a segment', async () => {
+  const { emitAudio, services } = await createStartedRecorder();
+
+  for (const decibels of [NO_SIGNAL, NO_SIGNAL, -20, NO_SIGNAL]) {
+    await emitAudio('', { durationMs: 3000, decibels });
+  }
+
+  expect(services.haptics.triggerWarning).toHaveBeenCalledTimes(1);
 });
 
 test('a warning appears at 14 minutes', async () => {

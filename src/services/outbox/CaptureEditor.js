@@ -34,6 +34,11 @@ export class CaptureEditor {
     return this.#store.saveItem({ capturedAt, ...this.getItem(), ...changes });
   }
 
+  /** The leading index keeps the media in order if the item has to be rebuilt from its files. */
+  generateFileName(extension) {
+    return `${this.getItem().media.length}-${this.#services.generateUuid()}.${extension}`;
+  }
+
   /** `options` holds `hintType` or `matterId`. */
   saveOptions(options) {
     this.#emptyItem.setValue({ ...this.#emptyItem.getValue(), ...options });
@@ -50,7 +55,7 @@ export class CaptureEditor {
 
   async addPages(photos) {
     for (const { uri } of photos) {
-      const page = { fileName: `${this.#services.generateUuid()}.jpg`, contentType: 'image/jpeg' };
+      const page = { fileName: this.generateFileName('jpg'), contentType: 'image/jpeg' };
       // The first write creates the directory that the photo moves into.
       await this.saveChanges({});
       await this.#services.files.importFile(uri, getItemPath(this.#itemId, page.fileName));

@@ -54,6 +54,30 @@ describe('Dictate', () => {
     expect(screen.getByText('0:05')).toBeOnTheScreen();
   });
 
+  test('an option chosen on another tab does not change the recording', async () => {
+    const { services } = await renderCapture();
+    await startDictation(services);
+    await selectTab('Type');
+
+    await pressControl('radio', 'Fee note');
+
+    expect(await readStoredItems(services)).toMatchObject([{ kind: 'audio', hintType: null }]);
+  });
+
+  test.each([
+    ['Keep recording', 'ScreenUnderTest', true],
+    ['Stop and leave', 'Drawer', false],
+  ])('Back during a recording, answered with %s, ends on %s', async (answer, name, isRecording) => {
+    const { navigationRef, services } = await renderCapture();
+    await startDictation(services);
+    await pressButton('Back');
+
+    await pressButton(answer);
+
+    expect(navigationRef.getCurrentRoute().name).toBe(name);
+    expect(await readStoredItems(services)).toMatchObject([{ isRecording }]);
+  });
+
   test('Listen back plays each segment in order', async () => {
     const media = ['first.aac', 'second.aac'].map(fileName => ({ fileName, durationMs: 1000 }));
     const { services } = await renderCapture({ items: [buildAudioItem({ media })] });
