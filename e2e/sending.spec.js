@@ -1,7 +1,7 @@
 const { readFile } = require('node:fs/promises');
 const { expect, test } = require('@playwright/test');
 const { addMember, signUpOwner } = require('./support/accounts');
-const { getButton, getVisibleText, openApp, openMenuItem } = require('./support/app');
+const { getButton, getTextbox, getVisibleText, openApp, openMenuItem } = require('./support/app');
 const { readDocumentText } = require('./support/documents');
 const { listEmails, waitForEmail } = require('./support/mailbox');
 
@@ -50,6 +50,41 @@ test('a letter arrives once by SMTP with its PDF, even after a double tap', asyn
   expect(readDocumentText(attachment.content, 'pdf')).toContain(
     'I enclose the replies to particulars.',
   );
+});
+
+test('sending the same letter again warns that it has already gone', async ({ page }) => {
+  const { owner, draft, solicitorAddress } = await setUpDraft(LETTER_DICTATION, 'letter');
+  await openApp(page, owner);
+  await openDraft(page, draft);
+  await openSendScreen(page);
+  await getButton(page, 'Send').click();
+  await expectSentResult(page);
+  await getButton(page, 'Done').click();
+  await expect(getVisibleText(page, /^Sent · /)).toBeVisible();
+  await openSendScreen(page);
+
+  await getButton(page, 'Send').click();
+
+  await expect(getVisibleText(page, `has already sent this to ${solicitorAddress}`)).toBeVisible();
+  expect(await listEmails(solicitorAddress)).toHaveLength(1);
+});
+
+test('a colleague’s edit that no live event announced is shown before it can be sent', async ({
+  page,
+}) => {
+  const { owner, draft } = await setUpDraft(LETTER_DICTATION, 'letter');
+  await page.routeWebSocket(/\/events$/, socket => socket.close());
+  await openApp(page, owner);
+  await openDraft(page, draft);
+  await expect(getTextbox(page, 'Closing')).toBeVisible();
+  const body = { ...draft.body, closing: 'Le meas,' };
+  await owner.callApi('PATCH', `drafts/${draft.id}`, { version: draft.version, body });
+
+  await getButton(page, 'Send').click();
+  await getButton(page, 'Back to the draft').click();
+
+  await expect(getTextbox(page, 'Closing')).toHaveValue('Le meas,');
+  await openSendScreen(page);
 });
 
 test('acceptance check 6: a clerk’s email has the clerk’s sign-off and audit entry', async ({

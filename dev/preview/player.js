@@ -28,4 +28,4 @@ async function startPlayback(uri, { startSeconds = 0, onProgress, onEnd }) {
   }, PROGRESS_INTERVAL_MS);
 }
 
-export const player = { startPlayback, stopPlayback };
+export const player = { startPlayback, pausePlayback: stopPlayback, stopPlayback };

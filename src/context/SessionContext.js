@@ -4,6 +4,7 @@ import { getCurrentUser, logOutUser } from '../api/auth';
 import { listWorkspaces } from '../api/workspaces';
 import { useStoredPreference } from '../hooks/useStoredPreference';
 import { deleteCachedValues, readCachedValue, writeCachedValue } from '../services/offlineCache';
+import { deleteUnsavedEdits } from '../services/unsavedEdits';
 import { useServices } from './ServicesContext';
 
 const ACCOUNT_KEY = 'account';
@@ -13,13 +14,17 @@ const SessionContext = createContext(null);
 const deleteStoredCopies = ({ fileTransfer, keyValueStore }) =>
   Promise.all([deleteCachedValues(keyValueStore), fileTransfer.deleteDownloads()]);
 
-/** A removed member's phone must not keep the workspace's matters or downloaded documents. */
+/** A removed member's phone must not keep the workspace's matters, documents or draft text. */
 async function cacheAccount(services, account) {
   const previousAccount = await readCachedValue(services.keyValueStore, ACCOUNT_KEY);
   const workspaceIds = account.workspaces.map(({ id }) => id);
   if (previousAccount?.workspaces.some(({ id }) => !workspaceIds.includes(id))) {
     await deleteStoredCopies(services);
   }
+  await deleteUnsavedEdits(
+    services.keyValueStore,
+    ({ userId, workspaceId }) => userId === account.user.id && !workspaceIds.includes(workspaceId),
+  );
   await writeCachedValue(services.keyValueStore, ACCOUNT_KEY, account);
 }
 

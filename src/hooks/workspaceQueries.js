@@ -44,3 +44,19 @@ export function useWorkspaceMutation(sendRequest, options) {
     ...options,
   });
 }
+
+/**
+ * Return `loadNextPage()` for a usePagedQuery result. It waits for a refetch, which `fetchNextPage`
+ * would cancel. A query re-renders its component only for the properties that have been read.
+ */
+export function useNextPageLoader({ isRefetching, hasNextPage, refetch, fetchNextPage }) {
+  return async function loadNextPage() {
+    let result = { isRefetching, hasNextPage };
+    while (result.isRefetching) {
+      result = await refetch({ cancelRefetch: false });
+    }
+    if (result.hasNextPage) {
+      await fetchNextPage({ cancelRefetch: false });
+    }
+  };
+}

@@ -96,8 +96,9 @@
 /**
  * @typedef {object} Player
  * @property {(uri: string, options: { startSeconds?: number, onProgress: (progress: { positionSeconds: number, durationSeconds: number }) => void, onEnd: () => void }) => Promise<void>} startPlayback
- *   Plays a local file or a signed URL, and stops whatever was playing.
- * @property {() => Promise<void>} stopPlayback
+ *   Plays a local file or a signed URL, and stops whatever was playing. Resolves once it has loaded.
+ * @property {() => Promise<void>} pausePlayback Keeps the file loaded for the next `startPlayback`.
+ * @property {() => Promise<void>} stopPlayback Releases the file.
  */
 
 /**

@@ -11,12 +11,19 @@ export function openUnsavedEdits(keyValueStore, { userId, workspaceId, draftId }
   };
 }
 
+/** Return `{ userId, workspaceId, draftId }` for each set of stored edits. */
+export async function listUnsavedEdits(keyValueStore) {
+  return (await keyValueStore.getAllKeys())
+    .map(key => key.split('/'))
+    .filter(([prefix]) => prefix === KEY_PREFIX)
+    .map(([, userId, workspaceId, draftId]) => ({ userId, workspaceId, draftId }));
+}
+
 /** Delete the edits for which `isObsolete({ userId, workspaceId, draftId })` resolves with true. */
 export async function deleteUnsavedEdits(keyValueStore, isObsolete) {
-  for (const key of await keyValueStore.getAllKeys()) {
-    const [prefix, userId, workspaceId, draftId] = key.split('/');
-    if (prefix === KEY_PREFIX && (await isObsolete({ userId, workspaceId, draftId }))) {
-      await keyValueStore.removeItem(key);
+  for (const ids of await listUnsavedEdits(keyValueStore)) {
+    if (await isObsolete(ids)) {
+      await openUnsavedEdits(keyValueStore, ids).deleteEdits();
     }
   }
 }

@@ -3,6 +3,7 @@ import { ObservableValue } from '../../utils/ObservableValue';
 export const IDLE_PLAYBACK = {
   ownerId: null,
   isPlaying: false,
+  isLoading: false,
   positionSeconds: 0,
   hasFailed: false,
 };
@@ -28,7 +29,7 @@ function findClipIndex(clips, positionSeconds) {
  */
 export class ClipPlayback extends ObservableValue {
   #player;
-  // Incremented on each start and stop, so that the callbacks of an earlier clip are ignored.
+  // Incremented on each start and pause, so that the callbacks of an earlier clip are ignored.
   #requestNumber = 0;
 
   constructor(player) {
@@ -46,13 +47,13 @@ export class ClipPlayback extends ObservableValue {
   async pausePlayback(ownerId) {
     const state = this.getValue();
     if (state.isPlaying && state.ownerId === ownerId) {
-      await this.#stopPlayer({ ...state, isPlaying: false });
+      await this.#pausePlayer({ ...state, isPlaying: false, isLoading: false });
     }
   }
 
   async #playClip(clips, index, offsetSeconds) {
     if (index === clips.length) {
-      await this.#stopPlayer(IDLE_PLAYBACK);
+      await this.#pausePlayer(IDLE_PLAYBACK);
       return;
     }
     const clip = clips[index];
@@ -63,6 +64,7 @@ export class ClipPlayback extends ObservableValue {
     const updateState = changes => isCurrent() && this.setValue({ ...this.getValue(), ...changes });
     const playNextClip = () => isCurrent() && this.#playClip(clips, index + 1, 0);
 
+    updateState({ isLoading: true });
     try {
       await this.#player.startPlayback(clip.url, {
         startSeconds: clip.startSeconds + offsetSeconds,
@@ -77,11 +79,12 @@ export class ClipPlayback extends ObservableValue {
     } catch {
       updateState({ isPlaying: false, hasFailed: true });
     }
+    updateState({ isLoading: false });
   }
 
-  #stopPlayer(state) {
+  #pausePlayer(state) {
     this.#requestNumber += 1;
     this.setValue(state);
-    return this.#player.stopPlayback();
+    return this.#player.pausePlayback();
   }
 }

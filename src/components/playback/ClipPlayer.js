@@ -3,6 +3,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useEffect, useEffectEvent, useId } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useIsScreenFocused } from '../../context/ScreenFocusContext';
 import { createStyleHook } from '../../hooks/createStyleHook';
@@ -14,6 +15,8 @@ import { ThemedText } from '../common/ThemedText';
 import { Column, Row } from '../layout/Flex';
 import { IDLE_PLAYBACK, sumClipDurations } from './ClipPlayback';
 
+const LoadingIcon = ({ color }) => <ActivityIndicator aria-hidden color={color} />;
+
 /** Plays `clips` as one recording. `failureMessage` is shown if they cannot be played. */
 export function ClipPlayer({ playback, clips, playLabel, failureMessage, autoPlay }) {
   const { t } = useTranslation();
@@ -21,10 +24,12 @@ export function ClipPlayer({ playback, clips, playLabel, failureMessage, autoPla
   const { colors } = useAppearance();
   const id = useId();
   const isScreenFocused = useIsScreenFocused();
-  const { isPlaying, positionSeconds, hasFailed } = useObservableValue(playback, state =>
-    state.ownerId === id ? state : IDLE_PLAYBACK,
+  const { isPlaying, isLoading, positionSeconds, hasFailed } = useObservableValue(
+    playback,
+    state => (state.ownerId === id ? state : IDLE_PLAYBACK),
   );
   const durationSeconds = sumClipDurations(clips);
+  const playingIcon = isLoading ? LoadingIcon : Pause;
   const playFrom = seconds => playback.playClips(id, clips, seconds);
   const pausePlayback = () => playback.pausePlayback(id);
 
@@ -39,7 +44,8 @@ export function ClipPlayer({ playback, clips, playLabel, failureMessage, autoPla
     <Column gap="xs">
       <Row>
         <IconButton
-          icon={isPlaying ? Pause : Play}
+          icon={isPlaying ? playingIcon : Play}
+          aria-busy={isLoading}
           label={isPlaying ? t('playback.pause') : playLabel}
           size="md"
           color="onSolid"

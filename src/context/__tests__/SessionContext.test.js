@@ -3,7 +3,9 @@ import { createFakeServices } from '../../../dev/testing/createFakeServices';
 import { FakeAuthServer } from '../../../dev/testing/FakeAuthServer';
 import { pressButton } from '../../../dev/testing/formActions';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { buildFullDraft, DRAFT_PATH } from '../../../dev/testing/reviewFixtures';
 import { readCachedValue, writeCachedValue } from '../../services/offlineCache';
+import { openUnsavedEdits } from '../../services/unsavedEdits';
 
 let authServer;
 let account;
@@ -39,6 +41,26 @@ test('removal from a workspace deletes the offline copies', async () => {
 
   await screen.findByText('Welcome, Aoife Brennan');
   expect(await readCachedValue(services.keyValueStore, 'clients')).toBeNull();
+});
+
+test.each([
+  ['deletes the user’s', undefined, null],
+  ['keeps another user’s', 'other-user', 'edits'],
+])('removal from the only workspace %s unsaved edits', async (_name, otherUserId, expected) => {
+  const services = createFakeServices();
+  const storage = openUnsavedEdits(services.keyValueStore, {
+    userId: otherUserId ?? account.user.id,
+    workspaceId: account.workspaces[0].id,
+    draftId: 'draft-1',
+  });
+  await storage.writeEdits('edits');
+  const routes = { [`GET ${DRAFT_PATH}`]: buildFullDraft() };
+  await renderApp(authServer, { account, routes, services });
+
+  account.workspaces = [];
+
+  await screen.findByText('Welcome, Aoife Brennan');
+  expect(await storage.readEdits()).toBe(expected);
 });
 
 test('signing out does not wait for a server that never answers', async () => {

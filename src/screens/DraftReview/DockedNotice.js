@@ -1,6 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Banner, BannerButton } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { ErrorBanner } from '../../components/common/ErrorBanner';
@@ -48,6 +49,13 @@ export function DockedNotice({ commands, offer }) {
   const hasConflict = useEditorState(state => state.conflict !== null);
   const hasStorageFailed = useEditorState(state => state.hasStorageFailed);
   const isDirty = useEditorState(state => state.isDirty);
+
+  // These can arrive during typing. The dock is behind the keyboard, and above it would hide the caret.
+  useEffect(() => {
+    if (commands.error || hasConflict || hasStorageFailed) {
+      Keyboard.dismiss();
+    }
+  }, [commands.error, hasConflict, hasStorageFailed]);
 
   function selectNotice() {
     const errorNotice = commands.error && (

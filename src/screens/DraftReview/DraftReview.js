@@ -6,6 +6,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { useWorkspace } from '../../context/WorkspaceContext';
+import { joinDetails } from '../../utils/joinDetails';
 import { DockedNotice } from './DockedNotice';
 import { DocumentProvider } from './document/DocumentProvider';
 import { DraftMenu } from './DraftMenu';
@@ -17,6 +18,7 @@ import { SourceExcerpt } from './source/SourceExcerpt';
 import { useSourceViewer } from './source/useSourceViewer';
 import { useDraftCommands } from './useDraftCommands';
 import { useFlagScrolling } from './useFlagScrolling';
+import { useUnsavedWorkConfirmation } from './useUnsavedWorkConfirmation';
 import { useVocabularyOffers } from './useVocabularyOffers';
 
 export function DraftReview({ draft, editor }) {
@@ -30,6 +32,14 @@ export function DraftReview({ draft, editor }) {
   const { scrollViewRef, contentRef, registerFlagView, scrollToFirstFlag } = useFlagScrolling();
   const capabilities = getDraftCapabilities(draft, canEdit);
   const closeOverlay = () => setOverlay(null);
+  useUnsavedWorkConfirmation({
+    // Back only closes an open menu.
+    isEnabled: overlay !== 'menu',
+    isEditable: capabilities.isEditable,
+    editor,
+    corrections: sourceViewer.corrections,
+    commands,
+  });
 
   function toggleMenu() {
     Keyboard.dismiss();
@@ -46,7 +56,10 @@ export function DraftReview({ draft, editor }) {
     >
       <Screen
         title={capabilities.hasContent ? t(`documentTypes.${draft.type}`) : t('title')}
-        subtitle={`${t(`draftStatuses.${draft.status}`)} · ${draft.matter?.title ?? t('unfiled')}`}
+        subtitle={joinDetails(
+          t(`draftStatuses.${draft.status}`),
+          draft.matter?.title ?? t('unfiled'),
+        )}
         actions={
           (capabilities.hasContent || capabilities.canArchive) && (
             <IconButton

@@ -26,13 +26,10 @@ export function useDraftCommands(draft, editor, onCorrections) {
   // False if an archived status can only mean that another device archived the open draft.
   const [isArchiveExpected, setIsArchiveExpected] = useState(draft.status === 'archived');
   const { id } = draft;
+  const getBaseVersion = () => editor.getValue().base.version;
 
   async function writeDraft(sendRequest, body) {
-    const newDraft = await sendRequest(http, {
-      id,
-      version: editor.getValue().base.version,
-      ...body,
-    });
+    const newDraft = await sendRequest(http, { id, version: getBaseVersion(), ...body });
     queryClient.setQueryData(buildQueryKey(workspace, ['draft', newDraft.id]), newDraft);
     return newDraft;
   }
@@ -80,7 +77,13 @@ export function useDraftCommands(draft, editor, onCorrections) {
       editor.discardEdits();
     },
     saveDraft: () => runAfterSave({}),
-    openSend: () => openScreen(ROUTE_NAMES.send, { draftId: id }),
+    saveAndLeave: navigationAction =>
+      runAfterSave({ onDone: () => navigation.dispatch(navigationAction) }),
+    openSend: () =>
+      runAfterSave({
+        onDone: () =>
+          navigation.navigate(ROUTE_NAMES.send, { draftId: id, reviewedVersion: getBaseVersion() }),
+      }),
     openVersions: () => openScreen(ROUTE_NAMES.draftVersions, { draftId: id }),
     openCapture: () => openScreen(ROUTE_NAMES.capture, { appendToDraftId: id }),
     openPreview: () =>

@@ -9,15 +9,19 @@ import { RowGroup } from '../../components/common/RowGroup';
 import { ThemedText } from '../../components/common/ThemedText';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { JOB_POLL_INTERVAL_MS } from '../../constants/polling';
 import { useWorkspaceQuery } from '../../hooks/workspaceQueries';
 import { ExportControls } from './ExportControls';
-import { ExportStatus } from './ExportStatus';
+import { ExportStatus, isExportUnfinished } from './ExportStatus';
 
 const CONTENT_ICONS = { documents: FileText, media: Mic, records: Database };
 
 export default function DataExportScreen() {
   const { t } = useTranslation('privacy');
-  const query = useWorkspaceQuery(['exports'], listExports);
+  const query = useWorkspaceQuery(['exports'], listExports, {
+    refetchInterval: ({ state }) =>
+      isExportUnfinished(state.data?.items[0]) && JOB_POLL_INTERVAL_MS,
+  });
   const dataExport = query.data?.items[0];
 
   return (

@@ -6,10 +6,9 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
+import { BILLED_STATUSES } from '../../constants/subscriptions';
 import { useUnsentItemCount } from '../../context/OutboxContext';
 import { useSession } from '../../context/SessionContext';
-
-const BILLED_STATUSES = ['active', 'past_due'];
 
 const isOwned = workspace => workspace.membership.role === 'owner';
 

@@ -1,7 +1,10 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { VerifyEmailBanner } from '../../components/account/VerifyEmailBanner';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { useToast } from '../../context/ToastContext';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { FormatSection } from './FormatSection';
 import { MessageSection } from './MessageSection';
@@ -14,11 +17,19 @@ const TYPED_FIELDS = ['recipients', 'cc', 'subject', 'coverNote'];
 
 /** The form, which gives way to the result once a dispatch exists. */
 export function SendFlow({ title, draftId, defaults }) {
-  const { form, dispatch, sharing, submitAction, reopenForm } = useSendForm(draftId, defaults);
+  const { t } = useTranslation('send');
+  const showToast = useToast();
+  const { form, dispatch, isCreating, sharing, submitAction, reopenForm } = useSendForm(
+    draftId,
+    defaults,
+  );
   const channel = useController({ control: form.control, name: 'channel' }).field;
   const isAttachment = channel.value !== 'email';
   const { dirtyFields } = form.formState;
-  useDiscardConfirmation(!dispatch && TYPED_FIELDS.some(field => dirtyFields[field]));
+  useDiscardConfirmation(
+    !dispatch && !isCreating && TYPED_FIELDS.some(field => dirtyFields[field]),
+  );
+  usePreventRemove(isCreating, () => showToast(t('waitForResult')));
 
   if (dispatch) {
     return (

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildSentCopyPath, createDispatch, previewDispatchWarnings } from '../../api/dispatches';
 import { useServices } from '../../context/ServicesContext';
@@ -41,9 +42,20 @@ async function fetchWarnings(http, target) {
   }
 }
 
+/** Resolve with the result of `request`, or with null if the user goes back before it settles. */
+async function waitUnlessLeaving(navigation, request) {
+  let isLeaving = false;
+  const unsubscribe = navigation.addListener('beforeRemove', () => {
+    isLeaving = true;
+  });
+  const result = await request.finally(unsubscribe);
+  return isLeaving ? null : result;
+}
+
 /** Hold the Send form, and the `dispatch` that submitting it created. */
 export function useSendForm(draftId, defaults) {
   const { t } = useTranslation('send');
+  const navigation = useNavigation();
   const { generateUuid } = useServices();
   const { http } = useWorkspace();
   const runIfEntitled = useEntitlementGuard();
@@ -51,8 +63,10 @@ export function useSendForm(draftId, defaults) {
   const creation = useWorkspaceMutation(createDispatch);
   const sharing = useDocumentSharing();
   const [pendingIssue, setPendingIssue] = useState(defaults.pendingIssue);
-  // A double tap, or a retry after a lost response, repeats this id, so the server sends once.
+  // A retry after a lost response repeats this id, so the server sends once.
   const [dispatchId, setDispatchId] = useState(() => generateUuid());
+  // A second tap can arrive before the render that disables the buttons.
+  const isSubmittingRef = useRef(false);
 
   async function submitDispatch(values) {
     const { action, subject, coverNote, hasBlindCopy } = values;
@@ -61,8 +75,8 @@ export function useSendForm(draftId, defaults) {
       form.setError('recipients', { message: t('recipients.required') }, { shouldFocus: true });
       return;
     }
-    const warnings = await fetchWarnings(http, target);
-    if (!(await confirmDispatch({ warnings, pendingIssue, action }))) {
+    const warnings = await waitUnlessLeaving(navigation, fetchWarnings(http, target));
+    if (!warnings || !(await confirmDispatch({ warnings, pendingIssue, action }))) {
       return;
     }
     const dispatch = await creation.mutateAsync({
@@ -85,9 +99,14 @@ export function useSendForm(draftId, defaults) {
     onSubmit: submitDispatch,
   });
 
-  function submitAction(action) {
+  async function submitAction(action) {
+    if (isSubmittingRef.current) {
+      return;
+    }
+    isSubmittingRef.current = true;
     form.setValue('action', action);
-    runIfEntitled(form.submitForm);
+    await runIfEntitled(form.submitForm);
+    isSubmittingRef.current = false;
   }
 
   function reopenForm() {
@@ -96,5 +115,12 @@ export function useSendForm(draftId, defaults) {
     sharing.reset();
   }
 
-  return { form, dispatch: creation.data, sharing, submitAction, reopenForm };
+  return {
+    form,
+    dispatch: creation.data,
+    isCreating: creation.isPending,
+    sharing,
+    submitAction,
+    reopenForm,
+  };
 }

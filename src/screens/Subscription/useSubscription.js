@@ -1,3 +1,4 @@
+import { BILLED_STATUSES } from '../../constants/subscriptions';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
@@ -10,7 +11,7 @@ export function useSubscription() {
   const service = createSubscriptionService(http, useWorkspace().workspace.id);
 
   const query = useWorkspaceQuery(['subscription'], () => service.getStatus());
-  const isSubscribed = ['active', 'past_due'].includes(query.data?.status);
+  const isSubscribed = BILLED_STATUSES.includes(query.data?.status);
   const mutation = useWorkspaceMutation(
     () => (isSubscribed ? service.manage() : service.subscribe()),
     {

@@ -6,7 +6,7 @@ const CLIPS = [
 ];
 
 function createPlayback() {
-  const player = { startPlayback: jest.fn(), stopPlayback: jest.fn() };
+  const player = { startPlayback: jest.fn(), pausePlayback: jest.fn() };
   return {
     player,
     playback: new ClipPlayback(player),
@@ -54,7 +54,7 @@ test('playback stops at the end of the last clip', async () => {
 
   getCallbacks().onProgress({ positionSeconds: 5.1 });
 
-  expect(player.stopPlayback).toHaveBeenCalled();
+  expect(player.pausePlayback).toHaveBeenCalled();
 });
 
 test('a late callback does not restart paused playback', async () => {
@@ -92,4 +92,14 @@ test('a clip with an estimated end plays past it', async () => {
   getCallbacks().onProgress({ positionSeconds: 6 });
 
   expect(playback.getValue()).toMatchObject({ isPlaying: true, positionSeconds: 6 });
+});
+
+test('playback is loading until the player has started', async () => {
+  const { playback } = createPlayback();
+
+  const start = playback.playClips('panel', CLIPS);
+  expect(playback.getValue().isLoading).toBe(true);
+  await start;
+
+  expect(playback.getValue().isLoading).toBe(false);
 });

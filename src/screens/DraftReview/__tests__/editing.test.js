@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { buildUser } from '../../../../dev/testing/accountFixtures';
 import { fillField, pressButton } from '../../../../dev/testing/formActions';
 import { renderDraft, saveDraft } from '../../../../dev/testing/renderDraft';
@@ -118,6 +119,27 @@ test('Send saves the edits first', async () => {
 
   await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe(ROUTE_NAMES.send));
   expect(server.getRequests(PATCH_ROUTE)).toMatchObject([{ body: { body: { subject: 'Costs' } } }]);
+});
+
+test('Send receives the version that the user saved', async () => {
+  const { navigationRef } = await renderDraft();
+  await fillField('Subject', 'Costs');
+
+  await pressButton('Send');
+
+  await waitFor(() => expect(navigationRef.getCurrentRoute().params.reviewedVersion).toBe(2));
+});
+
+test('a notice that arrives during typing closes the keyboard once', async () => {
+  const { services } = await renderDraft();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  jest.spyOn(services.keyValueStore, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+
+  await fillField('Subject', 'Cost');
+  await fillField('Subject', 'Costs');
+
+  await screen.findByText(/could not keep a copy of your edits/);
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test('a failed save keeps the edit and does not open Send', async () => {

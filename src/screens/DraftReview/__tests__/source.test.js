@@ -35,7 +35,7 @@ test('closing the excerpt stops the audio', async () => {
 
   await pressButton('Close');
 
-  expect(services.player.stopPlayback).toHaveBeenCalled();
+  expect(services.player.pausePlayback).toHaveBeenCalled();
 });
 
 test('one tap shows only the photographed page that holds the words', async () => {
@@ -87,4 +87,43 @@ test('a correction in progress survives collapsing Source', async () => {
   await pressButton('Source');
 
   expect(screen.getByLabelText('Corrected text')).toHaveDisplayValue('Keogh');
+});
+
+test.each([
+  ['Keep editing', 1],
+  ['Discard', 0],
+])('Cancel and then %s leaves %i typed correction', async (answer, expectedCount) => {
+  await renderDraft();
+  await pressButton('Source');
+  await pressButton('Correct misheard text');
+  await fillField('Corrected text', 'Keogh');
+
+  await pressButton('Cancel');
+  await pressButton(answer);
+
+  expect(screen.queryAllByDisplayValue('Keogh')).toHaveLength(expectedCount);
+});
+
+test('a correction in progress survives the retry of a failed draft', async () => {
+  const routes = { [`POST ${DRAFT_PATH}/regenerate`]: buildFullDraft({ version: 2 }) };
+  const { server } = await renderDraft({ status: 'failed', title: '' }, { routes });
+  await pressButton('Correct misheard text');
+  await fillField('Corrected text', 'Keogh');
+  server.routes[`GET ${DRAFT_PATH}`] = buildFullDraft({ version: 2 });
+
+  await pressButton('Retry');
+
+  await screen.findByLabelText('Subject');
+  expect(screen.getByLabelText('Corrected text')).toHaveDisplayValue('Keogh');
+});
+
+test('leaving the draft releases the loaded audio', async () => {
+  const { services } = await renderDraft(SOURCED_DRAFT);
+  await pressButton('Show source of Paragraph 1');
+  await pressButton('Pause playback');
+  services.player.stopPlayback.mockClear();
+
+  await pressButton('Back');
+
+  expect(services.player.stopPlayback).toHaveBeenCalled();
 });

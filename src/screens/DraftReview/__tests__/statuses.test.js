@@ -2,7 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildWorkspace, WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
 import { fillField, pressButton, pressControl } from '../../../../dev/testing/formActions';
 import { renderDraft } from '../../../../dev/testing/renderDraft';
-import { buildFlag, buildFullDraft, DRAFT_PATH } from '../../../../dev/testing/reviewFixtures';
+import {
+  buildFlag,
+  buildFullDraft,
+  buildSource,
+  DRAFT_PATH,
+} from '../../../../dev/testing/reviewFixtures';
 import { createErrorResponse } from '../../../../dev/testing/stubServer';
 import { DOCUMENT_TYPES } from '../../../constants/drafts';
 
@@ -42,6 +47,19 @@ test('a processing draft shows its progress', async () => {
   await renderDraft({ status: 'processing', title: '', progressPct: 40 });
 
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
+});
+
+test('a draft and its transcript arrive without a live event', async () => {
+  const sources = [buildSource({ transcript: '', segmentSpan: null })];
+  const { server } = await renderDraft({ status: 'processing', title: '' }, { sources });
+  await pressButton('Source');
+  await screen.findByText('There is no transcript yet.');
+
+  server.routes[`GET ${DRAFT_PATH}`] = buildFullDraft({ version: 2 });
+  server.routes[`GET ${DRAFT_PATH}/sources`] = { items: [buildSource()] };
+
+  expect(await screen.findByLabelText('Subject')).toBeOnTheScreen();
+  expect(await screen.findByText(/I met mister Kehoe/)).toBeOnTheScreen();
 });
 
 test('a failed draft shows the reason and its transcript', async () => {

@@ -1,5 +1,4 @@
 import SpellCheck from 'lucide-react-native/icons/spell-check';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/common/Button';
@@ -16,6 +15,7 @@ import { CorrectionForm } from './CorrectionForm';
 import { PhotoStrip } from './PhotoStrip';
 import { buildRecordingClips, splitAtSpan } from './sourceSpans';
 import { TranscriptText } from './TranscriptText';
+import { useCorrection } from './useCorrection';
 
 function SourceText({ text, span, ...headingProps }) {
   return (
@@ -31,7 +31,7 @@ export function CaptureSection({ source, viewer, commands }) {
   const { clipboard } = useServices();
   const showToast = useToast();
   const { draft, isEditable } = useDocument();
-  const [isCorrecting, setIsCorrecting] = useState(false);
+  const correction = useCorrection(viewer.corrections, source);
   const selectedSpan = viewer.selection?.span;
   const canCorrect = isEditable && draft.canRegenerate && Boolean(source.transcript);
 
@@ -64,23 +64,19 @@ export function CaptureSection({ source, viewer, commands }) {
         linkLabel={t('source.copy')}
         onLinkPress={source.transcript ? copyTranscript : undefined}
       />
-      {isCorrecting && (
-        <CorrectionForm
-          source={source}
-          commands={commands}
-          onClose={() => setIsCorrecting(false)}
-        />
+      {correction.isOpen && (
+        <CorrectionForm source={source} correction={correction} commands={commands} />
       )}
-      {!isCorrecting && source.correctedText ? (
+      {!correction.isOpen && source.correctedText ? (
         <SourceText title={t('source.correctedText')} text={source.correctedText} />
       ) : null}
-      {!isCorrecting && canCorrect && (
+      {!correction.isOpen && canCorrect && (
         <Button
           label={t('source.correct')}
           icon={SpellCheck}
           variant="outline"
           isCompact
-          onPress={() => setIsCorrecting(true)}
+          onPress={correction.openForm}
         />
       )}
     </Column>

@@ -1,17 +1,19 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { TextField } from '../../../components/forms/TextField';
 import { Column } from '../../../components/layout/Flex';
-import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
-import { getDraftedText } from './sourceSpans';
+import { useDiscardDialog } from '../../../hooks/useDiscardConfirmation';
 
-export function CorrectionForm({ source, commands, onClose }) {
+export function CorrectionForm({ source, correction, commands }) {
   const { t } = useTranslation('review');
-  const draftedText = getDraftedText(source);
-  const [text, setText] = useState(draftedText);
-  const isChanged = text !== draftedText;
-  useDiscardConfirmation(isChanged);
+  const confirmDiscard = useDiscardDialog();
+  const { text, isChanged, setText, closeForm } = correction;
+
+  async function cancelCorrection() {
+    if (!isChanged || (await confirmDiscard())) {
+      closeForm();
+    }
+  }
 
   return (
     <Column>
@@ -28,9 +30,9 @@ export function CorrectionForm({ source, commands, onClose }) {
         label={t('source.regenerate')}
         disabled={!isChanged}
         isLoading={commands.isPending}
-        onPress={() => commands.correctSource(source, text, onClose)}
+        onPress={() => commands.correctSource(source, text, closeForm)}
       />
-      <Button label={t('cancel')} variant="link" onPress={onClose} />
+      <Button label={t('cancel')} variant="link" onPress={cancelCorrection} />
     </Column>
   );
 }

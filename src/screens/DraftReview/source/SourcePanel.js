@@ -3,21 +3,24 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import TextSearch from 'lucide-react-native/icons/text-search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ListRow } from '../../../components/common/ListRow';
 import { QueryFallback } from '../../../components/common/QueryFallback';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { useAppearance } from '../../../context/AppearanceContext';
+import { useObservableValue } from '../../../hooks/useObservableValue';
 import { ICON_SIZES } from '../../../theme/tokens';
 import { useDocument } from '../document/DocumentContext';
 import { CaptureSection } from './CaptureSection';
+import { hasUnsavedCorrection } from './useCorrection';
 
 export function SourcePanel({ viewer, commands }) {
   const { t } = useTranslation('review');
   const { colors } = useAppearance();
   const { draft } = useDocument();
   const [isExpandedByUser, setIsExpandedByUser] = useState(null);
-  const isExpanded = isExpandedByUser ?? draft.status === 'failed';
+  const hasCorrection = useObservableValue(viewer.corrections, hasUnsavedCorrection);
+  const isExpanded = isExpandedByUser ?? (draft.status === 'failed' || hasCorrection);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
   const sections = viewer.query.data?.items.map(source => (
     <CaptureSection key={source.index} source={source} viewer={viewer} commands={commands} />
@@ -34,14 +37,7 @@ export function SourcePanel({ viewer, commands }) {
         trailing={<Chevron size={ICON_SIZES.md} color={colors.muted} />}
         onPress={() => setIsExpandedByUser(!isExpanded)}
       />
-      {/* Once opened, it is hidden and not unmounted, so that a correction in progress is kept. */}
-      {(isExpanded || isExpandedByUser !== null) && (
-        <View style={!isExpanded && styles.hidden}>
-          {sections ?? <QueryFallback query={viewer.query} />}
-        </View>
-      )}
+      {isExpanded && <View>{sections ?? <QueryFallback query={viewer.query} />}</View>}
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({ hidden: { display: 'none' } });

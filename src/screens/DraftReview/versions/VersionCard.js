@@ -8,6 +8,7 @@ import { Badge } from '../../../components/common/Badge';
 import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { formatTimestamp } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/joinDetails';
 
 const REASON_ICONS = {
   drafted: FileText,
@@ -23,8 +24,11 @@ export function VersionCard({ summary, isCurrent, onPress }) {
     <RowGroup>
       <ListRow
         icon={REASON_ICONS[summary.reason]}
-        title={`${t('versions.number', summary)} · ${t(`versions.reasons.${summary.reason}`)}`}
-        description={`${formatTimestamp(summary.createdAt)} · ${summary.authorName ?? t('appName')}`}
+        title={joinDetails(t('versions.number', summary), t(`versions.reasons.${summary.reason}`))}
+        description={joinDetails(
+          formatTimestamp(summary.createdAt),
+          summary.authorName ?? t('appName'),
+        )}
         accessory={isCurrent && <Badge label={t('versions.current')} tone="success" />}
         onPress={onPress}
       />

@@ -15,19 +15,28 @@ async function renderExport(fields) {
     expiresAt: '2027-01-10T12:00:00Z',
     ...fields,
   };
-  const { services } = await renderScreen(DataExportScreen, {
+  const { server, services } = await renderScreen(DataExportScreen, {
     routes: {
       [`GET ${WORKSPACE_PATH}/exports`]: { items: [dataExport] },
       [`POST ${WORKSPACE_PATH}/exports/export-1/downloads`]: { url: SIGNED_URL },
     },
   });
-  return services;
+  return { ...services, server };
 }
 
 test('a running export shows its progress', async () => {
   await renderExport({ status: 'running', progressPct: 40 });
 
   expect(await screen.findByRole('progressbar', { value: { now: 40 } })).toBeOnTheScreen();
+});
+
+test('the end of an export is shown without a live event', async () => {
+  const { server } = await renderExport({ status: 'running', progressPct: 40 });
+  await screen.findByRole('progressbar', { value: { now: 40 } });
+
+  server.routes[`GET ${WORKSPACE_PATH}/exports`].items[0].status = 'ready';
+
+  expect(await screen.findByRole('button', { name: 'Download' })).toBeOnTheScreen();
 });
 
 test.each([

@@ -1,9 +1,14 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildUser, buildWorkspace, WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
 import { buildDispatch, buildDispatchDefaults } from '../../../../dev/testing/dispatchFixtures';
-import { fillField, pressButton, pressControl } from '../../../../dev/testing/formActions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  waitForResponseHandling,
+} from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { createErrorResponse } from '../../../../dev/testing/stubServer';
+import { createDeferredRoute, createErrorResponse } from '../../../../dev/testing/stubServer';
 import SendScreen from '../SendScreen';
 
 const DRAFT_PATH = `${WORKSPACE_PATH}/drafts/draft-1`;
@@ -18,7 +23,7 @@ const listCreateBodies = server => server.getRequests(CREATE_ROUTE).map(request 
 
 const renderSendScreen = ({ defaults, dispatch = buildDispatch(), routes, ...options } = {}) =>
   renderScreen(SendScreen, {
-    params: { draftId: 'draft-1' },
+    params: { draftId: 'draft-1', reviewedVersion: 3 },
     routes: {
       [DEFAULTS_ROUTE]: buildDispatchDefaults(defaults),
       [WARNINGS_ROUTE]: { warnings: [] },
@@ -160,4 +165,52 @@ test('a draft that cannot be sent says why, and has no Send button', async () =>
 
   await screen.findByText('Fee line 2 is missing a figure.');
   expect(screen.queryByRole('button', { name: 'Send' })).toBeNull();
+});
+
+test('a version that the user has not reviewed cannot be sent', async () => {
+  await renderSendScreen({ defaults: { version: 4 } });
+
+  await screen.findByText('This draft has changed');
+  expect(screen.queryByRole('button', { name: 'Send' })).toBeNull();
+});
+
+test('a double tap checks for warnings once, so it is not warned of its own dispatch', async () => {
+  const { server } = await renderSendScreen();
+  const button = await screen.findByRole('button', { name: 'Send' });
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  await screen.findByText('Sent');
+  expect(server.getRequests(WARNINGS_ROUTE)).toHaveLength(1);
+});
+
+test.each([
+  ['an unchanged form', ''],
+  ['a changed form', 'paul@example.com'],
+])('Back from %s while the warnings load sends nothing', async (_name, address) => {
+  const { handleRequest, sendResponse } = createDeferredRoute();
+  const { server } = await renderSendScreen({ routes: { [WARNINGS_ROUTE]: handleRequest } });
+  await fillField('To others', address);
+  await pressButton('Send');
+
+  await pressButton('Back');
+  sendResponse({ warnings: [] });
+  await waitForResponseHandling();
+
+  expect(listCreateBodies(server)).toEqual([]);
+});
+
+test('Back while the dispatch is being created stays for the result', async () => {
+  const { handleRequest, sendResponse } = createDeferredRoute();
+  const { server } = await renderSendScreen({ routes: { [CREATE_ROUTE]: handleRequest } });
+  await pressButton('Send');
+  await waitFor(() => expect(listCreateBodies(server)).toHaveLength(1));
+
+  await pressButton('Back');
+  sendResponse(buildDispatch());
+
+  expect(await screen.findByText('Sent')).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ async function beginPlayback(platform, options = {}) {
   const { player } = require('../player');
   const playback = player.startPlayback('https://media.example.com/1', options);
   await setImmediate();
-  return { playback, player, sound: sounds[0] };
+  return { playback, player, sound: sounds[0], sounds };
 }
 
 describe.each(PLATFORMS)('on %s', platform => {
@@ -17,6 +17,16 @@ describe.each(PLATFORMS)('on %s', platform => {
     const { playback, player, sound } = await beginPlayback(platform);
 
     await player.stopPlayback();
+    sound.finishLoading();
+    await playback;
+
+    expect(sound.isPlaying).toBe(false);
+  });
+
+  test('audio that is paused while it loads does not play', async () => {
+    const { playback, player, sound } = await beginPlayback(platform);
+
+    await player.pausePlayback();
     sound.finishLoading();
     await playback;
 
@@ -52,4 +62,35 @@ test('audio that fails to load rejects', async () => {
   sound.failLoading(new Error('MediaPlayer error'));
 
   await expect(playback).rejects.toThrow('MediaPlayer error');
+});
+
+test('paused audio plays again without loading, even under a new signature', async () => {
+  const { playback, player, sound, sounds } = await beginPlayback('ios');
+  sound.finishLoading();
+  await playback;
+  await player.pausePlayback();
+
+  await player.startPlayback('https://media.example.com/1?signature=2', { startSeconds: 4 });
+
+  expect(sounds).toMatchObject([{ isPlaying: true }]);
+});
+
+test('audio is silent while it seeks', async () => {
+  const { sound } = await beginPlayback('ios', { startSeconds: 4 });
+  sound.seekToPlayer.mockReturnValue(new Promise(() => {}));
+
+  sound.finishLoading();
+  await setImmediate();
+
+  expect(sound.isPlaying).toBe(false);
+});
+
+test('audio that failed to load is loaded again', async () => {
+  const { playback, player, sound, sounds } = await beginPlayback('ios');
+  sound.failLoading(new Error('offline'));
+  await Promise.allSettled([playback]);
+
+  player.startPlayback('https://media.example.com/1', {});
+
+  expect(sounds).toHaveLength(2);
 });

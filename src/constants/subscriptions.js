@@ -1,0 +1,1 @@
+export const BILLED_STATUSES = ['active', 'past_due'];
