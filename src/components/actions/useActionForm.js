@@ -1,14 +1,11 @@
-import { useState } from 'react';
 import { createAction, updateAction } from '../../api/actions';
-import { useServices } from '../../context/ServicesContext';
+import { useIdempotencyId } from '../../hooks/useIdempotencyId';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useWorkspaceMutation } from '../../hooks/workspaceQueries';
 import { pickChangedValues } from '../../utils/pickChangedValues';
 
 export function useActionForm({ action, matter, onSaved }) {
-  const { generateUuid } = useServices();
-  // Every attempt sends this id, so a retry after a lost response adds the action once.
-  const [newId] = useState(() => generateUuid());
+  const newId = useIdempotencyId();
   const { mutateAsync } = useWorkspaceMutation(action ? updateAction : createAction, {
     onSuccess: onSaved,
   });

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useNextPageLoader } from '../../hooks/workspaceQueries';
 import { SPACING } from '../../theme/tokens';
 import { Column } from '../layout/Flex';
 import { ErrorBanner } from './ErrorBanner';
@@ -17,12 +18,7 @@ const ItemSeparator = () => <View style={styles.separator} />;
  */
 export function PagedList({ query, data = query.data, header, emptyState, ...props }) {
   const refreshControl = usePullToRefresh(query.refetch);
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      query.fetchNextPage();
-    }
-  }
+  const loadNextPage = useNextPageLoader(query);
 
   return (
     <FlashList

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatches } from '../../hooks/useDispatches';
+import { useNextPageLoader } from '../../hooks/workspaceQueries';
 import { Button } from '../common/Button';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { SectionHeading } from '../common/SectionHeading';
@@ -10,6 +11,7 @@ import { DispatchCard } from './DispatchCard';
 export function SentCopies({ draft }) {
   const { t } = useTranslation('send');
   const query = useDispatches(draft.id);
+  const loadNextPage = useNextPageLoader(query);
   if (!query.data?.length && !query.error) {
     return null;
   }
@@ -25,7 +27,7 @@ export function SentCopies({ draft }) {
           label={t('copies.showOlder')}
           variant="link"
           isLoading={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
+          onPress={loadNextPage}
         />
       )}
     </Column>

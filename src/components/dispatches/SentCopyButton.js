@@ -5,15 +5,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildSentCopyPath } from '../../api/dispatches';
 import { ROUTE_NAMES } from '../../constants/routeNames';
+import { useWorkspace } from '../../context/WorkspaceContext';
 import { useDocumentSharing } from '../../hooks/useDocumentSharing';
 import { Button } from '../common/Button';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { SentMessageModal } from './SentMessageModal';
 
-/** Opens exactly what was sent. A Word file goes to the share sheet, which offers the apps that read it. */
+/** Opens exactly what was sent. A Word file opens through the share sheet, which a viewer may not use. */
 export function SentCopyButton({ dispatch }) {
   const { t } = useTranslation('send');
   const navigation = useNavigation();
+  const { canEdit } = useWorkspace();
   const sharing = useDocumentSharing();
   const [isMessageOpen, setIsMessageOpen] = useState(false);
   const file = { path: buildSentCopyPath(dispatch), fileName: dispatch.fileName };
@@ -23,6 +25,9 @@ export function SentCopyButton({ dispatch }) {
     email: () => setIsMessageOpen(true),
   };
 
+  if (dispatch.channel === 'docx' && !canEdit) {
+    return null;
+  }
   return (
     <>
       <Button

@@ -1,6 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { buildSentCopyPath, getSentMessage } from '../../api/dispatches';
+import { useWorkspace } from '../../context/WorkspaceContext';
 import { useDocumentSharing } from '../../hooks/useDocumentSharing';
 import { useWorkspaceQuery } from '../../hooks/workspaceQueries';
 import { Button } from '../common/Button';
@@ -11,6 +12,7 @@ import { ThemedText } from '../common/ThemedText';
 
 export function SentMessageModal({ dispatch, onClose }) {
   const { t } = useTranslation('send');
+  const { canEdit } = useWorkspace();
   const query = useWorkspaceQuery(['sentMessage', dispatch.id], http =>
     getSentMessage(http, dispatch),
   );
@@ -24,15 +26,17 @@ export function SentMessageModal({ dispatch, onClose }) {
         <QueryFallback query={query} />
       )}
       <ErrorBanner error={sharing.error} />
-      <Button
-        label={t('copies.shareMessage')}
-        icon={Share}
-        variant="neutral"
-        isLoading={sharing.isPending}
-        onPress={() =>
-          sharing.mutate({ path: buildSentCopyPath(dispatch), fileName: dispatch.fileName })
-        }
-      />
+      {canEdit && (
+        <Button
+          label={t('copies.shareMessage')}
+          icon={Share}
+          variant="neutral"
+          isLoading={sharing.isPending}
+          onPress={() =>
+            sharing.mutate({ path: buildSentCopyPath(dispatch), fileName: dispatch.fileName })
+          }
+        />
+      )}
     </ModalCard>
   );
 }

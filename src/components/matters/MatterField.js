@@ -6,7 +6,7 @@ import { PickerField } from '../forms/PickerField';
 import { MatterPicker } from './MatterPicker';
 
 /** `value` is a matter's id or null. With `isOptional`, the user can clear it. */
-export function MatterField({ value, onChange, isOptional, suggestedIds, canCreate, ...props }) {
+export function MatterField({ value, onChange, isOptional, ...props }) {
   const { t } = useTranslation('matters');
   const { matters } = useMatterDirectory();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -34,8 +34,6 @@ export function MatterField({ value, onChange, isOptional, suggestedIds, canCrea
       {isPickerOpen && (
         <MatterPicker
           selectedId={value}
-          suggestedIds={suggestedIds}
-          canCreate={canCreate}
           onSelect={selectMatter}
           onClose={() => setIsPickerOpen(false)}
         />

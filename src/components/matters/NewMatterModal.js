@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { createMatter } from '../../api/matters';
+import { useIdempotencyId } from '../../hooks/useIdempotencyId';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useWorkspaceMutation } from '../../hooks/workspaceQueries';
 import { FormModal } from '../forms/FormModal';
@@ -8,10 +9,11 @@ import { MatterIdentityFields } from './MatterIdentityFields';
 
 export function NewMatterModal({ initialTitle, onCreated, onClose }) {
   const { t } = useTranslation('matters');
+  const id = useIdempotencyId();
   const { mutateAsync } = useWorkspaceMutation(createMatter);
   const form = useServerForm({
     defaultValues: { title: initialTitle, clientName: '', reference: '' },
-    onSubmit: async values => onCreated(await mutateAsync(values)),
+    onSubmit: async values => onCreated(await mutateAsync({ id, ...values })),
   });
 
   return (

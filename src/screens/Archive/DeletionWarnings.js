@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner';
-import { formatMoney } from '../../utils/money';
+import { formatMoney, isPositive } from '../../utils/money';
 
 function IssuedFeeNoteWarning({ feeNote: { number, balance, currency } }) {
   const { t } = useTranslation('archive');
   const sentences = [
-    Number(balance) > 0 && t('dialog.unpaidBalance', { amount: formatMoney(balance, currency) }),
+    isPositive(balance) && t('dialog.unpaidBalance', { amount: formatMoney(balance, currency) }),
     t('dialog.recordKeeping'),
   ];
   return (

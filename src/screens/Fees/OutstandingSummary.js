@@ -7,6 +7,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { ThemedText } from '../../components/common/ThemedText';
 import { Column } from '../../components/layout/Flex';
+import { joinDetails } from '../../utils/joinDetails';
 import { formatMoney } from '../../utils/money';
 import { AgeChart } from './AgeChart';
 
@@ -34,10 +35,10 @@ export function OutstandingSummary({ total, onSelectPayer }) {
           <ListRow
             key={payer.payerName}
             title={payer.payerName || t('noPayer')}
-            description={[
+            description={joinDetails(
               t('totals.feeNoteCount', { count: payer.feeNoteCount }),
               t('totals.maxAge', { count: payer.maxAgeDays }),
-            ].join(' · ')}
+            )}
             accessory={
               <ThemedText variant="strong">{formatMoney(payer.balance, total.currency)}</ThemedText>
             }

@@ -1,15 +1,13 @@
-import { useState } from 'react';
-import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
+import { useIdempotencyId } from '../../hooks/useIdempotencyId';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useWorkspaceMutation } from '../../hooks/workspaceQueries';
 import { parseDecimalInput } from '../../utils/money';
 
-/** The form of a payment or write-off. Every attempt sends one id, so a retry records nothing twice. */
+/** The form of a payment or write-off. */
 export function useEntryForm({ fee, sendEntry, defaultValues, savedMessage, onSaved }) {
-  const { generateUuid } = useServices();
   const showToast = useToast();
-  const [id] = useState(() => generateUuid());
+  const id = useIdempotencyId();
   const { mutateAsync } = useWorkspaceMutation(sendEntry);
 
   return useServerForm({

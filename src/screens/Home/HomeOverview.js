@@ -41,18 +41,21 @@ export function HomeOverview({ drafts, dueActions }) {
 
   return (
     <>
-      <Section
-        title={t('dueThisWeek')}
-        page={dueActions}
-        routeName={ROUTE_NAMES.notes}
-        routeParams={{ tab: 'actions', matter: null }}
-      >
-        <RowGroup>
-          {dueActions.items.map(action => (
-            <ActionRow key={action.id} action={action} onEdit={setEditedAction} showsMatter />
-          ))}
-        </RowGroup>
-      </Section>
+      {Object.entries(dueActions).map(([period, page]) => (
+        <Section
+          key={period}
+          title={t(`dueActions.${period}`)}
+          page={page}
+          routeName={ROUTE_NAMES.notes}
+          routeParams={{ tab: 'actions', matter: null }}
+        >
+          <RowGroup>
+            {page.items.map(action => (
+              <ActionRow key={action.id} action={action} onEdit={setEditedAction} showsMatter />
+            ))}
+          </RowGroup>
+        </Section>
+      ))}
       {Object.entries(drafts).map(([status, page]) => (
         <Section
           key={status}

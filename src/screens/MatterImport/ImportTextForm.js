@@ -13,11 +13,7 @@ export function ImportTextForm({ form, skippedRowCount }) {
   return (
     <Screen
       title={t('import.title')}
-      footer={
-        <>
-          <SubmitControls form={form} label={t('import.preview')} />
-        </>
-      }
+      footer={<SubmitControls form={form} label={t('import.preview')} />}
     >
       <ScrollContent>
         {skippedRowCount > 0 ? (

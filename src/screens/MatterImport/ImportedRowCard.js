@@ -4,10 +4,10 @@ import { Card } from '../../components/common/Card';
 import { ThemedText } from '../../components/common/ThemedText';
 import { Column, Row } from '../../components/layout/Flex';
 import { describeMatter } from '../../components/matters/describeMatter';
+import { joinDetails } from '../../utils/joinDetails';
 import { OUTCOME_TONES } from './importOutcomes';
 
-const describeContact = ({ name, firm, email }) =>
-  [...new Set([name, firm, email])].filter(Boolean).join(' · ');
+const describeContact = ({ name, firm, email }) => joinDetails(...new Set([name, firm, email]));
 
 export function ImportedRowCard({ row }) {
   const { t } = useTranslation('matters');

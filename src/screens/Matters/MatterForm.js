@@ -10,6 +10,7 @@ import { MatterIdentityFields } from '../../components/matters/MatterIdentityFie
 import { ROUTE_NAMES } from '../../constants/routeNames';
 import { useToast } from '../../context/ToastContext';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useIdempotencyId } from '../../hooks/useIdempotencyId';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useWorkspaceMutation } from '../../hooks/workspaceQueries';
 import { ContactListFields } from './ContactListFields';
@@ -22,11 +23,12 @@ export function MatterForm({ matter }) {
   const navigation = useNavigation();
   const showToast = useToast();
   const [initialValues] = useState(() => buildFormValues(matter));
+  const newId = useIdempotencyId();
   const { mutateAsync } = useWorkspaceMutation(matter ? updateMatter : createMatter);
 
   async function saveMatter(values) {
     const { id } = await mutateAsync({
-      id: matter?.id,
+      id: matter?.id ?? newId,
       ...buildRequestBody(values, initialValues),
     });
     showToast(t('form.saved'));
@@ -40,11 +42,7 @@ export function MatterForm({ matter }) {
   return (
     <Screen
       title={t(matter ? 'editMatter' : 'newMatter')}
-      footer={
-        <>
-          <SubmitControls form={form} label={t(matter ? 'save' : 'form.create')} />
-        </>
-      }
+      footer={<SubmitControls form={form} label={t(matter ? 'save' : 'form.create')} />}
     >
       <ScrollContent>
         <Card>

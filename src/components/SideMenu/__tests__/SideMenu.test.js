@@ -3,6 +3,7 @@ import { buildWorkspace } from '../../../../dev/testing/accountFixtures';
 import { pressButton, pressText } from '../../../../dev/testing/formActions';
 import { buildTextItem, createServicesWithItems } from '../../../../dev/testing/outboxFixtures';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { openUnsavedEdits } from '../../../services/unsavedEdits';
 import { SideMenu } from '../SideMenu';
 
 const DRAWER_STATE = { index: 0, routes: [{ name: 'Home' }], routeNames: ['Home', 'Members'] };
@@ -44,6 +45,18 @@ test('signing out with an unsent capture asks first', async () => {
 
   await pressButton('Sign out');
 
-  expect(await screen.findByText('1 item in your Outbox has not been uploaded')).toBeOnTheScreen();
+  expect(await screen.findByText(/1 item in your Outbox has not been uploaded/)).toBeOnTheScreen();
   expect(await services.keychain.readSecret()).not.toBeNull();
+});
+
+test('signing out counts the drafts with this user’s unsaved edits', async () => {
+  const { services } = await renderScreen(MenuScreen);
+  for (const userId of ['user-1', 'user-2']) {
+    const ids = { userId, workspaceId: 'workspace-1', draftId: 'draft-1' };
+    await openUnsavedEdits(services.keyValueStore, ids).writeEdits('edits');
+  }
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/1 draft has edits that are not saved/)).toBeOnTheScreen();
 });

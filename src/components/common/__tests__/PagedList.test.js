@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
 import { createFakeServices } from '../../../../dev/testing/createFakeServices';
-import { pressElement } from '../../../../dev/testing/formActions';
+import { pressElement, waitForResponseHandling } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { createErrorResponse } from '../../../../dev/testing/stubServer';
+import { createDeferredRoute, createErrorResponse } from '../../../../dev/testing/stubServer';
 import { listMatters } from '../../../api/matters';
 import { usePagedQuery } from '../../../hooks/workspaceQueries';
 import { PagedList } from '../PagedList';
@@ -30,6 +30,27 @@ test('the next page loads when the end of the list is visible', async () => {
   });
 
   expect(await screen.findByText('Walsh')).toBeOnTheScreen();
+});
+
+test('reaching the end during a refetch keeps the refetch, then loads the next page', async () => {
+  const items = Array.from({ length: 50 }, (_, index) => ({ id: index, title: `Matter ${index}` }));
+  const { server } = await renderScreen(MatterTitles, {
+    routes: { [ROUTE]: { items, nextCursor: 'next' } },
+  });
+  await screen.findByText('Matter 0');
+  const { handleRequest, sendResponse } = createDeferredRoute();
+  server.routes[ROUTE] = ({ query }) => (query.cursor ? { items: [] } : handleRequest());
+  const getListProps = () => screen.UNSAFE_getByProps({ keyboardDismissMode: 'on-drag' }).props;
+  act(() => getListProps().refreshControl.props.onRefresh());
+  await waitForResponseHandling();
+
+  act(() => {
+    getListProps().onEndReached();
+  });
+  sendResponse({ items: items.slice(1), nextCursor: 'next' });
+
+  await waitFor(() => expect(server.getRequests(ROUTE).at(-1).query.cursor).toBe('next'));
+  await waitFor(() => expect(screen.queryAllByText('Matter 0').length).toBe(0));
 });
 
 test('an empty list shows its empty state', async () => {

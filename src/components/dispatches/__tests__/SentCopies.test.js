@@ -84,3 +84,26 @@ test('a sent email opens as text', async () => {
 
   expect(await screen.findByText('It is listed for Monday.')).toBeOnTheScreen();
 });
+
+describe.each([
+  ['clerk', 1],
+  ['viewer', 0],
+])('a %s has %i control', (role, expectedCount) => {
+  const workspace = buildWorkspace({ role });
+
+  test('that shares a sent Word file', async () => {
+    await renderSentCopies(buildDispatch({ channel: 'docx' }), { workspace });
+
+    await screen.findByText('Sent');
+    expect(screen.queryAllByText('Open the Word file').length).toBe(expectedCount);
+  });
+
+  test('that shares a sent email', async () => {
+    await renderSentCopies(buildDispatch({ channel: 'email' }), { workspace });
+
+    await pressButton('Read the email');
+
+    await screen.findByText('It is listed for Monday.');
+    expect(screen.queryAllByText('Save the original').length).toBe(expectedCount);
+  });
+});

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { WORKSPACE_PATH } from '../../../../dev/testing/accountFixtures';
-import { fillField, pressButton, pressText } from '../../../../dev/testing/formActions';
+import { pressButton, pressText } from '../../../../dev/testing/formActions';
 import { buildMatter } from '../../../../dev/testing/matterFixtures';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { MatterField } from '../MatterField';
@@ -13,12 +13,11 @@ const ROUTES = {
     cursor: 'cursor-1',
     hasMore: false,
   }),
-  [`POST ${WORKSPACE_PATH}/matters`]: ({ body }) => buildMatter({ id: 'matter-2', ...body }),
 };
 
 function ControlledField() {
   const [matterId, setMatterId] = useState(null);
-  return <MatterField value={matterId} onChange={setMatterId} canCreate />;
+  return <MatterField value={matterId} onChange={setMatterId} />;
 }
 
 async function openPicker(options) {
@@ -50,15 +49,4 @@ test('a restart downloads only the matters that changed', async () => {
   await waitFor(() =>
     expect(server.getRequests(CHANGES_ROUTE)).toMatchObject([{ query: { cursor: 'cursor-1' } }]),
   );
-});
-
-test('a new matter is created from the search text and selected', async () => {
-  await openPicker({ routes: ROUTES });
-
-  await fillField('Search matters', 'Re Walsh');
-  await pressButton('New matter');
-  await fillField('Client', 'Áine Walsh');
-  await pressButton('Create matter');
-
-  expect(await screen.findByRole('button', { name: 'Matter: Re Walsh' })).toBeOnTheScreen();
 });

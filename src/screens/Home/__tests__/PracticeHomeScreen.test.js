@@ -3,7 +3,6 @@ import { buildWorkspace, WORKSPACE_PATH } from '../../../../dev/testing/accountF
 import {
   buildAction,
   buildDraftSummary,
-  buildPage,
   getDateFromToday,
 } from '../../../../dev/testing/draftListFixtures';
 import { pressButton, pressText } from '../../../../dev/testing/formActions';
@@ -14,6 +13,9 @@ const ACTIONS_ROUTE = `GET ${WORKSPACE_PATH}/actions`;
 const REGENERATE_ROUTE = `POST ${WORKSPACE_PATH}/drafts/draft-1/regenerate`;
 const FAILED_DRAFT = buildDraftSummary({ status: 'failed', lastError: 'No speech was heard.' });
 
+const buildDueAction = (dayCount, overrides) =>
+  buildAction({ id: `action${dayCount}`, dueDate: getDateFromToday(dayCount), ...overrides });
+
 const listHeadings = () => screen.getAllByRole('heading').map(heading => heading.props.children);
 
 async function renderHome({ drafts = [], actions = [], workspace } = {}) {
@@ -22,7 +24,11 @@ async function renderHome({ drafts = [], actions = [], workspace } = {}) {
       const items = drafts.filter(draft => draft.status === query.status);
       return { items: items.slice(0, query.limit), nextCursor: items[query.limit]?.id ?? null };
     },
-    [ACTIONS_ROUTE]: buildPage(...actions),
+    [ACTIONS_ROUTE]: ({ query: { dueFrom = '', dueBefore, limit } }) => ({
+      items: actions
+        .filter(({ dueDate }) => dueDate >= dueFrom && dueDate < dueBefore)
+        .slice(0, limit),
+    }),
     [REGENERATE_ROUTE]: {},
   };
   const result = await renderScreen(PracticeHomeScreen, { routes, workspace });
@@ -49,7 +55,7 @@ test.each([
 });
 
 test('due actions come before the drafts', async () => {
-  await renderHome({ drafts: [buildDraftSummary()], actions: [buildAction()] });
+  await renderHome({ drafts: [buildDraftSummary()], actions: [buildDueAction(0)] });
 
   expect(listHeadings()).toEqual(['Home', 'Due this week', 'Ready for review']);
 });
@@ -97,19 +103,24 @@ test('See all opens the drafts of that status', async () => {
   });
 });
 
-test('Due this week covers overdue actions and the next seven days', async () => {
-  const { server } = await renderHome({
-    actions: [buildAction({ dueDate: getDateFromToday(-2) })],
-  });
+test('overdue actions leave room for those of the next seven days', async () => {
+  const actions = [-3, -2, -1, 0, 6, 7].map(day => buildDueAction(day, { text: `Day ${day}` }));
 
-  expect(screen.getByText('2 days overdue')).toBeVisible();
-  expect(server.getRequests(ACTIONS_ROUTE)[0].query.dueBefore).toBe(getDateFromToday(7));
+  await renderHome({ actions });
+
+  expect(screen.getAllByText(/^Day /).map(text => text.props.children)).toEqual([
+    'Day -3',
+    'Day -2',
+    'Day -1',
+    'Day 0',
+    'Day 6',
+  ]);
 });
 
 test('a viewer gets no control that changes anything', async () => {
   const workspace = buildWorkspace({ role: 'viewer' });
 
-  await renderHome({ drafts: [FAILED_DRAFT], actions: [buildAction()], workspace });
+  await renderHome({ drafts: [FAILED_DRAFT], actions: [buildDueAction(0)], workspace });
 
   expect(screen.queryByRole('button', { name: /Dictate|Retry|Draft replies/ })).toBeNull();
   expect(screen.queryByRole('checkbox')).toBeNull();

@@ -61,3 +61,19 @@ test('going back with unsaved changes asks first', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('Retry after a lost response creates no second matter', async () => {
+  const matterIds = new Set();
+  function createMatter({ body }) {
+    matterIds.add(body.id ?? Symbol('server-generated id'));
+    return createErrorResponse(504, {});
+  }
+  const routes = { [`POST ${WORKSPACE_PATH}/matters`]: createMatter };
+  await renderScreen(MatterFormScreen, { routes });
+  await pressButton('Create matter');
+
+  await pressButton('Retry');
+
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(matterIds.size).toBe(1);
+});
