@@ -44,6 +44,23 @@ test('a dialog replaces the open modals', async () => {
   expect(listTitles()).toEqual(['Dialog']);
 });
 
+test('a modal that takes the place of a closed one does not dismiss the dialog', async () => {
+  function SwappingScreen() {
+    const requestConfirmation = useConfirmation();
+    const [title, setTitle] = useState('Form');
+    return (
+      <ModalCard key={title} title={title} onClose={() => setTitle('Picker')}>
+        <Button label="Open dialog" onPress={() => requestConfirmation({ title: 'Dialog' })} />
+      </ModalCard>
+    );
+  }
+  await renderScreen(SwappingScreen);
+
+  await pressButton('Open dialog');
+
+  expect(listTitles()).toEqual(['Dialog']);
+});
+
 test.each([
   ['Keep editing', 'Form'],
   ['Discard', 'Dialog'],
