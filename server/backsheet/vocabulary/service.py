@@ -10,6 +10,7 @@ from backsheet.core.text import fold_text
 from backsheet.core.updates import apply_update
 from backsheet.models.vocabulary import VocabularyTerm
 from backsheet.models.workspaces import Workspace
+from backsheet.vocabulary.figures import changes_figures
 from backsheet.vocabulary.schemas import VocabularyTermCreate, VocabularyTermUpdate
 
 MAX_TERM_COUNT = 2000
@@ -74,12 +75,16 @@ def lock_vocabulary(scope: WorkspaceScope) -> list[VocabularyTerm]:
 def validate_term(row: VocabularyTerm, other_rows: list[VocabularyTerm]) -> None:
     if not contains_letter(row.term):
         raise InvalidFieldError("term", "Enter a name or term.")
-    # Replacing one figure with another would silently change sums and dates.
     if row.misheard_as and not contains_letter(row.misheard_as):
         raise InvalidFieldError("misheardAs", "Enter the misheard words. Figures are never replaced.")
+    if row.misheard_as and changes_figures(row.misheard_as, row.term):
+        raise InvalidFieldError("misheardAs", "This would change a number or a month in every draft.")
     if row.misheard_as == row.term:
         raise InvalidFieldError("misheardAs", "This is the same as the correct spelling.")
+    require_unique(row, other_rows)
 
+
+def require_unique(row: VocabularyTerm, other_rows: list[VocabularyTerm]) -> None:
     for other_row in other_rows:
         if other_row.misheard_as.casefold() != row.misheard_as.casefold():
             continue

@@ -98,6 +98,41 @@ def test_invalid_term_is_refused_at_its_field(owner, term, misheard_as, expected
     assert list(post_term(owner, term, misheard_as).json()["fieldErrors"]) == [expected_field]
 
 
+@pytest.mark.parametrize(
+    ("misheard_as", "term"),
+    [
+        ("fifteen", "fifty"),
+        ("750 euro", "570 euro"),
+        ("1.5 hours", "15 hours"),
+        ("two hundred", "two thousand"),
+        ("the thirteenth", "the thirtieth"),
+        ("in June", "in July"),
+        ("brief fee", "brief fee 750"),
+        ("fifteen hundred euro", "the usual fee"),
+        ("May", "Maeve"),
+        ("to", "two"),
+    ],
+)
+def test_correction_that_changes_a_figure_is_refused(owner, misheard_as, term):
+    assert list(post_term(owner, term, misheard_as).json().get("fieldErrors", {})) == ["misheardAs"]
+
+
+@pytest.mark.parametrize(
+    ("misheard_as", "term"),
+    [
+        ("four tea or I", "a fortiori"),
+        ("a forty or eye", "a fortiori"),
+        ("may nooth", "Maynooth"),
+        ("Joon Murphy", "June Murphy"),
+        ("em fifty", "M50"),
+        ("odour twenty-two", "Order 22"),
+        ("second name defendant", "second named defendant"),
+    ],
+)
+def test_correction_that_changes_no_figure_is_accepted(owner, misheard_as, term):
+    assert post_term(owner, term, misheard_as).status_code == 201
+
+
 def test_full_vocabulary_refuses_another_term(owner, monkeypatch):
     monkeypatch.setattr(service, "MAX_TERM_COUNT", 1)
     create_term(owner, "Keogh")
