@@ -69,6 +69,14 @@ class RateLimitError(ApiError):
     default_code = "rate_limited"
 
 
+class InternalError(ApiError):
+    status_code = 500
+    default_code = "internal_error"
+
+    def __init__(self) -> None:
+        super().__init__("Something went wrong. Please try again.")
+
+
 class ServiceUnavailableError(ApiError):
     status_code = 503
     default_code = "unavailable"

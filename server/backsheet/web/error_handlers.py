@@ -18,6 +18,7 @@ from backsheet.adapters.protocols import BrokerError, StorageError
 from backsheet.core.errors import (
     ApiError,
     ConflictError,
+    InternalError,
     InvalidInputError,
     PayloadTooLargeError,
     ServiceUnavailableError,
@@ -97,3 +98,8 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_outage(request: Request, error: Exception) -> JSONResponse:
         logger.error("%s %s failed: %s", request.method, request.url.path, type(error).__name__)
         return build_error_response(ServiceUnavailableError())
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+        # Starlette raises the error again after this response, and the ASGI server logs it.
+        return build_error_response(InternalError())
