@@ -33,7 +33,7 @@ def list_drafts(
     matter_id: Annotated[UUID | None, Query(alias="matterId")] = None,
     capture_id: Annotated[UUID | None, Query(alias="captureId")] = None,
 ) -> Page[DraftSummary]:
-    """Archived drafts are listed only when `status` includes "archived"."""
+    """Archived drafts are listed only when `status` includes "archived", or `captureId` is given."""
     page = queries.list_drafts(
         scope, page_request, statuses=statuses, types=types, matter_id=matter_id, capture_id=capture_id
     )

@@ -1,7 +1,6 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from backsheet.auth.schemas import LinkCredentials
 from backsheet.core.schemas import Page
@@ -22,13 +21,8 @@ MEMBERS_PATH = "/workspaces/{workspace_id}/members"
 
 
 @router.get(MEMBERS_PATH)
-def list_members(
-    scope: OwnerScope,
-    page_request: PageQuery,
-    include_removed: Annotated[bool, Query(alias="includeRemoved")] = False,
-) -> Page[MemberResponse]:
-    page = service.list_members(scope, page_request, include_removed=include_removed)
-    return Page[MemberResponse].model_validate(page)
+def list_members(scope: OwnerScope, page_request: PageQuery) -> Page[MemberResponse]:
+    return Page[MemberResponse].model_validate(service.list_members(scope, page_request))
 
 
 @router.post(MEMBERS_PATH, status_code=201)

@@ -13,12 +13,8 @@ from backsheet.models.users import EmailLink
 from backsheet.models.workspaces import Member
 
 
-def list_members(
-    scope: WorkspaceScope, page_request: PageRequest, *, include_removed: bool
-) -> RowPage[Member]:
-    statement = scope.select_rows(Member)
-    if not include_removed:
-        statement = statement.where(Member.status != MemberStatus.REMOVED)
+def list_members(scope: WorkspaceScope, page_request: PageRequest) -> RowPage[Member]:
+    statement = scope.select_rows(Member).where(Member.status != MemberStatus.REMOVED)
     return fetch_page(
         scope.session, statement, page_request, [Member.created_at, Member.id], descending=False
     )

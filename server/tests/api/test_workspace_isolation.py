@@ -38,6 +38,7 @@ BODY_ID_CASES = [
     ("create_capture", "id", "capture_id", 404),
     ("create_capture", "matterId", "matter_id", 404),
     ("create_dispatch", "id", "dispatch_id", 409),
+    ("create_matter", "id", "matter_id", 404),
     ("record_payment", "id", "payment_id", 404),
     ("update_action", "matterId", "matter_id", 404),
     ("update_draft", "matterId", "matter_id", 404),

@@ -5,16 +5,12 @@ from tests.support.callers import read_json
 from tests.support.sockets import open_event_socket
 
 
-@pytest.mark.parametrize(
-    ("include_removed", "expected_names"),
-    [(False, ["Aoife Brennan"]), (True, ["Aoife Brennan", "Declan Moore"])],
-)
-def test_removed_member_is_listed_only_on_request(owner, clerk, include_removed, expected_names):
+def test_removed_member_is_not_listed(owner, clerk):
     owner.delete(f"members/{clerk.member_id}")
 
-    members = read_json(owner.get("members", params={"includeRemoved": include_removed}))["items"]
+    members = read_json(owner.get("members"))["items"]
 
-    assert [member["displayName"] for member in members] == expected_names
+    assert [member["displayName"] for member in members] == ["Aoife Brennan"]
 
 
 def test_viewer_can_edit_their_own_profile(viewer):
