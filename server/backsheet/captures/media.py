@@ -13,7 +13,7 @@ from backsheet.core.scope import WorkspaceScope
 from backsheet.models.captures import Capture, CaptureMedia, PendingUpload
 from backsheet.models.deletions import Tombstone
 from backsheet.pipeline.recognition.audio_formats import detect_audio_format
-from backsheet.pipeline.recognition.images import open_image
+from backsheet.pipeline.recognition.images import open_page
 from backsheet.pipeline.recognition.results import UnusableMediaError
 from backsheet.storage_cleanup.service import schedule_storage_deletion
 from backsheet.subscriptions.service import require_entitlement
@@ -110,7 +110,7 @@ def validate_page(index: int, file: IO[bytes]) -> FileType:
     if index >= MAX_PAGE_COUNT:
         raise InvalidInputError(f"A capture can have up to {MAX_PAGE_COUNT} pages.", code="too_many_pages")
     try:
-        image = open_image(file)
+        image = open_page(file)
     except UnusableMediaError as error:
         raise InvalidInputError(str(error), code="unusable_image") from error
     return FileType("image/png", ".png") if image.format == "PNG" else FileType("image/jpeg", ".jpg")
