@@ -6,6 +6,7 @@ from importlib.resources import files
 from typing import TYPE_CHECKING
 
 if TYPE_CHECKING:
+    from omegaconf import AnyNode
     from rapidocr import RapidOCR
 
 DETECTION_MODEL_NAME = "ch_PP-OCRv4_det_mobile.onnx"
@@ -17,10 +18,6 @@ MIN_DETECTION_SIDE_PIXELS = 48
 THREAD_COUNT = 1
 
 
-def get_model_path(model_name: str) -> str:
-    return str(files("rapidocr") / "models" / model_name)
-
-
 # A process can register only one shared arena.
 @cache
 def load_ocr_models() -> "RapidOCR":
@@ -28,38 +25,42 @@ def load_ocr_models() -> "RapidOCR":
     os.environ["ORT_DISABLE_TELEMETRY"] = "1"
     from rapidocr import RapidOCR
 
-    models = RapidOCR(
+    register_shared_arena()
+    return RapidOCR(
         params={
-            # Without explicit paths, RapidOCR may download a model.
-            "Det.model_path": get_model_path(DETECTION_MODEL_NAME),
-            "Cls.model_path": get_model_path(CLASSIFICATION_MODEL_NAME),
-            "Rec.model_path": get_model_path(RECOGNITION_MODEL_NAME),
+            # RapidOCR may download any model for which it is given no session.
+            "Det.session": create_session_parameter(DETECTION_MODEL_NAME),
+            "Cls.session": create_session_parameter(CLASSIFICATION_MODEL_NAME),
+            "Rec.session": create_session_parameter(RECOGNITION_MODEL_NAME),
             # Pen strokes are fainter than print, so both thresholds are below the defaults.
             "Det.thresh": 0.2,
             "Det.box_thresh": 0.3,
             "Det.limit_side_len": MIN_DETECTION_SIDE_PIXELS,
-            "EngineConfig.onnxruntime.intra_op_num_threads": THREAD_COUNT,
             "Global.log_level": "error",
         }
     )
-    share_memory_arena(models)
-    return models
 
 
-def share_memory_arena(models: "RapidOCR") -> None:
-    """Make detection and recognition reuse the same buffers. RapidOCR has no parameter for this."""
+def register_shared_arena() -> None:
+    """Let the sessions reuse the same buffers. Those that RapidOCR creates need over 100 MB more."""
     import onnxruntime
 
     memory_info = onnxruntime.OrtMemoryInfo(
         "Cpu", onnxruntime.OrtAllocatorType.ORT_ARENA_ALLOCATOR, 0, onnxruntime.OrtMemType.DEFAULT
     )
     onnxruntime.create_and_register_allocator(memory_info, onnxruntime.OrtArenaCfg({}))
+
+
+def create_session_parameter(model_name: str) -> "AnyNode":
+    import onnxruntime
+    from omegaconf import AnyNode
+
     options = onnxruntime.SessionOptions()
     options.add_session_config_entry("session.use_env_allocators", "1")
     # A memory pattern reserves a second set of buffers.
     options.enable_mem_pattern = False
     options.intra_op_num_threads = THREAD_COUNT
-    for model, name in [(models.text_det, DETECTION_MODEL_NAME), (models.text_rec, RECOGNITION_MODEL_NAME)]:
-        model.session.session = onnxruntime.InferenceSession(
-            get_model_path(name), options, providers=["CPUExecutionProvider"]
-        )
+    model_path = str(files("rapidocr") / "models" / model_name)
+    session = onnxruntime.InferenceSession(model_path, options, providers=["CPUExecutionProvider"])
+    # RapidOCR keeps its parameters in OmegaConf, which otherwise accepts only primitive values.
+    return AnyNode(session, flags={"allow_objects": True})
