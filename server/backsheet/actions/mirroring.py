@@ -52,6 +52,7 @@ def mirror_actions(session: Session, draft: Draft, previous_body: DraftBody, rea
         is_edited = action.is_text_edited or action.is_due_date_edited
         is_removed_by_user = is_user_edit and action.block_id in previous_blocks
         if action.done or (is_edited and not is_removed_by_user):
+            action.block_id = None
             action.matter = draft.matter
         else:
             session.delete(action)

@@ -82,7 +82,7 @@ def refile_action(scope: WorkspaceScope, action: Action, matter_id: UUID | None)
 
 def delete_action(scope: WorkspaceScope, action_id: UUID) -> None:
     action = scope.get_row(Action, action_id, for_update=True)
-    if action.draft_id:
+    if action.block_id:
         raise ConflictError("This action is part of a draft. Remove it there.", code="action_in_draft")
     scope.session.delete(action)
     record_audit_event(scope, "action.deleted", action.id)

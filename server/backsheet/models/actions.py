@@ -24,8 +24,9 @@ class Action(WorkspaceRow):
         Computed("COALESCE(due_date, '9999-12-31'::date)", persisted=True)
     )
 
-    # Used by actions.mirroring to recognise the action in regenerated content and keep the user's edits.
+    # None unless the draft's current content has a block for the action.
     block_id: Mapped[UUID | None]
+    # Used by actions.mirroring to recognise the action in regenerated content and keep the user's edits.
     original_text: Mapped[str] = mapped_column(default="")
     is_text_edited: Mapped[bool] = mapped_column(default=False)
     is_due_date_edited: Mapped[bool] = mapped_column(default=False)

@@ -107,3 +107,14 @@ def test_editing_the_block_text_keeps_a_date_set_in_the_action_list(owner, draft
     edit_block(owner, draft_id, text="Ring the client")
 
     assert list_action_values(owner, draft_id, "text", "dueDate") == [("Ring the client", "2027-02-01")]
+
+
+@pytest.mark.parametrize("fields", [{"done": True}, {"text": "Ring the client"}])
+def test_action_that_outlived_its_block_can_be_deleted(owner, draft_id, fields):
+    patch_action(owner, draft_id, **fields)
+    write_action_blocks(owner, draft_id, [])
+    [action] = get_draft(owner, draft_id)["actions"]
+
+    owner.delete(f"actions/{action['id']}")
+
+    assert get_draft(owner, draft_id)["actions"] == []
