@@ -6,7 +6,7 @@ from typing import TypeVar
 import httpx2
 from pydantic import BaseModel, Field, ValidationError
 
-from backsheet.adapters.protocols import InferenceError
+from backsheet.adapters.protocols import InferenceError, UnusableOutputError
 
 ReplyT = TypeVar("ReplyT", bound=BaseModel)
 
@@ -16,7 +16,7 @@ class Transcription(BaseModel):
 
 
 class ChatMessage(BaseModel):
-    content: str
+    content: str | None
 
 
 class ChatChoice(BaseModel):
@@ -50,8 +50,8 @@ class InferenceClient:
         body = {"model": self._model, "messages": messages, "temperature": 0, **options}
         request = self._http_client.build_request("POST", "/v1/chat/completions", json=body)
         choice = self._send_request(request, ChatCompletion).choices[0]
-        if choice.finish_reason not in (None, "stop"):
-            raise InferenceError(f"the reply is incomplete: finish_reason={choice.finish_reason}")
+        if choice.finish_reason not in (None, "stop") or choice.message.content is None:
+            raise UnusableOutputError(f"the reply is incomplete: finish_reason={choice.finish_reason}")
         return choice.message.content
 
     def transcribe_wav(self, wav: bytes, prompt: str) -> str:

@@ -35,6 +35,10 @@ class InferenceError(Exception):
     """An inference server gave no usable reply. The message never holds document content."""
 
 
+class UnusableOutputError(InferenceError):
+    """The server works, but the model's output is unusable. The same input would give it again."""
+
+
 class Storage(Protocol):
     """Keys start with `<workspace id>/`, so that a purge finds every object by prefix."""
 

@@ -11,7 +11,7 @@ from jellyfish import metaphone
 from rapidfuzz import fuzz
 
 from backsheet.adapters.inference_client import InferenceClient
-from backsheet.adapters.protocols import InferenceError
+from backsheet.adapters.protocols import UnusableOutputError
 from backsheet.core.text import fold_text
 from backsheet.pipeline.recognition.results import (
     BYTES_PER_SAMPLE,
@@ -45,7 +45,7 @@ class ServerSpeechRecognizer:
             words = adopt_spellings(self._request_words(wav, ""), words)
         text = " ".join(words)
         if has_repetition_loop(words) and len(text) > duration_seconds * MAX_CHARACTERS_PER_SECOND:
-            raise InferenceError(f"the reply repeats itself beyond duration_seconds={duration_seconds}")
+            raise UnusableOutputError(f"the reply repeats itself beyond duration_seconds={duration_seconds}")
         return [RecognizedText(text, 0, duration_seconds)] if re.search(r"\w", text) else []
 
     def _request_words(self, wav: bytes, prompt: str) -> list[str]:

@@ -8,7 +8,7 @@ from PIL.Image import Image
 from pydantic import BaseModel, ValidationError
 
 from backsheet.adapters.inference_client import InferenceClient
-from backsheet.adapters.protocols import InferenceError
+from backsheet.adapters.protocols import UnusableOutputError
 from backsheet.pipeline.recognition.results import RecognizedText
 
 ILLEGIBLE_MARKER = "[illegible]"
@@ -48,7 +48,7 @@ class VisionHandwritingRecognizer:
         try:
             transcription = PageTranscription.model_validate_json(reply)
         except ValidationError:
-            raise InferenceError("the reply does not match the PageTranscription schema") from None
+            raise UnusableOutputError("the reply does not match the PageTranscription schema") from None
         return [
             RecognizedText(
                 text, is_doubtful=number in transcription.doubtful_line_numbers or ILLEGIBLE_MARKER in text

@@ -49,7 +49,7 @@ def list_pending_sources(draft: Draft) -> list[DraftSource]:
 
 
 def detach_pending_sources(unit: UnitOfWork, draft: Draft) -> list[Draft]:
-    """Give each unfinished "Dictate more" capture a draft of its own, and make `draft` ready again.
+    """Give each unfinished "Dictate more" capture a draft of its own, and let `draft` continue without it.
 
     Return the new drafts in capture order. `draft` must be locked.
     """
@@ -58,5 +58,8 @@ def detach_pending_sources(unit: UnitOfWork, draft: Draft) -> list[Draft]:
         return []
     captures = [source.capture for source in pending_sources]
     draft.sources = [source for source in draft.sources if source not in pending_sources]
-    finish_processing(unit, draft)
+    if draft.is_regenerating:
+        start_processing(unit, draft)
+    else:
+        finish_processing(unit, draft)
     return [start_new_draft(unit, capture) for capture in captures]

@@ -1,5 +1,6 @@
 """Everything that one version of a draft holds."""
 
+from collections.abc import Sequence
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
@@ -41,3 +42,12 @@ class DraftContent(ApiModel):
     fee_lines: list[FeeLine] = Field(default_factory=list)
     # Open flags only: resolving a flag removes it.
     review_flags: list[ReviewFlag] = Field(default_factory=list)
+
+
+def dump_printed_content(body: DraftBody, fee_lines: Sequence[FeeLine]) -> list[dict[str, object]]:
+    """Return a value for comparison. It omits ids and source spans, which Regenerate replaces."""
+    unprinted_fields = {"id", "source_span"}
+    return [
+        body.model_dump(exclude={"blocks": {"__all__": unprinted_fields}}),
+        *(line.model_dump(exclude=unprinted_fields) for line in fee_lines),
+    ]

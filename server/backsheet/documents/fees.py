@@ -1,6 +1,6 @@
 """Fee lines and their arithmetic. The app's live totals pass the same test vectors."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import date
 from decimal import ROUND_HALF_UP, Decimal
 from enum import StrEnum, auto
@@ -69,9 +69,16 @@ class FeeTotals(ApiModel):
     total: TwoPlaceDecimal
 
 
+def sum_net_amounts(fee_lines: Iterable[FeeLine]) -> Decimal:
+    return sum((line.net for line in fee_lines if line.net), Decimal(0))
+
+
+def compute_taxable_sum(fee_lines: Sequence[FeeLine]) -> Decimal:
+    return sum_net_amounts(line for line in fee_lines if line.vat_applies)
+
+
 def compute_fee_totals(fee_lines: Sequence[FeeLine], vat_rate_pct: Decimal) -> FeeTotals:
     """VAT is rounded once, on the sum of the taxable lines."""
-    subtotal = sum((line.net for line in fee_lines if line.net), Decimal(0))
-    taxable_sum = sum((line.net for line in fee_lines if line.net and line.vat_applies), Decimal(0))
-    vat = round_half_up(taxable_sum * vat_rate_pct / 100)
+    subtotal = sum_net_amounts(fee_lines)
+    vat = round_half_up(compute_taxable_sum(fee_lines) * vat_rate_pct / 100)
     return FeeTotals(subtotal=subtotal, vat=vat, total=subtotal + vat)

@@ -68,7 +68,6 @@ def refile_draft(
     previous_matter = draft.matter
     draft.matter = scope.get_row(Matter, matter_id) if matter_id else None
     draft.candidate_matter_ids = []
-    draft.has_changed_since_sent = draft.sent_at is not None
     return readdress_content(scope, draft, content, previous_matter)
 
 

@@ -4,7 +4,6 @@ from uuid import UUID
 
 from backsheet.audit.recording import record_audit_event
 from backsheet.captures.appending import detach_pending_sources
-from backsheet.core.enums import DraftStatus
 from backsheet.core.errors import ConflictError, InvalidFieldError
 from backsheet.core.scope import WorkspaceScope
 from backsheet.drafts import state_machine
@@ -20,9 +19,7 @@ from backsheet.models.drafts import Draft
 
 
 def can_regenerate(draft: Draft) -> bool:
-    """A precomposed draft fails only in "Dictate more", which may be retried."""
-    has_source = not draft.is_precomposed or draft.status is DraftStatus.FAILED
-    return has_source and draft.issued_fee_note is None
+    return not draft.is_precomposed and draft.issued_fee_note is None
 
 
 def regenerate_draft(scope: WorkspaceScope, draft_id: UUID, request: RegenerateRequest) -> Draft:
@@ -37,7 +34,7 @@ def regenerate_draft(scope: WorkspaceScope, draft_id: UUID, request: RegenerateR
     save_corrected_texts(draft, request.corrected_texts)
     draft.chosen_type = request.type or draft.chosen_type
     draft.version += 1
-    state_machine.start_processing(scope.unit, draft)
+    state_machine.start_regeneration(scope.unit, draft)
     record_draft_event(scope, "draft.regenerated", draft)
     return draft
 

@@ -26,7 +26,7 @@ def build_draft_response(scope: WorkspaceScope, draft: Draft) -> DraftResponse:
         workspace_id=draft.workspace_id,
         template_id=draft.template_id,
         instruction=draft.instruction,
-        transcript=draft.capture.transcript or draft.capture.text or "",
+        transcript=draft.capture.transcript or "",
         totals=compute_fee_totals(content.fee_lines, facts.vat_rate_pct),
         vat_rate_pct=facts.vat_rate_pct,
         currency=facts.practice.currency,

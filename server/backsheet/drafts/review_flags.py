@@ -1,5 +1,6 @@
 """Decides which review flags an edit has resolved."""
 
+import re
 from uuid import UUID
 
 from backsheet.documents.blocks import Block
@@ -8,8 +9,9 @@ from backsheet.documents.fees import FeeLine
 from backsheet.drafts.content_text import get_content_text, get_item_text
 
 FlagTarget = Block | FeeLine
-FIGURE_FIELDS = {"kind", "hours", "rate", "amount", "vat_applies"}
+FIGURE_FIELDS = {"kind", "hours", "rate", "amount"}
 DATE_FIELDS = {"due_date", "work_date"}
+QUOTATION_PATTERN = re.compile("“[^”]*”")
 
 
 def list_open_flags(previous: DraftContent, edited: DraftContent) -> list[ReviewFlag]:
@@ -40,10 +42,17 @@ def is_target_edited(flag: ReviewFlag, previous: FlagTarget, edited: FlagTarget)
     previous_values = dict(previous)
     changed_fields = {name for name, value in edited if value != previous_values.get(name)}
     if flag.code is FlagCode.UNCERTAIN_AMOUNT and isinstance(previous, FeeLine):
-        return bool(changed_fields & FIGURE_FIELDS)
+        return bool(changed_fields & FIGURE_FIELDS) or (
+            "vat_applies" in changed_fields and is_about_vat(flag)
+        )
     if flag.code is FlagCode.UNCERTAIN_DATE and changed_fields & DATE_FIELDS:
         return True
     previous_text, edited_text = get_item_text(previous), get_item_text(edited)
     if flag.quote and flag.quote in previous_text:
         return flag.quote not in edited_text
     return edited_text != previous_text or bool(changed_fields & (FIGURE_FIELDS | DATE_FIELDS))
+
+
+def is_about_vat(flag: ReviewFlag) -> bool:
+    """Doubts about a sum and about its VAT share one code, so only the message distinguishes them."""
+    return "VAT" in QUOTATION_PATTERN.sub("", flag.message)

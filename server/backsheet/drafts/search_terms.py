@@ -65,7 +65,7 @@ def build_ts_query(workspace_id: UUID, terms: list[str]) -> str:
 
 def get_source_text(source: DraftSource) -> str:
     """Return the draft's own part of the transcript."""
-    transcript = source.capture.transcript or source.capture.text or ""
+    transcript = source.capture.transcript or ""
     if span := source.segment_span:
         return transcript[span.start : span.end]
     # An unfinished "Dictate more" capture may yet move to a draft of its own, and be deleted with that.

@@ -2,6 +2,7 @@
 
 processing -> ready | failed      ready -> sent      any -> archived -> the previous status
 failed -> ready (the user edits or restores the kept content)
+A draft that has ever been sent returns to sent instead of ready.
 
 A drafting job writes only while `processing_attempt` equals the value that it was enqueued with,
 so incrementing it cancels the job.
@@ -24,13 +25,20 @@ def start_processing(unit: UnitOfWork, draft: Draft) -> None:
     unit.enqueue_job(PROCESS_DRAFT, draft_id=draft.id, processing_attempt=draft.processing_attempt)
 
 
+def start_regeneration(unit: UnitOfWork, draft: Draft) -> None:
+    draft.is_regenerating = True
+    start_processing(unit, draft)
+
+
 def finish_processing(unit: UnitOfWork, draft: Draft) -> None:
-    set_status(unit, draft, DraftStatus.READY)
+    draft.is_regenerating = False
+    set_status(unit, draft, DraftStatus.SENT if draft.sent_at else DraftStatus.READY)
 
 
 def fail_processing(unit: UnitOfWork, draft: Draft, message: str) -> None:
     """`message` is shown to the user."""
     draft.processing_attempt += 1
+    draft.is_regenerating = False
     draft.last_error = message
     # Any transcript stays searchable although no content was written.
     draft.search_vector = build_search_vector(draft)
@@ -44,7 +52,7 @@ def clear_failure(unit: UnitOfWork, draft: Draft) -> None:
     """
     if draft.status is DraftStatus.FAILED and all(source.segment_span for source in draft.sources):
         draft.last_error = None
-        set_status(unit, draft, DraftStatus.READY)
+        finish_processing(unit, draft)
 
 
 def mark_sent(unit: UnitOfWork, draft: Draft) -> None:

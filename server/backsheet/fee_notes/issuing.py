@@ -9,6 +9,7 @@ from backsheet.core.scope import WorkspaceScope
 from backsheet.documents.fees import compute_fee_totals
 from backsheet.documents.snapshot import DocumentSnapshot
 from backsheet.drafts.content import refresh_filing_fields
+from backsheet.fee_notes.withholding import compute_withholding_base
 from backsheet.models.drafts import Draft
 from backsheet.models.fee_notes import IssuedFeeNote
 from backsheet.workspaces.fee_note_numbers import allocate_fee_note_number
@@ -42,6 +43,7 @@ def issue_fee_note(scope: WorkspaceScope, draft: Draft, snapshot: DocumentSnapsh
         payer_name=facts.addressee.firm or facts.addressee.name,
         currency=facts.practice.currency,
         vat_rate_pct=facts.vat_rate_pct,
+        withholding_base=compute_withholding_base(snapshot.fee_lines, facts.vat_rate_pct),
         balance=totals.total,
         printed_facts=facts,
     )

@@ -1,4 +1,4 @@
-"""The VAT rate that a fee note charges."""
+"""The VAT rate that an unissued fee note would charge."""
 
 from decimal import Decimal
 
@@ -8,8 +8,6 @@ from backsheet.models.workspaces import Workspace
 
 
 def get_vat_rate_pct(draft: Draft, workspace: Workspace) -> Decimal:
-    if draft.issued_fee_note:
-        return draft.issued_fee_note.vat_rate_pct
     if not workspace.is_vat_registered or draft.body.vat_treatment is VatTreatment.CROSS_BORDER:
         return Decimal(0)
     return workspace.vat_rate_pct

@@ -92,6 +92,8 @@ class Draft(WorkspaceRow):
     status: Mapped[DraftStatus] = mapped_column(default=DraftStatus.PROCESSING)
     status_before_archive: Mapped[DraftStatus | None]
     processing_attempt: Mapped[int] = mapped_column(default=1)
+    # True while a Regenerate is unfinished, so that a "Dictate more" that restarts the job does not drop it.
+    is_regenerating: Mapped[bool] = mapped_column(default=False)
     last_error: Mapped[str | None]
     sent_at: Mapped[datetime | None]
     # When the draft was archived. Permanent deletion removes the row.

@@ -42,6 +42,8 @@ class IssuedFeeNote(WorkspaceRow):
     subtotal: Mapped[Decimal]
     vat: Mapped[Decimal]
     total: Mapped[Decimal]
+    # The part of `subtotal` from which a public body withholds tax.
+    withholding_base: Mapped[Decimal]
     # `total` less payments, withholding tax and write-offs. 0 once cancelled.
     balance: Mapped[Decimal]
     cancelled_at: Mapped[datetime | None]

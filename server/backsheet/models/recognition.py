@@ -21,10 +21,14 @@ class RecognitionChunk(Base):
     media_index: Mapped[int]
     # The chunk's offset in its part of the recording. None for a page.
     start_seconds: Mapped[float | None]
+    # 0 for a page.
+    duration_seconds: Mapped[float] = mapped_column(default=0)
     # Held in the row, not in object storage, so that deleting the capture cannot leave audio behind.
     pcm: Mapped[bytes] = mapped_column(default=b"", deferred=True)
     # None until the chunk is recognised.
     result: Mapped[list[RecognizedText] | None] = mapped_column(PydanticJson(list[RecognizedText]))
+    # True if `result` is empty because the model's output was discarded.
+    has_unusable_output: Mapped[bool] = mapped_column(default=False)
 
 
 class StepClaim(Base):

@@ -13,7 +13,7 @@ from backsheet.core.errors import ConflictError
 from backsheet.core.scope import WorkspaceScope
 from backsheet.documents.blocks import Block, BlockType, DraftBody, VatTreatment
 from backsheet.documents.content import DraftContent
-from backsheet.documents.fees import round_half_up
+from backsheet.documents.fees import compute_taxable_sum, round_half_up
 from backsheet.documents.formatting import format_date, format_money, format_quantity
 from backsheet.documents.layout.fee_note import CROSS_BORDER_LEGEND
 from backsheet.documents.style import StyleRules
@@ -142,8 +142,7 @@ def list_receipt_figures(records: FeeNoteRecords, payment: Payment) -> list[Deta
     net = payment.settled_amount - payment.vat
     figures: list[Detail] = []
     if fee_note.vat:
-        fee_lines = read_content(records.draft).fee_lines
-        taxable_sum = sum(line.net for line in fee_lines if line.net and line.vat_applies)
+        taxable_sum = compute_taxable_sum(read_content(records.draft).fee_lines)
         taxable_net = round_half_up(net * taxable_sum / fee_note.subtotal)
         figures += [
             ("Fees before VAT", taxable_net),

@@ -11,15 +11,12 @@ from backsheet.core.clock import get_current_time, to_local_date
 from backsheet.core.pagination import PageRequest, fetch_page
 from backsheet.core.schemas import Page
 from backsheet.core.scope import WorkspaceScope
-from backsheet.documents.fees import round_half_up
+from backsheet.fee_notes.withholding import compute_expected_withholding_tax
 from backsheet.models.drafts import Draft
 from backsheet.models.fee_notes import IssuedFeeNote
 from backsheet.models.matters import Matter
 from backsheet.models.payments import Payment, PaymentKind
 from backsheet.payments.schemas import FeeFigures, FeeResponse, FeeStatus
-
-# Professional Services Withholding Tax is charged on the fee before VAT.
-WITHHOLDING_TAX_RATE = Decimal("0.20")
 
 
 def list_fees(
@@ -86,9 +83,3 @@ def get_fee_status(fee_note: IssuedFeeNote, written_off_amount: Decimal) -> FeeS
     return (
         FeeStatus.UNPAID if fee_note.balance + written_off_amount == fee_note.total else FeeStatus.PART_PAID
     )
-
-
-def compute_expected_withholding_tax(fee_note: IssuedFeeNote) -> Decimal:
-    if fee_note.balance == 0:
-        return Decimal(0)
-    return round_half_up(WITHHOLDING_TAX_RATE * fee_note.subtotal * fee_note.balance / fee_note.total)

@@ -7,11 +7,11 @@ result in another. Both transactions start with `lock_processing_draft`.
 import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
-from dataclasses import dataclass
+from dataclasses import asdict, dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import OperationalError
 
@@ -81,6 +81,15 @@ def claim_step(unit: UnitOfWork, draft: Draft, step_name: str) -> bool:
         .returning(StepClaim.step_name)
     )
     return claimed_step_name is not None
+
+
+def renew_claim(context: ServerContext, attempt: Attempt, step_name: str) -> None:
+    with context.begin() as unit:
+        unit.session.execute(
+            update(StepClaim)
+            .filter_by(**asdict(attempt), step_name=step_name)
+            .values(expires_at=get_current_time() + CLAIM_LIFETIME)
+        )
 
 
 def complete_step(unit: UnitOfWork, draft: Draft, step_name: str, queue: Queue) -> None:

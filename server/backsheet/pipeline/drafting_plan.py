@@ -29,11 +29,13 @@ class DraftingPlan:
 
 
 def load_plan(session: Session, draft: Draft) -> DraftingPlan:
-    pending_sources = list_pending_sources(draft)
-    sources = [load_source_text(session, draft, source) for source in pending_sources or draft.sources]
+    sources = [
+        load_source_text(session, draft, source)
+        for source in (draft.sources if draft.is_regenerating else list_pending_sources(draft))
+    ]
     if not has_been_drafted(draft):
         return DraftingPlan(VersionReason.DRAFTED, draft.version, sources)
-    if not pending_sources:
+    if draft.is_regenerating:
         return DraftingPlan(VersionReason.REGENERATED, draft.version, sources)
     existing_draft = ComposedDraft(
         type=draft.type,
@@ -79,21 +81,20 @@ def choose_type(draft: Draft) -> DocumentType | None:
 def compose_drafts(
     plan: DraftingPlan, matter_index: MatterIndex, interpreter: Interpreter
 ) -> list[ComposedDraft]:
-    """Return the job's own draft first. Only a capture's first drafting can give more than one."""
+    """Return the job's own draft first. Only a capture's first drafting can give more than one.
+
+    A new draft's `segment_span` is a span of its source's `text`. All other spans are of transcripts.
+    """
     if plan.existing_draft:
         return [append_sources(plan.existing_draft, plan.sources, matter_index, interpreter)]
     source, *later_sources = plan.sources
     if plan.reason is VersionReason.DRAFTED:
         drafts = draft_documents(source.text, source.context, matter_index, interpreter)
-        return [locate_draft(draft, source) for draft in drafts]
-    draft = draft_single_document(source.text, source.context, matter_index, interpreter)
-    return [append_sources(locate_draft(draft, source), later_sources, matter_index, interpreter)]
-
-
-def locate_draft(draft: ComposedDraft, source: SourceText) -> ComposedDraft:
-    segment_span = source.locate_span(draft.segment_span)
-    link_to_transcript(draft.content, source, segment_span)
-    return replace(draft, segment_span=segment_span)
+    else:
+        drafts = [draft_single_document(source.text, source.context, matter_index, interpreter)]
+    for draft in drafts:
+        link_to_transcript(draft.content, source, draft.segment_span)
+    return [append_sources(drafts[0], later_sources, matter_index, interpreter), *drafts[1:]]
 
 
 def append_sources(
@@ -103,5 +104,5 @@ def append_sources(
     for source in sources:
         context = replace(source.context, hint_type=draft.type, chosen_matter_id=draft.matter_id)
         content = extend_content(content, source.text, source.index, context, matter_index, interpreter)
-        link_to_transcript(content, source, source.locate_span(SourceSpan(start=0, end=len(source.text))))
+        link_to_transcript(content, source, SourceSpan(start=0, end=len(source.text)))
     return replace(draft, content=content)

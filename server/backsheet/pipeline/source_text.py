@@ -38,6 +38,13 @@ class SourceText:
             start=self.segment_offset + start, end=self.segment_offset + end, source_index=self.index
         )
 
+    def get_correction(self, span: SourceSpan) -> str | None:
+        """Return `span` of `text`, or None if the user changed nothing there."""
+        located_span = self.locate_span(span)
+        start, end = located_span.start - self.segment_offset, located_span.end - self.segment_offset
+        text = self.text[span.start : span.end].strip()
+        return None if text == self.segment[start:end].strip() else text
+
     @cached_property
     def _original_offsets(self) -> list[int]:
         return map_offsets(self.text, self.segment)
@@ -62,10 +69,10 @@ def map_offsets(corrected_text: str, original_text: str) -> list[int]:
     return [*offsets, len(original_text)]
 
 
-def link_to_transcript(content: DraftContent, source: SourceText, covered_span: SourceSpan) -> None:
+def link_to_transcript(content: DraftContent, source: SourceText, text_span: SourceSpan) -> None:
     """Point the spans from `source` at its transcript, and add its recognition flags, in place.
 
-    `covered_span` is the part of the transcript that `content` was drafted from.
+    `text_span` is the part of `source.text` that `content` was drafted from.
     """
     targets: list[Block | FeeLine] = [*content.body.blocks, *content.fee_lines]
     items: list[Block | FeeLine | ReviewFlag] = [*targets, *content.review_flags]
@@ -73,6 +80,7 @@ def link_to_transcript(content: DraftContent, source: SourceText, covered_span: 
         if item.source_span and item.source_span.source_index == source.index:
             item.source_span = source.locate_span(item.source_span)
 
+    covered_span = source.locate_span(text_span)
     for flag in source.recognition_flags:
         span = flag.source_span and flag.source_span.model_copy(update={"source_index": source.index})
         if span is None or has_overlap(span, covered_span):

@@ -14,6 +14,7 @@ from backsheet.adapters.server_speech_recognizer import ServerSpeechRecognizer
 from backsheet.adapters.smtp_mailer import SmtpMailer, SmtpSecurity
 from backsheet.adapters.vision_handwriting_recognizer import VisionHandwritingRecognizer
 from backsheet.pipeline.stages.interpretation.rule_based import RuleBasedInterpreter
+from backsheet.pipeline.time_limited_interpreter import INTERPRETER_TIMEOUT_SECONDS
 from backsheet.production.settings import ProductionSettings
 
 
@@ -23,7 +24,7 @@ def reveal_secret(secret: SecretStr | None) -> str | None:
 
 def create_production_adapters(settings: ProductionSettings) -> Adapters:
     speech_client = InferenceClient(
-        settings.speech_url, settings.speech_model, reveal_secret(settings.speech_api_key)
+        str(settings.speech_url), settings.speech_model, reveal_secret(settings.speech_api_key)
     )
     return Adapters(
         storage=S3Storage(
@@ -56,7 +57,7 @@ def create_handwriting_recognizer(
         return RapidOcrRecognizer()
     api_key = reveal_secret(settings.handwriting_api_key)
     return VisionHandwritingRecognizer(
-        InferenceClient(settings.handwriting_url, settings.handwriting_model, api_key)
+        InferenceClient(str(settings.handwriting_url), settings.handwriting_model, api_key)
     )
 
 
@@ -64,4 +65,8 @@ def create_interpreter(settings: ProductionSettings) -> RuleBasedInterpreter | C
     if not settings.interpreter_url:
         return RuleBasedInterpreter()
     api_key = reveal_secret(settings.interpreter_api_key)
-    return ChatInterpreter(InferenceClient(settings.interpreter_url, settings.interpreter_model, api_key))
+    return ChatInterpreter(
+        InferenceClient(
+            str(settings.interpreter_url), settings.interpreter_model, api_key, INTERPRETER_TIMEOUT_SECONDS
+        )
+    )

@@ -2,7 +2,15 @@
 
 from typing import Annotated, Literal, Self
 
-from pydantic import AfterValidator, BeforeValidator, EmailStr, SecretStr, ValidationError, model_validator
+from pydantic import (
+    AfterValidator,
+    AnyHttpUrl,
+    BeforeValidator,
+    EmailStr,
+    SecretStr,
+    ValidationError,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from backsheet.core.settings import Settings
@@ -66,13 +74,13 @@ class ProductionSettings(Settings, BaseSettings):
 
     # Covers the inference servers and the workers, which run the embedded engines.
     inference_country: InferenceCountry
-    speech_url: str
+    speech_url: AnyHttpUrl
     speech_model: str
     speech_api_key: Secret | None = None
-    handwriting_url: str = ""
+    handwriting_url: AnyHttpUrl | None = None
     handwriting_model: str = ""
     handwriting_api_key: Secret | None = None
-    interpreter_url: str = ""
+    interpreter_url: AnyHttpUrl | None = None
     interpreter_model: str = ""
     interpreter_api_key: Secret | None = None
 

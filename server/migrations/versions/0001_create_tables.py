@@ -513,6 +513,7 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("is_precomposed", sa.Boolean(), nullable=False),
+        sa.Column("is_regenerating", sa.Boolean(), nullable=False),
         sa.Column(
             "status",
             sa.Enum(
@@ -613,8 +614,10 @@ def upgrade() -> None:
         sa.Column("index", sa.Integer(), nullable=False),
         sa.Column("media_index", sa.Integer(), nullable=False),
         sa.Column("start_seconds", sa.Double(), nullable=True),
+        sa.Column("duration_seconds", sa.Double(), nullable=False),
         sa.Column("pcm", sa.LargeBinary(), nullable=False),
         sa.Column("result", postgresql.JSONB(), nullable=True),
+        sa.Column("has_unusable_output", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["capture_id"], ["captures.id"], name=op.f("fk_recognition_chunks_capture_id"), ondelete="CASCADE"
         ),
@@ -845,6 +848,7 @@ def upgrade() -> None:
         sa.Column("subtotal", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("vat", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("total", sa.Numeric(precision=18, scale=2), nullable=False),
+        sa.Column("withholding_base", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("balance", sa.Numeric(precision=18, scale=2), nullable=False),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("replacement_draft_id", sa.Uuid(), nullable=True),

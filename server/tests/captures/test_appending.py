@@ -1,3 +1,4 @@
+from itertools import permutations
 from uuid import uuid4
 
 import pytest
@@ -21,6 +22,7 @@ from tests.support.factories import create_matter
 from tests.support.media import build_silence, encode_audio
 
 FIRST_TEXT = "The motion was adjourned."
+CORRECTED_TEXT = "The motion was granted."
 ADDED_TEXT = "Costs were reserved."
 
 
@@ -137,3 +139,40 @@ def test_a_silent_addition_fails_on_its_own_and_leaves_the_target_ready(owner, l
 
     assert "No speech" in draft["lastError"]
     assert get_draft(owner, letter["id"])["status"] == "ready"
+
+
+def start_corrected_regeneration(owner, draft_id):
+    corrections = [{"sourceIndex": 0, "text": CORRECTED_TEXT}]
+    read_json(post_draft_command(owner, draft_id, "regenerate", correctedTexts=corrections))
+
+
+def submit_addition(owner, draft_id):
+    submit_capture(owner, "text", text=ADDED_TEXT, appendToDraftId=draft_id)
+
+
+@pytest.mark.parametrize("requests", list(permutations([start_corrected_regeneration, submit_addition])))
+def test_an_overlapping_regeneration_and_addition_both_take_effect(owner, letter, run_jobs, requests):
+    for send_request in requests:
+        send_request(owner, letter["id"])
+
+    run_jobs()
+
+    assert list_block_texts(get_draft(owner, letter["id"])) == [CORRECTED_TEXT, ADDED_TEXT]
+
+
+def test_a_failed_addition_does_not_cancel_a_regeneration(owner, letter):
+    start_corrected_regeneration(owner, letter["id"])
+
+    draft_capture(owner, "audio", [encode_audio(build_silence(2))], appendToDraftId=letter["id"])
+
+    assert list_block_texts(get_draft(owner, letter["id"])) == [CORRECTED_TEXT]
+
+
+def test_an_addition_after_a_finished_regeneration_keeps_later_edits(owner, letter, run_jobs):
+    start_corrected_regeneration(owner, letter["id"])
+    run_jobs()
+    edit_block(owner, letter["id"], text="The motion was struck out.")
+
+    draft = draft_text(owner, ADDED_TEXT, appendToDraftId=letter["id"])
+
+    assert list_block_texts(draft) == ["The motion was struck out.", ADDED_TEXT]

@@ -7,6 +7,7 @@ from backsheet.drafts.precomposed import create_precomposed_draft
 from backsheet.drafts.state_machine import fail_processing, mark_sent
 from tests.support.callers import read_json
 from tests.support.captures import draft_text, submit_capture
+from tests.support.dispatch_calls import post_dispatch
 from tests.support.draft_calls import archive_draft, get_draft, list_draft_ids, post_draft_command
 from tests.support.factories import insert_draft, open_draft_row
 from tests.support.sockets import open_event_socket
@@ -59,6 +60,14 @@ def test_retry_makes_a_failed_draft_ready(owner, run_jobs):
 
     draft = get_draft(owner, draft_id)
     assert (draft["status"], draft["lastError"]) == ("ready", None)
+
+
+def test_sending_a_failed_draft_says_to_retry(owner):
+    draft_id = insert_draft(owner)
+    with open_draft_row(owner, draft_id) as (unit, draft):
+        fail_processing(unit, draft, "This took too long.")
+
+    assert "tap Retry" in post_dispatch(owner, draft_id).json()["message"]
 
 
 def test_archiving_reaches_a_colleague_as_an_event(owner, clerk):

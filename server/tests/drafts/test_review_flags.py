@@ -14,7 +14,7 @@ LINE = FeeLine(description="Reading in", hours=30, rate=200)
 
 
 def build_content(*, blocks=(), fee_lines=(), flag=None, **body_fields):
-    flags = [ReviewFlag(message="Check this.", **flag)] if flag else []
+    flags = [ReviewFlag(**{"message": "Check this.", **flag})] if flag else []
     return DraftContent(body=DraftBody(blocks=blocks, **body_fields), fee_lines=fee_lines, review_flags=flags)
 
 
@@ -39,7 +39,7 @@ def test_block_flag_clears_only_when_what_it_flags_changes(code, quote, changes,
 
 @pytest.mark.parametrize(
     ("changes", "expected_count"),
-    [({"description": "Reading the brief"}, 1), ({"hours": Decimal(3)}, 0), ({"vat_applies": False}, 0)],
+    [({"description": "Reading the brief"}, 1), ({"hours": Decimal(3)}, 0), ({"rate": Decimal(250)}, 0)],
 )
 def test_amount_flag_clears_only_when_a_figure_changes(changes, expected_count):
     previous = build_content(fee_lines=[LINE], flag={"code": "uncertain_amount", "target_id": LINE.id})
@@ -47,6 +47,21 @@ def test_amount_flag_clears_only_when_a_figure_changes(changes, expected_count):
     flags = list_open_flags(previous, build_content(fee_lines=[LINE.model_copy(update=changes)]))
 
     assert len(flags) == expected_count
+
+
+@pytest.mark.parametrize(
+    ("message", "expected_count"),
+    [
+        ("VAT was added to this line. Turn it off if this is outlay.", 0),
+        ("The figures on this line were read from a photo. Check them against the page.", 1),
+        ("“200 plus VAT” was taken as an hourly rate, not a fixed fee.", 1),
+    ],
+)
+def test_toggling_vat_clears_only_a_flag_about_vat(message, expected_count):
+    flag = {"code": "uncertain_amount", "target_id": LINE.id, "message": message}
+    edited = build_content(fee_lines=[LINE.model_copy(update={"vat_applies": False})])
+
+    assert len(list_open_flags(build_content(fee_lines=[LINE], flag=flag), edited)) == expected_count
 
 
 def test_flag_clears_when_its_target_is_removed():

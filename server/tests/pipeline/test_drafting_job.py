@@ -6,7 +6,7 @@ from hypothesis import strategies as st
 
 from backsheet.pipeline.source_text import map_offsets
 from tests.support.callers import read_json
-from tests.support.captures import draft_capture, draft_text
+from tests.support.captures import draft_capture, draft_text, list_capture_drafts, submit_capture
 from tests.support.draft_calls import edit_block, get_draft, list_draft_ids, patch_draft, post_draft_command
 from tests.support.factories import create_matter
 
@@ -77,6 +77,20 @@ def test_corrected_text_is_drafted_with_spans_on_the_untouched_transcript(owner,
 
     assert (draft["type"], draft["body"]["blocks"][-1]["text"]) == ("letter", "The motion was adjourned.")
     assert get_last_block_source(draft) == "The ocean was a journey."
+
+
+def test_a_corrected_text_that_splits_is_divided_between_its_drafts(owner, regenerate_draft):
+    create_matter(owner)
+    misheard_text = HEARING_DICTATION.replace("motion", "ocean").replace("fifteen", "sixteen")
+    capture_id = submit_capture(owner, "text", text=misheard_text)
+    [undrafted] = list_capture_drafts(owner, capture_id)
+    regenerate_draft(undrafted, correctedTexts=[{"sourceIndex": 0, "text": HEARING_DICTATION}])
+
+    note, letter, fee_note = map(regenerate_draft, list_capture_drafts(owner, capture_id))
+
+    assert note["body"]["blocks"][-1]["text"] == "The motion was adjourned for three weeks."
+    assert letter["body"]["blocks"][-1]["text"] == "Costs were reserved to the trial judge."
+    assert fee_note["totals"]["subtotal"] == "1500.00"
 
 
 def test_a_failed_regeneration_keeps_the_previous_body(owner, regenerate_draft):

@@ -1,5 +1,5 @@
 from datetime import timedelta
-from unittest.mock import DEFAULT, patch
+from unittest.mock import DEFAULT, Mock, patch
 
 import pytest
 from sqlalchemy import func, select, update
@@ -8,7 +8,7 @@ from backsheet.adapters.protocols import InferenceError, StorageError
 from backsheet.models.drafts import Draft, DraftVersion
 from backsheet.models.recognition import QueueProgress, RecognitionChunk, StepClaim
 from backsheet.pipeline.recovery import recover_stalled_drafts
-from tests.support.captures import draft_text, list_sources, submit_capture
+from tests.support.captures import draft_capture, draft_text, list_sources, submit_capture
 from tests.support.draft_calls import (
     archive_and_delete_draft,
     archive_draft,
@@ -200,3 +200,26 @@ def test_a_late_job_leaves_nothing_of_a_deleted_draft(
 
     assert find_marker_locations(context, "quillfeather", caplog.text) == []
     assert (count_rows(context, Draft), count_rows(context, RecognitionChunk)) == (0, 0)
+
+
+@pytest.mark.parametrize(("call_seconds", "expected_call_count"), [(30, 1), (25, 2)])
+def test_a_slow_interpreter_neither_times_out_a_draft_nor_loses_its_claim(
+    owner, context, run_jobs, interpreter, call_seconds, expected_call_count
+):
+    def simulate_slow_call(*_):
+        run_recovery(context, elapsed_seconds=call_seconds)
+        run_jobs()
+        return DEFAULT
+
+    call = interpreter.interpret_instruction = Mock(
+        wraps=interpreter.interpret_instruction, side_effect=simulate_slow_call
+    )
+    text = "Note. It was adjourned. Then a letter to Orla. Costs were reserved. And mark my fee, €900."
+
+    with patch(
+        "backsheet.pipeline.time_limited_interpreter.monotonic",
+        side_effect=lambda: call.call_count * call_seconds,
+    ):
+        drafts = draft_capture(owner, "text", text=text)
+
+    assert ([draft["status"] for draft in drafts], call.call_count) == (["ready"] * 3, expected_call_count)

@@ -84,6 +84,13 @@ def test_unsafe_setting_is_refused(load_entry_point, name, value):
         load_entry_point(**{name: value})
 
 
+@pytest.mark.parametrize("prefix", ["SPEECH", "HANDWRITING", "INTERPRETER"])
+@pytest.mark.parametrize("url", ["localhost:8080", "ftp://localhost", "http://"])
+def test_inference_url_must_be_an_http_url(load_entry_point, prefix, url):
+    with pytest.raises(SystemExit, match=f"{prefix}_URL"):
+        load_entry_point(**{f"{prefix}_URL": url, f"{prefix}_MODEL": "model"})
+
+
 def test_environment_example_lists_every_setting():
     listed_names = set(re.findall(r"^(?:# )?(\w+)=", ENVIRONMENT_EXAMPLE_PATH.read_text(), re.MULTILINE))
 

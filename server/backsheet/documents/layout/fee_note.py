@@ -3,7 +3,7 @@
 from decimal import Decimal
 
 from backsheet.documents.blocks import VatTreatment
-from backsheet.documents.fees import FeeLine, FeeLineKind, compute_fee_totals
+from backsheet.documents.fees import FeeLine, FeeLineKind, compute_fee_totals, compute_taxable_sum
 from backsheet.documents.formatting import format_date, format_money, format_quantity, join_non_empty
 from backsheet.documents.labels import UK_VAT_LEGEND
 from backsheet.documents.layout import styles
@@ -91,8 +91,7 @@ def build_totals_table(snapshot: DocumentSnapshot) -> Table:
 
     rows = []
     if is_vat_charged(snapshot):
-        taxable_lines = [line for line in snapshot.fee_lines if line.vat_applies]
-        taxable_sum = compute_fee_totals(taxable_lines, vat_rate_pct).subtotal
+        taxable_sum = compute_taxable_sum(snapshot.fee_lines)
         vat_label = f"VAT at {format_quantity(vat_rate_pct)}% on {format_money(taxable_sum, currency)}"
         rows += [
             build_row("Subtotal", totals.subtotal),

@@ -1,5 +1,6 @@
 """The job that recognises one chunk. The last chunk to finish writes the transcript."""
 
+import logging
 from collections.abc import Callable
 from functools import partial
 from io import BytesIO
@@ -7,12 +8,13 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from backsheet.adapters.protocols import Adapters, read_object
+from backsheet.adapters.protocols import Adapters, UnusableOutputError, read_object
 from backsheet.core.unit_of_work import ServerContext, UnitOfWork
 from backsheet.models.captures import Capture, CaptureMedia
 from backsheet.models.drafts import Draft
 from backsheet.models.recognition import RecognitionChunk
 from backsheet.pipeline.attempts import (
+    INFERENCE_FAILURE_MESSAGE,
     Attempt,
     claim_step,
     complete_step,
@@ -27,6 +29,8 @@ from backsheet.pipeline.recognition.results import NO_TEXT_MESSAGES, RecognizedT
 from backsheet.pipeline.recognition.scheduling import PARALLEL_CHUNK_COUNT, list_unfinished_indexes
 from backsheet.pipeline.recognition.transcripts import write_transcript
 
+logger = logging.getLogger(__name__)
+
 
 def recognize_chunk(context: ServerContext, attempt: Attempt, capture_id: UUID, chunk_index: int) -> None:
     step_name = f"{RECOGNIZE_CHUNK.name}:{chunk_index}"
@@ -37,14 +41,20 @@ def recognize_chunk(context: ServerContext, attempt: Attempt, capture_id: UUID, 
             return
         run_recognizer = prepare_recognizer_call(unit, draft, chunk)
 
-    result = run_recognizer()
+    try:
+        result = run_recognizer()
+    except UnusableOutputError as error:
+        # Retry would get the same output, so the chunk is flagged and the others are kept.
+        logger.warning("chunk_index=%d of capture_id=%s is omitted: %s", chunk_index, capture_id, error)
+        result = None
 
     with context.begin() as unit:
         draft = lock_processing_draft(unit, attempt)
         chunk = find_unfinished_chunk(unit, capture_id, chunk_index)
         if draft is None or chunk is None:
             return
-        chunk.result, chunk.pcm = result, b""
+        chunk.result, chunk.pcm = result or [], b""
+        chunk.has_unusable_output = result is None
         if unfinished_indexes := list_unfinished_indexes(unit, capture_id):
             publish_progress(unit, draft, capture_id, len(unfinished_indexes))
             if (next_index := chunk_index + PARALLEL_CHUNK_COUNT) in unfinished_indexes:
@@ -95,6 +105,8 @@ def finish_recognition(unit: UnitOfWork, draft: Draft, capture_id: UUID) -> None
     if any(chunk.result for chunk in chunks):
         write_transcript(capture, chunks)
         enqueue_step(unit, PROCESS_DRAFT, draft)
+    elif any(chunk.has_unusable_output for chunk in chunks):
+        fail_draft(unit, draft, INFERENCE_FAILURE_MESSAGE)
     else:
         fail_draft(unit, draft, NO_TEXT_MESSAGES[capture.kind])
     for chunk in chunks:

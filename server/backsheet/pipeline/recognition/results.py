@@ -44,3 +44,8 @@ class AlignedSpan(ApiModel):
 
 def get_duration_seconds(pcm: bytes | bytearray) -> float:
     return len(pcm) / (SAMPLE_RATE * BYTES_PER_SAMPLE)
+
+
+def format_elapsed_time(elapsed_seconds: float) -> str:
+    minutes, seconds = divmod(round(elapsed_seconds), 60)
+    return f"{minutes}:{seconds:02}"

@@ -13,7 +13,12 @@ from backsheet.pipeline.attempts import Attempt, claim_step, complete_step, lock
 from backsheet.pipeline.jobs import SPLIT_MEDIA
 from backsheet.pipeline.recognition.audio_decoding import DecodedPart, decode_recording
 from backsheet.pipeline.recognition.pauses import split_at_pauses
-from backsheet.pipeline.recognition.results import NO_TEXT_MESSAGES, UnusableMediaError, get_duration_seconds
+from backsheet.pipeline.recognition.results import (
+    NO_TEXT_MESSAGES,
+    UnusableMediaError,
+    format_elapsed_time,
+    get_duration_seconds,
+)
 from backsheet.pipeline.recognition.scheduling import list_unfinished_indexes, recognize_media
 
 
@@ -27,7 +32,12 @@ def split_media(context: ServerContext, attempt: Attempt, capture_id: UUID) -> N
 
     parts = decode_recording(BytesIO(read_object(context.adapters.storage, key)) for key in audio_keys)
     speech_chunks = [
-        RecognitionChunk(media_index=media_index, start_seconds=start_seconds, pcm=pcm)
+        RecognitionChunk(
+            media_index=media_index,
+            start_seconds=start_seconds,
+            duration_seconds=get_duration_seconds(pcm),
+            pcm=pcm,
+        )
         for media_index, part in enumerate(parts)
         for start_seconds, pcm in split_at_pauses(part.pcm)
     ]
@@ -66,10 +76,10 @@ def describe_recording(capture: Capture, parts: list[DecodedPart]) -> None:
 
 
 def build_truncation_flag(elapsed_seconds: float) -> ReviewFlag:
-    minutes, seconds = divmod(round(elapsed_seconds), 60)
+    time_text = format_elapsed_time(elapsed_seconds)
     return ReviewFlag(
         code=FlagCode.TRUNCATED_RECORDING,
-        message=f"The recording was cut off at about {minutes}:{seconds:02}. Check that nothing is missing.",
+        message=f"The recording was cut off at about {time_text}. Check that nothing is missing.",
     )
 
 

@@ -4,10 +4,13 @@ import numpy as np
 import pytest
 from PIL import ExifTags, Image
 
+from backsheet.adapters.server_speech_recognizer import ServerSpeechRecognizer
+from backsheet.adapters.vision_handwriting_recognizer import VisionHandwritingRecognizer
 from backsheet.pipeline.recognition.results import SAMPLE_RATE, RecognizedText
 from backsheet.pipeline.recognition.scheduling import PARALLEL_CHUNK_COUNT
 from tests.support.captures import draft_capture, list_sources
 from tests.support.factories import create_matter
+from tests.support.inference_stub import StubReply, build_chat_reply
 from tests.support.media import (
     build_noise,
     build_photo,
@@ -153,3 +156,68 @@ def test_a_photo_with_no_writing_fails_with_its_cause(owner, handwriting_recogni
     [draft] = draft_capture(owner, "photo", [build_photo()])
 
     assert "No writing could be read" in draft["lastError"]
+
+
+@pytest.mark.parametrize(
+    ("wordless_durations", "expected_intervals"),
+    [([1], []), ([6], ["0:04 to 0:10"]), ([6, 5], ["0:04 to 0:15"])],
+)
+def test_several_seconds_of_sound_with_no_words_are_flagged(
+    owner, speech_recognizer, wordless_durations, expected_intervals
+):
+    recordings = [build_recording(seconds) for seconds in [4, *wordless_durations]]
+    results = [[RecognizedText("the motion was adjourned")], [], []]
+
+    with patch.object(speech_recognizer, "transcribe_speech", side_effect=results):
+        [draft] = draft_capture(owner, "audio", recordings)
+
+    assert [flag["message"] for flag in list_flags(draft, "omitted_content")] == [
+        f"The recording from {interval} could not be transcribed. Check that nothing is missing."
+        for interval in expected_intervals
+    ]
+
+
+def test_an_unusable_reply_for_one_chunk_is_flagged_and_the_rest_is_kept(
+    owner, speech_recognizer, inference_stub
+):
+    texts = iter(["It went well.", "again " * 70])
+    inference_stub.reply = lambda _: StubReply({"text": next(texts)})
+    speech_recognizer.transcribe_speech = ServerSpeechRecognizer(
+        inference_stub.create_client()
+    ).transcribe_speech
+
+    [draft] = draft_capture(owner, "audio", [build_recording(2)] * 2)
+
+    assert draft["transcript"] == "It went well."
+    assert "from 0:02 to 0:04" in list_flags(draft, "omitted_content")[0]["message"]
+
+
+def test_an_unusable_reply_for_every_chunk_is_not_reported_as_silence(
+    owner, speech_recognizer, inference_stub
+):
+    inference_stub.reply = StubReply({"text": "again " * 70})
+    speech_recognizer.transcribe_speech = ServerSpeechRecognizer(
+        inference_stub.create_client()
+    ).transcribe_speech
+
+    [draft] = draft_capture(owner, "audio", [build_recording()])
+
+    assert "Your capture is saved" in draft["lastError"]
+
+
+@pytest.mark.parametrize(
+    ("content", "finish_reason"),
+    [('{"lines": ["Cos', "length"), ("I cannot read this.", "stop"), (None, "stop")],
+)
+def test_an_unusable_reply_for_one_page_is_flagged_and_the_other_pages_are_kept(
+    owner, handwriting_recognizer, inference_stub, content, finish_reason
+):
+    usable_reply = build_chat_reply('{"lines": ["Adjourned."], "doubtful_line_numbers": []}')
+    replies = iter([usable_reply, build_chat_reply(content, finish_reason)])
+    inference_stub.reply = lambda _: next(replies)
+    handwriting_recognizer.read_page = VisionHandwritingRecognizer(inference_stub.create_client()).read_page
+
+    [draft] = draft_capture(owner, "photo", [build_photo()] * 2)
+
+    assert draft["transcript"] == "Adjourned."
+    assert "Page 2 could not be read" in list_flags(draft, "omitted_content")[0]["message"]
