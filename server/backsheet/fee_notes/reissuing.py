@@ -14,6 +14,7 @@ from backsheet.drafts.locking import lock_live_draft
 from backsheet.drafts.state_machine import finish_processing
 from backsheet.models.drafts import Draft, DraftSource, VersionReason
 from backsheet.models.fee_notes import IssuedFeeNote
+from backsheet.subscriptions.service import require_entitlement
 
 
 def reissue_fee_note(scope: WorkspaceScope, draft_id: UUID, expected_version: int) -> Draft:
@@ -27,6 +28,8 @@ def reissue_fee_note(scope: WorkspaceScope, draft_id: UUID, expected_version: in
     if issued.replacement_draft_id:
         return scope.get_row(Draft, issued.replacement_draft_id)
 
+    # Without it, the fee note would be cancelled and its replacement could not be issued.
+    require_entitlement(scope)
     if issued.cancelled_at is None:
         require_no_dispatch_in_progress(scope, draft)
         cancel_fee_note(scope, issued)

@@ -27,13 +27,17 @@ def record_payment(
         insert_payment(scope, fee_note, request, kind)
 
     payment = scope.get_row(Payment, request.id)
-    recorded_values = (payment.fee_note_id, payment.kind, payment.amount, payment.withholding_tax)
-    if recorded_values != (fee_note.id, kind, request.amount, request.withholding_tax):
+    if (payment.fee_note_id, payment.kind) != (fee_note.id, kind) or not matches_request(payment, request):
         raise ConflictError(
-            "This entry was already recorded with different figures. Close this form and check the payments.",
+            "This entry was already recorded with different details. Close this form and check the payments.",
             code="payment_already_recorded",
         )
     return payment
+
+
+def matches_request(payment: Payment, request: PaymentCreate) -> bool:
+    paid_on = request.paid_on or to_local_date(payment.created_at)
+    return PaymentCreate.model_validate(payment) == request.model_copy(update={"paid_on": paid_on})
 
 
 def write_off_fee(scope: WorkspaceScope, fee_note_id: UUID, request: WriteOffCreate) -> Payment:

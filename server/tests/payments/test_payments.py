@@ -41,6 +41,27 @@ def test_payment_with_withholding_tax_settles_the_fee_note_in_full(owner):
     assert get_state(owner, fee) == ("paid", "0.00")
 
 
+@pytest.mark.parametrize(
+    ("is_vat_registered", "description", "vat_applies", "expected_tax"),
+    [
+        (True, "Stamp duty", False, "200.00"),
+        (True, "Outlay: High Court filing fees", False, "200.00"),
+        (True, "Lecture", False, "220.00"),
+        (True, "Stamp duty appeal", True, "220.00"),
+        (False, "Court fees on the motion", True, "200.00"),
+        (False, "Opinion on stamp duty", True, "220.00"),
+        (False, "Consultation", False, "220.00"),
+    ],
+)
+def test_withholding_tax_is_expected_on_everything_but_stamp_duty_and_court_fees(
+    owner, is_vat_registered, description, vat_applies, expected_tax
+):
+    read_json(owner.patch("", json={"isVatRegistered": is_vat_registered}))
+    line = FeeLine(kind="fixed", description=description, amount=100, vat_applies=vat_applies)
+
+    assert issue_fee(owner, build_fixed_line(1000), line)["expectedWithholdingTax"] == expected_tax
+
+
 def test_part_payment_leaves_the_rest_outstanding(clerk, fee):
     read_json(post_payment(clerk, fee, "230.00"))
 
@@ -93,10 +114,14 @@ def test_concurrent_payments_cannot_exceed_the_balance(owner, fee):
     assert get_state(owner, fee) == ("part_paid", "230.00")
 
 
-def test_repeated_id_with_another_amount_is_a_conflict(owner, fee):
-    payment = read_json(post_payment(owner, fee, "100"))
+@pytest.mark.parametrize(
+    "changes", [{"amount": "200"}, {"paidOn": "2024-03-02"}, {"paidOn": None}, {"reference": "EFT 2"}]
+)
+def test_repeated_id_with_other_values_is_a_conflict(owner, fee, changes):
+    fields = {"id": str(uuid4()), "amount": "100", "paidOn": "2024-03-01", "reference": "EFT 1"}
+    read_json(post_payment(owner, fee, **fields))
 
-    response = post_payment(owner, fee, "200", id=payment["id"])
+    response = post_payment(owner, fee, **fields | changes)
 
     assert response.json()["code"] == "payment_already_recorded"
 

@@ -4,6 +4,8 @@ from backsheet.core.clock import get_current_time
 from backsheet.models.workspaces import Workspace
 from backsheet.subscriptions.command import run_subscription_command
 from tests.support.callers import read_json
+from tests.support.draft_calls import post_draft_command
+from tests.support.fee_calls import issue_fee
 from tests.support.sockets import open_event_socket
 
 
@@ -65,3 +67,10 @@ def test_development_route_is_not_part_of_the_api(owner):
     response = owner.put(f"/dev/workspaces/{owner.workspace_id}/subscription", json={"status": "active"})
 
     assert response.status_code == 404
+
+
+def test_fee_note_cannot_be_cancelled_while_its_replacement_could_not_be_issued(context, owner):
+    fee = issue_fee(owner)
+    end_trial(context, owner)
+
+    assert post_draft_command(owner, fee["draftId"], "reissue").status_code == 402
