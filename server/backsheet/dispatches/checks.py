@@ -6,6 +6,8 @@ from backsheet.core.errors import ConflictError, InvalidInputError
 from backsheet.core.scope import WorkspaceScope
 from backsheet.dispatches.files import DraftNotReadyError
 from backsheet.dispatches.snapshots import has_content_changed
+from backsheet.dispatches.warnings import OUTDATED_BALANCE_MESSAGE, has_outdated_balance
+from backsheet.documents.fees import MAX_HOURS, MIN_HOURS
 from backsheet.documents.snapshot import DocumentSnapshot
 from backsheet.models.dispatches import Dispatch
 from backsheet.models.drafts import Draft
@@ -18,6 +20,8 @@ def require_uncancelled(draft: Draft) -> None:
 
 
 def require_sendable(draft: Draft, snapshot: DocumentSnapshot) -> None:
+    if draft.status is DraftStatus.FAILED:
+        raise DraftNotReadyError("Drafting failed. Open the draft and tap Retry before sending.")
     if draft.status not in (DraftStatus.READY, DraftStatus.SENT):
         raise DraftNotReadyError
     if draft.type is not DocumentType.FEE_NOTE:
@@ -27,7 +31,11 @@ def require_sendable(draft: Draft, snapshot: DocumentSnapshot) -> None:
         raise InvalidInputError("Add a fee line before sending this fee note.", code="fee_lines_incomplete")
     for line_number, line in enumerate(snapshot.fee_lines, 1):
         if not line.is_billable:
-            problem = "is missing a figure" if line.net is None else "must be between 0.1 and 24 hours"
+            problem = (
+                "is missing a figure"
+                if line.net is None
+                else f"must be between {MIN_HOURS} and {MAX_HOURS} hours"
+            )
             message = f"Fee line {line_number} {problem}. Correct it before sending."
             raise InvalidInputError(message, code="fee_lines_incomplete")
 
@@ -42,10 +50,19 @@ def require_no_dispatch_in_progress(scope: WorkspaceScope, draft: Draft) -> None
         raise ConflictError("This draft is already being sent.", code="dispatch_in_progress")
 
 
-def require_not_superseded(scope: WorkspaceScope, draft: Draft, dispatch: Dispatch) -> None:
-    """Refuse a retry that would send outdated text, or repeat what a later dispatch may have delivered."""
+def require_current_copy(scope: WorkspaceScope, draft: Draft, dispatch: Dispatch) -> None:
+    """A retry sends the stored copy, with the text, balance and signature that it had."""
     if has_content_changed(draft, dispatch.snapshot):
         raise ConflictError("The draft has changed since then. Use Send instead.", code="version_conflict")
+    if has_outdated_balance(scope, draft):
+        raise ConflictError(f"{OUTDATED_BALANCE_MESSAGE} Use Send instead.", code="outdated_balance")
+    if not dispatch.sender.can_send:
+        message = f"{dispatch.sender_name} can no longer send for this practice. Use Send instead."
+        raise ConflictError(message, code="sender_revoked")
+
+
+def require_not_superseded(scope: WorkspaceScope, draft: Draft, dispatch: Dispatch) -> None:
+    """Refuse a retry that would repeat what a later dispatch may have delivered."""
     statement = scope.select_rows(Dispatch).where(
         Dispatch.draft_id == draft.id,
         Dispatch.id != dispatch.id,

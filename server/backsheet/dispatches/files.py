@@ -28,8 +28,8 @@ class FileFormat(StrEnum):
 
 
 class DraftNotReadyError(ConflictError):
-    def __init__(self) -> None:
-        super().__init__("This draft is not ready yet.", code="draft_not_ready")
+    def __init__(self, message: str = "This draft is not ready yet.") -> None:
+        super().__init__(message, code="draft_not_ready")
 
 
 @dataclass(frozen=True)

@@ -16,9 +16,6 @@ def require_deliverable_address(address: str) -> str:
     # Few mail servers deliver to a non-ASCII address, and an accent in one is nearly always a typing error.
     if not address.isascii():
         raise ValueError("Remove the accents from this email address.")
-    # A header parser would decode this as an RFC 2047 encoded word, giving a different address.
-    if "=?" in address:
-        raise ValueError("Remove “=?” from this email address.")
     return address
 
 

@@ -11,6 +11,7 @@ from backsheet.core.scope import WorkspaceScope
 from backsheet.dispatches import transitions
 from backsheet.dispatches.attempts import attempt_dispatch
 from backsheet.dispatches.checks import (
+    require_current_copy,
     require_no_dispatch_in_progress,
     require_not_superseded,
     require_sendable,
@@ -149,6 +150,7 @@ def retry_dispatch(scope: WorkspaceScope, draft_id: UUID, dispatch_id: UUID) -> 
     require_verified_sender(scope)
     require_uncancelled(draft)
     require_no_dispatch_in_progress(scope, draft)
+    require_current_copy(scope, draft, dispatch)
     require_not_superseded(scope, draft, dispatch)
     enqueue_email(scope, dispatch)
     record_audit_event(scope, "dispatch.retried", dispatch.id, draft_id=draft.id)

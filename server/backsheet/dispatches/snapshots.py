@@ -4,6 +4,7 @@ from backsheet.core.enums import ContactRole, DocumentType, Role
 from backsheet.core.scope import WorkspaceScope
 from backsheet.documents.blocks import Recipient
 from backsheet.documents.contacts import Contact
+from backsheet.documents.content import dump_printed_content
 from backsheet.documents.snapshot import DocumentFacts, DocumentSnapshot, MatterFacts
 from backsheet.drafts.content import read_content
 from backsheet.fee_notes.vat import get_vat_rate_pct
@@ -42,8 +43,12 @@ def is_addressed_to_solicitor(draft: Draft) -> bool:
     )
 
 
+def collect_matter_facts(draft: Draft) -> MatterFacts:
+    return MatterFacts.model_validate(draft.matter) if draft.matter else MatterFacts()
+
+
 def collect_facts(draft: Draft, workspace: Workspace, counsel: Member, template: Template) -> DocumentFacts:
-    matter = MatterFacts.model_validate(draft.matter) if draft.matter else MatterFacts()
+    matter = collect_matter_facts(draft)
     return DocumentFacts(
         counsel_name=format_counsel_name(counsel.display_name, workspace.post_nominals),
         practice=workspace,
@@ -82,5 +87,11 @@ def load_snapshot(scope: WorkspaceScope, draft: Draft) -> DocumentSnapshot:
 
 
 def has_content_changed(draft: Draft, snapshot: DocumentSnapshot) -> bool:
+    """Compare the type, matter, text and fee lines. An issued fee note keeps those that it had at issue."""
+    if snapshot.facts.fee_note_number:
+        return False
+    if (draft.type, collect_matter_facts(draft)) != (snapshot.type, snapshot.facts.matter):
+        return True
     content = read_content(draft)
-    return (content.body, content.fee_lines) != (snapshot.body, snapshot.fee_lines)
+    sent_content = dump_printed_content(snapshot.body, snapshot.fee_lines)
+    return dump_printed_content(content.body, content.fee_lines) != sent_content

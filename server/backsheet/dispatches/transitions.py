@@ -1,6 +1,7 @@
 """Every change of a dispatch's status. The caller holds the locks of the draft and the dispatch.
 
 pending -> sending -> sent | failed | unconfirmed      failed, partly sent -> pending (Retry)
+pending -> failed (it expired, or its sender lost access)
 unconfirmed -> sent | failed (a person's decision; nothing else resends an unconfirmed message)
 """
 

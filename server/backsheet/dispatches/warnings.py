@@ -23,6 +23,7 @@ CONFIDENTIAL_TYPES = {
     DocumentType.FEE_NOTE,
 }
 MAX_LISTED_CHARACTER_COUNT = 10
+OUTDATED_BALANCE_MESSAGE = "The fee note’s balance has changed since this was drafted."
 
 Warnings = Iterator[tuple[WarningCode, str]]
 
@@ -105,14 +106,18 @@ def find_unconfirmed_warnings(scope: WorkspaceScope, draft: Draft, addresses: li
         yield WarningCode.UNCONFIRMED_DISPATCH, f"An earlier email to {address} may already have arrived."
 
 
-def find_balance_warnings(scope: WorkspaceScope, draft: Draft) -> Warnings:
+def has_outdated_balance(scope: WorkspaceScope, draft: Draft) -> bool:
     statement = (
         scope.select_rows(FeeLetter)
         .join(IssuedFeeNote, IssuedFeeNote.id == FeeLetter.fee_note_id)
         .where(FeeLetter.draft_id == draft.id, FeeLetter.quoted_balance != IssuedFeeNote.balance)
     )
-    if scope.session.scalar(statement):
-        yield WarningCode.OUTDATED_BALANCE, "The fee note’s balance has changed since this was drafted."
+    return scope.session.scalar(statement) is not None
+
+
+def find_balance_warnings(scope: WorkspaceScope, draft: Draft) -> Warnings:
+    if has_outdated_balance(scope, draft):
+        yield WarningCode.OUTDATED_BALANCE, OUTDATED_BALANCE_MESSAGE
 
 
 def list_warnings(

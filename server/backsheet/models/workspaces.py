@@ -54,3 +54,7 @@ class Member(WorkspaceRow):
     email: Mapped[str]
     display_name: Mapped[str]
     sign_off: Mapped[str] = mapped_column(default="Kind regards")
+
+    @property
+    def can_send(self) -> bool:
+        return self.status is MemberStatus.ACTIVE and self.role is not Role.VIEWER

@@ -28,7 +28,7 @@ def refuse_mistyped_address(smtp_stub):
 def run_recovery_after_timeout(context):
     with context.begin() as unit:
         unit.session.execute(
-            update(Dispatch).values(status_changed_at=get_current_time() - timedelta(hours=1))
+            update(Dispatch).values(status_changed_at=get_current_time() - timedelta(minutes=2))
         )
     recover_dispatches(context)
 

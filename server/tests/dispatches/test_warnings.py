@@ -5,8 +5,9 @@ from backsheet.documents.blocks import DraftBody
 from backsheet.documents.content import FlagCode, ReviewFlag
 from tests.documents.samples import build_fixed_line
 from tests.support.callers import read_json
+from tests.support.captures import draft_text
 from tests.support.dispatch_calls import insert_fee_note, post_dispatch
-from tests.support.draft_calls import edit_block, get_draft
+from tests.support.draft_calls import edit_block, get_draft, post_draft_command
 from tests.support.factories import SOLICITOR, create_matter, insert_draft
 from tests.support.fee_calls import issue_fee, post_payment
 
@@ -157,3 +158,13 @@ def test_sending_again_to_a_refused_address_gives_no_warning(owner, letter_id, s
     send_draft(owner, letter_id, cc=["other@example.com"])
 
     assert list_warning_codes(owner, letter_id) == []
+
+
+def test_regenerating_the_same_text_keeps_the_already_sent_warning(owner, send_draft, run_jobs):
+    draft_id = draft_text(owner, "Letter to Orla Keane. The motion was adjourned.")["id"]
+    send_draft(owner, draft_id)
+
+    read_json(post_draft_command(owner, draft_id, "regenerate"))
+    run_jobs()
+
+    assert "already_sent" in list_warning_codes(owner, draft_id)
