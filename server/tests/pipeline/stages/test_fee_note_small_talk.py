@@ -3,6 +3,10 @@ import pytest
 from tests.support.dictation import draft_fee_note, list_flag_codes, list_nets
 
 
+def list_amount_quotes(content):
+    return [flag.quote for flag in content.review_flags if flag.code == "uncertain_amount"]
+
+
 @pytest.mark.parametrize(
     "story",
     [
@@ -12,20 +16,33 @@ from tests.support.dictation import draft_fee_note, list_flag_codes, list_nets
         "It's twenty past six.",
         "The judge rose at five to eleven.",
         "I'm on the 17.35 to Galway.",
-        "They were looking for €38,000.",
-        "They're 40k apart.",
-        "The rent was 1900 a month.",
-        "The flat cost €340,000.",
         "I'm in court in half an hour.",
-        "He was earning €45 an hour.",
         "She holds 35% and has asked me twice.",
     ],
 )
-def test_a_figure_in_clear_narrative_is_neither_charged_nor_flagged(story):
+def test_a_narrative_count_or_time_is_neither_charged_nor_flagged(story):
     content = draft_fee_note(f"{story} Motion €400. Drafting 2h.")
 
     assert list_nets(content) == ["400.00", "600.00"]
     assert "uncertain_amount" not in list_flag_codes(content)
+
+
+@pytest.mark.parametrize(
+    ("story", "expected_quote"),
+    [
+        ("They were looking for €38,000.", "€38,000"),
+        ("They're 40k apart.", "€40,000"),
+        ("The flat cost €340,000.", "€340,000"),
+        ("It settled on the steps for sixty five grand.", "€65,000"),
+        ("He was earning €45 an hour.", "€45 an hour"),
+        ("Advice on €250k Part 36 offer,", "€250,000"),
+    ],
+)
+def test_a_sum_that_no_line_uses_is_flagged_and_not_charged(story, expected_quote):
+    content = draft_fee_note(f"{story} Motion €400.")
+
+    assert list_nets(content) == ["400.00"]
+    assert list_amount_quotes(content) == [expected_quote]
 
 
 @pytest.mark.parametrize(

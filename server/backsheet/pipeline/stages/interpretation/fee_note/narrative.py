@@ -51,29 +51,27 @@ INVOLVEMENT_WORDS = load_words("fees.involvement_words")
 PRICING_VERBS = load_words("fees.pricing_verbs")
 CHARGING_WORDS = load_words("fees.charging_words")
 FEE_EVIDENCE_WORDS = CHARGING_WORDS | BILLABLE_WORDS
-# Below this, a sum that somebody else offers or pays could be a fee.
-MIN_CERTAIN_CASE_SUM = 5000
 # From this up, a sum is about the case unless its sentence names work or a fee.
 MIN_IMPLIED_CASE_SUM = 50_000
-# Below this, such a sum is flagged unless its clause says whose it is.
-MAX_LIKELY_FEE = 150_000
 # A figure within this factor of the last charge could be meant to change it.
 MAX_REVISION_FACTOR = 3
 UNUSED_SUM = Uncertainty(FlagCode.UNCERTAIN_AMOUNT, "“{quote}” was mentioned but is not charged on any line.")
 
 
 def classify_narrative_figure(tokens: Tokens, index: int, last_charge: Token | None) -> Token | None:
-    """Return the figure at `index` as a WORD, flagged if it is in doubt, or None if it may be charged."""
+    """Return the figure at `index` as a WORD, flagged if it is money or in doubt. None means chargeable."""
     clause = find_figure_clause(tokens, index, last_charge)
+    figure = clause.figure
     if is_topic(tokens, index):
-        is_doubtful = clause.figure.number < MIN_CERTAIN_CASE_SUM
+        is_doubtful = True
     elif has_non_fee_unit(clause):
         is_doubtful = may_be_item(clause) or may_extend_work(clause)
     elif is_case_sum(clause) or is_narrated(clause):
-        is_doubtful = may_be_own_figure(clause)
+        is_doubtful = (is_sum(figure) and figure.may_be_charge) or may_be_own_figure(clause)
     else:
         return None
-    return replace(clause.figure, kind=TokenKind.WORD, uncertainty=UNUSED_SUM if is_doubtful else None)
+    is_flagged = is_doubtful or figure.kind in (TokenKind.MONEY, TokenKind.RATE)
+    return replace(figure, kind=TokenKind.WORD, uncertainty=UNUSED_SUM if is_flagged else None)
 
 
 def is_topic(tokens: Tokens, index: int) -> bool:
@@ -160,31 +158,20 @@ def is_verb_phrase(words: Tokens) -> bool:
 
 
 def may_be_own_figure(clause: FigureClause) -> bool:
-    """Return whether a figure that reads as narrative could still be a fee, or change the last one."""
+    """Return whether a narrative duration or count could still be a fee, or change the last one."""
     figure, last_charge = clause.figure, clause.last_charge
     if figure.kind is TokenKind.DURATION and figure.number > MAX_HOURS:
         return may_be_item(clause)
-    if has_key(clause.words, OWN_FEE_WORDS):
-        return True
-    if figure.number >= MIN_IMPLIED_CASE_SUM:
-        has_other_owner = (
-            has_key(clause.words, CASE_WORDS) or find_third_party_predicate(clause.before) is not None
-        )
-        return not has_other_owner and figure.number < MAX_LIKELY_FEE
-    if has_key(clause.words, CASE_SUM_WORDS):
-        return not is_statement(clause.before) or has_key(clause.before, PRICING_VERBS)
-    is_fee_sized = is_sum(figure) and figure.may_be_charge and 1 <= figure.number < MIN_CERTAIN_CASE_SUM
     is_comparable = last_charge is not None and (
         last_charge.number / MAX_REVISION_FACTOR <= figure.number <= last_charge.number * MAX_REVISION_FACTOR
     )
     # As in "the engineer was an hour".
     is_measure = has_key(clause.before[-1:], ("was", "were")) and clause.before[0].key not in ("he", "she")
     return (
-        is_fee_sized
-        or is_comparable
+        is_comparable
         or is_measure
         or may_be_item(clause)
-        or has_key(clause.words, INVOLVEMENT_WORDS)
+        or has_key(clause.words, OWN_FEE_WORDS | INVOLVEMENT_WORDS)
         or has_billable_word(clause.since_last_charge)
     )
 

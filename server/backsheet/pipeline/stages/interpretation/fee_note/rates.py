@@ -50,8 +50,10 @@ def assign_rates(state: FeeNoteState, usual_rate: Decimal) -> None:
             entry.rate = general_rate or usual_rate
             if has_special_rate and general_rate is None:
                 entry.warnings.append("No rate was given for this line, so your usual rate was used.")
-    used_rates = {usual_rate, *(entry.rate for entry in hourly_entries)}
+    used_rates = {entry.rate for entry in hourly_entries}
     state.mark_used([rate for rate in rates if rate.number in used_rates])
+    # "My usual rate" is not a sum, so no line has to use it.
+    state.mark_used([rate for rate in rates if rate.number == usual_rate and rate.text[0] not in "€£$"])
 
 
 def list_replacement_cues(statement: Statement, previous_rate: Token) -> Tokens:
