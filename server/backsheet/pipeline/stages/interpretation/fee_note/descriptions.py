@@ -22,7 +22,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
 )
 from backsheet.pipeline.stages.people import is_possessive
 from backsheet.pipeline.stages.rendering import capitalize_first, render_tokens
-from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token
+from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, has_key
 
 PREAMBLE_ENDINGS = load_phrases("fees.preamble_endings")
 PROCEEDING_WORDS = load_words("fees.hearing_words", "fees.proceeding_words")
@@ -39,7 +39,7 @@ def select_description(before: Tokens, after: Tokens, context: Tokens) -> list[T
     earlier = select_phrases(remove_matter_phrase(remove_matter_name(before[find_preamble_end(before) :])))
     later = select_phrases(after, default_index=0)
     # "Refresher €900 for day two" is one phrase.
-    continuation = trim_end(next(split_clauses(after))) if get_key(after, 0) in PREPOSITIONS else []
+    continuation = trim_end(next(split_clauses(after))) if has_key(after[:1], PREPOSITIONS - {"plus"}) else []
     if earlier and has_description(continuation) and not any(list_narration(continuation)):
         phrases = [*earlier[:-1], [*earlier[-1], *continuation]]
     elif any(map(has_billable_word, later)) and not any(map(has_billable_word, earlier)):

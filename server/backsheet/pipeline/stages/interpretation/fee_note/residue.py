@@ -1,11 +1,12 @@
-"""Finds the words that no rule accounted for. A fee note with any is flagged.
+"""Finds the words that no rule applied, and that show some sign of changing a figure.
 
-A figure, a modifier or a word of adjustment must have been used by a rule, wherever it is. From the first
-line on, so must every other word, unless it describes a line, is neutral or is in a clause of small talk.
+A figure, a modifier or a word of adjustment is such a sign anywhere. After the first figure, so is a word
+about money, work with no figure, and a denial or command that points to a line. The rest is small talk.
 """
 
 import re
 from collections.abc import Iterator
+from itertools import dropwhile, pairwise
 
 from backsheet.pipeline.stages.interpretation.fee_note.clauses import is_statement, list_clause_ranges
 from backsheet.pipeline.stages.interpretation.fee_note.entries import FeeNoteState
@@ -17,9 +18,7 @@ from backsheet.pipeline.stages.interpretation.fee_note.modifiers import (
     find_modifiers,
 )
 from backsheet.pipeline.stages.interpretation.fee_note.noun_phrases import (
-    BILLABLE_WORDS,
-    GENERIC_DESCRIPTIONS,
-    NEUTRAL_WORDS,
+    WORK_VERBS,
     has_billable_word,
     is_common_noun,
     list_narration,
@@ -30,9 +29,9 @@ from backsheet.pipeline.stages.lexicon.phrases import PhraseSet, load_phrases, l
 from backsheet.pipeline.stages.lexicon.word_classes import (
     EXPENSE_WORDS,
     FUNCTION_WORDS,
-    MATTER_NOUNS,
     WORK_WORDS,
-    is_common_word,
+    get_lemmas,
+    is_base_verb,
 )
 from backsheet.pipeline.stages.rendering import render_tokens
 from backsheet.pipeline.stages.tokens import (
@@ -45,23 +44,25 @@ from backsheet.pipeline.stages.tokens import (
     get_token,
     has_key,
     has_kind,
-    strip_boundaries,
 )
 
 ADJUSTMENT_CUES = load_phrases("fees.adjustment_cues")
 EVERYDAY_CUES = load_phrases("fees.everyday_cues")
 HARMLESS_PHRASES = load_phrases("fees.harmless_phrases", "fee_modifiers.vat.reasons", "instructions.asides")
-HARMLESS_WORDS = NEUTRAL_WORDS | GENERIC_DESCRIPTIONS | MATTER_NOUNS - BILLABLE_WORDS
 MONEY_WORDS = load_words("fees.money_words")
-FEE_WORDS = MONEY_WORDS | load_words("fees.comparison_words") | WORK_WORDS | EXPENSE_WORDS
+CHANGE_CUES = load_phrases("fees.money_words", "fees.change_cues")
 POINTER_WORDS = load_words("fees.pointer_words")
-DOUBT_WORDS = load_words("fees.doubt_words")
+NEGATORS = load_words("fees.negators")
+DOUBT_WORDS = NEGATORS | load_words("fees.doubt_words")
+PAYMENT_WORDS = load_words("fees.charging_words", "fees.payment_words")
 OTHER_LINE_WORDS = load_words("fees.other_line_words")
 OFFICE_WORDS = load_words("fees.office_words")
 # A modifier of one of these kinds is accounted for only if a rule marked it as used.
 APPLIED_KINDS = frozenset(
     {ModifierKind.RATE, ModifierKind.VAT, ModifierKind.PER_UNIT, ModifierKind.REVISION, ModifierKind.WAIVER}
 )
+# How far into a clause the "that" of "get rid of that" may be, in tokens.
+MAX_POINTER_DISTANCE = 4
 # "1:30", "2-3hrs" and "€200ish".
 UNREAD_FIGURE_PATTERN = re.compile(r"[€£]?[0-9.,]+(?:[ap]m)?[:x-][0-9.,]+[a-z]{0,5}|.*[€£].*")
 
@@ -69,6 +70,10 @@ UNREAD_FIGURE_PATTERN = re.compile(r"[€£]?[0-9.,]+(?:[ap]m)?[:x-][0-9.,]+[a-z
 class ResidueFinder:
     def __init__(self, state: FeeNoteState) -> None:
         self._state = state
+        self._passages = state.introduction + [
+            tokens for entry in state.entries for tokens in (entry.item.tokens, *entry.item.remarks)
+        ]
+        self._has_stated_rate = any(has_kind(tokens, TokenKind.RATE) for tokens in self._passages)
         self._first_figure_offset = state.entries[0].item.charge.start
         self._last_figure_offset = max(entry.charge.start for entry in state.entries)
         self._first_line_offset = min(
@@ -82,20 +87,13 @@ class ResidueFinder:
         }
 
     def find_residue(self) -> Iterator[Tokens]:
-        """Yield, for each passage, the clauses from the first that is unaccounted for to the last."""
-        passages = [
-            *self._state.introduction,
-            *(tokens for entry in self._state.entries for tokens in (entry.item.tokens, *entry.item.remarks)),
-        ]
-        for tokens in passages:
-            if clauses := self._list_unaccounted_clauses(tokens):
-                yield strip_boundaries(tokens[clauses[0].start : clauses[-1].stop]) or tokens
+        for tokens in self._passages:
+            yield from self._find_doubtful_words(tokens)
 
-    def _list_unaccounted_clauses(self, tokens: Tokens) -> list[range]:
-        significant, harmless = (
-            collect_indexes(ADJUSTMENT_CUES, tokens),
-            collect_indexes(HARMLESS_PHRASES, tokens),
-        )
+    def _find_doubtful_words(self, tokens: Tokens) -> Iterator[Tokens]:
+        """Yield, for each doubtful clause, the words from the first that is left over to the last."""
+        significant = collect_indexes(ADJUSTMENT_CUES, tokens)
+        harmless = collect_indexes(HARMLESS_PHRASES, tokens)
         for modifier in find_modifiers(tokens):
             indexes = set(range(modifier.start, modifier.end))
             significant |= indexes
@@ -108,23 +106,22 @@ class ResidueFinder:
         suspect = collect_indexes(EVERYDAY_CUES, tokens) | {
             index for index in unused if is_stray_figure(tokens, index)
         }
-        unaccounted = []
-        for clause_range in list_clause_ranges(tokens):
+        for clause_range in split_after_charges(tokens):
             clause = tokens[clause_range.start : clause_range.stop]
-            leftover = unused.intersection(clause_range)
-            words = [tokens[index] for index in sorted(leftover) if self._is_leftover(tokens[index])]
-            if (
-                leftover & significant
-                or (leftover & suspect and not self._is_opening_narrative(clause))
-                or not self._is_small_talk(words, clause, tokens)
-            ):
-                unaccounted.append(clause_range)
-        return unaccounted
+            indexes = unused.intersection(clause_range)
+            cues = indexes & (significant if self._is_opening_narrative(clause) else significant | suspect)
+            leftover = sorted(cues | {index for index in indexes if self._is_leftover(tokens[index])})
+            words = [tokens[index] for index in leftover]
+            if cues or (words and self._may_change_line(words, clause, tokens)):
+                yield tokens[leftover[0] : leftover[-1] + 1] if count_words(words) else tokens
 
     def _needs_rule(self, modifier: Modifier, tokens: Tokens) -> bool:
         if modifier.kind is ModifierKind.REJECTION:
             # "Eight hundred, not seven hundred" needs no rule unless seven hundred is still charged.
             return tokens[modifier.end - 1].number in self._charged_numbers
+        if modifier.kind is ModifierKind.NOISE and tokens[modifier.end - 1].key == "rate":
+            # "The legal aid rate" needs a figure.
+            return not (self._has_stated_rate or has_kind(tokens, TokenKind.MONEY))
         first = tokens[modifier.start]
         if modifier.kind is ModifierKind.REVISION:
             # "Sorry" could be a correction only if more is said, after a figure.
@@ -144,67 +141,76 @@ class ResidueFinder:
             and not (has_key(clause, MONEY_WORDS) or has_billable_word(clause))
         )
 
-    def _is_small_talk(self, words: Tokens, clause: Tokens, passage: Tokens) -> bool:
-        """Return whether none of `words`, which are left over from `clause`, could be about a line."""
-        if all(map(is_harmless, words)):
-            return True
+    def _may_change_line(self, words: Tokens, clause: Tokens, passage: Tokens) -> bool:
+        """`words` are left over from `clause`, and hold no figure or modifier."""
+        charge = next((token for token in passage if token.kind in CHARGE_KINDS), None)
+        has_terms = any(find_modifiers(clause, ModifierKind.RATE, ModifierKind.VAT))
         if clause[-1].start < self._first_line_offset:
-            return not (has_rate_or_vat(clause) and has_key(words, DOUBT_WORDS | WORK_WORDS | EXPENSE_WORDS))
-        late_words = [token for token in words if token.start > self._first_figure_offset]
-        has_verb = any(list_narration(words))
-        names_line = collect_stems(render_tokens(late_words)) & self._description_stems
-        if names_line or (has_billable_word(late_words) and not has_verb):
-            return False
-        # In "leave out the travel, it isn't worth charging", the clause is the reason for what a rule did.
-        if has_verb and self._has_applied_change(passage) and not has_key(words, OTHER_LINE_WORDS):
+            return has_terms and has_key(words, DOUBT_WORDS | WORK_WORDS | EXPENSE_WORDS)
+        leads_to_charge = charge is not None and clause[0].start <= charge.start
+        if (has_terms or leads_to_charge) and has_key(words, DOUBT_WORDS):
             return True
-        if has_key(late_words, FEE_WORDS) or any(map(is_quantity, late_words)):
+        # In "the opinion, which Tom wrote, €500", the fee could be somebody else's.
+        if (
+            leads_to_charge
+            and words[0].key == "which"
+            and any(token.text[:2].istitle() and token.key != "i" for token in words[1:])
+        ):
+            return True
+        # In "the paperwork is at €200 an hour", the noun may mean a line that has another description.
+        if has_terms and any(
+            first.key == "the" and is_common_noun(second) for first, second in pairwise(words)
+        ):
+            return True
+        words = [token for token in words if token.start > self._first_figure_offset]
+        if self._names_work(words):
+            return True
+        # In "leave out the travel, it isn't worth charging", the clause is the reason for what a rule did.
+        if (
+            is_statement(clause)
+            and self._has_applied_change(passage)
+            and not has_key(words, OTHER_LINE_WORDS)
+        ):
             return False
-        return not may_qualify_line(words, clause, passage)
+        return has_change_cue(words) or (not leads_to_charge and acts_on_line(words))
+
+    def _names_work(self, words: Tokens) -> bool:
+        """Match "the motion can wait", which names a line, and "and the reply", which has no figure."""
+        is_item = not any(list_narration(words)) or has_key(words, WORK_VERBS | {"also", "too"})
+        return bool(
+            collect_stems(render_tokens(words)) & self._description_stems
+            or (has_billable_word(words) if is_item else has_key(words, WORK_WORDS | EXPENSE_WORDS))
+        )
 
     def _has_applied_change(self, passage: Tokens) -> bool:
         modifiers = find_modifiers(passage, ModifierKind.WAIVER, ModifierKind.REVISION)
         return any(passage[modifier.start].start in self._state.used_offsets for modifier in modifiers)
 
 
-def may_qualify_line(words: Tokens, clause: Tokens, passage: Tokens) -> bool:
-    """Return whether `words`, which name no work or money, could be about a line where they stand."""
-    charge = next((token for token in passage if token.kind in CHARGE_KINDS), None)
-    has_verb = any(list_narration(words))
-    # Words that lead up to a figure introduce it. Those that follow it may qualify it.
-    if charge and charge in clause:
-        later_words = [token for token in words if token.start > charge.start]
-        return has_key(words, DOUBT_WORDS) or not all(map(is_harmless, later_words))
-    # In "the opinion, which Tom wrote, €500", the fee could be somebody else's.
-    if charge and has_verb and clause[0].start < charge.start:
-        return has_key(words, DOUBT_WORDS) or (has_key(words, {"which"}) and any(map(is_name, words)))
-    # In "the paperwork is at €200 an hour", the noun may mean a line that has another description.
-    if has_rate_or_vat(clause):
-        return has_key(words, DOUBT_WORDS) or any(map(is_common_noun, words))
-    # A few words with no verb, beside a figure, qualify that figure.
-    is_qualifier = charge is not None and not has_verb
-    return is_qualifier or (has_key(words, POINTER_WORDS) and not has_key(clause, OFFICE_WORDS))
+def split_after_charges(tokens: Tokens) -> list[range]:
+    """Return the clauses. In unpunctuated speech, the words after a figure may start one."""
+    ends = {indexes.stop for indexes in list_clause_ranges(tokens)}
+    ends |= {index + 1 for index, token in enumerate(tokens) if token.kind in CHARGE_KINDS}
+    return [range(start, end) for start, end in pairwise([0, *sorted(ends)])]
 
 
-def has_rate_or_vat(clause: Tokens) -> bool:
-    return any(find_modifiers(clause, ModifierKind.RATE, ModifierKind.VAT))
+def has_change_cue(words: Tokens) -> bool:
+    denies_charge = has_key(words, NEGATORS) and has_key(words, PAYMENT_WORDS)
+    return denies_charge or any(token.number > 1 for token in words) or bool(CHANGE_CUES.find_first(words))
 
 
-def is_quantity(token: Token) -> bool:
-    return token.kind in (TokenKind.NUMBER, TokenKind.PERIOD) and token.key != "one"
+def acts_on_line(words: Tokens) -> bool:
+    """Match "park that" and "that never happened", but not "post it", where "it" is the fee note."""
+    words = list(dropwhile(lambda token: token.key in ("and", "so", "but", "just", "ill", "we'll"), words))
+    if not has_key(words[:MAX_POINTER_DISTANCE], POINTER_WORDS) or has_key(words, OFFICE_WORDS):
+        return False
+    verb = words[0].key
+    is_command = is_base_verb(verb) or not (verb in FUNCTION_WORDS or get_lemmas(verb) or is_statement(words))
+    return is_command or (has_key(words[:2], POINTER_WORDS) and has_key(words, NEGATORS))
 
 
 def collect_indexes(phrases: PhraseSet, tokens: Tokens) -> set[int]:
     return {index for match in phrases.find_all(tokens) for index in range(match.start, match.end)}
-
-
-def is_harmless(token: Token) -> bool:
-    return is_name(token) or token.dates is not None or token.key in HARMLESS_WORDS
-
-
-def is_name(token: Token) -> bool:
-    is_proper_noun = token.text.istitle() and token.kind is TokenKind.WORD and not is_common_word(token.key)
-    return is_proper_noun or token.is_party or token.is_contact or token.kind is TokenKind.PERSON
 
 
 def is_stray_figure(tokens: Tokens, index: int) -> bool:
