@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.dictation import draft_one, list_block_texts
+from tests.support.dictation import draft_one, list_block_texts, list_flag_codes
 
 CONTENT = "The warrant is bad."
 
@@ -89,3 +89,36 @@ def test_a_fact_before_the_instruction_is_kept(sentence):
     draft = draft_one(f"{sentence} This is an opinion in Kinsella. {CONTENT} {CONTENT} {CONTENT}")
 
     assert list_block_texts(draft.content)[0].startswith(sentence)
+
+
+@pytest.mark.parametrize(
+    "template",
+    [
+        "Opinion in Kinsella. Centre that and underline it. {}",
+        "Opinion in Kinsella. Excuse my voice. {}",
+        "Opinion in Kinsella. {} Nice big font and double spacing, please.",
+        "Note on Kinsella so I don't lose it. {}",
+        "note on kinsella before i lose signal the warrant is bad",
+        "opinion in kinsella capitals for the title the warrant is bad",
+    ],
+)
+def test_unlisted_small_talk_is_left_out_with_a_flag(template):
+    content = draft_one(template.format(CONTENT)).content
+
+    assert (list_block_texts(content), list_flag_codes(content)) == ([CONTENT], ["omitted_content"])
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_words"),
+    [
+        ("Note on Kinsella. I'm worried about the car. Get it inspected.", "worried about the car"),
+        ("Note on Kinsella. Fix the pagination.", "Fix the pagination"),
+        ("Note on Kinsella. Before I go home, ring Fergal.", "I go home"),
+        ("Note to self. I'm on the early flight. Bring the robes.", "early flight"),
+        ("Opinion in Nguyen. The clause is on the front. It is in bold capitals.", "bold capitals"),
+        ("Opinion in Nguyen. Low margins, and a poor summer, closed the shop.", "Low margins"),
+        ("opinion in nguyen the headings in the lease do not affect its construction", "The headings"),
+    ],
+)
+def test_content_in_the_vocabulary_of_small_talk_is_kept(text, expected_words):
+    assert expected_words in " ".join(list_block_texts(draft_one(text).content))

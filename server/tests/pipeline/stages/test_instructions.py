@@ -83,6 +83,37 @@ def test_the_type_does_not_depend_on_a_set_form_of_words(text, expected_type):
     assert draft_one(text).type == expected_type
 
 
+@pytest.mark.parametrize(
+    "text",
+    [
+        "I'm owed for Kinsella. The replies took two hours, and the motion is €425.",
+        "It's Kinsella I want billed, when you have a moment. Advice on proofs, two hours.",
+        "Fergal has asked what he owes me. It's €900 for the bail application.",
+        "Darren Kinsella should be charged two hours for drafting the grounds.",
+        "Kinsella. The injunction, €3,500. Note of the hearing, half an hour. See that it's billed.",
+    ],
+)
+def test_priced_work_with_a_word_of_billing_is_a_fee_note(text):
+    assert draft_one(text).type == "fee_note"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_type"),
+    [
+        ("The client owes the bank €40,000 and the hearing is on Monday.", "note"),
+        ("The builder's invoice was €40,000 and the trial is in May.", "note"),
+        (
+            "Opinion in Nguyen. €18,600 is claimed for the rent review. The landlord charged too much.",
+            "brief",
+        ),
+        ("Letter to Emer. €500 is due for the opinion. Please pay my fees.", "letter"),
+        ("Hi Noreen, could you chase my fees? It's €500 for the opinion and €300 for the motion.", "email"),
+    ],
+)
+def test_a_document_about_money_is_not_a_fee_note(text, expected_type):
+    assert draft_one(text).type == expected_type
+
+
 def test_a_pronoun_that_may_mean_the_recipient_is_flagged():
     draft = draft_one("Tell Emer that her Nguyen papers have arrived and that she should ring me.")
 

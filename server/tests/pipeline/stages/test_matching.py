@@ -28,6 +28,8 @@ from tests.support.dictation import CONTEXT, PRACTICE, draft_one
         ("Kinsella can wait until it settles. It's Nguyen I want billed. Motion, €400.", "NGU/2026/030"),
         ("Park Kinsella for now and bill Nguyen. Motion, €400.", "NGU/2026/030"),
         ("Attendance note. I went out to see Linh Nguyen at the shop.", "NGU/2026/030"),
+        ("Kinsella's over. Fee note for the whole thing. Trial, €2,000.", "KIN/2026/032"),
+        ("Wisniewski has settled. Bill the scaffolding one. Motion, €400.", "WIS/2026/024"),
         ("Email Orla about the haulage claim. The defence is in.", "GAL/2026/011"),
     ],
 )
@@ -59,6 +61,12 @@ def test_a_draft_is_filed_by_reference_client_or_title(text, expected_reference)
         "Note on Kinsella. The lease has expired and the landlord is impatient. Sorry, wrong file.",
         "Note on Kinsella. The lease has expired. Did I say Kinsella? It is Hegarty.",
         "Email Orla about the hospital claim. I can take it on.",
+        "Kinsella's done. Bill the lease one. Two hours drafting.",
+        "kinsella's done bill the lease one two hours drafting",
+        "That's Kinsella finished. Fee note for the other case, two hours drafting.",
+        "I've just come out of Kinsella. Note on the farm dispute. The map is wrong.",
+        "Kinsella rang about his other case. Bill that one, two hours advice.",
+        "So much for Kinsella. Fee note for the widow, opinion €400.",
         "Email Fergal. The Kinsella Motors case has come in.",
         "Note on Kinsella. The notice under the lease was served late. Wrong file, put that on Nguyen.",
     ],
@@ -142,6 +150,12 @@ def test_an_ordinary_use_of_a_word_in_the_title_files_nothing(title, text):
 )
 def test_a_further_word_chooses_between_matters_of_one_name(text, expected_title, other_title):
     assert match_title(text, [expected_title, other_title]) == expected_title
+
+
+def test_a_professional_title_matches_its_abbreviation():
+    title = "Medical Council v Dr Farouk"
+
+    assert match_title("Doctor Farouk has sent the records.", [title]) == title
 
 
 def test_a_second_matter_named_by_ordinary_words_stops_the_first_being_chosen():

@@ -1,6 +1,6 @@
 """Recognises a namesake of a party: another person, company or case with the same name."""
 
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.phrases import load_entry, load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     GIVEN_NAMES,
     ORGANIZATION_WORDS,
@@ -18,7 +18,7 @@ from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, 
 COMPANY_WORDS = ORGANIZATION_WORDS - load_words("matters.neutral_followers")
 NAMESAKE_FOLLOWERS = load_phrases("matters.namesake_followers")
 PROSECUTION_WORDS = load_words("matters.prosecution_words")
-PROFESSIONAL_TITLES = load_words("matters.professional_titles")
+PROFESSIONAL_TITLES = [frozenset(title.split()) for title in load_entry("matters.professional_titles")]
 PARTY_LINKS = VERSUS_WORDS | {"and"}
 
 
@@ -82,7 +82,8 @@ def has_other_profession(profile: MatterProfile, token: Token) -> bool:
         profile.matter.client_name,
         *(contact.name for contact in profile.matter.contacts),
     )
-    return title in PROFESSIONAL_TITLES and not any(title in split_name(name) for name in names)
+    spellings = next((spellings for spellings in PROFESSIONAL_TITLES if title in spellings), None)
+    return spellings is not None and all(spellings.isdisjoint(split_name(name)) for name in names)
 
 
 def is_known_word(profile: MatterProfile, word: str) -> bool:

@@ -3,6 +3,13 @@
 from backsheet.pipeline.stages.contracts import MatterRecord
 from backsheet.pipeline.stages.interpretation.protocol import ParsedDraft
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    DETERMINERS,
+    FUNCTION_WORDS,
+    MATTER_NOUNS,
+    PREPOSITIONS,
+)
+from backsheet.pipeline.stages.matching.conflicts import is_known_word
 from backsheet.pipeline.stages.matching.contacts import find_contact
 from backsheet.pipeline.stages.matching.evidence import Evidence, Prominence
 from backsheet.pipeline.stages.matching.mentions import Mention
@@ -17,11 +24,14 @@ REPLACEMENT_CUES = load_phrases("matters.replacement_cues")
 REFILING_CUES = load_phrases("matters.refiling_cues")
 WITHDRAWAL_CUES = load_phrases("matters.withdrawal_cues")
 MISNOMER_CUES = load_phrases("matters.misnomer_cues")
+COMPLETION_CUES = load_phrases("matters.completion_cues")
+NEUTRAL_WORDS = load_words("matters.neutral_descriptions", "matters.neutral_followers", "fees.work_words")
 DOUBT_WORDS = load_words("matters.doubt_words")
 # The most tokens between a name and the cue that replaces it, between two names, and from a cue to a name.
 MAX_REPLACEMENT_DISTANCE = 4
 MAX_CORRECTION_DISTANCE = 14
 MAX_REFILING_DISTANCE = 8
+MAX_DESCRIPTION_TOKEN_COUNT = 5
 
 
 def excludes_matter(tokens: Tokens, mentions: list[Mention], prominences: list[Prominence]) -> bool:
@@ -42,6 +52,36 @@ def introduces_unknown_name(tokens: Tokens, prominences: list[Prominence]) -> bo
         and not (token.is_party or token.is_contact)
         for index, token in enumerate(tokens[2:], 2)
     )
+
+
+def describes_other_matter(tokens: Tokens, evidence: Evidence, prominences: list[Prominence]) -> bool:
+    """Match "Kinsella's done. Bill the lease one", where the description has no word of the named matter."""
+    name_end = evidence.key_indexes[0] + 1
+    is_finished = COMPLETION_CUES.match_at(tokens, name_end) is not None
+    if evidence.prominence is Prominence.INSTRUCTION and not is_finished:
+        return False
+    max_prominence = Prominence.OPENING if is_finished else Prominence.INSTRUCTION
+    words: set[str] = set()
+    for index, token in enumerate(tokens[1:], 1):
+        previous_index = index - 1 - (tokens[index - 1].key in PREPOSITIONS)
+        introduces_name = 0 < name_end - index <= MAX_DESCRIPTION_TOKEN_COUNT + 1 and not is_finished
+        if token.key in DETERMINERS and prominences[previous_index] <= max_prominence and not introduces_name:
+            words |= read_description(tokens, index + 1)
+    if words:
+        return not any(is_known_word(evidence.profile, word) for word in words)
+    return excludes_matter(tokens[name_end:], [], prominences[name_end:])
+
+
+def read_description(tokens: Tokens, start: int) -> set[str]:
+    """Return the words that identify "the pub licence case", from `start` on."""
+    words: set[str] = set()
+    for token in tokens[start : start + MAX_DESCRIPTION_TOKEN_COUNT]:
+        if token.key in MATTER_NOUNS and words and not is_passing_mention(tokens, start):
+            return words
+        if token.is_boundary or token.key in FUNCTION_WORDS - {"other"}:
+            break
+        words.update(set(split_name(token.text)) - NEUTRAL_WORDS)
+    return set()
 
 
 def is_replaced(tokens: Tokens, evidence: Evidence, later: Evidence) -> bool:

@@ -13,6 +13,7 @@ from backsheet.pipeline.stages.matching.mentions import Mention, find_mentions, 
 from backsheet.pipeline.stages.matching.passing_mentions import is_passing_mention
 from backsheet.pipeline.stages.matching.profiles import MatterProfile
 from backsheet.pipeline.stages.matching.safeguards import (
+    describes_other_matter,
     excludes_matter,
     has_recipient,
     introduces_unknown_name,
@@ -68,6 +69,7 @@ def match_matter(tokens: Tokens, parsed: ParsedDraft, matter_index: MatterIndex)
         winner
         and is_sufficient(winner, parsed, names_other_matter=names_other_matter)
         and not is_withdrawn(tokens, winner)
+        and not describes_other_matter(tokens, winner, prominences)
         and not any(is_rival(tokens, evidence, winner, parsed) for evidence in all_evidence)
     )
     candidates = [evidence.profile for evidence in contenders + all_evidence] or profiles

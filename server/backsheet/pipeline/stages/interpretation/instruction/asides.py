@@ -18,14 +18,12 @@ from backsheet.pipeline.stages.tokens import (
     has_charges,
     has_key,
     has_kind,
-    list_keys,
     skip_key,
 )
 
 ASIDES = load_phrases("instructions.asides")
 INTERRUPTIONS = load_phrases("typist.interruptions")
 ASIDE_OPENERS = load_phrases("typist.interruptions", "typist.typing_directions")
-WHEREABOUTS = load_phrases("typist.whereabouts")
 FILING_DIRECTIONS = load_phrases("typist.filing_directions")
 TYPING_DIRECTIONS = load_phrases("typist.typing_directions")
 FINAL_DIRECTIONS = load_phrases("typist.typing_directions", "typist.dispatch_directions")
@@ -72,9 +70,6 @@ def find_aside_end(sentence: Tokens, openers: PhraseSet) -> int:
     """Return how many tokens of `sentence` are an aside. "Hang on, it was €400" keeps its second clause."""
     start = skip_key(sentence, ASIDES.skip_forward(sentence, 0), ",")
     interruption = openers.match_at(sentence, 0) or openers.match_at(sentence, start)
-    # As in "I'm on the quays, so apologies for the wind".
-    if not interruption and WHEREABOUTS.match_at(sentence, start):
-        interruption = INTERRUPTIONS.find_first(sentence)
     if interruption and (has_substance(sentence) or has_key(sentence[interruption.end :], CASE_WORDS)):
         clause_end = next(
             (index for index in range(interruption.end - 1, len(sentence)) if sentence[index].is_boundary), 0
@@ -85,7 +80,7 @@ def find_aside_end(sentence: Tokens, openers: PhraseSet) -> int:
 
 def find_trailing_aside_start(tokens: Tokens, document_type: DocumentType) -> int:
     """Return where a closing remark such as "that's it, thanks, Mary" starts, or the length of `tokens`."""
-    start = index = find_bracketed_request_start(tokens)
+    start = index = len(tokens)
     while True:
         index = skip_boundaries_backward(tokens, index)
         aside = ASIDES.match_before(tokens, index)
@@ -111,14 +106,6 @@ def skip_boundaries_backward(tokens: Tokens, index: int) -> int:
     while index and tokens[index - 1].is_boundary:
         index -= 1
     return index
-
-
-def find_bracketed_request_start(tokens: Tokens) -> int:
-    """Return where a final "(print two copies please)" starts, or the length of `tokens`."""
-    if list_keys(tokens[-2:]) not in (["please", ")"], ["please", "]"]):
-        return len(tokens)
-    start = next((index for index in reversed(range(len(tokens))) if tokens[index].key in ("(", "[")), 0)
-    return start if start and tokens[start - 1].key == "\n" else len(tokens)
 
 
 def find_final_direction_start(tokens: Tokens, document_type: DocumentType) -> int:

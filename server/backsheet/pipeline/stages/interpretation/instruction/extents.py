@@ -27,7 +27,6 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     FUNCTION_WORDS,
     PERSONAL_TITLES,
     SUBJECT_PRONOUNS,
-    WORK_WORDS,
     has_finite_verb,
     is_finite_verb,
 )
@@ -42,7 +41,6 @@ from backsheet.pipeline.stages.tokens import (
     get_token,
     has_charges,
     has_key,
-    has_kind,
     strip_boundaries,
 )
 
@@ -101,11 +99,9 @@ def find_remark_end(tokens: Tokens, request: Request, document_type: DocumentTyp
         return request.end
     is_last = count_words(tokens[end : end + MAX_EDGE_DISTANCE]) < MIN_CONTENT_WORD_COUNT
     is_only_content = is_last and request.start <= MAX_EDGE_DISTANCE
-    if document_type in (*CORRESPONDENCE_TYPES, DocumentType.BRIEF):
-        is_message = REPORTED_SPEECH.find_first([token for token in remark if token.key != "that"])
-        is_remark = not is_message and (is_last or is_about_document(tokens, request, end))
-    else:
-        is_remark = is_reason_for_asking(remark)
+    has_reader = document_type in (*CORRESPONDENCE_TYPES, DocumentType.BRIEF)
+    is_message = REPORTED_SPEECH.find_first([token for token in remark if token.key != "that"])
+    is_remark = has_reader and not is_message and (is_last or is_about_document(tokens, request, end))
     # As in "…, no more than that" and "…, the pair of them".
     is_empty_phrase = is_verbless(remark) and all(
         token.key in FUNCTION_WORDS or token.key in TYPIST_WORDS for token in remark
@@ -133,14 +129,6 @@ def is_about_document(tokens: Tokens, request: Request, end: int) -> bool:
 def refers_to_request(remark: Tokens) -> bool:
     """Tell "because she is waiting for it" from the content "because bail was refused"."""
     return has_key(remark, REMARK_WORDS) or any(token.is_party for token in remark)
-
-
-def is_reason_for_asking(remark: Tokens) -> bool:
-    """Match "because the clerks are asking"."""
-    has_substance = has_key(remark, WORK_WORDS | {"vat", "rate"}) or has_kind(
-        remark, TokenKind.PERSON, TokenKind.DATE, TokenKind.RATE
-    )
-    return remark[0].key in ("so", "not", "because", "since", "rather", "while") and not has_substance
 
 
 def find_message_start(tokens: Tokens, start: int, header: Header) -> int | None:

@@ -154,7 +154,11 @@ def read_typist_name(tokens: Tokens, index: int, document_type: DocumentType, he
     )
     if not may_be_participant and is_interjected_name(tokens, index):
         return index + 1
-    if not (is_typist_name(tokens[index]) and get_token(tokens, index + 1).is_boundary):
+    token = tokens[index]
+    is_titled = token.key.startswith(("miss ", "mrs ")) and not (token.is_contact or token.is_party)
+    has_matter = header.names_matter or find_known_name_end(tokens, index + 2)
+    is_name = is_typist_name(token) or (is_titled and has_matter)
+    if not (is_name and get_token(tokens, index + 1).is_boundary):
         return None
     is_interjected = get_key(tokens, index - 1) == "," and (
         get_key(tokens, index + 2) == "to"

@@ -11,6 +11,7 @@ from backsheet.pipeline.stages.interpretation.instruction.matter_names import (
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     COMMON_WORDS,
+    FUNCTION_WORDS,
     MATTER_NOUNS,
     ORGANIZATION_WORDS,
     PREPOSITIONS,
@@ -33,12 +34,14 @@ from backsheet.pipeline.stages.tokens import (
 )
 
 DEPARTMENTS = load_phrases("correspondence.departments")
-ASSOCIATES = load_words("correspondence.associates")
+ADDRESS_WORDS = load_words("correspondence.address_words")
 ROLE_WORDS = load_words("attendance.role_words")
+ASSOCIATES = ROLE_WORDS | load_words("correspondence.associates")
 CORRECTION_WORDS = load_words("correspondence.correction_words")
 PARTNERSHIP_SUFFIXES = ("solicitors", "llp", "co", "company", "partners", "sons")
 MAX_PARTNERSHIP_TOKEN_COUNT = 5
 MAX_CORRECTION_TOKEN_COUNT = 9
+MAX_POSSESSED_WORD_COUNT = 3
 
 
 class ParsedRecipients(NamedTuple):
@@ -118,9 +121,8 @@ def parse_recipient(tokens: Tokens, start: int, *, allows_unknown: bool) -> Pars
         name, end = remove_possessive(person), skip_key(tokens, person_index + 1, "bl", "sc", "kc")
         if is_possessive(person) and (owned_role := ROLE_PHRASES.match_at(tokens, end)):
             name, end = render_phrase(tokens[end : owned_role.end]), owned_role.end
-        elif is_possessive(person) and get_key(tokens, end) in ROLE_WORDS | ASSOCIATES:
-            # "Derek's accountant" is not Derek.
-            name, end = render_phrase(tokens[person_index : end + 1]), end + 1
+        elif is_possessive(person) and (owned_end := skip_possessed_words(tokens, end)) > end:
+            name, end = render_phrase(tokens[person_index:owned_end]), owned_end
     elif description_end > start:
         end = skip_role_qualifier(tokens, description_end)
         name = render_phrase(tokens[start:end])
@@ -136,10 +138,10 @@ def parse_recipient(tokens: Tokens, start: int, *, allows_unknown: bool) -> Pars
 
 def skip_role_description(tokens: Tokens, start: int) -> int:
     """Skip a phrase such as "the guardian" or "our forensic accountant"."""
-    first_index = end = skip_key(tokens, start, "the", "our", "my", "their")
+    first_index = end = skip_key(tokens, start, "the", "our", "my", "their", "his", "her")
     if first_index > start and is_possessive(get_token(tokens, end)):
         return end + 1
-    while first_index > start and get_key(tokens, end) in ROLE_WORDS:
+    while first_index > start and get_key(tokens, end) in ASSOCIATES:
         end += 1
     if get_key(tokens, start) in ("senior", "junior") and get_key(tokens, start + 1) == "counsel":
         return start + 2
@@ -149,13 +151,22 @@ def skip_role_description(tokens: Tokens, start: int) -> int:
 def skip_role_qualifier(tokens: Tokens, end: int) -> int:
     """Neither "the client's wife" nor "the solicitor for the bank" is the contact with that role."""
     if is_possessive(tokens[end - 1]):
-        return end + (get_token(tokens, end).kind is TokenKind.WORD)
+        return skip_possessed_words(tokens, end)
     is_qualified = (
         list_keys(tokens[end : end + 2]) == ["for", "the"]
         and get_token(tokens, end + 2).kind is TokenKind.WORD
         and not has_key(tokens[end + 3 : end + 5], MATTER_NOUNS)
     )
     return end + 3 if is_qualified else end
+
+
+def skip_possessed_words(tokens: Tokens, start: int) -> int:
+    """Skip the words after the name in "Derek's new accountant", who is not Derek. "Derek's address" is."""
+    phrase = tokens[start : start + MAX_POSSESSED_WORD_COUNT]
+    words = takewhile(lambda token: token.kind is TokenKind.WORD and token.key not in FUNCTION_WORDS, phrase)
+    keys = [word.key for word in words]
+    role_ends = [end for end, key in enumerate(keys, start + 1) if key in ASSOCIATES]
+    return max(role_ends, default=start + (bool(keys) and ADDRESS_WORDS.isdisjoint(keys)))
 
 
 def skip_apposition(tokens: Tokens, end: int) -> int:

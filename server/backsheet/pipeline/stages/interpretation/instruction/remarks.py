@@ -5,28 +5,16 @@ from itertools import groupby
 
 from backsheet.core.enums import DocumentType
 from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
-from backsheet.pipeline.stages.interpretation.instruction.asides import (
-    ASIDES,
-    FILLER_WORDS,
-    PARTICIPANT_PRONOUNS,
-    WHEREABOUTS,
-    is_aside,
-)
+from backsheet.pipeline.stages.interpretation.instruction.asides import FILLER_WORDS, PARTICIPANT_PRONOUNS
 from backsheet.pipeline.stages.interpretation.instruction.opening_requests import MAX_PREAMBLE_TOKEN_COUNT
-from backsheet.pipeline.stages.interpretation.instruction.requests import EMBEDDING_WORDS, MAX_EDGE_DISTANCE
+from backsheet.pipeline.stages.interpretation.instruction.requests import EMBEDDING_WORDS
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_phrases, load_words
-from backsheet.pipeline.stages.lexicon.word_classes import (
-    PREPOSITIONS,
-    SUBORDINATORS,
-    WORK_WORDS,
-    is_finite_verb,
-)
+from backsheet.pipeline.stages.lexicon.word_classes import PREPOSITIONS, SUBORDINATORS, is_finite_verb
 from backsheet.pipeline.stages.sentences import is_punctuated
 from backsheet.pipeline.stages.tokens import Tokens, get_key, get_token, has_key, skip_key
 
 REMARKS = load_phrases("typist.remarks")
 PREFACE_WORDS = FILLER_WORDS | load_words("typist.preface_words")
-MAX_PLACE_WORD_COUNT = 4
 # With no punctuation around it, a shorter remark may be part of a sentence.
 MIN_UNDELIMITED_WORD_COUNT = 3
 
@@ -44,7 +32,7 @@ def find_remarks(
         is_preface = skip_key(tokens, indexes.stop, ",", "-") in instruction_indexes
         vocabulary = PREFACE_WORDS if is_preface else FILLER_WORDS
         clause = tokens[indexes.start : indexes.stop]
-        if (is_attached and is_filler(clause, vocabulary)) or is_whereabouts(tokens, indexes):
+        if is_attached and is_filler(clause, vocabulary):
             yield indexes
 
 
@@ -110,16 +98,3 @@ def is_filler(clause: Tokens, vocabulary: frozenset[str]) -> bool:
     may_name_matter = clause[0].key in ("that", "thats", "this")
     is_empty = all(token.key in vocabulary or (may_name_matter and token.is_party) for token in clause)
     return is_empty and not has_key(clause, PARTICIPANT_PRONOUNS | {"no", "not"})
-
-
-def is_whereabouts(tokens: Tokens, indexes: range) -> bool:
-    """Match an opening "I'm in the car"."""
-    if indexes.start > MAX_EDGE_DISTANCE or not is_aside(tokens[: indexes.start]):
-        return False
-    place = WHEREABOUTS.match_at(tokens, ASIDES.skip_forward(tokens, indexes.start))
-    if place is None:
-        return False
-    remainder = tokens[place.end : indexes.stop]
-    return len(remainder) <= MAX_PLACE_WORD_COUNT and not any(
-        token.is_party or token.key in WORK_WORDS or is_finite_verb(token.key) for token in remainder
-    )

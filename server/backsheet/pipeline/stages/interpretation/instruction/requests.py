@@ -14,7 +14,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     PREPOSITIONS,
     SUBJECT_PRONOUNS,
 )
-from backsheet.pipeline.stages.tokens import Tokens, get_key, has_key
+from backsheet.pipeline.stages.tokens import Tokens, get_key, has_key, list_keys, skip_key
 
 UNMISTAKABLE_NOUNS = load_phrases("instructions.unmistakable_nouns")
 RETAINED_NOUNS = load_phrases("instructions.retained_nouns")
@@ -83,7 +83,7 @@ def is_task(tokens: Tokens, request: Request) -> bool:
     return (
         not request.is_self_referring
         and not request.is_retained
-        and starts_with_deadline(tokens, request.end)
+        and starts_with_deadline(tokens, skip_key(tokens, request.end, "-"))
     )
 
 
@@ -102,4 +102,7 @@ def has_message(tokens: Tokens, request: Request) -> bool:
 
 
 def is_embedded(tokens: Tokens, request: Request) -> bool:
-    return not request.starts_clause and get_key(tokens, request.start - 1) in EMBEDDING_WORDS
+    is_announced = list_keys(request.lead_in[:3]) == ["this", "is", "my"] and request.has_header
+    return (
+        not (request.starts_clause or is_announced) and get_key(tokens, request.start - 1) in EMBEDDING_WORDS
+    )

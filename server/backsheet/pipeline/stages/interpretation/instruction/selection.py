@@ -13,8 +13,9 @@ from backsheet.pipeline.stages.interpretation.instruction.opening_requests impor
 from backsheet.pipeline.stages.interpretation.instruction.requests import Request, is_embedded, is_task
 from backsheet.pipeline.stages.interpretation.instruction.salutations import find_salutation
 from backsheet.pipeline.stages.interpretation.instruction.type_inference import (
+    BILLING_CUES,
     MAX_WORDS_PER_CHARGE,
-    find_billing_word,
+    count_billed_items,
     infer_type,
     is_list_of_work,
 )
@@ -31,7 +32,6 @@ from backsheet.pipeline.stages.tokens import (
 )
 
 MAX_OWN_CHARGE_DISTANCE = 3
-MAX_RATE_DISTANCE = 6
 
 
 def select_requests(tokens: Tokens, requests: list[Request]) -> list[Request]:
@@ -45,8 +45,10 @@ def select_requests(tokens: Tokens, requests: list[Request]) -> list[Request]:
         or find_confirmed_request(tokens, requests)
         or find_request_before_salutation(tokens, requests)
     )
-    if deciding is None or is_fee_description(tokens, deciding):
+    if deciding is None:
         return []
+    if is_fee_description(tokens, deciding):
+        return select_requests(tokens, [other for other in requests if other.type is DocumentType.FEE_NOTE])
     if is_misnamed_fee_note(tokens, deciding):
         return [replace(deciding, type=DocumentType.FEE_NOTE)]
     # An overridden opening is still not content, unless it describes the work on a fee note.
@@ -141,18 +143,16 @@ def is_fee_description(tokens: Tokens, request: Request) -> bool:
         or request.is_unmistakable
         or request.type in (DocumentType.FEE_NOTE, DocumentType.EMAIL)
     )
-    billing_index = None if is_explicit or find_salutation(tokens) else find_billing_word(tokens)
-    if billing_index is not None and billing_index < request.start:
+    item_count = 0 if find_salutation(tokens) else count_billed_items(tokens)
+    earlier = tokens[: request.start]
+    if item_count > 1 and not is_explicit and (BILLING_CUES.find_first(earlier) or has_charges(earlier)):
         return True
     is_kind_of_work = (
         request.type in (DocumentType.BRIEF, DocumentType.ATTENDANCE_NOTE, DocumentType.LETTER)
         or request.noun[0].key == "one"
     )
     # As in "a letter of advice, two hours at the usual rate".
-    charge_index = skip_key(tokens, request.end, ",")
-    is_priced = get_token(tokens, charge_index).kind is TokenKind.DURATION and has_key(
-        tokens[charge_index : charge_index + MAX_RATE_DISTANCE], ("rate",)
-    )
+    is_priced = item_count > 0 and get_token(tokens, skip_key(tokens, request.end, ",")).may_be_charge
     return (
         is_kind_of_work
         and not request.is_self_referring

@@ -16,6 +16,7 @@ from backsheet.pipeline.stages.interpretation.instruction.remarks import find_re
 from backsheet.pipeline.stages.interpretation.instruction.request_parsing import find_requests
 from backsheet.pipeline.stages.interpretation.instruction.requests import Request
 from backsheet.pipeline.stages.interpretation.instruction.selection import select_requests
+from backsheet.pipeline.stages.interpretation.instruction.small_talk import find_small_talk
 from backsheet.pipeline.stages.interpretation.instruction.type_inference import infer_type
 from backsheet.pipeline.stages.tokens import Token, Tokens, create_sentence_end
 
@@ -51,9 +52,13 @@ def separate_instruction(tokens: Tokens, hint_type: DocumentType | None) -> Sepa
     if document_type in CORRESPONDENCE_TYPES:
         ranges += find_directives(tokens, collect_indexes(ranges), header)
     ranges += list(find_remarks(tokens, collect_indexes(ranges), document_type))
-    ranges += find_leading_matter_name(tokens, collect_indexes([preamble, *ranges]), document_type, header)
+    # These are no part of the instruction, so they are flagged as omitted.
+    omitted = [preamble]
+    if document_type not in (*CORRESPONDENCE_TYPES, DocumentType.FEE_NOTE):
+        omitted += find_small_talk(tokens, collect_indexes([preamble, *ranges]), document_type)
+    ranges += find_leading_matter_name(tokens, collect_indexes(omitted + ranges), document_type, header)
 
-    content = remove_asides(remove_indexes(tokens, collect_indexes([preamble, *ranges])), document_type)
+    content = remove_asides(remove_indexes(tokens, collect_indexes(omitted + ranges)), document_type)
     parts = [tokens[indexes.start : indexes.stop] for indexes in merge_ranges(ranges)]
     noun = requests[0].noun if requests else []
     return SeparatedDictation(document_type, noun, header, parts, remarks, tokens[: preamble.stop], content)

@@ -1,6 +1,7 @@
 """Decides the type of a dictation that has no instruction."""
 
 from collections import Counter
+from itertools import takewhile
 
 from backsheet.core.enums import DocumentType
 from backsheet.pipeline.stages.interpretation.instruction.requests import MAX_EDGE_DISTANCE
@@ -16,18 +17,19 @@ from backsheet.pipeline.stages.tokens import (
     Tokens,
     count_words,
     get_key,
+    get_preceding,
     get_token,
     has_charges,
     has_key,
-    has_kind,
 )
 
-BILLING_WORDS = load_phrases("type_cues.billing_words")
+BILLING_CUES = load_phrases("type_cues.billing_cues")
 STRONG_CUES = load_phrases("type_cues.strong")
 WEAK_CUES = load_phrases("type_cues.weak")
 # In a list of work done, at most this many words go with each figure.
 MAX_WORDS_PER_CHARGE = 12
-MAX_WORDS_PER_NARRATED_CHARGE = 16
+MAX_WORDS_PER_NARRATED_CHARGE = 28
+MAX_WORK_DISTANCE = 7
 
 
 def infer_type(tokens: Tokens) -> DocumentType:
@@ -40,8 +42,7 @@ def infer_type(tokens: Tokens) -> DocumentType:
         cue_counts[DocumentType.FEE_NOTE] += 1
     if is_list_of_work(tokens):
         cue_counts[DocumentType.FEE_NOTE] += 2
-    elif find_billing_word(tokens) is not None:
-        cue_counts[DocumentType.FEE_NOTE] += 1
+    cue_counts += Counter({DocumentType.FEE_NOTE: count_billed_items(tokens)})
     if not has_charges(tokens):
         del cue_counts[DocumentType.FEE_NOTE]
     return max(cue_counts, key=cue_counts.__getitem__, default=DocumentType.NOTE)
@@ -79,16 +80,24 @@ def ends_informally(tokens: Tokens) -> bool:
     return has_key(tokens[-4:], ("thanks", "regards", "cheers", "best"))
 
 
-def find_billing_word(tokens: Tokens) -> int | None:
-    """Return the index of a word such as "fees", if several charges for work follow it."""
-    index = next((match.start for match in BILLING_WORDS.find_all(tokens)), len(tokens))
-    remainder = tokens[index:]
-    charge_count = sum(token.may_be_charge for token in remainder)
-    is_dense = count_words(remainder) <= charge_count * MAX_WORDS_PER_NARRATED_CHARGE
-    is_work = (
-        has_kind(remainder, TokenKind.DURATION) or sum(token.key in WORK_WORDS for token in remainder[1:]) > 1
+def count_billed_items(tokens: Tokens) -> int:
+    """Return the number of charges for work, or 0 if no word is about billing or the charges are sparse."""
+    item_count = sum(
+        token.may_be_charge and is_charge_for_work(tokens, index) for index, token in enumerate(tokens)
     )
-    return index if charge_count > 1 and is_dense and is_work else None
+    is_dense = count_words(tokens) <= (item_count + 1) * MAX_WORDS_PER_NARRATED_CHARGE
+    is_billed = is_dense and any(cue.value == "billing" for cue in BILLING_CUES.find_all(tokens))
+    return item_count if is_billed else 0
+
+
+def is_charge_for_work(tokens: Tokens, index: int) -> bool:
+    """Match the figure at `index` in "the motion is €425" and "two hours on the lease"."""
+    precedes_activity = get_key(tokens, index + 1).endswith(("on", "for", "ing"))
+    is_spent = has_key(get_preceding(tokens, index, 3), ("took", "spent"))
+    if tokens[index].kind is TokenKind.DURATION and (precedes_activity or is_spent):
+        return True
+    sides = (get_preceding(tokens, index, MAX_WORK_DISTANCE)[::-1], tokens[index : index + MAX_WORK_DISTANCE])
+    return any(has_key(takewhile(lambda token: not token.ends_sentence, side), WORK_WORDS) for side in sides)
 
 
 def is_list_of_work(tokens: Tokens) -> bool:
