@@ -39,7 +39,7 @@ export function ActionFormModal({ action, matter, onClose }) {
       {action?.draftId && !form.isDirty && (
         <Button label={t('form.openDraft')} variant="link" isCompact onPress={openDraft} />
       )}
-      {action && !action.draftId && <DeleteActionButton actionId={action.id} onDeleted={onClose} />}
+      {action && !action.blockId && <DeleteActionButton actionId={action.id} onDeleted={onClose} />}
     </FormModal>
   );
 }

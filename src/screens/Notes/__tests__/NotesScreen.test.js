@@ -154,3 +154,26 @@ test.each([
   await screen.findByText(text);
   expect(screen.queryByRole('button', { name: /Add action|Clear note/ })).toBeNull();
 });
+
+test('an action that is no longer in its draft can be deleted', async () => {
+  const deleteRoute = `DELETE ${WORKSPACE_PATH}/actions/action-1`;
+  const { server } = await renderNotes({
+    actions: [buildAction({ draftId: 'draft-1', blockId: null })],
+  });
+  server.routes[deleteRoute] = {};
+
+  await pressText('Draft replies');
+  await pressButton('Delete action');
+  await pressButton('Delete');
+
+  await waitFor(() => expect(server.getRequests(deleteRoute)).toHaveLength(1));
+});
+
+test('an action that is a line of its draft offers no Delete', async () => {
+  await renderNotes({ actions: [buildAction({ draftId: 'draft-1', blockId: 'block-1' })] });
+
+  await pressText('Draft replies');
+
+  await screen.findByRole('button', { name: 'Save' });
+  expect(screen.queryByRole('button', { name: 'Delete action' })).toBeNull();
+});
