@@ -1,8 +1,7 @@
 """Every change of a draft's status. The caller holds the row lock.
 
 processing -> ready | failed      ready -> sent      any -> archived -> the previous status
-failed -> ready (the user edits or restores the kept content)
-A draft that has ever been sent returns to sent instead of ready.
+failed -> ready | sent (the user edits or restores the kept content)
 
 A drafting job writes only while `processing_attempt` equals the value that it was enqueued with,
 so incrementing it cancels the job.
@@ -31,8 +30,9 @@ def start_regeneration(unit: UnitOfWork, draft: Draft) -> None:
 
 
 def finish_processing(unit: UnitOfWork, draft: Draft) -> None:
+    """New content needs review, even if an earlier version was sent."""
     draft.is_regenerating = False
-    set_status(unit, draft, DraftStatus.SENT if draft.sent_at else DraftStatus.READY)
+    set_status(unit, draft, DraftStatus.READY)
 
 
 def fail_processing(unit: UnitOfWork, draft: Draft, message: str) -> None:
@@ -52,7 +52,7 @@ def clear_failure(unit: UnitOfWork, draft: Draft) -> None:
     """
     if draft.status is DraftStatus.FAILED and all(source.segment_span for source in draft.sources):
         draft.last_error = None
-        finish_processing(unit, draft)
+        set_status(unit, draft, DraftStatus.SENT if draft.sent_at else DraftStatus.READY)
 
 
 def mark_sent(unit: UnitOfWork, draft: Draft) -> None:

@@ -25,14 +25,14 @@ def get_sent_state(owner, draft_id):
 @pytest.mark.parametrize(
     ("corrected_text", "has_changed"), [("The motion was adjourned.", True), ("", False)]
 )
-def test_regenerated_draft_stays_sent(owner, draft_id, run_jobs, corrected_text, has_changed):
+def test_regenerated_draft_is_ready_for_review(owner, draft_id, run_jobs, corrected_text, has_changed):
     record_delivery(owner, draft_id)
     corrections = [{"sourceIndex": 0, "text": corrected_text}]
 
     read_json(post_draft_command(owner, draft_id, "regenerate", correctedTexts=corrections))
     run_jobs()
 
-    assert get_sent_state(owner, draft_id) == ("sent", has_changed)
+    assert get_sent_state(owner, draft_id) == ("ready", has_changed)
 
 
 def test_edit_after_a_failed_regeneration_returns_the_draft_to_sent(owner, draft_id):
@@ -45,10 +45,10 @@ def test_edit_after_a_failed_regeneration_returns_the_draft_to_sent(owner, draft
     assert get_sent_state(owner, draft_id) == ("sent", True)
 
 
-def test_delivery_during_a_regeneration_leaves_the_draft_sent(owner, draft_id, run_jobs):
+def test_delivery_during_a_regeneration_leaves_the_new_content_for_review(owner, draft_id, run_jobs):
     read_json(post_draft_command(owner, draft_id, "regenerate", type="letter"))
     record_delivery(owner, draft_id)
 
     run_jobs()
 
-    assert get_sent_state(owner, draft_id) == ("sent", True)
+    assert get_sent_state(owner, draft_id) == ("ready", True)
