@@ -118,3 +118,26 @@ def test_a_spoken_case_name_before_its_citation_is_capitalized(name, expected_na
     text = normalize_text(f"the test in {name} twenty fifteen u k s c seventy two")
 
     assert text == f"the test in {expected_name} [2015] UKSC 72"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("it will not do stop i said that stop", "it will not do. I said that."),
+        ("it was paid in full stop we object stop", "it was paid in full. we object."),
+        ("it is late stop we object stop we sue full stop", "it is late. we object. we sue."),
+        (
+            "he did not stop he drove on stop they made him stop stop",
+            "he did not stop he drove on. they made him stop.",
+        ),
+    ],
+)
+def test_a_habitual_stop_ends_a_sentence_unless_it_is_a_word_of_it(text, expected):
+    assert normalize_text(text) == expected
+
+
+@pytest.mark.parametrize(
+    "text", ["Thanks a million for the deed.", "certified copy order 15", "taking up order 15 no VAT"]
+)
+def test_an_idiom_or_a_sum_is_not_rewritten_as_a_figure_or_a_provision(text):
+    assert normalize_text(text) == text

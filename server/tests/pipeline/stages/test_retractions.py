@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.dictation import draft_all, draft_one, list_block_texts, list_flag_codes
+from tests.support.dictation import draft_all, draft_one, list_block_texts, list_flag_codes, normalize_text
 
 
 def draft_note(text):
@@ -80,3 +80,16 @@ def test_a_retraction_keeps_the_instruction_before_it():
     draft = draft_one("nguyen and acme fee note inspection of the books five hours delete that motion €800")
 
     assert [line.description for line in draft.content.fee_lines] == ["Motion"]
+
+
+@pytest.mark.parametrize(
+    "cue",
+    [
+        "Actually, cut that.",
+        "You'd better not put that in.",
+        "No, take that sentence out.",
+        "No, put instead,",
+    ],
+)
+def test_a_direction_to_omit_a_sentence_retracts_it(cue):
+    assert normalize_text(f"We met. He was rude. {cue} He left early.") == "We met. He left early."

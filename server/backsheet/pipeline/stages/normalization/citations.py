@@ -38,6 +38,7 @@ YEAR_CLOSERS = load_phrases("citations.year_closers")
 CODE_SYNONYMS: dict[str, str] = load_entry("citations.code_synonyms")
 PROVISIONS: dict[str, str] = load_entry("citations.provisions")
 NON_PROVISIONS = load_phrases("citations.non_provisions")
+SUM_FOLLOWERS = load_phrases("citations.sum_followers")
 # After an article these are ordinary nouns, as in "drafting the order two hundred".
 NOUN_PROVISIONS = ("order", "schedule", "part", "rule")
 YEAR_PREFIXES = ("1", "2", "twenty", "nineteen", "eighteen", "two")
@@ -127,6 +128,8 @@ def is_quantity(tokens: Tokens, index: int, digits: str) -> bool:
     number = parse_longest_number(tokens, index + 1)
     if number and (precedes_unit(tokens, number.end) or get_key(tokens, number.end) == "quarters"):
         return True
+    if number and SUM_FOLLOWERS.match_at(tokens, number.end):
+        return tokens[index].key in NOUN_PROVISIONS and get_key(tokens, index - 1) not in ("under", "to")
     is_round_sum = len(digits) > 2 and digits.endswith(("0", "5"))
     return is_round_sum and (
         tokens[index].key in NOUN_PROVISIONS

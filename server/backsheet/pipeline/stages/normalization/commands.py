@@ -4,7 +4,7 @@ from dataclasses import replace
 from decimal import Decimal
 
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_entry, load_phrases, load_words
-from backsheet.pipeline.stages.lexicon.word_classes import AUXILIARY_VERBS, DETERMINERS, SUBJECT_PRONOUNS
+from backsheet.pipeline.stages.lexicon.word_classes import DETERMINERS, SUBJECT_PRONOUNS
 from backsheet.pipeline.stages.normalization.numbers import CARDINALS
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
 from backsheet.pipeline.stages.sentences import is_punctuated
@@ -22,7 +22,7 @@ LITERAL_AFTER_BY_MARK = {
 LITERAL_BEFORE_BY_MARK = {
     mark: set(words.split()) for mark, words in load_entry("commands.literal_before_by_mark").items()
 }
-LITERAL_STOP_AFTER = DETERMINERS | AUXILIARY_VERBS | load_words("commands.literal_stop_after")
+STOP_CONTEXTS = load_phrases("commands.stop_contexts")
 LITERAL_STOP_BEFORE = load_words("commands.literal_stop_before")
 CLAUSE_FINAL_WORDS = load_words("commands.clause_final_words")
 ENGINE_MARKS = frozenset(".,?!:;")
@@ -60,10 +60,12 @@ def find_commands(tokens: Tokens) -> list[PhraseMatch]:
     commands = [match for match in MARKS.find_all(tokens) if not is_literal(tokens, match)]
     if all(match.value in AMBIGUOUS_MARKS for match in commands):
         commands = [match for match in commands if not is_inside_written_sentence(tokens, match)]
+    stops = [] if has_key(tokens, {"."}) else find_bare_stops(tokens)
+    if len(stops) > max(1, sum(match.value == "." for match in commands)):
+        stop_ends = {match.end for match in stops}
+        commands = [match for match in commands if match.end not in stop_ends] + stops
     spoken_stop_ends = {match.end for match in commands if match.value == "."}
-    if spoken_stop_ends or has_key(tokens, {"."}):
-        return sorted(commands + find_opening_commands(tokens, spoken_stop_ends))
-    return sorted(commands + find_bare_stops(tokens))
+    return sorted(commands + find_opening_commands(tokens, spoken_stop_ends))
 
 
 def is_inside_written_sentence(tokens: Tokens, match: PhraseMatch) -> bool:
@@ -83,14 +85,13 @@ def find_opening_commands(tokens: Tokens, spoken_stop_ends: set[int]) -> list[Ph
 
 
 def find_bare_stops(tokens: Tokens) -> list[PhraseMatch]:
-    stops = [
+    return [
         PhraseMatch(index, index + 1, ".")
         for index, token in enumerate(tokens)
         if token.key == "stop"
-        and get_key(tokens, index - 1) not in LITERAL_STOP_AFTER
+        and not ((before := STOP_CONTEXTS.match_before(tokens, index)) and before.value == "literal")
         and get_key(tokens, index + 1) not in LITERAL_STOP_BEFORE
     ]
-    return stops if len(stops) > 1 else []
 
 
 def is_literal(tokens: Tokens, match: PhraseMatch) -> bool:

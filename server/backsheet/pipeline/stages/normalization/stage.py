@@ -19,7 +19,7 @@ from backsheet.pipeline.stages.normalization.quantities import read_quantity
 from backsheet.pipeline.stages.normalization.relative_dates import read_date
 from backsheet.pipeline.stages.normalization.rewriting import apply_rule
 from backsheet.pipeline.stages.normalization.spelling import apply_spellings, join_initials
-from backsheet.pipeline.stages.normalization.terms import apply_terms
+from backsheet.pipeline.stages.normalization.terms import apply_terms, read_idiom
 from backsheet.pipeline.stages.normalization.tokenizer import join_wrapped_line, tokenize_text
 from backsheet.pipeline.stages.normalization.value_corrections import apply_trailing_correction
 from backsheet.pipeline.stages.tokens import Token, Tokens
@@ -52,5 +52,8 @@ def normalize_words(tokens: Tokens, context: DraftingContext) -> list[Token]:
 
 def normalize_values(tokens: Tokens, context: DraftingContext) -> list[Token]:
     tokens = apply_rule(tokens, partial(read_date, today=context.captured_on))
-    tokens = apply_rule(tokens, partial(read_quantity, currency_symbol=CURRENCY_SYMBOLS[context.currency]))
+    symbol = CURRENCY_SYMBOLS[context.currency]
+    tokens = apply_rule(
+        tokens, lambda words, index: read_idiom(words, index) or read_quantity(words, index, symbol)
+    )
     return apply_rule(tokens, complete_sum_range)

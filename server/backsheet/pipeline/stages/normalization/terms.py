@@ -7,6 +7,7 @@ from functools import lru_cache
 from backsheet.pipeline.stages.contracts import VocabularyEntry
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, PhraseSet, load_entry, load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import COMMON_WORDS, PERSONAL_TITLES
+from backsheet.pipeline.stages.normalization.rewriting import Rewrite
 from backsheet.pipeline.stages.normalization.tokenizer import tokenize_text
 from backsheet.pipeline.stages.rendering import capitalize_first
 from backsheet.pipeline.stages.tokens import Token, Tokens, create_key, get_key, get_token
@@ -15,6 +16,7 @@ BRITISH_SPELLINGS: dict[str, str] = load_entry("terms.british_spellings")
 MISHEARINGS = load_phrases("terms.mishearings")
 ABBREVIATIONS = load_phrases("terms.abbreviations")
 LITERAL_PHRASES = load_phrases("terms.literal_phrases")
+NUMBER_IDIOMS = load_phrases("terms.number_idioms")
 CASED_TERMS = PhraseSet(
     (create_key(term).split(), term)
     for term in [
@@ -39,6 +41,12 @@ def apply_terms(tokens: Tokens, vocabulary: tuple[VocabularyEntry, ...]) -> list
         else token
         for token in tokens
     ]
+
+
+def read_idiom(tokens: Tokens, index: int) -> Rewrite | None:
+    """Keep the words of "thanks a million", which has no figure."""
+    idiom = NUMBER_IDIOMS.match_at(tokens, index)
+    return Rewrite(idiom.end, tokens[index : idiom.end]) if idiom else None
 
 
 def find_terms(tokens: Tokens, phrases: PhraseSet) -> Iterator[PhraseMatch]:
