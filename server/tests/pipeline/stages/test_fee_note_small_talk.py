@@ -126,6 +126,17 @@ def test_a_likely_waiver_is_applied_and_its_flag_quotes_the_removed_line():
     assert (flag.code, flag.quote.split(",")[0]) == ("uncertain_amount", "Chronology 2h")
 
 
+@pytest.mark.parametrize(
+    "remark", ["God help me", "no panic on it", "I forgot last time", "I'm off to lunch"]
+)
+def test_small_talk_beside_a_figure_raises_no_amount_flag(remark):
+    assert list_amount_quotes(draft_fee_note(f"Motion €400, {remark}.")) == []
+
+
+def test_an_amount_flag_quotes_only_the_doubtful_words():
+    assert list_amount_quotes(draft_fee_note("motion four hundred euro halve that")) == ["halve that"]
+
+
 def test_one_flag_quotes_a_whole_stretch_of_small_talk():
     small_talk = "The weather was awful, and the lift broke. The landlord was furious"
 

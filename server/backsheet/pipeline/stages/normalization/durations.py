@@ -5,7 +5,7 @@ from dataclasses import replace
 from decimal import Decimal
 
 from backsheet.pipeline.stages.lexicon.phrases import load_words
-from backsheet.pipeline.stages.normalization.money import CURRENCY_UNITS
+from backsheet.pipeline.stages.normalization.money import OTHER_UNITS
 from backsheet.pipeline.stages.normalization.numbers import (
     FRACTIONS,
     ParsedNumber,
@@ -21,6 +21,7 @@ WRITTEN_HOURS_PATTERN = re.compile(
     r"(?P<hours>[0-9.½¼¾]+)-?(?:h|hrs?|hours?)(?:(?P<minutes>[0-5]?[0-9])(?:m|mins?)?)?"
 )
 WRITTEN_MINUTES_PATTERN = re.compile(r"(?P<minutes>[0-9]{1,3})-?(?:m|mins?|minutes?)")
+ABBREVIATED_UNITS_PATTERN = re.compile(r"hrs? \. [0-9]+ mins? \.")
 CLOCK_PATTERN = re.compile(r"(?P<hours>[0-9]{1,2}):(?P<minutes>[0-5][0-9])")
 
 
@@ -100,6 +101,9 @@ def parse_part_hour(tokens: Tokens, index: int) -> ParsedNumber | None:
 def add_remainder(tokens: Tokens, hours: ParsedNumber) -> ParsedNumber:
     """Add "and a half", "and fifteen minutes" or a bare "forty five" to whole `hours`."""
     start = skip_key(tokens, hours.end, "and")
+    # The first full stop of "2 hrs. 15 mins." marks an abbreviation.
+    if ABBREVIATED_UNITS_PATTERN.fullmatch(" ".join(list_keys(tokens[start - 1 : start + 4]))):
+        start += 1
     if hours.value % 1 or start >= len(tokens) or parse_part_hour(tokens, start):
         return hours
     if start > hours.end and (fraction := FRACTIONS.match_at(tokens, start)):
@@ -109,11 +113,6 @@ def add_remainder(tokens: Tokens, hours: ParsedNumber) -> ParsedNumber:
     number = parse_number(tokens, start)
     if number is None or number.value not in range(10, 60, 5) or parse_hours(tokens, start):
         return hours
-    if CURRENCY_UNITS.match_at(tokens, number.end) or get_key(tokens, number.end) in (
-        "pages",
-        "miles",
-        "percent",
-        "per",
-    ):
+    if OTHER_UNITS.match_at(tokens, number.end):
         return hours
     return ParsedNumber(hours.value + number.value / 60, number.end)

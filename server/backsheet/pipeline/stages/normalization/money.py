@@ -33,6 +33,7 @@ CURRENCY_UNITS = load_phrases("numbers.currency_units")
 CENT_UNITS = load_words("numbers.cent_units")
 RATE_UNITS = load_phrases("numbers.rate_units")
 PERIOD_UNITS = load_phrases("numbers.period_units")
+OTHER_UNITS = load_phrases("numbers.other_units", "numbers.currency_units", "numbers.period_units")
 MONEY_CUES = load_words("numbers.money_cues")
 LABEL_WORDS = load_words("numbers.label_words")
 WRITTEN_SUM_PATTERN = re.compile(
@@ -126,12 +127,7 @@ def add_cents(tokens: Tokens, amount: ParsedNumber) -> ParsedNumber:
     following_key = get_key(tokens, cents.end)
     if following_key in CENT_UNITS:
         return ParsedNumber(amount.value + cents.value / 100, cents.end + 1)
-    has_own_unit = (
-        following_key in MAX_COUNTS
-        or following_key in ("percent", "per", "miles", "pages")
-        or CURRENCY_UNITS.match_at(tokens, cents.end)
-        or PERIOD_UNITS.match_at(tokens, cents.end)
-    )
+    has_own_unit = following_key in MAX_COUNTS or OTHER_UNITS.match_at(tokens, cents.end)
     if start > amount.end or cents.value < 10 or has_own_unit:
         return amount
     return ParsedNumber(amount.value + cents.value / 100, cents.end)

@@ -6,7 +6,7 @@ from decimal import Decimal
 
 from backsheet.documents.content import FlagCode
 from backsheet.documents.formatting import format_quantity
-from backsheet.pipeline.stages.lexicon.phrases import load_phrases
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.normalization.durations import read_duration
 from backsheet.pipeline.stages.normalization.money import PERIOD_UNITS, read_money
 from backsheet.pipeline.stages.normalization.numbers import (
@@ -24,23 +24,7 @@ from backsheet.pipeline.stages.tokens import TokenKind, Tokens, Uncertainty, get
 PERCENT_UNITS = load_phrases("numbers.percent_units")
 TIME_SUFFIXES = load_phrases("dates.time_suffixes")
 WRITTEN_TIME_PATTERN = re.compile(r"[0-9.:]{1,5}[ap]m")
-FIRST_WORDS = frozenset(
-    {
-        *CARDINALS,
-        *MULTIPLIERS,
-        "a",
-        "an",
-        "another",
-        "half",
-        "quarter",
-        "hour",
-        "point",
-        "eur",
-        "gbp",
-        "€",
-        "£",
-    }
-)
+FIRST_WORDS = load_words("numbers.first_words") | {*CARDINALS, *MULTIPLIERS}
 RUN_ON_UNCERTAINTY = Uncertainty(
     FlagCode.UNCERTAIN_AMOUNT, "Two figures ran together here. Check that they were separated correctly."
 )

@@ -1,5 +1,6 @@
 """Applies a correction to a sum, duration, date or other value."""
 
+from dataclasses import replace
 from itertools import takewhile
 
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
@@ -33,6 +34,7 @@ from backsheet.pipeline.stages.tokens import (
     get_token,
     has_charges,
     has_key,
+    has_kind,
     list_keys,
     skip_key,
 )
@@ -41,6 +43,7 @@ ADDITION_WORDS = load_words("commands.correction_context.addition_words")
 ERROR_PHRASES = load_phrases("commands.correction_context.error_phrases")
 QUOTED_DOCUMENTS = load_phrases("commands.correction_context.quoted_documents")
 MAX_CORRECTION_RATIO = 100
+HOURS_AT_NUMBER = load_phrases("numbers.hours_at_rate")
 TRAILING_CUES = load_phrases("commands.correction_context.trailing_cues")
 RESTATEMENT_LEAD_INS = load_phrases("commands.correction_context.lead_ins")
 
@@ -97,7 +100,11 @@ def find_repair(site: CorrectionSite, start: int) -> Repair | None:
     ):
         return None
     max_distance = 1 if cue.strength is CueStrength.WEAK else FAR_DISTANCE
-    return repair_value(site.before, after, max_distance, is_certain=cue.strength is CueStrength.STRONG)
+    before = list(site.before)
+    # In "six hours at 400, I mean five hours", the hours replace the hours and not the bare number.
+    if HOURS_AT_NUMBER.match_before(before, len(before)) and has_kind(after[:2], TokenKind.DURATION):
+        before[-1], max_distance = replace(before[-1], kind=TokenKind.RATE), FAR_DISTANCE
+    return repair_value(before, after, max_distance, is_certain=cue.strength is CueStrength.STRONG)
 
 
 def skip_rejected_value(site: CorrectionSite, index: int) -> int:

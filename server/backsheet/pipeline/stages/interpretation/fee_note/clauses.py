@@ -15,6 +15,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
 )
 from backsheet.pipeline.stages.tokens import (
     Token,
+    TokenKind,
     Tokens,
     get_key,
     get_preceding,
@@ -63,6 +64,15 @@ def find_figure_clause(tokens: Tokens, index: int, last_charge: Token | None) ->
         later[1 : list_clause_ranges(later)[0].stop],
     )
     return FigureClause(strip_boundaries(before), tokens[index], list(after), last_charge, earlier)
+
+
+def list_words_since_figure(tokens: Tokens, index: int) -> Tokens:
+    """Return the words before `index`, back to another figure or the start of the sentence."""
+    words = takewhile(
+        lambda token: not (token.ends_sentence or token.may_be_charge or token.kind is TokenKind.RATE),
+        reversed(get_preceding(tokens, index, MAX_CUE_DISTANCE)),
+    )
+    return list(words)[::-1]
 
 
 def list_clause_ranges(tokens: Tokens) -> list[range]:

@@ -1,26 +1,16 @@
 """Sums that are owed to the client, or already paid. They are flagged and never charged."""
 
 from dataclasses import replace
-from itertools import takewhile
 
 from backsheet.documents.content import FlagCode
+from backsheet.pipeline.stages.interpretation.fee_note.clauses import list_words_since_figure
 from backsheet.pipeline.stages.interpretation.fee_note.noun_phrases import has_billable_word, is_phrase_word
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import PREPOSITIONS
-from backsheet.pipeline.stages.tokens import (
-    Token,
-    TokenKind,
-    Tokens,
-    Uncertainty,
-    get_key,
-    get_preceding,
-    get_token,
-)
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, Uncertainty, get_key, get_token
 
 PAYMENT_CUES = load_phrases("fees.payment_cues")
 CREDIT_CUES = load_phrases("fees.credit_cues")
-# How far from a sum the words that explain it may be, in tokens.
-MAX_CUE_DISTANCE = 12
 CREDIT = Uncertainty(
     FlagCode.UNCERTAIN_AMOUNT,
     "“{quote}” looks like a credit or a payment. It was not charged, and not taken off the fees.",
@@ -29,8 +19,7 @@ CREDIT = Uncertainty(
 
 def classify_credit(tokens: Tokens, index: int) -> Token | None:
     """Return the sum at `index` as a flagged WORD, or None if it is not a credit."""
-    preceding = reversed(get_preceding(tokens, index, MAX_CUE_DISTANCE))
-    before = list(takewhile(lambda token: not (token.ends_sentence or token.may_be_charge), preceding))[::-1]
+    before = list_words_since_figure(tokens, index)
     if has_minus_sign(tokens, index) or PAYMENT_CUES.match_at(tokens, index + 1) or names_credit(before):
         return replace(tokens[index], kind=TokenKind.WORD, uncertainty=CREDIT)
     return None

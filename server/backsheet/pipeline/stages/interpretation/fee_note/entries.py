@@ -13,6 +13,7 @@ from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, has_key
 DEFAULT_DESCRIPTION = "Professional fee"
 PURCHASE_WORDS = EXPENSE_WORDS | load_words("fees.purchase_verbs")
 PROBABLE_OUTLAY = load_phrases("fees.probable_outlay")
+MAX_CORRECTION_FACTOR = 2
 
 
 @dataclass(eq=False)
@@ -43,6 +44,12 @@ class FeeEntry:
     @property
     def is_work(self) -> bool:
         return self.is_hourly or (not self.is_expense and has_billable_word(self.item.tokens))
+
+    def resembles(self, figure: Token) -> bool:
+        """Return whether `figure` is close enough to `charge` to be a correction of it."""
+        low, high = sorted((figure.number, self.charge.number))
+        is_described = self.description != DEFAULT_DESCRIPTION
+        return is_described and figure.kind is self.charge.kind and low < high <= low * MAX_CORRECTION_FACTOR
 
 
 @dataclass

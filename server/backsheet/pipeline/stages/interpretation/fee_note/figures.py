@@ -12,7 +12,7 @@ from backsheet.pipeline.stages.interpretation.fee_note.derived_figures import (
     EarlierFigures,
     read_derived_figure,
 )
-from backsheet.pipeline.stages.interpretation.fee_note.modifiers import REVISION_CUES
+from backsheet.pipeline.stages.interpretation.fee_note.modifiers import LABEL_WORDS, REVISION_CUES
 from backsheet.pipeline.stages.interpretation.fee_note.narrative import classify_narrative_figure
 from backsheet.pipeline.stages.interpretation.fee_note.noun_phrases import is_phrase_word
 from backsheet.pipeline.stages.interpretation.fee_note.rate_figures import RATE_LINKS, classify_rate
@@ -41,7 +41,6 @@ from backsheet.pipeline.stages.tokens import (
 NON_FIGURE_CUES = load_phrases("fees.reference_cues", "fees.idiom_cues")
 REJECTION_CUES = load_phrases("fee_modifiers.kinds.rejection")
 COUNT_NOUNS = load_words("fees.count_nouns")
-LABEL_WORDS = load_words("fees.label_words")
 LUMP_SUM_WORDS = load_words("fees.lump_sum_words")
 RECENT_YEAR_PATTERN = re.compile(r"20[1-3][0-9]")
 MIN_BARE_SUM = 10
@@ -188,10 +187,16 @@ def classify_small_number(tokens: Tokens, index: int, last_charge: Token | None)
         or following.key in PREPOSITIONS - {"of"} | {"not"}
         or following.key.endswith("ing")
     )
-    is_pronoun = token.key == "one" and previous.key not in ("and", ",")
-    if not stands_alone or previous.ends_sentence or is_pronoun or not (follows_hours or token.number % 1):
+    is_pronoun = token.key == "one" and previous.key not in ("and", ",", "took")
+    if (
+        not stands_alone
+        or previous.ends_sentence
+        or previous.key == "the"
+        or is_pronoun
+        or not (follows_hours or token.number % 1)
+    ):
         return token
-    is_elliptical = previous.key in ("another", "and", "was") or (
+    is_elliptical = previous.key in ("another", "and", "was", "took") or (
         previous.key == "," and following.ends_sentence
     )
     is_certain = follows_hours and (token.number % 1 or (token.number > 1 and is_elliptical))

@@ -15,6 +15,7 @@ MODIFIER_PHRASES = load_phrases("fee_modifiers.kinds")
 REVISION_CUES = load_phrases("fee_modifiers.kinds.revision")
 PAYEE_CUES = load_phrases("fees.payee_cues")
 REFERENCE_CUES = load_phrases("fees.reference_cues")
+LABEL_WORDS = load_words("fees.label_words")
 OUTLAY_WORDS = load_words("fees.outlay_words")
 REMOVAL_VERBS = load_words("fee_modifiers.removal.verbs")
 PHRASAL_REMOVAL_VERBS = load_words("fee_modifiers.removal.phrasal_verbs")
@@ -67,6 +68,9 @@ def parse_listed_phrase(tokens: Tokens, index: int) -> Modifier | None:
     if phrase is None or (get_key(tokens, index - 1), tokens[phrase.end - 1].key) == ("to", "the"):
         return None
     kind = ModifierKind(phrase.value)
+    # The number of "day two," is not that of a list item.
+    if tokens[index].kind is TokenKind.NUMBER and get_key(tokens, index - 1) in LABEL_WORDS:
+        return None
     if kind is not ModifierKind.REJECTION:
         return Modifier(kind, index, phrase.end)
     has_figure = get_token(tokens, phrase.end).kind in (TokenKind.NUMBER, TokenKind.RATE)

@@ -47,7 +47,7 @@ NON_FEE_UNITS = load_phrases("fees.non_fee_units")
 CASE_SUM_WORDS = load_words("fees.case_sum_words")
 CASE_WORDS = CASE_SUM_WORDS | load_words("fees.case_words")
 OWN_FEE_WORDS = WORK_WORDS | load_words("fees.own_fee_words")
-INVOLVEMENT_WORDS = load_words("fees.involvement_words")
+INVOLVEMENT_WORDS = OWN_FEE_WORDS | load_words("fees.involvement_words")
 PRICING_VERBS = load_words("fees.pricing_verbs")
 CHARGING_WORDS = load_words("fees.charging_words")
 FEE_EVIDENCE_WORDS = CHARGING_WORDS | BILLABLE_WORDS
@@ -56,10 +56,13 @@ MIN_IMPLIED_CASE_SUM = 50_000
 # A figure within this factor of the last charge could be meant to change it.
 MAX_REVISION_FACTOR = 3
 UNUSED_SUM = Uncertainty(FlagCode.UNCERTAIN_AMOUNT, "“{quote}” was mentioned but is not charged on any line.")
+DOUBTFUL_CHARGE = Uncertainty(
+    FlagCode.UNCERTAIN_AMOUNT, "“{quote}” was charged. Check that it is yours to charge."
+)
 
 
 def classify_narrative_figure(tokens: Tokens, index: int, last_charge: Token | None) -> Token | None:
-    """Return the figure at `index` as a WORD, flagged if it is money or in doubt. None means chargeable."""
+    """Return the figure at `index` if it reads as narrative, flagged if it is money or in doubt."""
     clause = find_figure_clause(tokens, index, last_charge)
     figure = clause.figure
     if is_topic(tokens, index):
@@ -67,6 +70,8 @@ def classify_narrative_figure(tokens: Tokens, index: int, last_charge: Token | N
     elif has_non_fee_unit(clause):
         is_doubtful = may_be_item(clause) or may_extend_work(clause)
     elif is_case_sum(clause) or is_narrated(clause):
+        if prices_work(clause):
+            return replace(figure, kind=TokenKind.MONEY, uncertainty=DOUBTFUL_CHARGE)
         is_doubtful = (is_sum(figure) and figure.may_be_charge) or may_be_own_figure(clause)
     else:
         return None
@@ -123,6 +128,19 @@ def is_case_sum(clause: FigureClause) -> bool:
     return has_key(nearest_words, CASE_WORDS) and not is_about_fee
 
 
+def prices_work(clause: FigureClause) -> bool:
+    """Match "she owes me €45 for the copy" and "costs budget comments €640"."""
+    before, after = clause.before, clause.after
+    is_for_work = get_key(after, 0) == "for" and has_billable_word(after)
+    is_item = (
+        len(before) > 1
+        and all(map(is_phrase_word, before[-2:]))
+        and not (is_statement(before) or before[-1].key in CASE_WORDS)
+    )
+    is_fee_sized = is_sum(clause.figure) and clause.figure.number < MIN_IMPLIED_CASE_SUM
+    return is_fee_sized and (is_for_work or is_item) and not has_key(clause.words, CASE_SUM_WORDS)
+
+
 def is_narrated(clause: FigureClause) -> bool:
     """Match a clause with no word for work or a fee, which is about a third party or has a small number."""
     before, figure = clause.before, clause.figure
@@ -162,18 +180,11 @@ def may_be_own_figure(clause: FigureClause) -> bool:
     figure, last_charge = clause.figure, clause.last_charge
     if figure.kind is TokenKind.DURATION and figure.number > MAX_HOURS:
         return may_be_item(clause)
-    is_comparable = last_charge is not None and (
-        last_charge.number / MAX_REVISION_FACTOR <= figure.number <= last_charge.number * MAX_REVISION_FACTOR
-    )
+    low, high = sorted((figure.number, last_charge.number if last_charge else 0))
     # As in "the engineer was an hour".
     is_measure = has_key(clause.before[-1:], ("was", "were")) and clause.before[0].key not in ("he", "she")
-    return (
-        is_comparable
-        or is_measure
-        or may_be_item(clause)
-        or has_key(clause.words, OWN_FEE_WORDS | INVOLVEMENT_WORDS)
-        or has_billable_word(clause.since_last_charge)
-    )
+    is_involved = has_key(clause.words, INVOLVEMENT_WORDS) or has_billable_word(clause.since_last_charge)
+    return high <= low * MAX_REVISION_FACTOR or is_measure or is_involved or may_be_item(clause)
 
 
 def may_be_item(clause: FigureClause) -> bool:

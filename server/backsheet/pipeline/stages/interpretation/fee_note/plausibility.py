@@ -12,7 +12,7 @@ from backsheet.pipeline.stages.interpretation.fee_note.entries import (
     FeeNoteState,
 )
 from backsheet.pipeline.stages.interpretation.fee_note.items import FeeItem
-from backsheet.pipeline.stages.interpretation.fee_note.narrative import CHARGING_WORDS
+from backsheet.pipeline.stages.interpretation.fee_note.narrative import CHARGING_WORDS, DOUBTFUL_CHARGE
 from backsheet.pipeline.stages.interpretation.fee_note.noun_phrases import (
     BILLABLE_WORDS,
     NEUTRAL_WORDS,
@@ -21,7 +21,6 @@ from backsheet.pipeline.stages.interpretation.fee_note.noun_phrases import (
     list_narration,
     split_clauses,
 )
-from backsheet.pipeline.stages.interpretation.fee_note.rate_figures import RATE_LINKS
 from backsheet.pipeline.stages.interpretation.fee_note.revisions import ADDITION_WORDS
 from backsheet.pipeline.stages.interpretation.fee_note.statements import (
     MAX_CLAUSE_TOKEN_COUNT,
@@ -48,8 +47,11 @@ def list_entry_warnings(entry: FeeEntry, description: Tokens, state: FeeNoteStat
     warnings = []
     if may_repeat_line(entry, state):
         warnings.append("This work is on an earlier line too. Check that both should be charged.")
-    if not is_evidently_fee(entry.item, description) or may_be_stray_word(description, entry.item):
-        warnings.append("“{quote}” was charged. Check that it is yours to charge.")
+    if not (is_evidently_fee(entry.item, description) or entry.charge.uncertainty):
+        warnings.append(DOUBTFUL_CHARGE.message)
+    # As in "€900, lapse of memory, €850".
+    elif state.entries and state.entries[-1].resembles(entry.charge) and not has_billable_word(description):
+        warnings.append("“{quote}” was charged as a further line. Check that it is not a correction.")
     return warnings
 
 
@@ -95,7 +97,7 @@ def may_be_stray_word(words: Tokens, item: FeeItem) -> bool:
 
 def is_evidently_fee(item: FeeItem, description: Tokens) -> bool:
     """Match "the motion was €500", "mark it at €500" and "IRH €500", but not "the car was €500"."""
-    if may_be_other_figure(item, description):
+    if may_be_other_figure(item, description) or may_be_stray_word(description, item):
         return False
     if has_key(item.tokens, FEE_CONTEXT_WORDS) or count_words(item.tokens) == 1:
         return True
@@ -127,12 +129,5 @@ def may_repeat_line(entry: FeeEntry, state: FeeNoteState) -> bool:
     if has_key(tokens, ADDITION_WORDS) or any(token.dates for token in tokens):
         return False
     stems = collect_stems(entry.description)
-    earlier_entries = state.entries[-MAX_ENTRY_DISTANCE:]
-    # "The reading and the call at €200" may give a rate to two lines.
-    may_be_rate = not entry.is_hourly and has_key(entry.item.before[-1:], RATE_LINKS)
-    hourly_stems = collect_stems(
-        " ".join(other.description for other in earlier_entries if other.is_hourly and may_be_rate)
-    )
-    return bool(stems) and (
-        stems <= hourly_stems or any(stems <= collect_stems(other.description) for other in earlier_entries)
-    )
+    earlier_work = " ".join(other.description for other in state.entries[-MAX_ENTRY_DISTANCE:])
+    return bool(stems) and stems <= collect_stems(earlier_work)

@@ -3,6 +3,8 @@
 from dataclasses import replace
 
 from backsheet.documents.content import FlagCode
+from backsheet.pipeline.stages.interpretation.fee_note.clauses import list_words_since_figure
+from backsheet.pipeline.stages.interpretation.fee_note.noun_phrases import has_billable_word, has_description
 from backsheet.pipeline.stages.interpretation.fee_note.times_signs import TIMES_SIGN
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import WORK_WORDS
@@ -17,12 +19,11 @@ from backsheet.pipeline.stages.tokens import (
     get_preceding,
     get_token,
     has_key,
-    list_keys,
     strip_boundaries,
 )
 
 RATE_CUES = load_phrases("fees.rate_cues")
-PER_UNIT = load_phrases("fee_modifiers.kinds.per_unit")
+FEE_SUFFIXES = load_phrases("fee_modifiers.kinds.per_unit", "fees.whole_fee_suffixes", "fees.fixed_fee_words")
 SEVERAL_LINES = load_phrases(
     "fee_modifiers.scopes.all", "fee_modifiers.scopes.last", "fee_modifiers.scopes.recent"
 )
@@ -32,6 +33,9 @@ RATE_VERBS = load_words("fees.rate_verbs")
 RATE_FILLERS = load_phrases("fees.rate_fillers")
 NEW_ITEM_WORDS = load_words("fees.new_item_words")
 FIXED_FEE_WORDS = load_words("fees.fixed_fee_words")
+RATE_BREAKS = load_words("fees.rate_breaks", "fees.fixed_fee_words")
+USUAL_RATES = load_phrases("fees.usual_rates")
+NON_HOURLY_RATES = load_phrases("fees.non_hourly_rates", "fees.fixed_fee_words")
 MAX_RATE = 2000
 # How far before "at 300" its hours may be, in tokens.
 MAX_RATE_DISTANCE = 12
@@ -43,36 +47,25 @@ ASSUMED_RATE = Uncertainty(
 def classify_rate(tokens: Tokens, index: int, last_charge: Token | None) -> Token | None:
     """Return the token at `index` as a RATE, or None if it is a fee."""
     rate = replace(tokens[index], kind=TokenKind.RATE)
-    is_fee = PER_UNIT.match_at(tokens, index + 1) or get_key(tokens, index + 1) in FIXED_FEE_WORDS
-    if is_fee or rate.number > MAX_RATE:
+    if FEE_SUFFIXES.match_at(tokens, index + 1) or rate.number > MAX_RATE:
         return None
-    if follows_rate_cue(tokens, index):
+    hours_link = get_key(tokens, index + 1) if get_token(tokens, index + 2).kind is TokenKind.DURATION else ""
+    is_linked = get_key(tokens, index - 1) in RATE_LINKS
+    names_lines = is_linked and names_hourly_lines(tokens, index - 1)
+    if names_lines or hours_link == TIMES_SIGN or follows_rate_cue(tokens, index):
         return rate
-    precedes_hours = get_token(tokens, index + 2).kind is TokenKind.DURATION
-    if precedes_hours and get_key(tokens, index + 1) == TIMES_SIGN:
-        return rate
-    if get_key(tokens, index - 1) not in RATE_LINKS:
-        return None
-    if precedes_hours and get_key(tokens, index + 1) == "for":
+    if is_linked and hours_link == "for":
         return replace(rate, uncertainty=ASSUMED_RATE)
-    if names_hourly_lines(tokens, index - 1):
-        return rate
-    earlier = get_preceding(tokens, index - 1, MAX_RATE_DISTANCE - 1)
-    return (
-        link_rate_to_hours(
-            rate, tokens[index - 1], [token for token in earlier if token.start >= last_charge.end]
-        )
-        if last_charge and last_charge.kind is TokenKind.DURATION
-        else None
-    )
+    if not (is_linked and last_charge and last_charge.kind is TokenKind.DURATION):
+        return None
+    *earlier, link = get_preceding(tokens, index, MAX_RATE_DISTANCE)
+    return link_rate_to_hours(rate, link, [token for token in earlier if token.start >= last_charge.end])
 
 
 def names_hourly_lines(tokens: Tokens, link_index: int) -> bool:
     """Match the words before the "at" of "both at", "time at" and "the first is at"."""
     end = RATE_FILLERS.skip_backward(tokens, link_index)
-    is_heading = (
-        get_key(tokens, link_index - 1) in ("time", "hours") and get_token(tokens, link_index - 2).is_boundary
-    )
+    is_heading = get_key(tokens, end - 1) in ("time", "hours") and get_token(tokens, end - 2).is_boundary
     is_ordinal = end < link_index and ORDINAL_LINES.match_before(tokens, end)
     return bool(is_heading or is_ordinal or SEVERAL_LINES.match_before(tokens, end))
 
@@ -99,19 +92,16 @@ def link_rate_to_hours(rate: Token, link: Token, between: Tokens) -> Token | Non
 
 
 def follows_rate_cue(tokens: Tokens, index: int) -> bool:
-    """Match "at a rate of" and "my rate with this firm is", but not "a flat rate of"."""
-    preceding = get_preceding(tokens, index, MAX_RATE_DISTANCE)
-    keys = list_keys(preceding)
-    if "rate" not in keys:
-        return bool(RATE_CUES.match_before(tokens, index))
-    rate_index = len(keys) - 1 - keys[::-1].index("rate")
-    between = preceding[rate_index + 1 : -1]
-    is_stated = keys[-1] in RATE_VERBS and not any(
-        token.is_boundary
-        or token.may_be_charge
-        or token.kind is TokenKind.RATE
-        or token.key in ("and", "fee")
-        for token in between
-    )
-    is_hourly = get_key(preceding, rate_index - 1) not in FIXED_FEE_WORDS | {"refresher", "day"}
-    return is_hourly and (is_stated or bool(RATE_CUES.match_before(tokens, index)))
+    """Match "the rate being" and "my rate with this firm is", but not "a flat rate of"."""
+    words = list_words_since_figure(tokens, index)
+    cues = list(RATE_CUES.find_all(words))
+    if not cues or NON_HOURLY_RATES.match_before(words, cues[-1].start):
+        return False
+    between = words[cues[-1].end :]
+    is_stated = has_key(between[-1:], RATE_VERBS) and count_words(between[:-1]) == len(between[:-1])
+    # In "at my usual rate, €400 for the motion", the rate needs no figure.
+    if USUAL_RATES.match_before(words, cues[-1].end) and (
+        has_billable_word(between) or (not is_stated and get_key(tokens, index + 1) == "for")
+    ):
+        return False
+    return not has_key(between, RATE_BREAKS) and (is_stated or not has_description(between))

@@ -19,6 +19,8 @@ from backsheet.pipeline.stages.lexicon.phrases import load_words
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, has_key, has_kind, list_keys
 
 RATE_WORDS = load_words("fees.rate_words")
+RATE_QUALIFIERS = load_words("fees.rate_qualifiers")
+RATE_CONTRAST_WORDS = load_words("fees.rate_contrast_words")
 SEPARATE_RATE_WORDS = load_words("fees.separate_rate_words")
 
 
@@ -26,16 +28,18 @@ def assign_rates(state: FeeNoteState, usual_rate: Decimal) -> None:
     """Set `rate` on each hourly entry. A rate that no line ends up with is not marked as used."""
     rates: list[Token] = []
     general_rate: Decimal | None = None
-    targets = Targets([])
+    shared_rates: dict[FeeEntry, Decimal] = {}
+    targets, sharing_entries = Targets([]), []
     for statement in find_statements(state, ModifierKind.RATE):
         (rate,) = statement.words
         cues = list_replacement_cues(statement, rates[-1]) if rates else []
-        state.mark_used([*cues, *(token for token in statement.preceding_words if token.key in RATE_WORDS)])
-        targets = find_targets(statement, state) or (
-            targets if cues else get_implied_targets(statement, usual_rate)
-        )
-        if cues:
-            state.mark_used(rates[-1:])
+        state.mark_used([*cues, *list_rate_words(statement), *(rates[-1:] if cues else [])])
+        if named_targets := find_targets(statement, state):
+            targets, sharing_entries = named_targets, []
+        elif not cues:
+            targets = get_implied_targets(statement)
+            sharing_entries = list(set(list_sharing_entries(statement)).difference(shared_rates))
+        shared_rates |= dict.fromkeys(sharing_entries, rate.number)
         rates.append(rate)
         general_rate = rate.number if targets.is_general else general_rate
         for entry in targets.entries:
@@ -47,13 +51,21 @@ def assign_rates(state: FeeNoteState, usual_rate: Decimal) -> None:
     )
     for entry in hourly_entries:
         if entry.rate is None:
-            entry.rate = general_rate or usual_rate
-            if has_special_rate and general_rate is None:
+            entry.rate = general_rate or shared_rates.get(entry, usual_rate)
+            if has_special_rate and general_rate is None and entry not in shared_rates:
                 entry.warnings.append("No rate was given for this line, so your usual rate was used.")
     used_rates = {entry.rate for entry in hourly_entries}
     state.mark_used([rate for rate in rates if rate.number in used_rates])
     # "My usual rate" is not a sum, so no line has to use it.
     state.mark_used([rate for rate in rates if rate.number == usual_rate and rate.text[0] not in "€£$"])
+
+
+def list_rate_words(statement: Statement) -> Tokens:
+    """Return the words that describe the rate. "Each" does so only if there are several hourly lines."""
+    has_several = sum(entry.is_hourly for entry in statement.earlier_entries) > 1
+    is_shared = has_several and list_keys(statement.preceding_words[:2]) != ["each", "at"]
+    keys = RATE_WORDS | RATE_QUALIFIERS | ({"each"} if is_shared else set())
+    return [token for token in (*statement.preceding_words, *statement.following_clause) if token.key in keys]
 
 
 def list_replacement_cues(statement: Statement, previous_rate: Token) -> Tokens:
@@ -65,26 +77,30 @@ def list_replacement_cues(statement: Statement, previous_rate: Token) -> Tokens:
     return [*list_cue_tokens(words), *([] if has_key(words, {"vat"}) else denials)]
 
 
-def get_implied_targets(statement: Statement, usual_rate: Decimal) -> Targets:
+def get_implied_targets(statement: Statement) -> Targets:
     """A rate is for the hourly line that it is said with, unless it stands apart after the last one."""
     if statement.position is Position.OPENING or not (current := statement.earlier_entries[-1]).is_hourly:
         return GENERAL_TARGETS
-    is_announced = statement.precedes_figure and has_key(statement.preceding_clause, RATE_WORDS)
-    if current.rate is not None or (
-        is_announced and not has_billable_word(statement.preceding_words[-MAX_CLAUSE_TOKEN_COUNT:])
-    ):
-        return GENERAL_TARGETS
-    if any(entry.is_hourly for entry in statement.later_entries):
+    words, is_remark = statement.preceding_words, statement.position is Position.REMARK
+    # As in "actually the drafting was five hours at 380".
+    if is_remark and current.charge in statement.tokens:
         return Targets([current])
-    is_labelled = list_keys(statement.preceding_words[-2:]) == [",", "rate"]
-    if statement.position is Position.REMARK or is_labelled or has_key(statement.preceding_words, {";"}):
+    is_announced = statement.precedes_figure and has_key(statement.preceding_clause, RATE_WORDS)
+    if current.rate is not None or (is_announced and not has_billable_word(words[-MAX_CLAUSE_TOKEN_COUNT:])):
         return GENERAL_TARGETS
-    other_rates = {entry.rate for entry in statement.earlier_entries[:-1] if entry.is_hourly}
-    is_only_rate = other_rates == {None} and statement.words[0].number != usual_rate
-    if is_only_rate and has_key(statement.preceding_words, {","}) and not has_separate_rate(current):
-        current.warnings.append("The rate after “{quote}” was applied to every line. Check each one.")
-        return GENERAL_TARGETS
-    return Targets([current])
+    is_labelled = list_keys(words[-2:]) == [",", "rate"] or has_key(words, {";"})
+    is_last = not any(entry.is_hourly for entry in statement.later_entries)
+    return GENERAL_TARGETS if is_last and (is_remark or is_labelled) else Targets([current])
+
+
+def list_sharing_entries(statement: Statement) -> list[FeeEntry]:
+    """Return the lines that the rate in "reading 2h and drafting 3h at 250" covers by default."""
+    entries = statement.earlier_entries
+    start = max((index for index, entry in enumerate(entries) if entry.item.starts_sentence), default=0)
+    keys = {token.key for entry in entries[start:] for token in entry.item.tokens}
+    is_contrast = RATE_CONTRAST_WORDS & keys.union(statement.words[0].key.split())
+    is_own_rate = statement.precedes_figure or any(map(has_separate_rate, entries[-1:]))
+    return [] if is_own_rate or is_contrast else entries[start:]
 
 
 def has_separate_rate(entry: FeeEntry) -> bool:

@@ -1,7 +1,7 @@
 """Finds the words that no rule applied, and that show some sign of changing a figure.
 
 A figure, a modifier or a word of adjustment is such a sign anywhere. After the first figure, so is a word
-about money, work with no figure, and a denial or command that points to a line. The rest is small talk.
+about money, work with no figure, and a remark or command that points to a line. The rest is small talk.
 """
 
 import re
@@ -18,13 +18,16 @@ from backsheet.pipeline.stages.interpretation.fee_note.modifiers import (
     find_modifiers,
 )
 from backsheet.pipeline.stages.interpretation.fee_note.noun_phrases import (
+    NEUTRAL_WORDS,
     WORK_VERBS,
     has_billable_word,
     is_common_noun,
+    is_phrase_word,
     list_narration,
 )
 from backsheet.pipeline.stages.interpretation.fee_note.statements import collect_stems
 from backsheet.pipeline.stages.interpretation.fee_note.times_signs import TIMES_SIGN
+from backsheet.pipeline.stages.interpretation.fee_note.vat_phrases import VatTreatment
 from backsheet.pipeline.stages.lexicon.phrases import PhraseSet, load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     EXPENSE_WORDS,
@@ -46,23 +49,24 @@ from backsheet.pipeline.stages.tokens import (
     has_kind,
 )
 
-ADJUSTMENT_CUES = load_phrases("fees.adjustment_cues")
+ADJUSTMENT_CUES = load_phrases("fees.adjustment_cues", "fees.deferral_cues")
+DEFERRAL_CUES = load_phrases("fees.deferral_cues")
 EVERYDAY_CUES = load_phrases("fees.everyday_cues")
 HARMLESS_PHRASES = load_phrases("fees.harmless_phrases", "fee_modifiers.vat.reasons", "instructions.asides")
 MONEY_WORDS = load_words("fees.money_words")
-CHANGE_CUES = load_phrases("fees.money_words", "fees.change_cues")
+CHANGE_CUES = load_phrases("fees.money_words", "fees.change_cues", "fee_modifiers.removal.verbs")
 POINTER_WORDS = load_words("fees.pointer_words")
+LINE_SUBJECTS = load_phrases("fees.line_subjects")
 NEGATORS = load_words("fees.negators")
 DOUBT_WORDS = NEGATORS | load_words("fees.doubt_words")
 PAYMENT_WORDS = load_words("fees.charging_words", "fees.payment_words")
-OTHER_LINE_WORDS = load_words("fees.other_line_words")
 OFFICE_WORDS = load_words("fees.office_words")
 # A modifier of one of these kinds is accounted for only if a rule marked it as used.
 APPLIED_KINDS = frozenset(
     {ModifierKind.RATE, ModifierKind.VAT, ModifierKind.PER_UNIT, ModifierKind.REVISION, ModifierKind.WAIVER}
 )
-# How far into a clause the "that" of "get rid of that" may be, in tokens.
-MAX_POINTER_DISTANCE = 4
+# How far from its verb the "that" of "get rid of that", or a word for VAT, may be, in tokens.
+MAX_CUE_DISTANCE = 3
 # "1:30", "2-3hrs" and "€200ish".
 UNREAD_FIGURE_PATTERN = re.compile(r"[€£]?[0-9.,]+(?:[ap]m)?[:x-][0-9.,]+[a-z]{0,5}|.*[€£].*")
 
@@ -75,7 +79,6 @@ class ResidueFinder:
         ]
         self._has_stated_rate = any(has_kind(tokens, TokenKind.RATE) for tokens in self._passages)
         self._first_figure_offset = state.entries[0].item.charge.start
-        self._last_figure_offset = max(entry.charge.start for entry in state.entries)
         self._first_line_offset = min(
             token.start for token in state.entries[0].item.tokens if state.is_accounted_for(token)
         )
@@ -96,7 +99,7 @@ class ResidueFinder:
         harmless = collect_indexes(HARMLESS_PHRASES, tokens)
         for modifier in find_modifiers(tokens):
             indexes = set(range(modifier.start, modifier.end))
-            significant |= indexes
+            significant |= indexes | self._find_vat_qualifiers(modifier, tokens)
             harmless = harmless - indexes if self._needs_rule(modifier, tokens) else harmless | indexes
         unused = {
             index
@@ -115,6 +118,12 @@ class ResidueFinder:
             if cues or (words and self._may_change_line(words, clause, tokens)):
                 yield tokens[leftover[0] : leftover[-1] + 1] if count_words(words) else tokens
 
+    def _find_vat_qualifiers(self, modifier: Modifier, tokens: Tokens) -> set[int]:
+        """VAT is the default, so an unknown word beside it may deny it: "spare them the VAT on that"."""
+        start, end = max(0, modifier.start - MAX_CUE_DISTANCE), modifier.end + MAX_CUE_DISTANCE
+        nearby = enumerate(tokens[start:end] if modifier.value == VatTreatment.STANDARD else (), start)
+        return {index for index, word in nearby if self._is_leftover(word) and word.key not in NEUTRAL_WORDS}
+
     def _needs_rule(self, modifier: Modifier, tokens: Tokens) -> bool:
         if modifier.kind is ModifierKind.REJECTION:
             # "Eight hundred, not seven hundred" needs no rule unless seven hundred is still charged.
@@ -123,12 +132,9 @@ class ResidueFinder:
             # "The legal aid rate" needs a figure.
             return not (self._has_stated_rate or has_kind(tokens, TokenKind.MONEY))
         first = tokens[modifier.start]
-        if modifier.kind is ModifierKind.REVISION:
-            # "Sorry" could be a correction only if more is said, after a figure.
-            is_last = first.start > self._last_figure_offset and not count_words(tokens[modifier.end :])
-            return first.start > self._first_figure_offset and not is_last
-        is_early_removal = first.key in REMOVAL_VERBS and first.start < self._first_figure_offset
-        return modifier.kind in APPLIED_KINDS and not is_early_removal
+        # Before the first figure, there is nothing to correct or remove.
+        is_change = modifier.kind is ModifierKind.REVISION or first.key in REMOVAL_VERBS
+        return modifier.kind in APPLIED_KINDS and not (is_change and first.start < self._first_figure_offset)
 
     def _is_leftover(self, token: Token) -> bool:
         return not (token.is_boundary or token.start in self._state.description_offsets)
@@ -148,31 +154,14 @@ class ResidueFinder:
         if clause[-1].start < self._first_line_offset:
             return has_terms and has_key(words, DOUBT_WORDS | WORK_WORDS | EXPENSE_WORDS)
         leads_to_charge = charge is not None and clause[0].start <= charge.start
-        if (has_terms or leads_to_charge) and has_key(words, DOUBT_WORDS):
-            return True
-        # In "the opinion, which Tom wrote, €500", the fee could be somebody else's.
-        if (
-            leads_to_charge
-            and words[0].key == "which"
-            and any(token.text[:2].istitle() and token.key != "i" for token in words[1:])
-        ):
-            return True
         # In "the paperwork is at €200 an hour", the noun may mean a line that has another description.
-        if has_terms and any(
-            first.key == "the" and is_common_noun(second) for first, second in pairwise(words)
-        ):
+        has_subject = any(first.key == "the" and is_common_noun(second) for first, second in pairwise(words))
+        if (has_terms and has_subject) or ((has_terms or leads_to_charge) and has_key(words, DOUBT_WORDS)):
             return True
         words = [token for token in words if token.start > self._first_figure_offset]
-        if self._names_work(words):
-            return True
-        # In "leave out the travel, it isn't worth charging", the clause is the reason for what a rule did.
-        if (
-            is_statement(clause)
-            and self._has_applied_change(passage)
-            and not has_key(words, OTHER_LINE_WORDS)
-        ):
-            return False
-        return has_change_cue(words) or (not leads_to_charge and acts_on_line(words))
+        # In "that was my devil's job, so take it out", the clause is the reason for a change.
+        is_aside = leads_to_charge or any(find_modifiers(passage, ModifierKind.WAIVER, ModifierKind.REVISION))
+        return self._names_work(words) or has_change_cue(words) or (not is_aside and acts_on_line(words))
 
     def _names_work(self, words: Tokens) -> bool:
         """Match "the motion can wait", which names a line, and "and the reply", which has no figure."""
@@ -181,10 +170,6 @@ class ResidueFinder:
             collect_stems(render_tokens(words)) & self._description_stems
             or (has_billable_word(words) if is_item else has_key(words, WORK_WORDS | EXPENSE_WORDS))
         )
-
-    def _has_applied_change(self, passage: Tokens) -> bool:
-        modifiers = find_modifiers(passage, ModifierKind.WAIVER, ModifierKind.REVISION)
-        return any(passage[modifier.start].start in self._state.used_offsets for modifier in modifiers)
 
 
 def split_after_charges(tokens: Tokens) -> list[range]:
@@ -195,18 +180,20 @@ def split_after_charges(tokens: Tokens) -> list[range]:
 
 
 def has_change_cue(words: Tokens) -> bool:
-    denies_charge = has_key(words, NEGATORS) and has_key(words, PAYMENT_WORDS)
+    denies_charge = has_key(words, NEGATORS) and (len(words) == 1 or has_key(words, PAYMENT_WORDS))
     return denies_charge or any(token.number > 1 for token in words) or bool(CHANGE_CUES.find_first(words))
 
 
 def acts_on_line(words: Tokens) -> bool:
-    """Match "park that" and "that never happened", but not "post it", where "it" is the fee note."""
+    """Match "park that", "it never happened" and "that's a guess", but not "post it"."""
     words = list(dropwhile(lambda token: token.key in ("and", "so", "but", "just", "ill", "we'll"), words))
-    if not has_key(words[:MAX_POINTER_DISTANCE], POINTER_WORDS) or has_key(words, OFFICE_WORDS):
+    if not has_key(words[: MAX_CUE_DISTANCE + 1], POINTER_WORDS) or has_key(words, OFFICE_WORDS):
         return False
     verb = words[0].key
     is_command = is_base_verb(verb) or not (verb in FUNCTION_WORDS or get_lemmas(verb) or is_statement(words))
-    return is_command or (has_key(words[:2], POINTER_WORDS) and has_key(words, NEGATORS))
+    is_denial = has_key(words[:2], POINTER_WORDS) and has_key(words, NEGATORS)
+    is_remark = LINE_SUBJECTS.match_at(words, 0) and any(map(is_phrase_word, words))
+    return bool(is_command or is_denial or is_remark)
 
 
 def collect_indexes(phrases: PhraseSet, tokens: Tokens) -> set[int]:
@@ -238,6 +225,5 @@ def is_stray_figure(tokens: Tokens, index: int) -> bool:
 def may_change_fee(instruction: Tokens) -> bool:
     """Return whether words that were taken as said to the typist have a figure, VAT or a waiver."""
     modifiers = find_modifiers(instruction, ModifierKind.RATE, ModifierKind.VAT, ModifierKind.WAIVER)
-    return has_kind(instruction, *CHARGE_KINDS) or any(
-        instruction[modifier.start].key not in REMOVAL_VERBS for modifier in modifiers
-    )
+    has_modifier = any(instruction[modifier.start].key not in REMOVAL_VERBS for modifier in modifiers)
+    return has_modifier or has_kind(instruction, *CHARGE_KINDS) or bool(DEFERRAL_CUES.find_first(instruction))

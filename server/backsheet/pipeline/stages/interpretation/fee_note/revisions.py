@@ -20,14 +20,16 @@ from backsheet.pipeline.stages.interpretation.fee_note.statements import (
     list_naming_tokens,
 )
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
-from backsheet.pipeline.stages.lexicon.word_classes import REPORTING_VERBS
 from backsheet.pipeline.stages.rendering import render_tokens
-from backsheet.pipeline.stages.tokens import Token, Tokens, count_words, get_key, has_key
+from backsheet.pipeline.stages.tokens import Token, Tokens, get_key, has_key
 
 ADDITION_WORDS = load_words("fees.addition_words")
 WEAK_REVISION_WORDS = load_words("fees.weak_revision_words")
 WEAK_REVISION_PHRASES = load_phrases("fees.weak_revision_phrases")
 FIRST_LINE = load_phrases("fee_modifiers.scopes.first")
+NON_REVISION_CUES = load_phrases(
+    "fees.addition_words", "fees.further_figure_words", "fees.outlay_words", "fee_modifiers.kinds.total"
+)
 COPULAS = load_words("fees.copulas")
 INCREASE_WORDS = load_words("fees.increase_words")
 
@@ -43,12 +45,11 @@ def apply_revision(item: FeeItem, state: FeeNoteState) -> bool:
     entry = (
         find_revised_entry(item, name, state) if cues or sign or has_key(item.before[-1:], COPULAS) else None
     )
-    if entry is None and (sign < 0 or revises_previous(item, lead_in, is_cued=bool(cues or sign))):
+    if entry is None and (sign < 0 or revises_previous(item, previous, is_cued=bool(cues or sign))):
         entry = previous if previous.charge.kind is item.charge.kind else None
     if entry is None or (charge := revise_charge(entry.charge, item, sign)) is None:
         return False
-    is_denial = get_key(item.before, 0) == "no"
-    if sign or not (cues or is_denial) or has_key(item.before, ADDITION_WORDS):
+    if sign or not (cues or has_key(item.before[:3], {"no"})) or has_key(item.before, ADDITION_WORDS):
         entry.warnings.append(f"“{{quote}}” was taken as a change to “{entry.charge.text}”. Check this line.")
         state.mark_used(item.tokens)
     entry.charge = charge
@@ -102,8 +103,8 @@ def names_other_work(name: Tokens, entry: FeeEntry) -> bool:
     return not (stems <= entry_stems or entry_stems <= stems)
 
 
-def revises_previous(item: FeeItem, lead_in: Tokens, *, is_cued: bool) -> bool:
-    """Return whether `item` has a sign of a correction and no work of its own."""
+def revises_previous(item: FeeItem, previous: FeeEntry, *, is_cued: bool) -> bool:
+    """Return whether `item` has no work of its own, and either a cue or no sign of being a further line."""
     if WEAK_REVISION_PHRASES.match_before(item.before, len(item.before)):
         return not has_billable_word([*item.context, *item.tokens])
     if is_cued:
@@ -111,11 +112,8 @@ def revises_previous(item: FeeItem, lead_in: Tokens, *, is_cued: bool) -> bool:
         is_talk = has_key(item.before, {"im"}) and not has_billable_word(item.tokens)
         parts = [item.before] if get_key(item.after, 0) == "," else [item.before, item.after]
         return is_talk or not any(map(has_description, parts))
-    # As in "That's a bit light. €375."
-    if count_words(item.tokens) == 1 and get_key(item.context, 0) in ("thats", "that"):
-        return not has_billable_word(item.context)
-    # As in "two hours. The diary says three".
-    is_reported = has_key(item.before[-1:], REPORTING_VERBS) and not has_billable_word(item.tokens)
-    return is_reported or (
-        has_key([*lead_in, *item.before], WEAK_REVISION_WORDS) and not item.has_description
-    )
+    # In "That's a bit light. €375", the sentence before the figure names no work.
+    is_comment = get_key(item.context, 0) in ("thats", "that") and not has_billable_word(item.context)
+    has_work = item.has_description or (has_description(item.context) and not is_comment)
+    is_further = NON_REVISION_CUES.find_first(item.tokens) or any(token.dates for token in item.tokens)
+    return previous.resembles(item.charge) and not (has_work or is_further or "another" in item.charge.key)

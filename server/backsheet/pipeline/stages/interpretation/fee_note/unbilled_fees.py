@@ -1,5 +1,7 @@
 """Flags a fee in a draft of another type, in case the dictation was meant as a fee note."""
 
+from itertools import chain
+
 from backsheet.core.enums import DocumentType
 from backsheet.documents.content import FlagCode, ReviewFlag
 from backsheet.pipeline.stages.flags import create_flag
@@ -11,8 +13,9 @@ from backsheet.pipeline.stages.tokens import (
     CHARGE_KINDS,
     Token,
     TokenKind,
-    get_token,
+    has_charges,
     has_key,
+    has_kind,
     strip_boundaries,
 )
 
@@ -32,19 +35,17 @@ def list_unbilled_fee_flags(dictation: SeparatedDictation) -> list[ReviewFlag]:
 
 
 def find_charge_in_doubtful_type(dictation: SeparatedDictation) -> Token | None:
-    """The type is in doubt if the words that chose it mention billing, or run into a figure."""
-    content = strip_boundaries(dictation.content)
+    """The type is in doubt if a figure directly follows the request, or billing is mentioned up to it."""
+    content, noun = strip_boundaries(dictation.content), dictation.noun
     # As in "an opinion on title, €900".
-    if (
-        dictation.noun
-        and get_token(content, 0).kind in CHARGE_KINDS
-        and dictation.type is not DocumentType.ATTENDANCE_NOTE
-    ):
+    if noun and has_kind(content[:1], *CHARGE_KINDS) and dictation.type is not DocumentType.ATTENDANCE_NOTE:
         return content[0]
-    passages = dictation.instruction_parts if dictation.noun else [*dictation.instruction_parts, content]
-    if not any(map(FEE_NOTE_CUES.find_first, passages)):
+    lead_in = [token for token in content if not noun or token.start < noun[0].start]
+    opening = [*dictation.preamble, *chain(*dictation.instruction_parts), *lead_in]
+    # A request that comes after a figure may only name the work, so the whole dictation counts.
+    if not FEE_NOTE_CUES.find_first([*opening, *content] if has_charges(opening) else opening):
         return None
-    return next((token for tokens in (*passages, content) for token in tokens if token.may_be_charge), None)
+    return next((token for token in (*opening, *content) if token.may_be_charge), None)
 
 
 def find_charge_in_note(dictation: SeparatedDictation) -> Token | None:

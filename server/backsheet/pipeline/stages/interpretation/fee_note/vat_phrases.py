@@ -46,9 +46,12 @@ def parse_vat_phrase(tokens: Tokens, index: int) -> PhraseMatch | None:
     stated = {part.value for part in (prefix, word, suffix) if part}
     # As in "€200 (VAT)". A question mark leaves it in doubt.
     stands_alone = get_key(tokens, index - 1) in (",", "(") and get_key(tokens, word.end) in CLAUSE_END_KEYS
-    if stands_alone or get_key(tokens, word.end) == "on":
+    if stands_alone or get_key(tokens, word.end) in ("on", "throughout"):
         stated.add(VatTreatment.STANDARD)
     treatment = next(treatment for treatment in VatTreatment if treatment in stated)
+    # "Don't include VAT" is a command, unlike "the figures don't include VAT".
+    if get_key(tokens, index) == "dont" and get_key(tokens, index - 1) in CLAUSE_END_KEYS:
+        treatment = VatTreatment.STANDARD if treatment is VatTreatment.INCLUSIVE else treatment
     return PhraseMatch(
         index, (suffix or word).end, NEGATED_TREATMENTS[treatment] if is_negated else treatment
     )
