@@ -2,13 +2,17 @@
 
 from itertools import takewhile
 
-from backsheet.pipeline.stages.interpretation.actions.commitments import find_assigned_verb, find_own_verb
+from backsheet.pipeline.stages.interpretation.actions.commitments import (
+    find_assigned_verb,
+    find_further_verb,
+    find_own_verb,
+)
 from backsheet.pipeline.stages.interpretation.actions.dated_clauses import (
     OBJECT_INTRODUCERS,
     find_dated_clause,
     find_dated_obligation,
     split_between_deadlines,
-    starts_dated_item,
+    starts_item,
 )
 from backsheet.pipeline.stages.interpretation.actions.definitions import (
     CONNECTORS,
@@ -16,13 +20,11 @@ from backsheet.pipeline.stages.interpretation.actions.definitions import (
     STRONG_CONNECTORS,
     ActionStart,
     SectionKind,
-    is_action_verb,
-    is_task_gerund,
 )
-from backsheet.pipeline.stages.interpretation.actions.due_dates import ends_with_deadline, has_nearby_deadline
+from backsheet.pipeline.stages.interpretation.actions.due_dates import ends_with_deadline, has_nearby_date
 from backsheet.pipeline.stages.interpretation.actions.imperatives import (
     find_imperative_verb,
-    is_coordinated_verb,
+    is_unlisted_task,
     starts_imperative,
 )
 from backsheet.pipeline.stages.interpretation.actions.narrative import (
@@ -41,7 +43,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_preceding, has_key, list_keys
 
 HYPOTHETICAL_CUES = load_words("actions.hypothetical_cues")
-FURTHER_PROMISES = load_phrases("actions.further_promises")
+ANNOUNCEMENTS = load_phrases("actions.announcements")
 UNPUNCTUATED_SUBJECTS = load_phrases("actions.unpunctuated_subjects")
 ADVERBIALS = load_phrases("actions.adverbials")
 ADVERBIAL_OPENERS = load_words("actions.adverbial_openers")
@@ -52,7 +54,7 @@ MAX_ADVERBIAL_LENGTH = 12
 def find_first_action(tokens: Tokens, section: SectionKind) -> ActionStart | None:
     start = CONNECTORS.skip_forward(tokens, 0)
     index = skip_adverbials(tokens, start)
-    if is_negated(tokens, index):
+    if is_negated(tokens, index) or ANNOUNCEMENTS.match_at(tokens, index):
         return None
     verb_indexes = (
         find_own_verb(tokens, index),
@@ -104,7 +106,7 @@ def find_later_action(
         return None
     if current and tokens[verb_index].key == "do" and get_key(tokens, verb_index + 1) in ("so", "that", "it"):
         return None
-    if current is None and is_hypothetical(tokens, index) and not has_nearby_deadline(tokens, index):
+    if current is None and is_hypothetical(tokens, index) and not has_nearby_date(tokens, index):
         return None
     adverbial_start = ADVERBIALS.skip_backward(tokens, index)
     start = adverbial_start if get_key(tokens, adverbial_start - 1) in ("and", "so", "then") else index
@@ -139,7 +141,7 @@ def find_later_verb(
         # As in "we met on 5 and 8 September to discuss it".
         is_purpose = current is None and get_key(tokens, index + 1) == "to"
         return index + dated.verb_index if dated and not is_purpose else None
-    if key in TASK_VERBS or (current and is_coordinated_verb(tokens, index)):
+    if key in TASK_VERBS or is_unlisted_task(tokens, index, current):
         return (
             find_imperative_verb(tokens, index, section)
             if starts_imperative(tokens, index, current)
@@ -171,31 +173,23 @@ def find_verb_after_break(
     tokens: Tokens, index: int, current: ActionStart | None, section: SectionKind
 ) -> int | None:
     token, follows_and = tokens[index], tokens[index - 1].key == "and"
-    if current and starts_dated_item(tokens, index):
+    if current and starts_item(tokens, index, is_in_list=section.is_in_list):
         return index
-    if not current and tokens[index - 1].key == "," and has_key(tokens[index + 1 : index + 4], {"due"}):
-        return find_dated_obligation(tokens, index) if token.key not in SUBORDINATORS else None
-    if current and (verb_index := find_further_promise(tokens, index)):
+    if current and follows_and and token.key != "to" and (verb_index := find_further_verb(tokens, index)):
         return verb_index
     # "And the letter to go" may be an object.
     may_be_object = follows_and and token.kind is not TokenKind.PERSON and token.key not in SUBJECT_PRONOUNS
     is_listed = section.is_in_list and not may_be_object
-    if verb_index := find_assigned_verb(tokens, index, section._replace(is_in_list=is_listed)):
+    clause_section = section._replace(is_in_list=is_listed, expects_action=current is not None)
+    if verb_index := find_assigned_verb(tokens, index, clause_section):
         return verb_index
+    # As in "21 days to deliver it".
+    is_linked = follows_and or (token.key == "to" and not tokens[index - 1].is_boundary)
     if token.key in ("need", "must") or (
-        current and not follows_and and starts_imperative(tokens, index, current)
+        current and not is_linked and starts_imperative(tokens, index, current)
     ):
         return find_imperative_verb(tokens, index, section._replace(is_in_list=False))
     return None
-
-
-def find_further_promise(tokens: Tokens, index: int) -> int | None:
-    """Return the index of the verb in "and I would draft it", which is an action only after another."""
-    promise = FURTHER_PROMISES.match_at(tokens, index)
-    if promise is None:
-        return None
-    verb = get_key(tokens, promise.end)
-    return promise.end if (is_task_gerund if promise.value == "gerund" else is_action_verb)(verb) else None
 
 
 def is_unpunctuated_subject(tokens: Tokens, index: int) -> bool:

@@ -9,6 +9,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     get_lemmas,
     is_base_verb,
 )
+from backsheet.pipeline.stages.tokens import Tokens, get_key
 
 CONNECTORS = load_phrases("actions.connectors.anywhere")
 STRONG_CONNECTORS = load_phrases("actions.strong_connectors")
@@ -16,10 +17,21 @@ CONTINUATIONS = load_phrases("actions.continuations")
 CONTACT_VERBS = load_words("actions.contact_verbs")
 STATIVE_VERBS = load_words("actions.stative_verbs")
 AMBIGUOUS_VERBS = load_words("actions.ambiguous_verbs")
-ADVERBS = load_words("actions.adverbs")
+ADVERBS = load_phrases("actions.adverbs")
 DYNAMIC_TASK_VERBS = TASK_VERBS - STATIVE_VERBS
 # A phrase cannot end with one of these.
-PHRASE_CONTINUERS = FUNCTION_WORDS - {"it", "them", "him", "out", "up", "off", "all", "again", "before"}
+PHRASE_CONTINUERS = FUNCTION_WORDS - {
+    "it",
+    "them",
+    "him",
+    "out",
+    "up",
+    "off",
+    "all",
+    "again",
+    "before",
+    "well",
+}
 MIN_ACTION_WORD_COUNT = 2
 
 
@@ -30,6 +42,8 @@ class SectionKind(NamedTuple):
     is_in_list: bool
     # In an attendance note, most sentences report what happened.
     is_record_of_event: bool
+    # After another action, or after "it was agreed that".
+    expects_action: bool = False
 
 
 LIST_SECTION = SectionKind(is_in_list=True, is_record_of_event=False)
@@ -47,5 +61,12 @@ def is_action_verb(key: str) -> bool:
     return is_base_verb(key) and key not in STATIVE_VERBS
 
 
-def is_task_gerund(key: str) -> bool:
-    return key.endswith("ing") and not DYNAMIC_TASK_VERBS.isdisjoint(get_lemmas(key).get("VERB", ()))
+def is_inflected_task(key: str) -> bool:
+    """Match "drafting" and "served"."""
+    return key not in TASK_VERBS and not DYNAMIC_TASK_VERBS.isdisjoint(get_lemmas(key).get("VERB", ()))
+
+
+def skip_adverbs(tokens: Tokens, index: int) -> int:
+    index = ADVERBS.skip_forward(tokens, index)
+    key = get_key(tokens, index)
+    return index + (key.endswith("ly") and set(get_lemmas(key)) == {"ADV"})

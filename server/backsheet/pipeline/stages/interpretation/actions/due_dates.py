@@ -1,5 +1,6 @@
 """Works out when an action is due."""
 
+from dataclasses import replace
 from datetime import date, timedelta
 from itertools import takewhile
 from typing import NamedTuple
@@ -28,9 +29,18 @@ PERIOD_ENDS = load_phrases("actions.due_dates.period_ends")
 DESCRIPTIVE_CUES = load_words("actions.due_dates.descriptive_cues")
 ALLOWANCE_CUES = load_words("actions.due_dates.allowance_cues")
 EVENT_NOUNS = load_words("actions.due_dates.event_nouns")
+STATEMENTS = load_phrases("actions.due_dates.statements")
+BINDING_CUES = load_phrases("actions.due_dates.binding_cues")
+NEXT_WEEK_CUES = load_phrases("actions.due_dates.next_week_cues")
+REVISED_DATES = load_phrases("actions.due_dates.revised_dates")
+EVENT_OFFSETS = load_phrases("actions.due_dates.event_offsets")
 # How far after its first word an action's deadline may be, in tokens.
 MAX_ACTION_TOKEN_COUNT = 30
+MAX_STATEMENT_TOKEN_COUNT = 10
+MAX_LIKELY_NOTICE = timedelta(days=270)
 MAX_PERIOD_COUNT = 400
+# For a check that does not depend on the day of the dictation.
+ARBITRARY_DAY = date(2000, 1, 1)
 # How far after "14 days from" the date of the event may be, in tokens.
 MAX_EVENT_DISTANCE = 8
 
@@ -46,18 +56,35 @@ class DueDate(NamedTuple):
 
 def find_due_date(tokens: Tokens, today: date) -> DueDate | None:
     """Prefer "by Saturday" to "by the weekend", and either to a date that is only mentioned."""
-    indexes = range(len(tokens))
-    explicit = [due for index in indexes if (due := parse_deadline(tokens, index, today))]
-    if explicit:
-        return max(explicit, key=lambda due: tokens[due.end - 1].kind is not TokenKind.WORD)
+    if revision := REVISED_DATES.find_first(tokens):
+        return create_due_date(tokens, revision.start, today)
+    indexes = [index for index in range(len(tokens)) if get_key(tokens, index - 1) != "not"]
+    deadlines = [due for index in indexes if (due := parse_deadline(tokens, index, today))]
+    own = [due for due in deadlines if not is_in_statement(tokens, due.start)]
+    # In November, "ask whether it was served by 3 October" does not mean next October.
+    if likely := own or [due for due in deadlines if is_near(due.value, today)]:
+        return min(
+            likely, key=lambda due: (tokens[due.end - 1].kind is TokenKind.WORD, due.value or date.max)
+        )
     return next(filter(None, (parse_implied_date(tokens, index, today) for index in reversed(indexes))), None)
 
 
+def is_near(day: date | None, today: date) -> bool:
+    return day is not None and today <= day <= today + MAX_LIKELY_NOTICE
+
+
+def clear_remote_date(token: Token, today: date) -> Token:
+    """A day that has probably passed, or a long period, is no evidence of an action."""
+    if token.kind is TokenKind.PERIOD and not is_near(add_period(today, token, 1), today):
+        return replace(token, kind=TokenKind.WORD)
+    has_passed = token.dates and token.dates.past < today and not is_near(token.dates.future, today)
+    return replace(token, dates=None) if has_passed else token
+
+
 def starts_with_deadline(tokens: Tokens, index: int) -> bool:
-    # The result does not depend on the day, so any day serves.
-    return get_key(tokens, index) == "tomorrow" or bool(
-        index < len(tokens) and parse_deadline(tokens, index, date(2000, 1, 1))
-    )
+    if get_key(tokens, index) == "tomorrow":
+        return not is_in_statement(tokens, index)
+    return index < len(tokens) and parse_deadline(tokens, index, ARBITRARY_DAY) is not None
 
 
 def has_deadline(tokens: Tokens) -> bool:
@@ -65,14 +92,29 @@ def has_deadline(tokens: Tokens) -> bool:
 
 
 def has_nearby_deadline(tokens: Tokens, index: int) -> bool:
+    return has_deadline(get_action_window(tokens, index))
+
+
+def has_nearby_date(tokens: Tokens, index: int) -> bool:
+    """Unlike has_nearby_deadline, accept "on Friday" too."""
+    return find_due_date(get_action_window(tokens, index), ARBITRARY_DAY) is not None
+
+
+def get_action_window(tokens: Tokens, index: int) -> Tokens:
     window = tokens[index : index + MAX_ACTION_TOKEN_COUNT]
-    return has_deadline(list(takewhile(lambda token: token.key not in ("so", ";", "but"), window)))
+    return list(takewhile(lambda token: token.key not in ("so", ";", "but"), window))
 
 
 def ends_with_deadline(tokens: Tokens, end: int) -> bool:
-    return get_token(tokens, end - 1).kind in (TokenKind.DATE, TokenKind.PERIOD) or bool(
-        PERIOD_ENDS.match_before(tokens, end)
-    )
+    is_dated = get_token(tokens, end - 1).kind in (TokenKind.DATE, TokenKind.PERIOD)
+    return (is_dated and not is_adjective(tokens, end - 1)) or bool(PERIOD_ENDS.match_before(tokens, end))
+
+
+def is_adjective(tokens: Tokens, date_index: int) -> bool:
+    """Match "the 3 March letter"."""
+    following = get_token(tokens, date_index + 1)
+    precedes_noun = not (following.is_boundary or following.key in FUNCTION_WORDS)
+    return precedes_noun and get_key(tokens, date_index - 1) == "the"
 
 
 def parse_deadline(tokens: Tokens, index: int, today: date) -> DueDate | None:
@@ -82,16 +124,15 @@ def parse_deadline(tokens: Tokens, index: int, today: date) -> DueDate | None:
     # "Late by two years" is a difference, not a deadline.
     period_cue = PERIOD_CUES.match_at(tokens, index) or (None if tokens[index].key == "by" else cue)
     if period_cue and get_token(tokens, period_cue.end).kind is TokenKind.PERIOD:
-        return parse_period(tokens, period_cue.end, today)._replace(start=index)
+        # As in "no convictions in forty years".
+        is_duration = tokens[index].key == "in" and tokens[period_cue.end].key.endswith("years")
+        return None if is_duration else parse_period(tokens, period_cue.end, today)._replace(start=index)
     if tokens[index].kind is TokenKind.PERIOD:
         previous_key, following = get_key(tokens, index - 1), get_token(tokens, index + 1)
-        counts_from_event = following.key in ("from", "after", "before") and previous_key not in (
-            "the",
-            "for",
-        )
+        has_event = following.key in ("from", "after", "before") and previous_key not in ("the", "for")
         is_label = previous_key in ("-", "(") and following.is_boundary
         is_allowance = previous_key in ALLOWANCE_CUES and following.key == "to"
-        return parse_period(tokens, index, today) if counts_from_event or is_label or is_allowance else None
+        return parse_period(tokens, index, today) if has_event or is_label or is_allowance else None
     hours = get_token(tokens, index + 1)
     if tokens[index].key == "within" and hours.kind is TokenKind.DURATION and hours.number in (24, 48, 72):
         return DueDate(today + timedelta(hours=int(hours.number)), index, index + 2)
@@ -107,17 +148,25 @@ def parse_implied_date(tokens: Tokens, index: int, today: date) -> DueDate | Non
     dates_event = not EVENT_NOUNS.isdisjoint(earlier_keys[-2:]) and earlier_keys[-1] in ("on", "for")
     if dates_event and not {"before", "by", "ahead"} & set(earlier_keys):
         return None
-    following = get_token(tokens, index + 1)
-    is_adjective = earlier_keys[-1:] == ["the"] and not (
-        following.is_boundary or following.key in FUNCTION_WORDS
-    )
-    return None if is_adjective else create_due_date(tokens, index, today)
+    if is_adjective(tokens, index) or is_in_statement(tokens, index):
+        return None
+    if offset := EVENT_OFFSETS.match_before(tokens, index):
+        return DueDate(token.dates.future + timedelta(days=int(offset.value)), index, index + 1)
+    return create_due_date(tokens, index, today)
+
+
+def is_in_statement(tokens: Tokens, date_index: int) -> bool:
+    """Match the date of "chase it, the hearing is on Friday" and of "ask whether it was served by 3 May"."""
+    earlier = get_preceding(tokens, date_index + 1, MAX_STATEMENT_TOKEN_COUNT)
+    start = max((match.end - 1 for match in STATEMENTS.find_all(earlier)), default=None)
+    return start is not None and BINDING_CUES.find_first(earlier[start:]) is None
 
 
 def create_due_date(tokens: Tokens, index: int, today: date) -> DueDate:
     token = tokens[index]
     value = token.dates.future if token.dates else None
-    if value and token.key.startswith("next ") and value.isocalendar().week == today.isocalendar().week:
+    is_next = token.key.startswith("next ") or NEXT_WEEK_CUES.match_before(tokens, index)
+    if value and is_next and value.isocalendar().week == today.isocalendar().week:
         value += timedelta(weeks=1)
         return DueDate(
             value, index, index + 1, f"“{{quote}}” was taken as {format_date(value)}, not the one this week."
@@ -166,14 +215,9 @@ def parse_period_end(tokens: Tokens, index: int, today: date) -> DueDate | None:
     if match is None:
         return None
     if match.value == "named_month":
-        month = MONTHS.get(get_key(tokens, match.end))
-        return (
-            DueDate(
-                today + relativedelta(years=month < today.month, month=month, day=31), index, match.end + 1
-            )
-            if month
-            else None
-        )
+        month = MONTHS.get(get_key(tokens, match.end), 0)
+        last_day = today + relativedelta(years=month < today.month, month=month, day=31)
+        return DueDate(last_day, index, match.end + 1) if month else None
     offsets = {
         "day": relativedelta(),
         "in_week": relativedelta(weeks=1),

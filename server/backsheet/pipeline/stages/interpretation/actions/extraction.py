@@ -3,13 +3,13 @@
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field, replace
 from datetime import date
-from itertools import pairwise
+from itertools import accumulate, pairwise
 
 from backsheet.documents.blocks import Block, BlockType
 from backsheet.documents.content import FlagCode, ReviewFlag
 from backsheet.pipeline.stages.flags import create_flag
 from backsheet.pipeline.stages.interpretation.actions.clauses import find_action_starts, find_first_action
-from backsheet.pipeline.stages.interpretation.actions.commitments import PROMISED_VERBS
+from backsheet.pipeline.stages.interpretation.actions.commitments import LINKS
 from backsheet.pipeline.stages.interpretation.actions.definitions import (
     CONNECTORS,
     CONTINUATIONS,
@@ -17,21 +17,21 @@ from backsheet.pipeline.stages.interpretation.actions.definitions import (
     SectionKind,
 )
 from backsheet.pipeline.stages.interpretation.actions.due_dates import (
+    clear_remote_date,
     find_due_date,
     has_deadline,
     has_nearby_deadline,
 )
 from backsheet.pipeline.stages.interpretation.actions.event_dates import collect_event_dates, resolve_event
+from backsheet.pipeline.stages.interpretation.actions.imperatives import MAX_SUBJECT_TOKEN_COUNT
 from backsheet.pipeline.stages.interpretation.actions.lists import NO_ACTION_CUES, mark_list_sentences
-from backsheet.pipeline.stages.interpretation.actions.narrative import is_lead_in, is_negated
+from backsheet.pipeline.stages.interpretation.actions.narrative import is_fragment, is_lead_in, is_negated
 from backsheet.pipeline.stages.interpretation.paragraphs import create_block, join_sentences
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
-from backsheet.pipeline.stages.lexicon.word_classes import SUBJECT_PRONOUNS, is_finite_verb
 from backsheet.pipeline.stages.sentences import Sentence
-from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, count_words, get_key, skip_key
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, count_words, skip_key
 
 REMINDERS = load_phrases("actions.reminders")
-FURTHER_ASSIGNMENTS = load_phrases("actions.further_assignments")
 MAX_CONTINUATION_WORD_COUNT = 12
 
 
@@ -56,10 +56,8 @@ def extract_actions(sentences: Sequence[Sentence], today: date, section: Section
             continue
         # When counsel lists the actions of a meeting, the rest of the record has none.
         is_searched = is_in_list or not (has_list and is_record_of_event)
-        is_listed = is_in_list or (follows_action and is_further_assignment(sentence.tokens))
-        starts = (
-            list_action_starts(sentence, SectionKind(is_listed, is_record_of_event)) if is_searched else []
-        )
+        sentence_section = SectionKind(is_in_list, is_record_of_event, follows_action)
+        starts = list_action_starts(sentence, sentence_section, today) if is_searched else []
         narrative = sentence.tokens[: starts[0].previous_end] if starts else sentence.tokens
         if count_words(narrative) and not (starts and is_lead_in(narrative)):
             extracted.narrative.append(replace(sentence, tokens=narrative))
@@ -67,10 +65,8 @@ def extract_actions(sentences: Sequence[Sentence], today: date, section: Section
             *(max(later.previous_end, earlier.start + 1) for earlier, later in pairwise(starts)),
             len(sentence.tokens),
         ]
-        actions += [
-            [Sentence(tidy_opening(sentence.tokens[start.start : end]))]
-            for start, end in zip(starts, ends, strict=False)
-        ]
+        clauses = (sentence.tokens[start.start : end] for start, end in zip(starts, ends, strict=False))
+        actions += [[Sentence(tidy_opening(clause))] for clause in accumulate(clauses, inherit_subject)]
         follows_action = bool(starts)
     event_dates = collect_event_dates(sentences)
     for action in actions:
@@ -81,35 +77,21 @@ def extract_actions(sentences: Sequence[Sentence], today: date, section: Section
     return extracted
 
 
-def list_action_starts(sentence: Sentence, section: SectionKind) -> list[ActionStart]:
-    tokens = sentence.tokens
+def list_action_starts(sentence: Sentence, section: SectionKind, today: date) -> list[ActionStart]:
+    tokens = [clear_remote_date(token, today) for token in sentence.tokens]
     start = CONNECTORS.skip_forward(tokens, 0)
     if start >= len(tokens) or tokens[start].is_quoted or (tokens[-1].key == "?" and not section.is_in_list):
         return []
     first = find_first_action(tokens, section)
+    is_item = sentence.layout_kind is TokenKind.LIST_ITEM or has_nearby_deadline(tokens, start)
+    is_item |= is_fragment(tokens[start:]) and not section.is_record_of_event
     if (
-        first is None
-        and section.is_in_list
+        section.is_in_list
+        and is_item
         and not (NO_ACTION_CUES.match_at(tokens, start) or is_negated(tokens, start))
     ):
-        # Under a heading, an item needs no verb: "Schedule of loss, 24 November".
-        is_fragment = not any(
-            is_finite_verb(token.key) or token.key in SUBJECT_PRONOUNS or token.kind is TokenKind.DURATION
-            for token in tokens
-        )
-        if (
-            sentence.layout_kind is TokenKind.LIST_ITEM
-            or has_nearby_deadline(tokens, start)
-            or (is_fragment and not section.is_record_of_event)
-        ):
-            first = ActionStart(0, start, start - 1)
+        first = first or ActionStart(0, start, start - 1)
     return find_action_starts(tokens, first, section)
-
-
-def is_further_assignment(tokens: Tokens) -> bool:
-    """Match "She also needs to ring the garage"."""
-    assignment = FURTHER_ASSIGNMENTS.match_at(tokens, 0)
-    return assignment is not None and get_key(tokens, assignment.end) in PROMISED_VERBS
 
 
 def is_continuation(sentence: Sentence, action: list[Sentence]) -> bool:
@@ -121,6 +103,12 @@ def is_continuation(sentence: Sentence, action: list[Sentence]) -> bool:
     if continuation is None:
         return False
     return continuation.value == "always" or (has_deadline(tokens) and not has_deadline(action[0].tokens))
+
+
+def inherit_subject(previous: Tokens, clause: Tokens) -> Tokens:
+    """Complete the second action of "Orla will lodge it and will write to the bank"."""
+    link = LINKS.find_first(previous[:MAX_SUBJECT_TOKEN_COUNT])
+    return [*previous[: link.start], *clause] if link and LINKS.match_at(clause, 0) else clause
 
 
 def tidy_opening(tokens: Tokens) -> Tokens:

@@ -1,7 +1,6 @@
 """Actions that have no subject: "chase the report"."""
 
 from backsheet.pipeline.stages.interpretation.actions.definitions import (
-    ADVERBS,
     AMBIGUOUS_VERBS,
     CONNECTORS,
     CONTACT_VERBS,
@@ -12,10 +11,12 @@ from backsheet.pipeline.stages.interpretation.actions.definitions import (
     ActionStart,
     SectionKind,
     is_action_verb,
+    skip_adverbs,
 )
 from backsheet.pipeline.stages.interpretation.actions.due_dates import (
     MAX_ACTION_TOKEN_COUNT,
     ends_with_deadline,
+    has_nearby_date,
     has_nearby_deadline,
 )
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
@@ -30,7 +31,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     get_lemmas,
     is_finite_verb,
 )
-from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, skip_key
+from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_preceding, get_token, list_keys
 
 SUBJECTLESS_OBLIGATIONS = load_phrases("actions.subjectless_obligations")
 PAST_CUES = load_phrases("actions.past_cues")
@@ -49,10 +50,12 @@ MAX_SUBJECT_TOKEN_COUNT = 5
 def find_imperative_verb(tokens: Tokens, index: int, section: SectionKind) -> int | None:
     """Return the index of the verb in "chase the report" or "need to chase the report"."""
     if obligation := SUBJECTLESS_OBLIGATIONS.match_at(tokens, index):
-        verb_index = skip_key(tokens, obligation.end, *ADVERBS)
-        # As in "to follow".
+        verb_index = skip_adverbs(tokens, obligation.end)
+        # As in "to follow", and an expert who "will go no higher".
         is_bare = tokens[index].key in ("to", "will") and get_token(tokens, verb_index + 1).is_boundary
-        return verb_index if get_key(tokens, verb_index) in DYNAMIC_TASK_VERBS and not is_bare else None
+        is_reported = tokens[obligation.end - 1].key == "will" and section.is_record_of_event
+        is_excluded = is_bare or (is_reported and not (section.is_in_list or has_nearby_date(tokens, index)))
+        return verb_index if get_key(tokens, verb_index) in DYNAMIC_TASK_VERBS and not is_excluded else None
     if get_token(tokens, index + 1).is_boundary:
         return None
     if IMPERATIVE_IDIOMS.match_at(tokens, index):
@@ -107,13 +110,13 @@ def is_unlisted_imperative(tokens: Tokens, index: int, section: SectionKind) -> 
     return is_verb and has_object(tokens, index) and not section.is_record_of_event
 
 
-def is_coordinated_verb(tokens: Tokens, index: int) -> bool:
-    """Match the verb of "and dust off the precedent", which is in no list of tasks."""
-    return (
-        tokens[index - 1].key in ("and", "then")
-        and has_object(tokens, index)
-        and is_action_verb(tokens[index].key)
-    )
+def is_unlisted_task(tokens: Tokens, index: int, current: ActionStart | None) -> bool:
+    """Match the verb of "and dust off the precedent" and of "test the video by Friday"."""
+    if not (has_object(tokens, index) and is_action_verb(tokens[index].key)):
+        return False
+    if current:
+        return tokens[index - 1].key == "and" or STRONG_CONNECTORS.match_before(tokens, index) is not None
+    return tokens[index - 1].is_boundary and has_nearby_deadline(tokens, index)
 
 
 def has_own_verb(tokens: Tokens, start: int) -> bool:
@@ -125,7 +128,7 @@ def has_own_verb(tokens: Tokens, start: int) -> bool:
         is_participle = is_finite_verb(token.key) and (
             following.is_boundary or following.key in FUNCTION_WORDS or following.kind is TokenKind.DATE
         )
-        if token.key in FINITE_VERBS or is_participle or token.key == "due":
+        if token.key in FINITE_VERBS or is_participle or token.key in ("due", "states"):
             return True
     return False
 
@@ -152,7 +155,8 @@ def continues_action(tokens: Tokens, index: int, current: ActionStart) -> bool:
     has_own_deadline = ends_with_deadline(
         tokens, CONNECTORS.skip_backward(tokens, index)
     ) and has_nearby_deadline(tokens, index)
-    if get_key(tokens, index + 1) in BACK_REFERENCES and not has_own_deadline:
+    is_set_apart = list_keys(get_preceding(tokens, index, 3)) == [",", "and", "to"]
+    if get_key(tokens, index + 1) in BACK_REFERENCES and not (has_own_deadline or is_set_apart):
         return True
     is_delegated = (
         tokens[current.verb_index].key in CONTACT_VERBS and get_key(tokens, current.verb_index + 2) == "to"
@@ -206,7 +210,8 @@ def follows_complete_phrase(tokens: Tokens, index: int) -> bool:
     is_phrasal = plain is not None and plain.end > index + 1
     if verb in AMBIGUOUS_VERBS or not (is_phrasal or has_noun_object(tokens, index)):
         return False
-    if previous_key in PHRASE_CONTINUERS or earlier_key in ("let", "have", "make"):
+    is_causative = earlier_key in ("let", "have", "make") and not is_finite_verb(previous_key)
+    if previous_key in PHRASE_CONTINUERS or is_causative:
         return False
     # "The defendants ask the court" and "a quick check the clerk did" are single clauses.
     may_continue = previous_key.endswith("s") or (

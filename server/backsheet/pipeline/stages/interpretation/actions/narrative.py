@@ -7,11 +7,21 @@ from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     AUXILIARY_VERBS,
     PREPOSITIONS,
+    SUBJECT_PRONOUNS,
     TASK_VERBS,
     has_finite_verb,
 )
 from backsheet.pipeline.stages.sentences import is_punctuated
-from backsheet.pipeline.stages.tokens import Tokens, get_key, get_preceding, list_keys, strip_boundaries
+from backsheet.pipeline.stages.tokens import (
+    TokenKind,
+    Tokens,
+    get_key,
+    get_preceding,
+    has_key,
+    has_kind,
+    list_keys,
+    strip_boundaries,
+)
 
 CONDITION_OPENERS = load_words("actions.condition_openers")
 LEAD_INS = load_phrases("actions.connectors.opening")
@@ -28,6 +38,12 @@ def is_negated(tokens: Tokens, start: int) -> bool:
     window = tokens[start : start + MAX_NEGATION_DISTANCE]
     opening = takewhile(lambda token: not token.is_boundary and token.key not in NEGATABLE_VERBS, window)
     return NEGATIONS.find_first(list(opening)) is not None
+
+
+def is_fragment(tokens: Tokens) -> bool:
+    """Match "Schedule of loss, 24 November", which under a heading is an item although it has no verb."""
+    is_clause = has_finite_verb(tokens) or has_key(tokens, SUBJECT_PRONOUNS | {"if"})
+    return not (is_clause or has_kind(tokens, TokenKind.DURATION) or tokens[0].key in PREPOSITIONS | {"no"})
 
 
 def is_lead_in(opening: Tokens) -> bool:
@@ -52,7 +68,7 @@ def splits_clause(tokens: Tokens, action: ActionStart) -> bool:
     if not link and get_key(tokens, action.verb_index + 1) in AUXILIARY_VERBS:
         return True
     # As in "they tried to assist and to answer the questions".
-    if link[-1:] == ["to"] or (link == ["and"] and tokens[action.start].key.endswith("ed")):
+    if tokens[action.start - 1].key == "to" or (link == ["and"] and tokens[action.start].key.endswith("ed")):
         return True
     is_imperative = action.start == action.verb_index
     if is_imperative and link[-1:] == [","]:

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from datetime import date
+from itertools import takewhile
 
 from backsheet.documents.blocks import Block, BlockType, DraftBody
 from backsheet.documents.content import DraftContent
@@ -37,9 +38,8 @@ OPENING_TOKEN_COUNT = 30
 
 def interpret_attendance_note(dictation: SeparatedDictation, context: DraftingContext) -> DraftContent:
     tokens = remove_link_word(dictation.content) if dictation.noun else dictation.content
-    extracted = extract_actions(
-        split_sentences(tokens), context.captured_on, SectionKind(is_in_list=False, is_record_of_event=True)
-    )
+    section = SectionKind(is_in_list=False, is_record_of_event=True)
+    extracted = extract_actions(split_sentences(tokens), context.captured_on, section)
     attendees, narrative = find_attendees(extracted.narrative)
     blocks = [
         *list_details(tokens, context.captured_on),
@@ -59,12 +59,7 @@ def remove_link_word(tokens: Tokens) -> Tokens:
 def list_details(tokens: Tokens, today: date) -> Iterator[Block]:
     opening = tokens[:OPENING_TOKEN_COUNT]
     # After the first verb, a date or a duration belongs to the story and not to the meeting.
-    particulars = opening[
-        : next(
-            (index for index, token in enumerate(opening) if index and is_finite_verb(token.key)),
-            len(opening),
-        )
-    ]
+    particulars = [*opening[:1], *takewhile(lambda token: not is_finite_verb(token.key), opening[1:])]
     for index, token in enumerate(particulars):
         if token.dates and is_meeting_date(particulars, index) and 0 < (today - token.dates.past).days < 60:
             yield create_detail("Attended on", format_date(token.dates.past), token)
