@@ -29,7 +29,8 @@ def assign_rates(state: FeeNoteState, usual_rate: Decimal) -> None:
     rates: list[Token] = []
     general_rate: Decimal | None = None
     shared_rates: dict[FeeEntry, Decimal] = {}
-    targets, sharing_entries = Targets([]), []
+    sharing_entries: list[FeeEntry] = []
+    targets = Targets([])
     for statement in find_statements(state, ModifierKind.RATE):
         (rate,) = statement.words
         cues = list_replacement_cues(statement, rates[-1]) if rates else []
