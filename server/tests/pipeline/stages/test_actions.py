@@ -144,3 +144,33 @@ def test_a_note_that_mentions_billing_a_sum_is_flagged():
     content = draft_one("Note on Nguyen. It went well. My fee was €800.").content
 
     assert list_flag_codes(content) == ["uncertain_amount"]
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected_date"),
+    [
+        ("Write today asking for the records within 14 days.", date(2026, 11, 10)),
+        ("Write by 30 November requesting the records within 7 days.", date(2026, 11, 30)),
+        ("Send the draft this week, Thursday at the latest.", date(2026, 11, 12)),
+        ("Ring Emer tomorrow and ask for the report. No, Friday will do.", date(2026, 11, 13)),
+    ],
+)
+def test_an_action_with_two_dates_is_due_on_its_own(sentence, expected_date):
+    blocks = draft_one(f"Note on Nguyen. {sentence}").content.body.blocks
+
+    assert [block.due_date for block in blocks] == [expected_date]
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected_count"),
+    [
+        ("The builder promised to finish within six weeks.", 0),
+        ("The garage had agreed to fix it within 14 days.", 0),
+        ("She paid a deposit and the builder promised he would finish within six weeks.", 0),
+        ("The hospital agreed to send the records within 14 days.", 1),
+        ("The prosecution agreed to review the charge within 14 days.", 1),
+        ("Emer promised to finish within six weeks.", 1),
+    ],
+)
+def test_a_past_promise_is_an_action_only_in_the_proceedings(sentence, expected_count):
+    assert len(list_actions(f"Note on Nguyen. {sentence}")) == expected_count

@@ -6,6 +6,7 @@ from backsheet.pipeline.stages.interpretation.actions.commitments import (
     find_assigned_verb,
     find_further_verb,
     find_own_verb,
+    is_past_promise,
 )
 from backsheet.pipeline.stages.interpretation.actions.dated_clauses import (
     OBJECT_INTRODUCERS,
@@ -54,7 +55,7 @@ MAX_ADVERBIAL_LENGTH = 12
 def find_first_action(tokens: Tokens, section: SectionKind) -> ActionStart | None:
     start = CONNECTORS.skip_forward(tokens, 0)
     index = skip_adverbials(tokens, start)
-    if is_negated(tokens, index) or ANNOUNCEMENTS.match_at(tokens, index):
+    if excludes_action(tokens, index) or ANNOUNCEMENTS.match_at(tokens, index):
         return None
     verb_indexes = (
         find_own_verb(tokens, index),
@@ -65,6 +66,10 @@ def find_first_action(tokens: Tokens, section: SectionKind) -> ActionStart | Non
     return next(
         (ActionStart(0, start, verb_index) for verb_index in verb_indexes if verb_index is not None), None
     )
+
+
+def excludes_action(tokens: Tokens, start: int) -> bool:
+    return is_negated(tokens, start) or is_past_promise(tokens, start)
 
 
 def skip_adverbials(tokens: Tokens, start: int) -> int:
@@ -85,7 +90,7 @@ def find_action_starts(tokens: Tokens, first: ActionStart | None, section: Secti
     if starts and depends_on_action(tokens[: starts[0].start]):
         starts[0] = ActionStart(0, 0, starts[0].verb_index)
     dated = None if first else find_dated_clause(tokens[: starts[0].previous_end] if starts else tokens)
-    if dated and not is_negated(tokens, dated.start):
+    if dated and not excludes_action(tokens, dated.start):
         return find_action_starts(tokens, dated, section)
     ends = [*(start.previous_end for start in starts[1:]), len(tokens)]
     return [
@@ -102,7 +107,7 @@ def find_later_action(
     verb_index = (
         find_later_verb(tokens, index, current, section) if may_start_clause(tokens, index, current) else None
     )
-    if verb_index is None or is_negated(tokens, index):
+    if verb_index is None or excludes_action(tokens, index):
         return None
     if current and tokens[verb_index].key == "do" and get_key(tokens, verb_index + 1) in ("so", "that", "it"):
         return None

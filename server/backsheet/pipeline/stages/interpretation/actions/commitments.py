@@ -17,7 +17,12 @@ from backsheet.pipeline.stages.interpretation.actions.imperatives import (
     find_imperative_verb,
 )
 from backsheet.pipeline.stages.lexicon.phrases import PhraseMatch, load_entry, load_phrases, load_words
-from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, TASK_VERBS, is_finite_verb
+from backsheet.pipeline.stages.lexicon.word_classes import (
+    DETERMINERS,
+    FUNCTION_WORDS,
+    TASK_VERBS,
+    is_finite_verb,
+)
 from backsheet.pipeline.stages.normalization.persons import is_unknown_name
 from backsheet.pipeline.stages.people import is_judge
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, create_key, get_key, get_token, has_key
@@ -33,6 +38,9 @@ DELIVERY_VERBS = load_words("actions.delivery_verbs")
 PREDICTED_VERBS = load_words("actions.predicted_verbs")
 PERSON_WORDS = load_words("attendance.role_words", "actions.person_words")
 PARTY_WORDS = load_words("attendance.party_words", "actions.party_words")
+LITIGANT_WORDS = load_words("actions.party_words", "actions.side_words")
+PAST_PROMISES = load_phrases("actions.past_promises")
+PROCEDURAL_VERBS = load_words("actions.procedural_verbs")
 SUBJECT_OPENERS = load_words("actions.subject_words.first", "actions.subject_words.any")
 SUBJECT_CONTINUERS = load_words("actions.subject_words.later", "actions.subject_words.any")
 
@@ -133,6 +141,18 @@ def is_named(subject: Token) -> bool:
 def is_person(subject: Token) -> bool:
     is_name = subject.text.isupper() or (subject.is_capitalized and is_unknown_name(subject))
     return is_named(subject) or is_name or subject.key in PERSON_WORDS
+
+
+def is_past_promise(tokens: Tokens, start: int) -> bool:
+    """Tell "the builder promised to finish" from "Orla promised to finish" and "the bank agreed to reply"."""
+    promise = PAST_PROMISES.find_first(tokens[start : start + MAX_SUBJECT_TOKEN_COUNT])
+    if promise is None or has_key(tokens[start + promise.end : start + promise.end + 3], PROCEDURAL_VERBS):
+        return False
+    subject = tokens[start : start + promise.start]
+    is_current = has_key(subject, LITIGANT_WORDS | {"has", "have", "was", "is"}) or any(
+        map(is_person, subject)
+    )
+    return get_key(subject, 0) in DETERMINERS and not is_current
 
 
 def is_promise(subject: Token, link_kind: str, predicate: Tokens, *, is_likely: bool) -> bool:

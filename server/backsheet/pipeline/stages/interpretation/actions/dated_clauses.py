@@ -12,6 +12,7 @@ from backsheet.pipeline.stages.interpretation.actions.definitions import (
     ActionStart,
 )
 from backsheet.pipeline.stages.interpretation.actions.due_dates import (
+    DEMANDS,
     DESCRIPTIVE_CUES,
     MAX_ACTION_TOKEN_COUNT,
     ends_with_deadline,
@@ -122,7 +123,7 @@ def starts_item(tokens: Tokens, index: int, *, is_in_list: bool) -> bool:
 def starts_noun_phrase(tokens: Tokens, index: int) -> bool:
     token = tokens[index]
     is_opener = token.key in DETERMINERS - {"no"} or token.kind is TokenKind.PERSON or is_content_word(token)
-    return is_opener and not CONTINUATIONS.match_at(tokens, index)
+    return is_opener and not (CONTINUATIONS.match_at(tokens, index) or DEMANDS.match_at(tokens, index))
 
 
 def split_between_deadlines(tokens: Tokens, action: ActionStart, end: int) -> Iterator[ActionStart]:

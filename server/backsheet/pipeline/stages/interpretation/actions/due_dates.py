@@ -33,6 +33,8 @@ STATEMENTS = load_phrases("actions.due_dates.statements")
 BINDING_CUES = load_phrases("actions.due_dates.binding_cues")
 NEXT_WEEK_CUES = load_phrases("actions.due_dates.next_week_cues")
 REVISED_DATES = load_phrases("actions.due_dates.revised_dates")
+LATEST_DATES = load_phrases("actions.due_dates.latest_dates")
+DEMANDS = load_phrases("actions.due_dates.demands")
 EVENT_OFFSETS = load_phrases("actions.due_dates.event_offsets")
 # How far after its first word an action's deadline may be, in tokens.
 MAX_ACTION_TOKEN_COUNT = 30
@@ -58,6 +60,10 @@ def find_due_date(tokens: Tokens, today: date) -> DueDate | None:
     """Prefer "by Saturday" to "by the weekend", and either to a date that is only mentioned."""
     if revision := REVISED_DATES.find_first(tokens):
         return create_due_date(tokens, revision.start, today)
+    if (demand := DEMANDS.find_first(tokens)) and (own_date := find_due_date(tokens[: demand.start], today)):
+        return own_date
+    if latest := LATEST_DATES.find_first(tokens):
+        return create_due_date(tokens, latest.start + 1, today)
     indexes = [index for index in range(len(tokens)) if get_key(tokens, index - 1) != "not"]
     deadlines = [due for index in indexes if (due := parse_deadline(tokens, index, today))]
     own = [due for due in deadlines if not is_in_statement(tokens, due.start)]
