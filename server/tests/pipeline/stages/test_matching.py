@@ -7,7 +7,7 @@ from backsheet.pipeline.stages.drafting import draft_single_document
 from backsheet.pipeline.stages.interpretation.rule_based import RuleBasedInterpreter
 from backsheet.pipeline.stages.lexicon.word_classes import GIVEN_NAMES
 from backsheet.pipeline.stages.matching.index import MatterIndex
-from tests.support.dictation import CONTEXT, PRACTICE, draft_one
+from tests.support.dictation import CONTEXT, PRACTICE, draft_one, get_matter
 
 
 @pytest.mark.parametrize(
@@ -26,6 +26,7 @@ from tests.support.dictation import CONTEXT, PRACTICE, draft_one
         ("Note on Kinsella. Actually it's the Nguyen one. Papers lodged.", "NGU/2026/030"),
         ("note on kinsella no wrong case on nguyen papers lodged", "NGU/2026/030"),
         ("Kinsella can wait until it settles. It's Nguyen I want billed. Motion, €400.", "NGU/2026/030"),
+        ("Kinsella was adjourned. Fee note for the bail application, €500.", "KIN/2026/032"),
         ("Park Kinsella for now and bill Nguyen. Motion, €400.", "NGU/2026/030"),
         ("Attendance note. I went out to see Linh Nguyen at the shop.", "NGU/2026/030"),
         ("Kinsella's over. Fee note for the whole thing. Trial, €2,000.", "KIN/2026/032"),
@@ -162,3 +163,17 @@ def test_a_second_matter_named_by_ordinary_words_stops_the_first_being_chosen():
     text = "Pemberton went well on Monday. What I want billed is the Marlin Packaging case. Mediation, €800."
 
     assert match_title(text, ["Re Pemberton Will Trusts", "Kestrel Foods v Marlin Packaging Ltd"]) is None
+
+
+@pytest.mark.parametrize(
+    "opening",
+    [
+        "Kinsella was adjourned so I spent the day on the judicial review.",
+        "Kinsella was put back, so I worked on the arbitration.",
+        "Kinsella didn't go ahead and I did the planning inquiry.",
+    ],
+)
+def test_work_done_instead_of_an_adjourned_matter_is_not_filed_to_it(opening):
+    draft = draft_one(f"{opening} Fee note for that, brief fee 1500.")
+
+    assert (draft.matter_id, draft.candidate_matter_ids) == (None, [get_matter("KIN/2026/032").id])

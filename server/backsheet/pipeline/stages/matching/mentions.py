@@ -11,11 +11,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     is_common_word,
 )
 from backsheet.pipeline.stages.matching.index import MatterIndex
-from backsheet.pipeline.stages.matching.name_words import (
-    canonicalize_word,
-    split_name,
-    split_reference,
-)
+from backsheet.pipeline.stages.matching.name_words import canonicalize_word, split_name, split_reference
 from backsheet.pipeline.stages.matching.profiles import MAX_INITIAL_COUNT, MatterProfile
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token
 

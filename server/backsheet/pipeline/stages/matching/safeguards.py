@@ -9,6 +9,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     MATTER_NOUNS,
     PREPOSITIONS,
 )
+from backsheet.pipeline.stages.matching.associations import NICKNAME_NOUNS
 from backsheet.pipeline.stages.matching.conflicts import is_known_word
 from backsheet.pipeline.stages.matching.contacts import find_contact
 from backsheet.pipeline.stages.matching.evidence import Evidence, Prominence
@@ -66,17 +67,17 @@ def describes_other_matter(tokens: Tokens, evidence: Evidence, prominences: list
         previous_index = index - 1 - (tokens[index - 1].key in PREPOSITIONS)
         introduces_name = 0 < name_end - index <= MAX_DESCRIPTION_TOKEN_COUNT + 1 and not is_finished
         if token.key in DETERMINERS and prominences[previous_index] <= max_prominence and not introduces_name:
-            words |= read_description(tokens, index + 1)
+            words |= read_description(tokens, index + 1, NICKNAME_NOUNS if is_finished else MATTER_NOUNS)
     if words:
         return not any(is_known_word(evidence.profile, word) for word in words)
     return excludes_matter(tokens[name_end:], [], prominences[name_end:])
 
 
-def read_description(tokens: Tokens, start: int) -> set[str]:
-    """Return the words that identify "the pub licence case", from `start` on."""
+def read_description(tokens: Tokens, start: int, nouns: frozenset[str]) -> set[str]:
+    """Return the words that identify "the pub licence case", from `start` to one of `nouns`."""
     words: set[str] = set()
     for token in tokens[start : start + MAX_DESCRIPTION_TOKEN_COUNT]:
-        if token.key in MATTER_NOUNS and words and not is_passing_mention(tokens, start):
+        if token.key in nouns and words and not is_passing_mention(tokens, start):
             return words
         if token.is_boundary or token.key in FUNCTION_WORDS - {"other"}:
             break
