@@ -12,6 +12,9 @@ from tests.support.dictation import draft_one, normalize_text
         ("on the 12th of January, sorry, the 14th", "on 14 January"),
         ("it took three hours, no, it ran over, call it four", "it took four hours"),
         ("in the Circuit Court, sorry, High Court", "in the High Court"),
+        ("I put it at sixty, no, let us say fifty-five per cent.", "I put it at 55%."),
+        ("I put it at 60%, sorry, 55.", "I put it at 55%."),
+        ("Of the twelve, actually 50% were late.", "Of the twelve, actually 50% were late."),
         ("her left, no, right knee", "her right knee"),
         ("We met. She was furious. Scratch that. She was upset.", "We met. She was upset."),
         (

@@ -3,11 +3,7 @@
 from dataclasses import replace
 
 from backsheet.documents.content import FlagCode
-from backsheet.pipeline.stages.lexicon.word_classes import (
-    FUNCTION_WORDS,
-    has_finite_verb,
-    is_finite_verb,
-)
+from backsheet.pipeline.stages.lexicon.word_classes import FUNCTION_WORDS, has_finite_verb, is_finite_verb
 from backsheet.pipeline.stages.normalization.correction_cues import APOLOGY_BEFORE, CueStrength, read_cue
 from backsheet.pipeline.stages.normalization.correction_site import (
     FAR_DISTANCE,

@@ -6,15 +6,7 @@ from backsheet.pipeline.stages.normalization.numbers import CARDINALS
 from backsheet.pipeline.stages.normalization.repairs import VALUE_KINDS
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite, apply_rule
 from backsheet.pipeline.stages.sentences import is_punctuated
-from backsheet.pipeline.stages.tokens import (
-    Token,
-    TokenKind,
-    Tokens,
-    get_key,
-    get_token,
-    list_keys,
-    skip_key,
-)
+from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_key, get_token, list_keys, skip_key
 
 FILLERS = load_words("commands.fillers")
 AMBIGUOUS_FILLERS = load_words("commands.ambiguous_fillers")

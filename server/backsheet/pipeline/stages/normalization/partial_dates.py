@@ -22,14 +22,7 @@ from backsheet.pipeline.stages.normalization.dates import (
 from backsheet.pipeline.stages.normalization.numbers import parse_year
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
 from backsheet.pipeline.stages.rendering import capitalize_first
-from backsheet.pipeline.stages.tokens import (
-    TokenKind,
-    Tokens,
-    get_key,
-    get_token,
-    merge_tokens,
-    skip_key,
-)
+from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_token, merge_tokens, skip_key
 
 MONTH_CUES = load_words("dates.month_cues")
 MONTH_OFFSETS = load_phrases("dates.month_offsets")

@@ -6,6 +6,7 @@ from typing import NamedTuple
 from dateutil.relativedelta import relativedelta
 
 from backsheet.documents.content import FlagCode
+from backsheet.documents.formatting import format_quantity
 from backsheet.pipeline.stages.lexicon.phrases import load_entry
 from backsheet.pipeline.stages.lexicon.word_classes import (
     FUNCTION_WORDS,
@@ -15,6 +16,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     is_finite_verb,
 )
 from backsheet.pipeline.stages.normalization.money import format_sum
+from backsheet.pipeline.stages.normalization.numbers import parse_digits
 from backsheet.pipeline.stages.tokens import (
     DateReadings,
     Token,
@@ -45,6 +47,7 @@ CONTRAST_GROUPS = {
 VALUE_QUALIFIERS = PREPOSITIONS | {"only", "nearer", "more", "like", "just", "a", "the", "@"}
 # How many words may come between the cue and the restated value.
 MAX_PREFIX_LENGTH = 4
+MAX_PERCENTAGE_RATIO = 3
 SCALE_UNCERTAINTY = Uncertainty(
     FlagCode.UNCERTAIN_AMOUNT, "This sum corrected a much larger one. Check the figure."
 )
@@ -59,12 +62,10 @@ class Repair(NamedTuple):
 
 def repair_value(before: Tokens, after: Tokens, max_distance: int, *, is_certain: bool) -> Repair | None:
     """Replace the last sum, duration or date in `before` with the one that `after` starts with."""
-    new_index = next(
-        (index for index, token in enumerate(after[: MAX_PREFIX_LENGTH + 1]) if token.kind in VALUE_KINDS),
-        None,
-    )
-    if new_index is None:
+    is_value = [token.kind in VALUE_KINDS or is_percentage(token) for token in after[: MAX_PREFIX_LENGTH + 1]]
+    if not any(is_value):
         return None
+    new_index = is_value.index(True)
     new_value, prefix, following = after[new_index], after[:new_index], after[new_index + 1 :]
     old_index = find_named_value(before, new_value, prefix)
     if old_index is None:
@@ -80,6 +81,10 @@ def repair_value(before: Tokens, after: Tokens, max_distance: int, *, is_certain
         return None
     value = inherit_unit(before[old_index], new_value)
     return Repair([*before[:old_index], value, *([] if repeats_tail else tail)], new_index + 1)
+
+
+def is_percentage(token: Token) -> bool:
+    return token.text.endswith("%")
 
 
 def collect_naming_words(tokens: Tokens) -> set[str]:
@@ -103,7 +108,13 @@ def find_replaced_value(before: Tokens, new_value: Token) -> int | None:
     for index in reversed(range(len(before))):
         kinds = {before[index].kind, new_value.kind}
         is_last = index == len(before) - 1
-        if len(kinds) == 1 or kinds <= SUM_KINDS:
+        if percentage_count := is_percentage(before[index]) + is_percentage(new_value):
+            pair = (before[index], new_value)
+            low, high = sorted(token.number or parse_digits(token.text[:-1]) or 0 for token in pair)
+            shares_unit = is_last and TokenKind.NUMBER in kinds and high <= low * MAX_PERCENTAGE_RATIO
+            if percentage_count == 2 or shares_unit:
+                return index
+        elif len(kinds) == 1 or kinds <= SUM_KINDS:
             return index
         if (
             TokenKind.NUMBER in kinds
@@ -140,6 +151,8 @@ def inherit_unit(old: Token, new: Token) -> Token:
         )
     if new.kind is not TokenKind.NUMBER:
         return new
+    if is_percentage(old):
+        return replace(new, kind=old.kind, text=f"{format_quantity(new.number)}%")
     if old.kind is TokenKind.DURATION:
         is_minutes = "min" in old.key and "hour" not in old.key and new.number >= 5
         return replace(
