@@ -27,3 +27,15 @@ def test_the_likelier_reading_of_a_doubtful_figure_is_charged_and_flagged(text, 
 @pytest.mark.parametrize("text", CASES["ambiguous"])
 def test_a_figure_that_could_be_wrong_is_flagged(text):
     assert "uncertain_amount" in list_flag_codes(draft_fee_note(text))
+
+
+@pytest.mark.parametrize("denial", ["do not charge VAT on it", "don't charge VAT on that"])
+def test_a_denied_charge_is_not_taken_as_a_request(denial):
+    content = draft_fee_note(f"Motion €400. Archive retrieval €40, {denial}")
+
+    assert [line.vat_applies for line in content.fee_lines] == [True, False]
+
+
+@pytest.mark.parametrize("description", ["Draft will", "Right to manage notice", "Submissions for same"])
+def test_a_description_keeps_a_first_or_last_word_that_is_usually_filler(description):
+    assert draft_fee_note(f"Motion €400. {description} 2h.").fee_lines[1].description == description

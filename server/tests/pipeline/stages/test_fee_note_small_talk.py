@@ -153,3 +153,34 @@ def test_a_courtesy_does_not_separate_an_item_from_its_vat_treatment():
     content = draft_fee_note("Opinion €500. As outlay please, courier €20.")
 
     assert [line.vat_applies for line in content.fee_lines] == [True, False]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_quote"),
+    [
+        ("Going through the change requests, 2h.", "Going through the change requests"),
+        ("Motion €400. Nothing for the lunch.", "Nothing for the lunch"),
+    ],
+)
+def test_an_amount_flag_quotes_the_whole_clause(text, expected_quote):
+    assert list_amount_quotes(draft_fee_note(text)) == [expected_quote]
+
+
+def test_an_amount_flag_for_a_one_word_clause_quotes_the_sentence():
+    content = draft_fee_note("Motion €400. Travel 4h. No, I said I'd waive the travel.")
+
+    assert list_amount_quotes(content) == ["No, I said I'd waive the travel"]
+
+
+def test_adjacent_doubtful_clauses_share_one_flag():
+    content = draft_fee_note("Reading 8h at €150. No, that's the old rate. It's €165 now.")
+
+    assert list_amount_quotes(content) == ["No, that's the old rate. It's €165 now"]
+
+
+def test_a_quote_from_unpunctuated_text_is_bounded():
+    description = "reading the change requests" + " and the papers" * 15
+
+    (quote,) = list_amount_quotes(draft_fee_note(f"{description} two hours"))
+
+    assert quote == "reading the change requests" + " and the papers" * 3

@@ -26,6 +26,8 @@ def test_the_instruction_is_kept_apart_from_the_content(text, expected_instructi
     [
         ("Dear Fergal, the trial is off. Yours sincerely.", "letter"),
         ("Hi Fergal, the trial is off.", "email"),
+        ("The fund has changed its servicing agent again.", "note"),
+        ("The appeal is hopeless. I forgot to say, the document is an advice on appeal.", "brief"),
         ("Advice on proofs, two hours. Consultation, one hour.", "fee_note"),
         ("Consultation with Darren Kinsella. I advised a plea.", "attendance_note"),
         ("I am asked to advise on the warrant. In my opinion it is bad.", "brief"),
@@ -124,3 +126,12 @@ def test_a_dictated_section_name_is_a_heading():
     content = draft_one("Opinion in Kinsella. He was searched. Next section, the warrant. It is bad.").content
 
     assert (list_block_texts(content, "heading"), content.review_flags) == (["The warrant"], [])
+
+
+def test_a_subject_ends_at_the_next_directive():
+    draft = draft_one(
+        "Email Emer in Nguyen, subject, joint inspection, mark it without prejudice. We accept."
+    )
+
+    assert draft.content.body.subject.endswith("Joint inspection")
+    assert list_block_texts(draft.content) == ["We accept."]

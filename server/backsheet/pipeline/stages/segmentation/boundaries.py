@@ -5,20 +5,12 @@ from functools import cached_property
 
 from backsheet.core.enums import DocumentType
 from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
-from backsheet.pipeline.stages.interpretation.instruction.requests import (
-    Request,
-)
+from backsheet.pipeline.stages.interpretation.instruction.requests import Request
 from backsheet.pipeline.stages.interpretation.instruction.salutations import is_greeted
 from backsheet.pipeline.stages.interpretation.instruction.topics import REPORTED_SPEECH
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.segmentation.endings import find_start_after_ending, follows_sign_off
-from backsheet.pipeline.stages.tokens import (
-    Tokens,
-    get_token,
-    has_charges,
-    has_key,
-    skip_key,
-)
+from backsheet.pipeline.stages.tokens import Tokens, get_token, has_charges, has_key, skip_key
 
 CONNECTORS = load_phrases("segments.connectors")
 # How far after a request its content is looked for, in tokens.

@@ -17,6 +17,7 @@ from backsheet.pipeline.stages.interpretation.fee_note.itemization import add_it
 from backsheet.pipeline.stages.interpretation.fee_note.items import split_items
 from backsheet.pipeline.stages.interpretation.fee_note.lines import build_line
 from backsheet.pipeline.stages.interpretation.fee_note.multiples import apply_multiple
+from backsheet.pipeline.stages.interpretation.fee_note.quotes import list_quotes
 from backsheet.pipeline.stages.interpretation.fee_note.rates import assign_rates
 from backsheet.pipeline.stages.interpretation.fee_note.residue import ResidueFinder, may_change_fee
 from backsheet.pipeline.stages.interpretation.fee_note.times_signs import read_times_sign
@@ -39,7 +40,7 @@ def interpret_fee_note(dictation: SeparatedDictation, context: DraftingContext) 
     tokens = apply_rule(dictation.content, partial(read_times_sign, currency_symbol=currency_symbol))
     tokens = classify_figures(apply_rule(tokens, read_time_range), usual_rate)
     state = apply_rules(tokens, usual_rate, currency_symbol)
-    content = build_content(state, context) if state.entries else build_unpriced_content(tokens)
+    content = build_content(tokens, state, context) if state.entries else build_unpriced_content(tokens)
     content.review_flags += list_figure_flags(dictation.content, tokens, content.fee_lines)
     content.review_flags += [
         create_amount_flag(RESIDUE_WARNING, strip_boundaries(part))
@@ -62,7 +63,7 @@ def apply_rules(tokens: Tokens, usual_rate: Decimal, currency_symbol: str) -> Fe
     return state
 
 
-def build_content(state: FeeNoteState, context: DraftingContext) -> DraftContent:
+def build_content(tokens: Tokens, state: FeeNoteState, context: DraftingContext) -> DraftContent:
     entries = [entry for entry in state.entries if not entry.is_waived]
     lines = [build_line(entry, context) for entry in entries]
     flags = [
@@ -79,8 +80,8 @@ def build_content(state: FeeNoteState, context: DraftingContext) -> DraftContent
     state.mark_used([total for total in state.stated_totals if (total.kind, total.number) in correct_totals])
     targets = SpanIndex(lines)
     flags += [
-        create_flag(FlagCode.UNCERTAIN_AMOUNT, RESIDUE_WARNING, words, targets.find_id(words[0]))
-        for words in ResidueFinder(state).find_residue()
+        create_flag(FlagCode.UNCERTAIN_AMOUNT, RESIDUE_WARNING, quote, targets.find_id(token))
+        for token, quote in list_quotes(tokens, ResidueFinder(state).find_residue())
     ]
     return DraftContent(fee_lines=lines, review_flags=flags)
 

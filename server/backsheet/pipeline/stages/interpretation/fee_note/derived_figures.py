@@ -14,6 +14,7 @@ from backsheet.pipeline.stages.tokens import (
     Uncertainty,
     get_key,
     get_token,
+    list_keys,
     merge_tokens,
     skip_key,
 )
@@ -21,6 +22,7 @@ from backsheet.pipeline.stages.tokens import (
 USUAL_RATES = load_phrases("fees.usual_rates")
 SAME_RATES = load_phrases("fees.same_rates")
 REPEATS = load_phrases("fees.repeats")
+PRONOUN_PHRASES = load_phrases("fees.pronoun_phrases")
 DECREASE_CUES = load_phrases("fees.decrease_cues")
 DECREASE_SUFFIXES = load_words("fees.decrease_suffixes")
 FACTORS = load_phrases("fees.factors")
@@ -81,9 +83,18 @@ def read_derived_charge(tokens: Tokens, index: int, last_charge: Token | None) -
     phrase = PREVIOUS_FEES.match_at(tokens, factor.end) if factor else REPEATS.match_at(tokens, index)
     if phrase is None or last_charge is None or qualifies_noun(tokens, phrase.end - 1):
         return None
+    if is_pronoun(tokens, index, phrase.end):
+        return None
     number = last_charge.number * Decimal(factor.value if factor else 1)
     figure = merge_tokens(tokens[index : phrase.end], last_charge.kind, number=number)
     return Rewrite(phrase.end, [replace(figure, uncertainty=CALCULATED_FEE) if factor else figure])
+
+
+def is_pronoun(tokens: Tokens, start: int, end: int) -> bool:
+    """Match the "same" of "submissions for same" and of "settling same, two hours"."""
+    has_own_figure = get_token(tokens, skip_key(tokens, end, ",", ":", "-")).may_be_charge
+    is_object = list_keys(tokens[start:end]) == ["same"] and not get_token(tokens, start - 1).is_boundary
+    return (is_object and has_own_figure) or PRONOUN_PHRASES.match_before(tokens, end) is not None
 
 
 def read_discount(tokens: Tokens, index: int, last_charge: Token | None) -> Rewrite | None:

@@ -30,13 +30,7 @@ from backsheet.pipeline.stages.interpretation.fee_note.revisions import (
     list_cue_tokens,
 )
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
-from backsheet.pipeline.stages.tokens import (
-    Token,
-    TokenKind,
-    has_key,
-    has_kind,
-    list_keys,
-)
+from backsheet.pipeline.stages.tokens import Token, TokenKind, has_key, has_kind, list_keys
 
 RESTATEMENT_WORDS = load_words("fees.restatement_words")
 INCLUSION_CUES = load_phrases("fees.inclusion_cues")

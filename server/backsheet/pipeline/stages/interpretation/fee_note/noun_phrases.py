@@ -4,10 +4,7 @@ from collections.abc import Iterator
 from itertools import groupby
 from typing import NamedTuple
 
-from backsheet.pipeline.stages.interpretation.fee_note.modifiers import (
-    OUTLAY_WORDS,
-    collect_modifier_indexes,
-)
+from backsheet.pipeline.stages.interpretation.fee_note.modifiers import OUTLAY_WORDS, collect_modifier_indexes
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     AUXILIARY_VERBS,
@@ -105,6 +102,7 @@ def list_narration(clause: Tokens) -> list[bool]:
     for index, token in enumerate(clause):
         key = token.key
         is_noun = key in BILLABLE_WORDS or get_key(clause, index - 1) in ("the", "of", "a")
+        is_noun |= index == len(clause) - 1 and PRODUCT_PHRASES.match_before(clause, index + 1) is not None
         is_subject = key in SUBJECT_PRONOUNS or key in COMMENT_OPENERS
         is_main_verb = expects_verb and not key.endswith("ing") and "VERB" in get_lemmas(key)
         # "Settled at the door" has a verb, and "amended defence" an adjective.

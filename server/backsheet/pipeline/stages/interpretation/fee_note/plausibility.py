@@ -29,14 +29,7 @@ from backsheet.pipeline.stages.interpretation.fee_note.statements import (
 )
 from backsheet.pipeline.stages.lexicon.phrases import load_words
 from backsheet.pipeline.stages.lexicon.word_classes import EXPENSE_WORDS, WORK_WORDS
-from backsheet.pipeline.stages.tokens import (
-    TokenKind,
-    Tokens,
-    count_words,
-    get_token,
-    has_key,
-    has_kind,
-)
+from backsheet.pipeline.stages.tokens import TokenKind, Tokens, count_words, get_token, has_key, has_kind
 
 HEARING_WORDS = load_words("fees.hearing_words")
 AGREEMENT_WORDS = load_words("fees.agreement_words")

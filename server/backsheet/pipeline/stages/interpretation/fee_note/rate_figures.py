@@ -29,6 +29,7 @@ SEVERAL_LINES = load_phrases(
 )
 ORDINAL_LINES = load_phrases("fee_modifiers.scopes.first", "fee_modifiers.scopes.second")
 RATE_LINKS = load_words("fees.rate_links")
+TIME_HEADINGS = load_words("fees.time_headings")
 RATE_VERBS = load_words("fees.rate_verbs")
 RATE_FILLERS = load_phrases("fees.rate_fillers")
 NEW_ITEM_WORDS = load_words("fees.new_item_words")
@@ -65,7 +66,8 @@ def classify_rate(tokens: Tokens, index: int, last_charge: Token | None) -> Toke
 def names_hourly_lines(tokens: Tokens, link_index: int) -> bool:
     """Match the words before the "at" of "both at", "time at" and "the first is at"."""
     end = RATE_FILLERS.skip_backward(tokens, link_index)
-    is_heading = get_key(tokens, end - 1) in ("time", "hours") and get_token(tokens, end - 2).is_boundary
+    opener = get_token(tokens, end - 2)
+    is_heading = get_key(tokens, end - 1) in TIME_HEADINGS and (opener.is_boundary or opener.key == "all")
     is_ordinal = end < link_index and ORDINAL_LINES.match_before(tokens, end)
     return bool(is_heading or is_ordinal or SEVERAL_LINES.match_before(tokens, end))
 

@@ -15,13 +15,15 @@ from backsheet.pipeline.stages.interpretation.fee_note.statements import (
     find_statements,
     find_targets,
 )
-from backsheet.pipeline.stages.lexicon.phrases import load_words
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, has_key, has_kind, list_keys
 
 RATE_WORDS = load_words("fees.rate_words")
-RATE_QUALIFIERS = load_words("fees.rate_qualifiers")
+RATE_QUALIFIERS = load_words("fees.rate_qualifiers", "fees.time_headings")
 RATE_CONTRAST_WORDS = load_words("fees.rate_contrast_words")
 SEPARATE_RATE_WORDS = load_words("fees.separate_rate_words")
+RATE_SUBJECTS = load_phrases("fees.rate_subjects")
+SECOND_RATE = "Two rates were given together. Check the rate of each line."
 
 
 def assign_rates(state: FeeNoteState, usual_rate: Decimal) -> None:
@@ -33,11 +35,16 @@ def assign_rates(state: FeeNoteState, usual_rate: Decimal) -> None:
     targets = Targets([])
     for statement in find_statements(state, ModifierKind.RATE):
         (rate,) = statement.words
-        cues = list_replacement_cues(statement, rates[-1]) if rates else []
+        is_second = bool(rates) and follows_rate(statement, rates[-1])
+        cues = list_replacement_cues(statement, rates[-1]) if is_second else []
         state.mark_used([*cues, *list_rate_words(statement), *(rates[-1:] if cues else [])])
-        if named_targets := find_targets(statement, state):
+        named_targets = find_targets(statement, state)
+        keeps_scope = is_second and has_rate_subject(statement)
+        if named_targets and (named_targets.is_general or not keeps_scope):
             targets, sharing_entries = named_targets, []
         elif not cues:
+            if is_second:
+                flag_second_rate(statement, rates[-1])
             targets = get_implied_targets(statement)
             sharing_entries = list(set(list_sharing_entries(statement)).difference(shared_rates))
         shared_rates |= dict.fromkeys(sharing_entries, rate.number)
@@ -45,20 +52,28 @@ def assign_rates(state: FeeNoteState, usual_rate: Decimal) -> None:
         general_rate = rate.number if targets.is_general else general_rate
         for entry in targets.entries:
             entry.rate = rate.number
-
     hourly_entries = [entry for entry in state.entries if entry.is_hourly]
-    has_special_rate = any(
-        entry.rate not in (None, usual_rate) and not has_separate_rate(entry) for entry in hourly_entries
-    )
-    for entry in hourly_entries:
-        if entry.rate is None:
-            entry.rate = general_rate or shared_rates.get(entry, usual_rate)
-            if has_special_rate and general_rate is None and entry not in shared_rates:
-                entry.warnings.append("No rate was given for this line, so your usual rate was used.")
+    assign_default_rates(hourly_entries, general_rate, shared_rates, usual_rate)
     used_rates = {entry.rate for entry in hourly_entries}
     state.mark_used([rate for rate in rates if rate.number in used_rates])
     # "My usual rate" is not a sum, so no line has to use it.
     state.mark_used([rate for rate in rates if rate.number == usual_rate and rate.text[0] not in "€£$"])
+
+
+def assign_default_rates(
+    entries: list[FeeEntry],
+    general_rate: Decimal | None,
+    shared_rates: dict[FeeEntry, Decimal],
+    usual_rate: Decimal,
+) -> None:
+    has_special_rate = any(
+        entry.rate not in (None, usual_rate) and not has_separate_rate(entry) for entry in entries
+    )
+    for entry in entries:
+        if entry.rate is None:
+            entry.rate = general_rate or shared_rates.get(entry, usual_rate)
+            if has_special_rate and general_rate is None and entry not in shared_rates:
+                entry.warnings.append("No rate was given for this line, so your usual rate was used.")
 
 
 def list_rate_words(statement: Statement) -> Tokens:
@@ -69,12 +84,34 @@ def list_rate_words(statement: Statement) -> Tokens:
     return [token for token in (*statement.preceding_words, *statement.following_clause) if token.key in keys]
 
 
+def follows_rate(statement: Statement, previous_rate: Token) -> bool:
+    """Return whether no line's figure comes between `previous_rate` and `statement`."""
+    return all(entry.charge.start < previous_rate.start for entry in statement.earlier_entries)
+
+
+def flag_second_rate(statement: Statement, previous_rate: Token) -> None:
+    has_own_line = statement.precedes_figure and statement.position is not Position.OPENING
+    if statement.words[0].number != previous_rate.number and not has_own_line:
+        for entry in statement.earlier_entries[-1:] or statement.later_entries[:1]:
+            entry.warnings.append(SECOND_RATE)
+
+
+def has_rate_subject(statement: Statement) -> bool:
+    """Match "it went up to 375", but not "it's 375 for the drafting" or "make that one 375"."""
+    before, after = statement.preceding_clause, statement.following_clause
+    names_line = has_billable_word(before) or has_key(before, {"one"}) or has_key(after[:1], ("for", "on"))
+    return not names_line and RATE_SUBJECTS.find_first(before) is not None
+
+
 def list_replacement_cues(statement: Statement, previous_rate: Token) -> Tokens:
     """Return the "sorry" of "at 300, sorry, 325 an hour", which gives a rate the lines of `previous_rate`."""
-    if any(entry.charge.start > previous_rate.start for entry in statement.earlier_entries):
-        return []
     words = [token for token in statement.tokens if token.start > previous_rate.start]
-    denials = [token for token in statement.preceding_words[-3:] if token.key == "no" and token in words]
+    between = [token for token in statement.preceding_words if token.start > previous_rate.start]
+    denials = [
+        token
+        for index, token in enumerate(between)
+        if token.key == "no" and (token in between[-3:] or between[index + 1].key == ",")
+    ]
     return [*list_cue_tokens(words), *([] if has_key(words, {"vat"}) else denials)]
 
 

@@ -143,11 +143,7 @@ def find_targets(statement: Statement, state: FeeNoteState) -> Targets | None:
     subject = [token for token in statement.preceding_clause if token.start not in state.description_offsets]
     # The negator of "neither attracts VAT" is its subject too.
     negator = statement.words[:1] if statement.modifier.kind is ModifierKind.VAT else []
-    clauses = [
-        following if has_object else [],
-        get_trailing_scope(statement),
-        [*subject, *negator],
-    ]
+    clauses = [following if has_object else [], get_trailing_scope(statement), [*subject, *negator]]
     return next(filter(None, (resolve_clause(clause, statement, state) for clause in clauses)), None)
 
 

@@ -2,10 +2,7 @@
 
 from backsheet.core.enums import DocumentType
 from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
-from backsheet.pipeline.stages.interpretation.instruction.asides import (
-    ASIDES,
-    CASE_WORDS,
-)
+from backsheet.pipeline.stages.interpretation.instruction.asides import ASIDES, CASE_WORDS
 from backsheet.pipeline.stages.interpretation.instruction.directives import Header
 from backsheet.pipeline.stages.interpretation.instruction.header import read_matter_name
 from backsheet.pipeline.stages.interpretation.instruction.opening_requests import (

@@ -4,11 +4,7 @@ from dataclasses import replace
 
 from backsheet.core.enums import DocumentType
 from backsheet.pipeline.stages.document_types import CORRESPONDENCE_TYPES
-from backsheet.pipeline.stages.interpretation.instruction.requests import (
-    MAX_EDGE_DISTANCE,
-    Request,
-    is_task,
-)
+from backsheet.pipeline.stages.interpretation.instruction.requests import MAX_EDGE_DISTANCE, Request, is_task
 from backsheet.pipeline.stages.interpretation.instruction.salutations import (
     find_salutation,
     is_typist_name,

@@ -17,9 +17,7 @@ from backsheet.pipeline.stages.interpretation.instruction.salutations import (
 )
 from backsheet.pipeline.stages.interpretation.instruction.type_inference import is_list_of_work
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
-from backsheet.pipeline.stages.lexicon.word_classes import (
-    is_finite_verb,
-)
+from backsheet.pipeline.stages.lexicon.word_classes import is_finite_verb
 from backsheet.pipeline.stages.normalization.correction_cues import CueStrength, read_cue
 from backsheet.pipeline.stages.tokens import (
     TokenKind,

@@ -72,7 +72,8 @@ def is_mention(tokens: Tokens, noun: PhraseMatch) -> bool:
     is_possessed = previous_key not in ARTICLES and any(
         token.text == "its" for token in get_preceding(tokens, noun.start, 2)
     )
-    if is_possessed or (previous_key, tokens[noun.start].key) == ("the", "post"):
+    is_denied = noun.value == DocumentType.FEE_NOTE and previous_key in ("not", "dont", "never")
+    if is_possessed or is_denied or (previous_key, tokens[noun.start].key) == ("the", "post"):
         return True
     # In "take this down as an attendance note", the second name decides.
     if following_key == "as" and tokens[noun.end - 1].key == "down":
@@ -165,21 +166,16 @@ def is_note_of_event(tokens: Tokens, noun: PhraseMatch) -> bool:
 def skip_pronoun_object(tokens: Tokens, noun: PhraseMatch) -> int:
     """Skip the pronoun of "email this to Orla" and "bill it"."""
     following = get_token(tokens, noun.end + 1)
-    has_pronoun = tokens[noun.end - 1].key in VERBS_WITH_RECIPIENT and get_key(tokens, noun.end) in (
-        "this",
-        "that",
-        "it",
-    )
+    is_verb = tokens[noun.end - 1].key in VERBS_WITH_RECIPIENT
+    has_pronoun = is_verb and get_key(tokens, noun.end) in ("this", "that", "it")
     is_complete = following.is_boundary or following.key in ("to", "out", "please", "over", "off")
     return skip_key(tokens, noun.end + 1, "over", "off") if has_pronoun and is_complete else noun.end
 
 
 def read_direct_recipients(tokens: Tokens, noun: PhraseMatch, index: int, header: Header) -> int:
     """Read the recipient of "email Orla". In "bill Kinsella", the name is the matter's."""
-    is_verb = tokens[noun.end - 1].key in VERBS_WITH_RECIPIENT and get_key(tokens, noun.start - 1) not in (
-        "by",
-        "via",
-    )
+    is_channel = get_key(tokens, noun.start - 1) in ("by", "via")
+    is_verb = tokens[noun.end - 1].key in VERBS_WITH_RECIPIENT and not is_channel
     names_client = noun.value == DocumentType.FEE_NOTE and get_token(tokens, index).is_party
     if not is_verb or names_client or header.recipients:
         return index

@@ -13,6 +13,7 @@ from backsheet.pipeline.stages.tokens import Tokens, get_key, get_token
 
 COURTESIES = load_phrases("instructions.courtesies")
 REPORTED_SPEECH = load_phrases("correspondence.reported_speech")
+DIRECTIVE_CUES = load_phrases("correspondence.marking_cues", "correspondence.copy_cues")
 MAX_TOPIC_TOKEN_COUNT = 14
 # A topic that starts before this index has no content before it.
 MAX_OPENING_INDEX = 6
@@ -24,6 +25,8 @@ def find_topic_end(tokens: Tokens, start: int, *, is_subject_line: bool) -> int 
         if get_token(tokens, end).ends_sentence or parse_salutation(tokens, end):
             is_all_content = start < MAX_OPENING_INDEX and len(tokens) - end <= 1
             return None if is_all_content else end
+        if tokens[end].key == "," and DIRECTIVE_CUES.match_at(tokens, end + 1):
+            return end
         if tokens[end - 1].key in FUNCTION_WORDS:
             continue
         if starts_sentence(tokens, end) or (not is_subject_line and continues_instruction(tokens, end)):
