@@ -23,7 +23,7 @@ FUNCTION_WORDS = (
     | SUBORDINATORS
     | load_words("grammar.other_function_words")
 )
-TASK_VERBS = load_words("actions.task_verbs")
+TASK_VERBS = load_words("tasks.task_verbs")
 WORK_WORDS = load_words("fees.work_words")
 EXPENSE_WORDS = load_words("fees.expense_words", "fees.outlay_words")
 GIVEN_NAMES = load_words("names.given_names")

@@ -14,7 +14,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
 from backsheet.pipeline.stages.people import is_possessive
 from backsheet.pipeline.stages.tokens import Tokens, get_key, get_token, has_key
 
-DOCUMENT_NAMES = load_phrases("instructions.nouns")
+DOCUMENT_NAMES = load_phrases("documents.nouns")
 PROSECUTORS = load_phrases("matters.prosecutors")
 OPENING_WORDS = load_phrases("matters.opening_words")
 MATTER_INTRODUCERS = load_words("matters.introducers")

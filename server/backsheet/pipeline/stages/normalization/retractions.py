@@ -32,7 +32,7 @@ from backsheet.pipeline.stages.tokens import (
 RETRACTION_REMARKS = load_phrases("commands.correction_context.retraction_remarks")
 RESTATEMENT_CUES = load_phrases("commands.correction_context.restatement_cues")
 DOCUMENT_PARTS = load_phrases("commands.correction_context.document_parts")
-DOCUMENT_NAMES = load_phrases("instructions.nouns")
+DOCUMENT_NAMES = load_phrases("documents.nouns")
 GREETING_WORDS = load_phrases("correspondence.greetings")
 
 

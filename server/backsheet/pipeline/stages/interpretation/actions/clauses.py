@@ -44,7 +44,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_preceding, has_key, list_keys
 
 HYPOTHETICAL_CUES = load_words("actions.hypothetical_cues")
-ANNOUNCEMENTS = load_phrases("actions.announcements")
+ANNOUNCEMENTS = load_phrases("tasks.announcements")
 UNPUNCTUATED_SUBJECTS = load_phrases("actions.unpunctuated_subjects")
 ADVERBIALS = load_phrases("actions.adverbials")
 ADVERBIAL_OPENERS = load_words("actions.adverbial_openers")

@@ -33,12 +33,12 @@ FIRM_DEADLINES = load_phrases("actions.firm_deadlines")
 PAST_VERBS = load_words("grammar.irregular_past_verbs")
 PERSONAL_SUBJECTS = load_words("actions.personal_subjects")
 OBLIGATION_VERBS = load_words("actions.obligation_verbs")
-NON_COMMITTAL_CUES = load_phrases("actions.non_committal_cues", "actions.forecasts")
+NON_COMMITTAL_CUES = load_phrases("actions.non_committal_cues", "tasks.forecasts")
 PARTICIPLE_CUES = load_phrases("actions.participle_cues")
 CLAUSE_MARKERS = OBLIGATION_VERBS | {"due", "be"}
 MAX_DATED_CLAUSE_LENGTH = 14
 # A name after one of these is an object, not the subject of a new clause.
-OBJECT_INTRODUCERS = PHRASE_CONTINUERS - {"and"} | CONTACT_VERBS | load_words("actions.verbs_with_person")
+OBJECT_INTRODUCERS = PHRASE_CONTINUERS - {"and"} | CONTACT_VERBS | load_words("tasks.verbs_with_person")
 
 
 def find_dated_obligation(tokens: Tokens, start: int) -> int | None:

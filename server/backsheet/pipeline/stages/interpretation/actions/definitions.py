@@ -14,9 +14,9 @@ from backsheet.pipeline.stages.tokens import Tokens, get_key
 CONNECTORS = load_phrases("actions.connectors.anywhere")
 STRONG_CONNECTORS = load_phrases("actions.strong_connectors")
 CONTINUATIONS = load_phrases("actions.continuations")
-CONTACT_VERBS = load_words("actions.contact_verbs")
-STATIVE_VERBS = load_words("actions.stative_verbs")
-AMBIGUOUS_VERBS = load_words("actions.ambiguous_verbs")
+CONTACT_VERBS = load_words("tasks.contact_verbs")
+STATIVE_VERBS = load_words("tasks.stative_verbs")
+AMBIGUOUS_VERBS = load_words("tasks.ambiguous_verbs")
 ADVERBS = load_phrases("actions.adverbs")
 DYNAMIC_TASK_VERBS = TASK_VERBS - STATIVE_VERBS
 # A phrase cannot end with one of these.

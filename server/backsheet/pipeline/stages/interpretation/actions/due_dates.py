@@ -23,19 +23,19 @@ from backsheet.pipeline.stages.tokens import (
     list_keys,
 )
 
-DEADLINE_CUES = load_phrases("actions.due_dates.deadline_cues")
-PERIOD_CUES = load_phrases("actions.due_dates.period_cues")
-PERIOD_ENDS = load_phrases("actions.due_dates.period_ends")
-DESCRIPTIVE_CUES = load_words("actions.due_dates.descriptive_cues")
-ALLOWANCE_CUES = load_words("actions.due_dates.allowance_cues")
-EVENT_NOUNS = load_words("actions.due_dates.event_nouns")
-STATEMENTS = load_phrases("actions.due_dates.statements")
-BINDING_CUES = load_phrases("actions.due_dates.binding_cues")
-NEXT_WEEK_CUES = load_phrases("actions.due_dates.next_week_cues")
-REVISED_DATES = load_phrases("actions.due_dates.revised_dates")
-LATEST_DATES = load_phrases("actions.due_dates.latest_dates")
-DEMANDS = load_phrases("actions.due_dates.demands")
-EVENT_OFFSETS = load_phrases("actions.due_dates.event_offsets")
+DEADLINE_CUES = load_phrases("due_dates.deadline_cues")
+PERIOD_CUES = load_phrases("due_dates.period_cues")
+PERIOD_ENDS = load_phrases("due_dates.period_ends")
+DESCRIPTIVE_CUES = load_words("due_dates.descriptive_cues")
+ALLOWANCE_CUES = load_words("due_dates.allowance_cues")
+EVENT_NOUNS = load_words("due_dates.event_nouns")
+STATEMENTS = load_phrases("due_dates.statements")
+BINDING_CUES = load_phrases("due_dates.binding_cues")
+NEXT_WEEK_CUES = load_phrases("due_dates.next_week_cues")
+REVISED_DATES = load_phrases("due_dates.revised_dates")
+LATEST_DATES = load_phrases("due_dates.latest_dates")
+DEMANDS = load_phrases("due_dates.demands")
+EVENT_OFFSETS = load_phrases("due_dates.event_offsets")
 # How far after its first word an action's deadline may be, in tokens.
 MAX_ACTION_TOKEN_COUNT = 30
 MAX_STATEMENT_TOKEN_COUNT = 10

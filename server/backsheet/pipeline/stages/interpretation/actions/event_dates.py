@@ -10,7 +10,7 @@ from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.sentences import Sentence
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, get_preceding
 
-EVENTS = load_phrases("actions.due_dates.events")
+EVENTS = load_phrases("due_dates.events")
 # How far before its date an event may be named, in tokens.
 MAX_EVENT_NAME_DISTANCE = 5
 

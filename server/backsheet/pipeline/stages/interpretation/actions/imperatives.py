@@ -35,15 +35,15 @@ from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, get_pre
 
 SUBJECTLESS_OBLIGATIONS = load_phrases("actions.subjectless_obligations")
 PAST_CUES = load_phrases("actions.past_cues")
-PARTICLES = load_words("actions.particles")
-IMPERATIVE_IDIOMS = load_phrases("actions.imperative_idioms")
-COMPOUND_NOUNS = load_phrases("actions.compound_nouns")
-PURPOSE_VERBS = load_words("actions.purpose_verbs")
-PLAIN_IMPERATIVES = load_phrases("actions.plain_imperatives")
-PREPARATORY_VERBS = load_words("actions.preparatory_verbs")
+PARTICLES = load_words("tasks.particles")
+IMPERATIVE_IDIOMS = load_phrases("tasks.imperative_idioms")
+COMPOUND_NOUNS = load_phrases("tasks.compound_nouns")
+PURPOSE_VERBS = load_words("tasks.purpose_verbs")
+PLAIN_IMPERATIVES = load_phrases("tasks.plain_imperatives")
+PREPARATORY_VERBS = load_words("tasks.preparatory_verbs")
 BACK_REFERENCES = frozenset({"it", "them", "him", "same"})
-VERBS_WITH_COMPANY = load_words("actions.verbs_with_company")
-VERBS_WITH_CLAUSE = load_words("actions.verbs_with_clause")
+VERBS_WITH_COMPANY = load_words("tasks.verbs_with_company")
+VERBS_WITH_CLAUSE = load_words("tasks.verbs_with_clause")
 MAX_SUBJECT_TOKEN_COUNT = 5
 
 

@@ -24,8 +24,8 @@ from backsheet.pipeline.stages.tokens import (
     strip_boundaries,
 )
 
-THIRD_PARTY_PRONOUNS = load_words("fees.third_party_pronouns")
-THIRD_PARTY_NOUNS = load_words("fees.third_party_nouns", "attendance.role_words")
+THIRD_PARTY_PRONOUNS = load_words("non_fees.third_party_pronouns")
+THIRD_PARTY_NOUNS = load_words("non_fees.third_party_nouns", "attendance.role_words")
 CLAUSE_OPENERS = COMMENT_OPENERS | SUBJECT_PRONOUNS | {"when", "while"}
 # These are subjects only before a verb.
 AMBIGUOUS_PRONOUNS = frozenset({"it", "you", "there", "that"})

@@ -21,7 +21,7 @@ from backsheet.pipeline.stages.tokens import (
 CLOCK_TIME_PATTERN = re.compile(r"(?P<hour>[0-9]{1,2})(?:[.:]?(?P<minute>[0-5][0-9]))?(?: ?[ap]m)?")
 TIME_OF_DAY_PATTERN = re.compile(r"(?:[1-9]|1[0-7])\.(?:00|15|30|45)")
 DEPARTURE_TIME_PATTERN = re.compile(r"[0-2]?[0-9]\.[0-5][0-9]")
-TIME_PREPOSITIONS = load_words("fees.time_prepositions")
+TIME_PREPOSITIONS = load_words("non_fees.time_prepositions")
 CALCULATED_HOURS = Uncertainty(
     FlagCode.UNCERTAIN_AMOUNT, "The hours were worked out from “{quote}”, with no break."
 )

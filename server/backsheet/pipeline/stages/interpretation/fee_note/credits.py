@@ -9,8 +9,8 @@ from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.lexicon.word_classes import PREPOSITIONS
 from backsheet.pipeline.stages.tokens import Token, TokenKind, Tokens, Uncertainty, get_key, get_token
 
-PAYMENT_CUES = load_phrases("fees.payment_cues")
-CREDIT_CUES = load_phrases("fees.credit_cues")
+PAYMENT_CUES = load_phrases("non_fees.payment_cues")
+CREDIT_CUES = load_phrases("non_fees.credit_cues")
 CREDIT = Uncertainty(
     FlagCode.UNCERTAIN_AMOUNT,
     "“{quote}” looks like a credit or a payment. It was not charged, and not taken off the fees.",

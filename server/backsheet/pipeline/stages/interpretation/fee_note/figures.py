@@ -38,10 +38,10 @@ from backsheet.pipeline.stages.tokens import (
     merge_tokens,
 )
 
-NON_FIGURE_CUES = load_phrases("fees.reference_cues", "fees.idiom_cues")
+NON_FIGURE_CUES = load_phrases("fees.reference_cues", "non_fees.idiom_cues")
 REJECTION_CUES = load_phrases("fee_modifiers.kinds.rejection")
-COUNT_NOUNS = load_words("fees.count_nouns")
-LUMP_SUM_WORDS = load_words("fees.lump_sum_words")
+COUNT_NOUNS = load_words("non_fees.count_nouns")
+LUMP_SUM_WORDS = load_words("non_fees.lump_sum_words")
 RECENT_YEAR_PATTERN = re.compile(r"20[1-3][0-9]")
 MIN_BARE_SUM = 10
 ASSUMED_HOURS = Uncertainty(FlagCode.UNCERTAIN_AMOUNT, "“{quote}” had no unit, and was taken as hours.")

@@ -12,8 +12,8 @@ from backsheet.pipeline.stages.lexicon.phrases import load_words
 from backsheet.pipeline.stages.normalization.money import format_sum
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, get_key, has_key
 
-MEASURED_NOUNS = load_words("fees.measured_nouns")
-REPEATED_FEE_NOUNS = load_words("fees.repeated_fee_nouns")
+MEASURED_NOUNS = load_words("non_fees.measured_nouns")
+REPEATED_FEE_NOUNS = load_words("non_fees.repeated_fee_nouns")
 # The most that a mile or a page is likely to cost.
 MAX_MEASURED_PRICE = 5
 # How far after a count its noun may be, in tokens.

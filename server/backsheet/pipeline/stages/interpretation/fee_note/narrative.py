@@ -39,17 +39,17 @@ from backsheet.pipeline.stages.tokens import (
     skip_key,
 )
 
-NON_FEE_CUES = load_phrases("fees.non_fee_cues")
-TOPIC_CUES = load_phrases("fees.topic_cues")
-EVENT_TIME_PREFIXES = load_phrases("fees.event_time_prefixes")
-EVENT_TIME_SUFFIXES = load_phrases("fees.event_time_suffixes")
-NON_FEE_UNITS = load_phrases("fees.non_fee_units")
-CASE_SUM_WORDS = load_words("fees.case_sum_words")
-CASE_WORDS = CASE_SUM_WORDS | load_words("fees.case_words")
-OWN_FEE_WORDS = WORK_WORDS | load_words("fees.own_fee_words")
-INVOLVEMENT_WORDS = OWN_FEE_WORDS | load_words("fees.involvement_words")
-PRICING_VERBS = load_words("fees.pricing_verbs")
-CHARGING_WORDS = load_words("fees.charging_words")
+NON_FEE_CUES = load_phrases("non_fees.non_fee_cues")
+TOPIC_CUES = load_phrases("non_fees.topic_cues")
+EVENT_TIME_PREFIXES = load_phrases("non_fees.event_time_prefixes")
+EVENT_TIME_SUFFIXES = load_phrases("non_fees.event_time_suffixes")
+NON_FEE_UNITS = load_phrases("non_fees.non_fee_units")
+CASE_SUM_WORDS = load_words("non_fees.case_sum_words")
+CASE_WORDS = CASE_SUM_WORDS | load_words("non_fees.case_words")
+OWN_FEE_WORDS = WORK_WORDS | load_words("non_fees.own_fee_words")
+INVOLVEMENT_WORDS = OWN_FEE_WORDS | load_words("non_fees.involvement_words")
+PRICING_VERBS = load_words("non_fees.pricing_verbs")
+CHARGING_WORDS = load_words("non_fees.charging_words")
 FEE_EVIDENCE_WORDS = CHARGING_WORDS | BILLABLE_WORDS
 # From this up, a sum is about the case unless its sentence names work or a fee.
 MIN_IMPLIED_CASE_SUM = 50_000

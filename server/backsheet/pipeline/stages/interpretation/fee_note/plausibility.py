@@ -32,8 +32,8 @@ from backsheet.pipeline.stages.lexicon.word_classes import EXPENSE_WORDS, WORK_W
 from backsheet.pipeline.stages.tokens import TokenKind, Tokens, count_words, get_token, has_key, has_kind
 
 HEARING_WORDS = load_words("fees.hearing_words")
-AGREEMENT_WORDS = load_words("fees.agreement_words")
-FEE_CONTEXT_WORDS = CHARGING_WORDS | load_words("fees.fee_context_words")
+AGREEMENT_WORDS = load_words("non_fees.agreement_words")
+FEE_CONTEXT_WORDS = CHARGING_WORDS | load_words("non_fees.fee_context_words")
 
 
 def list_entry_warnings(entry: FeeEntry, description: Tokens, state: FeeNoteState) -> list[str]:

@@ -35,7 +35,8 @@ def assign_rates(state: FeeNoteState, usual_rate: Decimal) -> None:
     targets = Targets([])
     for statement in find_statements(state, ModifierKind.RATE):
         (rate,) = statement.words
-        is_second = bool(rates) and follows_rate(statement, rates[-1])
+        last_charge_offset = max((entry.charge.start for entry in statement.earlier_entries), default=0)
+        is_second = bool(rates) and rates[-1].start >= last_charge_offset
         cues = list_replacement_cues(statement, rates[-1]) if is_second else []
         state.mark_used([*cues, *list_rate_words(statement), *(rates[-1:] if cues else [])])
         named_targets = find_targets(statement, state)
@@ -82,11 +83,6 @@ def list_rate_words(statement: Statement) -> Tokens:
     is_shared = has_several and list_keys(statement.preceding_words[:2]) != ["each", "at"]
     keys = RATE_WORDS | RATE_QUALIFIERS | ({"each"} if is_shared else set())
     return [token for token in (*statement.preceding_words, *statement.following_clause) if token.key in keys]
-
-
-def follows_rate(statement: Statement, previous_rate: Token) -> bool:
-    """Return whether no line's figure comes between `previous_rate` and `statement`."""
-    return all(entry.charge.start < previous_rate.start for entry in statement.earlier_entries)
 
 
 def flag_second_rate(statement: Statement, previous_rate: Token) -> None:

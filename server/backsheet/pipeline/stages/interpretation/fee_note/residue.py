@@ -49,18 +49,22 @@ from backsheet.pipeline.stages.tokens import (
     has_kind,
 )
 
-ADJUSTMENT_CUES = load_phrases("fees.adjustment_cues", "fees.deferral_cues")
-DEFERRAL_CUES = load_phrases("fees.deferral_cues")
-EVERYDAY_CUES = load_phrases("fees.everyday_cues")
-HARMLESS_PHRASES = load_phrases("fees.harmless_phrases", "fee_modifiers.vat.reasons", "instructions.asides")
-MONEY_WORDS = load_words("fees.money_words")
-CHANGE_CUES = load_phrases("fees.money_words", "fees.change_cues", "fee_modifiers.removal.verbs")
-POINTER_WORDS = load_words("fees.pointer_words")
-LINE_SUBJECTS = load_phrases("fees.line_subjects")
-NEGATORS = load_words("fees.negators")
-DOUBT_WORDS = NEGATORS | load_words("fees.doubt_words")
-PAYMENT_WORDS = load_words("fees.charging_words", "fees.payment_words")
-OFFICE_WORDS = load_words("fees.office_words")
+ADJUSTMENT_CUES = load_phrases("fee_residue.adjustment_cues", "fee_residue.deferral_cues")
+DEFERRAL_CUES = load_phrases("fee_residue.deferral_cues")
+EVERYDAY_CUES = load_phrases("fee_residue.everyday_cues")
+HARMLESS_PHRASES = load_phrases(
+    "fee_residue.harmless_phrases", "fee_modifiers.vat.reasons", "instructions.asides"
+)
+MONEY_WORDS = load_words("fee_residue.money_words")
+CHANGE_CUES = load_phrases(
+    "fee_residue.money_words", "fee_residue.change_cues", "fee_modifiers.removal.verbs"
+)
+POINTER_WORDS = load_words("fee_residue.pointer_words")
+LINE_SUBJECTS = load_phrases("fee_residue.line_subjects")
+NEGATORS = load_words("fee_residue.negators")
+DOUBT_WORDS = NEGATORS | load_words("fee_residue.doubt_words")
+PAYMENT_WORDS = load_words("non_fees.charging_words", "fee_residue.payment_words")
+OFFICE_WORDS = load_words("fee_residue.office_words")
 # A modifier of one of these kinds is accounted for only if a rule marked it as used.
 APPLIED_KINDS = frozenset(
     {ModifierKind.RATE, ModifierKind.VAT, ModifierKind.PER_UNIT, ModifierKind.REVISION, ModifierKind.WAIVER}

@@ -19,7 +19,7 @@ from backsheet.pipeline.stages.tokens import (
 )
 
 TIMES_SIGN = "x"
-TIMES_PHRASES = load_phrases("fees.times_phrases")
+TIMES_PHRASES = load_phrases("non_fees.times_phrases")
 UNSPACED_PRODUCT_PATTERN = re.compile(
     r"([€£]?[0-9.,]+(?:h|hrs?)?)?(x)([€£]?[0-9.,]+(?:h|hrs?|ph|k)?)?", re.IGNORECASE
 )

@@ -37,7 +37,7 @@ from backsheet.pipeline.stages.tokens import (
     skip_key,
 )
 
-NOUNS = load_phrases("instructions.nouns")
+NOUNS = load_phrases("documents.nouns")
 ATTENDANCE_EVENTS = load_words("instructions.attendance_events")
 DICTATION_OBJECTS = load_phrases("instructions.dictation_objects")
 MENTION_FOLLOWERS = load_words("instructions.mention_followers")

@@ -16,9 +16,9 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
 )
 from backsheet.pipeline.stages.tokens import Tokens, get_key, has_key, list_keys, skip_key
 
-UNMISTAKABLE_NOUNS = load_phrases("instructions.unmistakable_nouns")
-RETAINED_NOUNS = load_phrases("instructions.retained_nouns")
-TASK_LIST_NOUNS = load_phrases("instructions.task_list_nouns")
+UNMISTAKABLE_NOUNS = load_phrases("documents.unmistakable_nouns")
+RETAINED_NOUNS = load_phrases("documents.retained_nouns")
+TASK_LIST_NOUNS = load_phrases("documents.task_list_nouns")
 ARTICLES = load_words("instructions.articles")
 REMARK_OPENERS = load_words("instructions.remark_openers")
 # A request directly after one of these is part of a longer sentence: "I will send a fee note".
