@@ -9,7 +9,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from backsheet.core.clock import to_local_date
-from backsheet.core.enums import MatterStatus, Role
+from backsheet.core.enums import Role
 from backsheet.core.unit_of_work import ServerContext
 from backsheet.models.captures import Capture
 from backsheet.models.matters import Matter
@@ -62,7 +62,6 @@ def build_matter_record(matter: Matter) -> MatterRecord:
         solicitor_reference=matter.solicitor_reference,
         court=matter.court,
         record_number=matter.record_number,
-        is_open=matter.status is MatterStatus.OPEN,
     )
 
 

@@ -23,7 +23,6 @@ class MatterRecord:
     solicitor_reference: str = ""
     court: str = ""
     record_number: str = ""
-    is_open: bool = True
 
 
 @dataclass(frozen=True)
