@@ -138,12 +138,13 @@ def list_disclosure_flags(body: DraftBody, contacts: Sequence[Contact]) -> list[
         contact.role not in OPPONENT_ROLES and contact.to_recipient() in body.recipients
         for contact in readers
     )
+    if not is_to_own_side:
+        return []
     return [
         create_recipient_flag(
             f"{contact.name} is on the other side. Check that they should see this.", contact.name
         )
         for contact in opponents
-        if is_to_own_side
     ]
 
 

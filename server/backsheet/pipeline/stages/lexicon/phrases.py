@@ -90,6 +90,10 @@ class PhraseSet:
     def find_first(self, tokens: Tokens) -> PhraseMatch | None:
         return next(self.find_all(tokens), None)
 
+    def collect_indexes(self, tokens: Tokens) -> set[int]:
+        """Return the index of every token that is part of a phrase."""
+        return {index for match in self.find_all(tokens) for index in range(match.start, match.end)}
+
     def skip_forward(self, tokens: Tokens, index: int) -> int:
         while match := self.match_at(tokens, index):
             index = match.end

@@ -57,6 +57,11 @@ def is_common_word(key: str) -> bool:
     return key in COMMON_WORDS or (len(key) > 1 and bool(get_lemmas(key)))
 
 
+def is_adverb(key: str) -> bool:
+    """A word that has any other part of speech does not count."""
+    return set(get_lemmas(key)) == {"ADV"}
+
+
 def is_base_verb(key: str) -> bool:
     return key in TASK_VERBS or (key not in FUNCTION_WORDS and key in get_lemmas(key).get("VERB", ()))
 

@@ -50,9 +50,7 @@ def read_idiom(tokens: Tokens, index: int) -> Rewrite | None:
 
 
 def find_terms(tokens: Tokens, phrases: PhraseSet) -> Iterator[PhraseMatch]:
-    literal_indexes = {
-        index for match in LITERAL_PHRASES.find_all(tokens) for index in range(match.start, match.end)
-    }
+    literal_indexes = LITERAL_PHRASES.collect_indexes(tokens)
     for match in phrases.find_all(tokens):
         first, previous = tokens[match.start], get_token(tokens, match.start - 1)
         # As in "BC Ltd", "Mr Im" and "with Tomo".

@@ -11,7 +11,6 @@ from backsheet.pipeline.stages.interpretation.fee_note.modifiers import (
     find_modifiers,
 )
 from backsheet.pipeline.stages.interpretation.fee_note.noun_phrases import NON_DESCRIPTIVE_WORDS
-from backsheet.pipeline.stages.interpretation.fee_note.residue import collect_indexes
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases
 from backsheet.pipeline.stages.sentences import split_sentences
 from backsheet.pipeline.stages.spans import SpanIndex
@@ -100,7 +99,7 @@ def is_applied_clause(clause: Tokens, lines: SpanIndex, missing_offsets: set[int
 
 
 def has_missing_content(passage: Tokens, missing_offsets: set[int]) -> bool:
-    structural_indexes = collect_indexes(STRUCTURAL_PHRASES, passage) | collect_modifier_indexes(passage)
+    structural_indexes = STRUCTURAL_PHRASES.collect_indexes(passage) | collect_modifier_indexes(passage)
     return count_words(passage) >= MIN_OMITTED_WORD_COUNT and any(
         index not in structural_indexes and token.start in missing_offsets and is_content_word(token)
         for index, token in enumerate(passage)

@@ -105,8 +105,7 @@ def is_used(token: Token, used_offsets: set[int], used_words: set[str]) -> bool:
 
 
 def list_content_indexes(tokens: Tokens) -> list[int]:
-    phrases = STRUCTURAL_PHRASES.find_all(tokens)
-    structural_indexes = {index for match in phrases for index in range(match.start, match.end)}
+    structural_indexes = STRUCTURAL_PHRASES.collect_indexes(tokens)
     return [
         index
         for index, token in enumerate(tokens)

@@ -7,6 +7,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     FUNCTION_WORDS,
     TASK_VERBS,
     get_lemmas,
+    is_adverb,
     is_base_verb,
 )
 from backsheet.pipeline.stages.tokens import Tokens, get_key
@@ -69,4 +70,4 @@ def is_inflected_task(key: str) -> bool:
 def skip_adverbs(tokens: Tokens, index: int) -> int:
     index = ADVERBS.skip_forward(tokens, index)
     key = get_key(tokens, index)
-    return index + (key.endswith("ly") and set(get_lemmas(key)) == {"ADV"})
+    return index + (key.endswith("ly") and is_adverb(key))

@@ -4,6 +4,7 @@ from dataclasses import dataclass, replace
 from decimal import Decimal
 
 from backsheet.documents.content import FlagCode
+from backsheet.pipeline.stages.interpretation.fee_note.rate_figures import USUAL_RATES
 from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.normalization.numbers import parse_digits
 from backsheet.pipeline.stages.normalization.rewriting import Rewrite
@@ -19,7 +20,6 @@ from backsheet.pipeline.stages.tokens import (
     skip_key,
 )
 
-USUAL_RATES = load_phrases("fees.usual_rates")
 SAME_RATES = load_phrases("fees.same_rates")
 REPEATS = load_phrases("fees.repeats")
 PRONOUN_PHRASES = load_phrases("fees.pronoun_phrases")

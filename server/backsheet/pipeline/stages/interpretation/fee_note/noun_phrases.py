@@ -17,6 +17,7 @@ from backsheet.pipeline.stages.lexicon.word_classes import (
     SUBORDINATORS,
     WORK_WORDS,
     get_lemmas,
+    is_adverb,
     is_finite_verb,
 )
 from backsheet.pipeline.stages.normalization.dates import MONTHS
@@ -115,7 +116,7 @@ def list_narration(clause: Tokens) -> list[bool]:
             not is_noun and key not in WORK_VERBS and (key in FINITE_VERBS or is_main_verb or is_past_tense)
         )
         marks.append(is_subject or is_verb)
-        precedes_verb = key in AUXILIARY_VERBS or set(get_lemmas(key)) == {"ADV"}
+        precedes_verb = key in AUXILIARY_VERBS or is_adverb(key)
         expects_verb = key in PERSONAL_SUBJECTS or (expects_verb and precedes_verb)
     return marks
 

@@ -28,7 +28,7 @@ from backsheet.pipeline.stages.interpretation.fee_note.noun_phrases import (
 from backsheet.pipeline.stages.interpretation.fee_note.statements import collect_stems
 from backsheet.pipeline.stages.interpretation.fee_note.times_signs import TIMES_SIGN
 from backsheet.pipeline.stages.interpretation.fee_note.vat_phrases import VatTreatment
-from backsheet.pipeline.stages.lexicon.phrases import PhraseSet, load_phrases, load_words
+from backsheet.pipeline.stages.lexicon.phrases import load_phrases, load_words
 from backsheet.pipeline.stages.lexicon.word_classes import (
     EXPENSE_WORDS,
     FUNCTION_WORDS,
@@ -99,8 +99,8 @@ class ResidueFinder:
 
     def _find_doubtful_words(self, tokens: Tokens) -> Iterator[Tokens]:
         """Yield, for each doubtful clause, the words from the first that is left over to the last."""
-        significant = collect_indexes(ADJUSTMENT_CUES, tokens)
-        harmless = collect_indexes(HARMLESS_PHRASES, tokens)
+        significant = ADJUSTMENT_CUES.collect_indexes(tokens)
+        harmless = HARMLESS_PHRASES.collect_indexes(tokens)
         for modifier in find_modifiers(tokens):
             indexes = set(range(modifier.start, modifier.end))
             significant |= indexes | self._find_vat_qualifiers(modifier, tokens)
@@ -110,7 +110,7 @@ class ResidueFinder:
             for index, token in enumerate(tokens)
             if not (index in harmless or token.uncertainty or token.start in self._state.used_offsets)
         }
-        suspect = collect_indexes(EVERYDAY_CUES, tokens) | {
+        suspect = EVERYDAY_CUES.collect_indexes(tokens) | {
             index for index in unused if is_stray_figure(tokens, index)
         }
         for clause_range in split_after_charges(tokens):
@@ -198,10 +198,6 @@ def acts_on_line(words: Tokens) -> bool:
     is_denial = has_key(words[:2], POINTER_WORDS) and has_key(words, NEGATORS)
     is_remark = LINE_SUBJECTS.match_at(words, 0) and any(map(is_phrase_word, words))
     return bool(is_command or is_denial or is_remark)
-
-
-def collect_indexes(phrases: PhraseSet, tokens: Tokens) -> set[int]:
-    return {index for match in phrases.find_all(tokens) for index in range(match.start, match.end)}
 
 
 def is_stray_figure(tokens: Tokens, index: int) -> bool:

@@ -30,7 +30,7 @@ from backsheet.pipeline.stages.interpretation.fee_note.statements import (
     find_targets,
 )
 from backsheet.pipeline.stages.lexicon.phrases import load_entry, load_phrases
-from backsheet.pipeline.stages.lexicon.word_classes import get_lemmas
+from backsheet.pipeline.stages.lexicon.word_classes import is_adverb
 from backsheet.pipeline.stages.rendering import render_tokens
 from backsheet.pipeline.stages.tokens import Token, Tokens, has_key
 
@@ -137,7 +137,7 @@ def follows_line(statement: Statement, state: FeeNoteState) -> bool:
 
 
 def is_filler(token: Token) -> bool:
-    return token.is_boundary or token.key in NON_DESCRIPTIVE_WORDS or set(get_lemmas(token.key)) == {"ADV"}
+    return token.is_boundary or token.key in NON_DESCRIPTIVE_WORDS or is_adverb(token.key)
 
 
 def is_hedged(statement: Statement) -> bool:
