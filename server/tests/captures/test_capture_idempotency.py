@@ -1,10 +1,9 @@
 from concurrent.futures import ThreadPoolExecutor
 
-from backsheet.core.clock import get_current_time
-from backsheet.models.workspaces import Workspace
 from tests.support.callers import read_json
 from tests.support.captures import build_capture_body, create_capture, upload_media
 from tests.support.draft_calls import archive_and_delete_draft, list_draft_ids
+from tests.support.factories import expire_trial
 from tests.support.media import build_recording
 
 RECORDING = build_recording()
@@ -16,11 +15,6 @@ def send_capture(caller, body):
     media_key = read_json(upload_media(caller, body["id"], RECORDING))["mediaKey"]
     read_json(caller.post(f"/captures/{body['id']}/submit"))
     return media_key
-
-
-def expire_trial(context, owner):
-    with context.begin() as unit:
-        unit.session.get(Workspace, owner.workspace_id).trial_ends_at = get_current_time()
 
 
 def test_a_replayed_capture_has_one_media_key_and_one_draft(owner, storage, run_jobs):

@@ -1,10 +1,9 @@
 import pytest
 
-from backsheet.core.clock import get_current_time
-from backsheet.models.workspaces import Workspace
 from backsheet.subscriptions.command import run_subscription_command
 from tests.support.callers import read_json
 from tests.support.draft_calls import post_draft_command
+from tests.support.factories import expire_trial
 from tests.support.fee_calls import issue_fee
 from tests.support.sockets import open_event_socket
 
@@ -13,17 +12,12 @@ def get_status(caller):
     return read_json(caller.get("subscription"))["status"]
 
 
-def end_trial(context, owner):
-    with context.begin() as unit:
-        unit.session.get(Workspace, owner.workspace_id).trial_ends_at = get_current_time()
-
-
 def test_every_member_can_read_the_operators_contact(viewer, settings):
     assert read_json(viewer.get("subscription"))["operatorContact"] == settings.operator_contact
 
 
 def test_trial_expires_without_a_job(context, owner):
-    end_trial(context, owner)
+    expire_trial(context, owner)
 
     assert get_status(owner) == "expired"
 
@@ -33,7 +27,7 @@ def test_trial_expires_without_a_job(context, owner):
     [("trialing", True), ("active", True), ("past_due", True), ("expired", False), ("cancelled", False)],
 )
 def test_operator_command_decides_the_entitlement(context, owner, status, has_entitlement):
-    end_trial(context, owner)
+    expire_trial(context, owner)
 
     run_subscription_command(context, [owner.email.upper(), status])
 
@@ -56,7 +50,7 @@ def test_operator_command_names_an_address_that_owns_no_workspace(context, clerk
 
 
 def test_workspace_update_cannot_set_the_status(context, owner):
-    end_trial(context, owner)
+    expire_trial(context, owner)
 
     owner.patch("", json={"subscriptionStatus": "active", "trialEndsAt": "2099-01-01T00:00:00Z"})
 
@@ -71,6 +65,6 @@ def test_development_route_is_not_part_of_the_api(owner):
 
 def test_fee_note_cannot_be_cancelled_while_its_replacement_could_not_be_issued(context, owner):
     fee = issue_fee(owner)
-    end_trial(context, owner)
+    expire_trial(context, owner)
 
     assert post_draft_command(owner, fee["draftId"], "reissue").status_code == 402

@@ -5,6 +5,7 @@ from datetime import UTC, datetime
 from uuid import UUID
 
 from backsheet.captures.appending import insert_empty_draft
+from backsheet.core.clock import get_current_time
 from backsheet.core.enums import CaptureKind, DocumentType, UploadState
 from backsheet.documents.blocks import Block, BlockType, DraftBody, SourceSpan
 from backsheet.documents.content import DraftContent
@@ -13,6 +14,7 @@ from backsheet.drafts.state_machine import finish_processing
 from backsheet.models.captures import Capture
 from backsheet.models.drafts import Draft, DraftSource, VersionReason
 from backsheet.models.matters import Matter
+from backsheet.models.workspaces import Workspace
 from tests.support.callers import read_json
 
 CAPTURED_AT = datetime(2027, 1, 8, 10, 30, tzinfo=UTC)
@@ -95,3 +97,8 @@ def insert_sibling_draft(caller, draft_id, document_type=DocumentType.LETTER):
         write_content(unit, sibling, DraftContent(), VersionReason.DRAFTED)
         finish_processing(unit, sibling)
     return str(sibling.id)
+
+
+def expire_trial(context, owner):
+    with context.begin() as unit:
+        unit.session.get(Workspace, owner.workspace_id).trial_ends_at = get_current_time()
